@@ -1,0 +1,23 @@
+export type Rounding = 'down' | 'nearest' | 'up';
+
+/**
+ * Computes `value * multiplier / divisor` exactly, for non-negative integers.
+ * `nearest` rounds a half up.
+ */
+export function multiplyAndDivide(
+  value: number,
+  multiplier: number,
+  divisor: number,
+  rounding: Rounding,
+): number {
+  const product = BigInt(value) * BigInt(multiplier);
+  const offsets = {down: 0, nearest: Math.floor(divisor / 2), up: divisor - 1};
+  return Number((product + BigInt(offsets[rounding])) / BigInt(divisor));
+}
+
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}

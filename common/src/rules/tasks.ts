@@ -1,0 +1,25 @@
+import {
+  addDays,
+  addMilliseconds,
+  getIndiaDate,
+  getIndiaInstant,
+  MINUTE_MS,
+} from './dates';
+
+export const DEFAULT_DUE_TIME = '23:59';
+
+/** Returns when an open task expires. The minute of `dueTime` is included. */
+export function getTaskDeadline(occurrenceDate: string, dueTime: string): Date {
+  return addMilliseconds(getIndiaInstant(occurrenceDate, dueTime), MINUTE_MS);
+}
+
+/** Returns today, or tomorrow if `dueTime` has passed. */
+export function getFirstOccurrenceDate(dueTime: string, now: Date): string {
+  const today = getIndiaDate(now);
+  return getTaskDeadline(today, dueTime) > now ? today : addDays(today, 1);
+}
+
+/** Returns the end of the day after `rejectedAt`. */
+export function getResubmissionDeadline(rejectedAt: Date): Date {
+  return getIndiaInstant(addDays(getIndiaDate(rejectedAt), 2));
+}

@@ -1,0 +1,33 @@
+import type {LedgerKind} from '../schemas/ledger';
+import type {Totals} from '../schemas/spending';
+import {sumBy} from './arithmetic';
+
+export type TotalGroup = 'earned' | 'saved' | 'spent';
+
+/** The total of a child's that each ledger kind counts toward. */
+export const TOTAL_GROUPS: Record<LedgerKind, TotalGroup | null> = {
+  topup: null,
+  transfer: 'earned',
+  allowance: 'earned',
+  reward: 'earned',
+  jar_move: 'saved',
+  metal_buy: 'saved',
+  metal_sell: 'saved',
+  card_spend: 'spent',
+  card_refund: 'spent',
+};
+
+/** Totals signed movements on a child's account. Each total is net. */
+export function calculateTotals(
+  movements: {kind: LedgerKind; amountPaise: number}[],
+): Totals {
+  const sumGroup = (group: TotalGroup, sign: 1 | -1): number =>
+    sumBy(movements, ({kind, amountPaise}) =>
+      TOTAL_GROUPS[kind] === group ? sign * amountPaise : 0,
+    );
+  return {
+    earnedPaise: sumGroup('earned', 1),
+    savedPaise: sumGroup('saved', -1),
+    spentPaise: sumGroup('spent', -1),
+  };
+}

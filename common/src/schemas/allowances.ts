@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import {
+  createAmountSchema,
+  createPageSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+} from './primitives';
+
+export const allowanceRuleSchema = z.object({
+  childUserId: idSchema,
+  amountPaise: createAmountSchema(1_00),
+  weekday: z.int().min(1).max(7),
+  enabled: z.boolean(),
+  /** When omitted, the saved share is kept; a new rule starts at 0. */
+  savingsPercent: z.int().min(0).max(100).optional(),
+});
+export type AllowanceRule = z.infer<typeof allowanceRuleSchema>;
+
+export const allowanceSchema = z.object({
+  id: idSchema,
+  childAccountId: idSchema,
+  amountPaise: z.int(),
+  weekday: z.int(),
+  enabled: z.boolean(),
+  savingsPercent: z.int(),
+  nextRunOn: dateSchema.nullable(),
+  lastRunOn: dateSchema.nullable(),
+});
+export type Allowance = z.infer<typeof allowanceSchema>;
+
+export const skipReasonSchema = z.enum(['insufficient_balance', 'downtime']);
+export type SkipReason = z.infer<typeof skipReasonSchema>;
+
+export const allowanceRunSchema = z.object({
+  id: idSchema,
+  childUserId: idSchema,
+  dueOn: dateSchema,
+  amountPaise: z.int(),
+  savingsPaise: z.int(),
+  status: z.enum(['paid', 'skipped']),
+  /** Stays set when a skipped run is paid later. */
+  skipReason: skipReasonSchema.nullable(),
+  paidAt: instantSchema.nullable(),
+});
+export type AllowanceRun = z.infer<typeof allowanceRunSchema>;
+export const allowanceRunPageSchema = createPageSchema(allowanceRunSchema);
+
+export const allowanceShortfallSchema = z.object({
+  dueOn: dateSchema,
+  shortfallPaise: z.int(),
+});
+export type AllowanceShortfall = z.infer<typeof allowanceShortfallSchema>;

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import {removeSeparators} from '../rules/digits';
+import {normalizePhone} from '../rules/phone';
+
+export const OTP_LENGTH = 6;
+
+export const phoneSchema = z
+  .string()
+  .overwrite(text => normalizePhone(text) ?? text)
+  .refine(
+    text => normalizePhone(text) !== null,
+    'Enter a 10-digit Indian mobile number',
+  );
+
+export const otpSchema = z
+  .string()
+  .overwrite(removeSeparators)
+  .refine(text => /^\d{6}$/.test(text), 'Enter the 6-digit code');
+
+export const otpRequestSchema = z.object({phone: phoneSchema});
+export const otpVerificationSchema = z.object({
+  phone: phoneSchema,
+  code: otpSchema,
+});
+export type OtpVerification = z.infer<typeof otpVerificationSchema>;
+
+export const refreshRequestSchema = z.object({
+  refreshToken: z.string().max(200),
+});
+
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+});
+export type Tokens = z.infer<typeof tokensSchema>;

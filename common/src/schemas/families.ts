@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import {removeSeparators} from '../rules/digits';
+import {dateSchema, idSchema, instantSchema, nameSchema} from './primitives';
+
+export const INVITE_CODE_LENGTH = 8;
+
+export const roleSchema = z.enum(['parent', 'child']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const userSchema = z.object({
+  id: idSchema,
+  role: roleSchema,
+  name: z.string(),
+  dob: dateSchema,
+  /** Null while a re-invited child has not joined again. */
+  phone: z.string().nullable(),
+  familyId: idSchema,
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const accountStatusSchema = z.enum(['active', 'frozen']);
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
+
+export const accountSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  type: z.enum(['parent_wallet', 'child_account']),
+  balancePaise: z.int(),
+  status: accountStatusSchema,
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const profileSchema = z.object({name: nameSchema, dob: dateSchema});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const newInviteSchema = z.object({
+  childName: nameSchema,
+  childDob: dateSchema,
+  hasConsent: z
+    .boolean()
+    .refine(Boolean, "We need your consent to open your child's account"),
+});
+export type NewInvite = z.infer<typeof newInviteSchema>;
+
+export const inviteSchema = z.object({
+  id: idSchema,
+  code: z.string(),
+  childName: z.string(),
+  /** Set when the invite is for a child who is already in the family. */
+  childUserId: idSchema.nullable(),
+  expiresAt: instantSchema,
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const inviteRedemptionSchema = z.object({
+  code: z
+    .string()
+    .overwrite(removeSeparators)
+    .toUpperCase()
+    .refine(
+      text => /^[A-Z\d]{8}$/.test(text),
+      'An invite code has 8 letters and digits',
+    ),
+});
+
+export const statusChangeSchema = z.object({status: accountStatusSchema});

@@ -1,0 +1,104 @@
+import * as z from 'zod';
+import {
+  createPageSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+} from './primitives';
+
+export const ledgerKindSchema = z.enum([
+  'topup',
+  'transfer',
+  'allowance',
+  'reward',
+  'card_spend',
+  'card_refund',
+  'metal_buy',
+  'metal_sell',
+  'jar_move',
+]);
+export type LedgerKind = z.infer<typeof ledgerKindSchema>;
+
+export const ledgerStatusSchema = z.enum([
+  'pending',
+  'posted',
+  'declined',
+  'reversed',
+]);
+export type LedgerStatus = z.infer<typeof ledgerStatusSchema>;
+
+export const channelSchema = z.enum(['online', 'in_store']);
+export type Channel = z.infer<typeof channelSchema>;
+
+export const categorySchema = z.enum([
+  'food',
+  'shopping',
+  'entertainment',
+  'travel',
+  'education',
+  'other',
+]);
+export type Category = z.infer<typeof categorySchema>;
+
+export const declineCodeSchema = z.enum([
+  'card_closed',
+  'account_frozen',
+  'online_disabled',
+  'in_store_disabled',
+  'over_per_payment_limit',
+  'over_daily_limit',
+  'insufficient_balance',
+]);
+export type DeclineCode = z.infer<typeof declineCodeSchema>;
+
+/** One ledger transaction as one account sees it. `id` is the transaction's. */
+export const ledgerEntrySchema = z.object({
+  id: idSchema,
+  accountId: idSchema,
+  /** Signed. For a declined or reversed entry, the amount that was attempted. */
+  amountPaise: z.int(),
+  /** Null when the entry is declined or reversed. */
+  balanceAfterPaise: z.int().nullable(),
+  kind: ledgerKindSchema,
+  status: ledgerStatusSchema,
+  counterpartyId: idSchema.nullable(),
+  counterpartyName: z.string().nullable(),
+  savingsJarName: z.string().nullable(),
+  note: z.string().nullable(),
+  merchantName: z.string().nullable(),
+  channel: channelSchema.nullable(),
+  category: categorySchema.nullable(),
+  declineCode: declineCodeSchema.nullable(),
+  declineReason: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+export const ledgerPageSchema = createPageSchema(ledgerEntrySchema);
+
+/** Names a family member. It defaults to the caller. */
+export const userQuerySchema = z.object({userId: idSchema.optional()});
+
+export const ledgerQuerySchema = pageQuerySchema.extend({
+  ...userQuerySchema.shape,
+  /** Lists that jar's account in place of the user's. */
+  savingsJarId: idSchema.optional(),
+  childUserId: idSchema.optional(),
+  kind: ledgerKindSchema.optional(),
+  date: dateSchema.optional(),
+});
+export type LedgerQuery = z.infer<typeof ledgerQuerySchema>;
+
+export const categoryChangeSchema = z.object({category: categorySchema});
+
+export const reconciliationSchema = z.object({
+  isConsistent: z.boolean(),
+  unbalancedTransactionCount: z.int(),
+  mismatchedAccountCount: z.int(),
+  mismatchedRunningBalanceCount: z.int(),
+  negativeBalanceCount: z.int(),
+  mismatchedHoldingCount: z.int(),
+  customerBalancePaise: z.int(),
+  systemAccounts: z.array(z.object({name: z.string(), balancePaise: z.int()})),
+});
+export type Reconciliation = z.infer<typeof reconciliationSchema>;

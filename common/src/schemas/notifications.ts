@@ -1,0 +1,136 @@
+import * as z from 'zod';
+import {allowanceShortfallSchema, skipReasonSchema} from './allowances';
+import {declineCodeSchema} from './ledger';
+import {metalOrderSchema, metalSchema, tradeSideSchema} from './metals';
+import {
+  createPageSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  MAX_PAGE_SIZE,
+} from './primitives';
+
+const envelopeSchema = z.object({
+  id: idSchema,
+  /** The child whom the notification concerns. */
+  childUserId: idSchema.nullable(),
+  childName: z.string().nullable(),
+  readAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+
+type Envelope = z.infer<typeof envelopeSchema>;
+
+function defineKinds<const Kind extends string, Values extends z.ZodRawShape>(
+  kinds: Kind[],
+  values: Values,
+): z.ZodObject<
+  typeof envelopeSchema.shape & {
+    kind: z.ZodLiteral<Kind>;
+    values: z.ZodObject<Values>;
+  }
+> {
+  return z.object({
+    ...envelopeSchema.shape,
+    kind: z.literal(kinds),
+    values: z.strictObject(values).strip(),
+  });
+}
+
+const amountPaise = z.int();
+const optionalText = z.string().nullable();
+const jarValues = {savingsJarId: idSchema, goalName: z.string()};
+const paymentValues = {
+  transactionId: idSchema,
+  amountPaise,
+  merchantName: z.string(),
+};
+
+export const notificationSchema = z.discriminatedUnion('kind', [
+  defineKinds(['child_joined'], {phone: z.string()}),
+  defineKinds(['topup_succeeded', 'topup_failed'], {amountPaise}),
+  defineKinds(['transfer_received', 'transfer_returned'], {
+    transactionId: idSchema,
+    amountPaise,
+    note: optionalText,
+  }),
+  defineKinds(['money_requested', 'money_request_rejected'], {
+    amountPaise,
+    reason: optionalText,
+  }),
+  defineKinds(['allowance_paid'], {
+    transactionId: idSchema,
+    amountPaise,
+    savingsPaise: z.int(),
+  }),
+  defineKinds(['allowance_skipped'], {
+    amountPaise,
+    dueOn: dateSchema,
+    skipReason: skipReasonSchema,
+  }),
+  defineKinds(['allowance_delayed'], {amountPaise, dueOn: dateSchema}),
+  defineKinds(['allowance_shortfall'], allowanceShortfallSchema.shape),
+  defineKinds(
+    [
+      'task_created',
+      'task_updated',
+      'task_deleted',
+      'task_submitted',
+      'task_approved',
+      'task_expired',
+    ],
+    {title: z.string(), amountPaise},
+  ),
+  defineKinds(['task_rejected'], {title: z.string(), reason: z.string()}),
+  defineKinds(
+    ['jar_created', 'jar_updated', 'jar_closed', 'jar_goal_reached'],
+    jarValues,
+  ),
+  defineKinds(['jar_deposited', 'jar_withdrawn'], {...jarValues, amountPaise}),
+  defineKinds(
+    ['card_approved', 'card_adjusted', 'card_reversed', 'card_refunded'],
+    paymentValues,
+  ),
+  defineKinds(['card_declined'], {
+    ...paymentValues,
+    declineCode: declineCodeSchema,
+    declineReason: z.string(),
+  }),
+  defineKinds(['limits_changed', 'account_frozen', 'account_unfrozen'], {}),
+  defineKinds(['metal_traded', 'metal_trade_failed'], {
+    metal: metalSchema,
+    side: tradeSideSchema,
+    milligrams: z.int(),
+    amountPaise,
+  }),
+  defineKinds(['metal_requested', 'metal_request_rejected'], {
+    ...metalOrderSchema.shape,
+    reason: optionalText,
+  }),
+  defineKinds(['quiz_completed'], {
+    score: z.int(),
+    amountPaise,
+    isRewardPending: z.boolean(),
+  }),
+  defineKinds(['quiz_reward_paid', 'quiz_reward_rejected'], {
+    amountPaise,
+    reason: optionalText,
+  }),
+]);
+export type Notification = z.infer<typeof notificationSchema>;
+export type NotificationKind = Notification['kind'];
+export const notificationPageSchema = createPageSchema(notificationSchema);
+
+type OmitEnvelope<Variant> = Variant extends Envelope
+  ? Omit<Variant, keyof Envelope>
+  : never;
+
+/** A notification's `kind` with its matching `values`. */
+export type NotificationContent = OmitEnvelope<Notification>;
+
+/** Without `ids`, every notification is marked as read. */
+export const notificationReadSchema = z.object({
+  ids: z.array(idSchema).max(MAX_PAGE_SIZE).optional(),
+});
+
+export const notificationSettingsSchema = z.object({isSmsEnabled: z.boolean()});

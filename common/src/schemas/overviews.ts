@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import {
+  allowanceRunSchema,
+  allowanceSchema,
+  allowanceShortfallSchema,
+} from './allowances';
+import {limitsSchema} from './cards';
+import {accountSchema, inviteSchema, userSchema} from './families';
+import {ledgerEntrySchema} from './ledger';
+import {metalHoldingSchema, metalRequestSchema} from './metals';
+import {notificationSchema} from './notifications';
+import {currentQuizSchema} from './quizzes';
+import {savingsJarSchema} from './savings';
+import {totalsSchema} from './spending';
+import {taskSummarySchema} from './tasks';
+import {moneyRequestSchema} from './transfers';
+
+export const childSummarySchema = z.object({
+  user: userSchema,
+  account: accountSchema,
+  limits: limitsSchema,
+  allowance: allowanceSchema.nullable(),
+  weekTotals: totalsSchema,
+});
+export type ChildSummary = z.infer<typeof childSummarySchema>;
+
+/** What Child Home and Child Detail show. */
+export const childOverviewSchema = childSummarySchema.extend({
+  spendableTodayPaise: z.int(),
+  /** Null until the issuer has issued the card. */
+  cardLastFour: z.string().nullable(),
+  latestAllowanceRun: allowanceRunSchema.nullable(),
+  savingsJars: z.array(savingsJarSchema),
+  taskSummary: taskSummarySchema,
+  moneyRequests: z.array(moneyRequestSchema),
+  metalHoldings: z.array(metalHoldingSchema),
+  metalRequests: z.array(metalRequestSchema),
+  quiz: currentQuizSchema.omit({questions: true}),
+  recentEntries: z.array(ledgerEntrySchema),
+});
+export type ChildOverview = z.infer<typeof childOverviewSchema>;
+
+export const parentOverviewSchema = z.object({
+  children: z.array(childSummarySchema),
+  invites: z.array(inviteSchema),
+  approvalCount: z.int(),
+  allowanceShortfall: allowanceShortfallSchema.nullable(),
+  skippedAllowanceRuns: z.array(allowanceRunSchema),
+  pendingTopupPaise: z.int(),
+  isSmsEnabled: z.boolean(),
+});
+export type ParentOverview = z.infer<typeof parentOverviewSchema>;
+
+/** Everything that the home screen shows. All but `phone` is empty before joining a family. */
+export const meSchema = z.object({
+  phone: z.string(),
+  user: userSchema.nullable(),
+  account: accountSchema.nullable(),
+  parentOverview: parentOverviewSchema.nullable(),
+  childOverview: childOverviewSchema.nullable(),
+  /** Counted up to 100. */
+  unreadNotificationCount: z.int(),
+  /** The newest ten, from which the app raises alerts. */
+  unreadNotifications: z.array(notificationSchema),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const deletionCheckSchema = z.object({
+  /** What still prevents the deletion, in the user's words. */
+  blockers: z.array(z.string()),
+});
+export type DeletionCheck = z.infer<typeof deletionCheckSchema>;

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import {parseTypedDate} from '../rules/dates';
+import {parseGrams} from '../rules/metals';
+import {parseRupees, type ParsedDecimal} from '../rules/money';
+
+// Forms pipe these into the request schemas, so each rule is declared once.
+
+function createDecimalTextSchema(
+  parseText: (text: string) => ParsedDecimal,
+): z.ZodType<number, string> {
+  return z.string().transform((text, context) => {
+    const result = parseText(text);
+    if (!result.isValid) {
+      context.addIssue(result.message);
+      return z.NEVER;
+    }
+    return result.value;
+  });
+}
+
+export const rupeesTextSchema = createDecimalTextSchema(parseRupees);
+export const gramsTextSchema = createDecimalTextSchema(parseGrams);
+
+export const dateTextSchema = z.string().transform((text, context) => {
+  const date = parseTypedDate(text);
+  if (date === null || !/^(19|20)/.test(date)) {
+    context.addIssue('Enter a real date as DD/MM/YYYY');
+    return z.NEVER;
+  }
+  return date;
+});
