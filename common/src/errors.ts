@@ -33,6 +33,7 @@ export const ERROR_STATUSES = {
   over_daily_limit: 422,
   card_closed: 422,
   card_not_issued: 422,
+  task_not_started: 422,
   deletion_blocked: 422,
   too_many_requests: 429,
   otp_attempts_exceeded: 429,

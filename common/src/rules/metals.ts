@@ -1,4 +1,4 @@
-import type {MetalPrice, TradeSide} from '../schemas/metals';
+import type {MetalOrder, MetalPrice, TradeSide} from '../schemas/metals';
 import {multiplyAndDivide, type Rounding} from './arithmetic';
 import {
   formatRupees,
@@ -16,12 +16,6 @@ const MILLIGRAMS_PER_GRAM = 1_000;
 const MAX_ROUNDING_LOSS_PAISE = 1_00;
 
 export type Prices = Pick<MetalPrice, 'buyPerGramPaise' | 'sellPerGramPaise'>;
-
-/** An order's size: `value` is in paise or in milligrams, as `unit` says. */
-export interface TradeSize {
-  unit: 'paise' | 'milligrams';
-  value: number;
-}
 
 export interface TradeAmounts {
   milligrams: number;
@@ -42,29 +36,31 @@ export function getMetalValuePaise(
   );
 }
 
-function getMilligrams({unit, value}: TradeSize, perGramPaise: number): number {
-  return unit === 'milligrams'
-    ? value
-    : multiplyAndDivide(value, MILLIGRAMS_PER_GRAM, perGramPaise, 'down');
+function getMilligrams(
+  {sizeUnit, size}: Pick<MetalOrder, 'sizeUnit' | 'size'>,
+  perGramPaise: number,
+): number {
+  return sizeUnit === 'milligrams'
+    ? size
+    : multiplyAndDivide(size, MILLIGRAMS_PER_GRAM, perGramPaise, 'down');
 }
 
 export function calculateTrade(
-  side: TradeSide,
-  size: TradeSize,
+  order: MetalOrder,
   prices: Prices,
 ): TradeAmounts {
-  if (side === 'sell') {
-    const milligrams = getMilligrams(size, prices.sellPerGramPaise);
+  if (order.side === 'sell') {
+    const milligrams = getMilligrams(order, prices.sellPerGramPaise);
     return {
       milligrams,
       amountPaise: getMetalValuePaise(milligrams, prices.sellPerGramPaise),
       gstPaise: 0,
     };
   }
-  const milligrams = getMilligrams(size, prices.buyPerGramPaise);
+  const milligrams = getMilligrams(order, prices.buyPerGramPaise);
   const amountPaise =
-    size.unit === 'paise'
-      ? size.value
+    order.sizeUnit === 'paise'
+      ? order.size
       : getMetalValuePaise(milligrams, prices.buyPerGramPaise);
   return {
     milligrams,
@@ -116,7 +112,7 @@ export function suggestPurchasePaise(
   buyPerGramPaise: number,
 ): number | null {
   const milligrams = getMilligrams(
-    {unit: 'paise', value: amountPaise},
+    {sizeUnit: 'paise', size: amountPaise},
     buyPerGramPaise,
   );
   const lowerPaise = getMetalValuePaise(milligrams, buyPerGramPaise, 'up');

@@ -19,7 +19,12 @@ export function getFirstOccurrenceDate(dueTime: string, now: Date): string {
   return getTaskDeadline(today, dueTime) > now ? today : addDays(today, 1);
 }
 
-/** Returns the end of the day after `rejectedAt`. */
-export function getResubmissionDeadline(rejectedAt: Date): Date {
-  return getIndiaInstant(addDays(getIndiaDate(rejectedAt), 2));
+/** Returns the end of the day after `rejectedAt`, or the task's own deadline if that is later. */
+export function getResubmissionDeadline(
+  task: {occurrenceDate: string; dueTime: string},
+  rejectedAt: Date,
+): Date {
+  const endOfNextDay = getIndiaInstant(addDays(getIndiaDate(rejectedAt), 2));
+  const deadline = getTaskDeadline(task.occurrenceDate, task.dueTime);
+  return deadline > endOfNextDay ? deadline : endOfNextDay;
 }

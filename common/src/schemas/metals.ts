@@ -101,7 +101,7 @@ export const metalTradePageSchema = createPageSchema(metalTradeSchema);
 
 export const tradeQuerySchema = pageQuerySchema.extend(userQuerySchema.shape);
 export const operationsTradeQuerySchema = pageQuerySchema.extend({
-  status: tradeStatusSchema.optional(),
+  status: tradeStatusSchema.default('pending'),
 });
 export const tradeSettlementSchema = z.object({
   status: tradeStatusSchema.exclude(['pending']),

@@ -33,7 +33,7 @@ function defineKinds<const Kind extends string, Values extends z.ZodRawShape>(
   return z.object({
     ...envelopeSchema.shape,
     kind: z.literal(kinds),
-    values: z.strictObject(values).strip(),
+    values: z.object(values),
   });
 }
 

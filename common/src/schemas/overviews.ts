@@ -21,15 +21,16 @@ export const childSummarySchema = z.object({
   limits: limitsSchema,
   allowance: allowanceSchema.nullable(),
   weekTotals: totalsSchema,
+  spendableTodayPaise: z.int(),
 });
 export type ChildSummary = z.infer<typeof childSummarySchema>;
 
 /** What Child Home and Child Detail show. */
 export const childOverviewSchema = childSummarySchema.extend({
-  spendableTodayPaise: z.int(),
+  parentName: z.string(),
   /** Null until the issuer has issued the card. */
   cardLastFour: z.string().nullable(),
-  latestAllowanceRun: allowanceRunSchema.nullable(),
+  latestAllowanceRun: allowanceRunSchema.omit({skipReason: true}).nullable(),
   savingsJars: z.array(savingsJarSchema),
   taskSummary: taskSummarySchema,
   moneyRequests: z.array(moneyRequestSchema),

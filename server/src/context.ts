@@ -1,0 +1,38 @@
+import type {FastifyBaseLogger} from 'fastify';
+import type {Database} from './database/createDatabase';
+import type {CardIssuer} from './gateways/cardIssuer';
+import type {PaymentGateway} from './gateways/paymentGateway';
+import type {SmsGateway} from './gateways/smsGateway';
+import type {EventBus} from './modules/events/eventBus';
+
+export interface Clock {
+  getTime(): Date;
+}
+
+export interface ServerConfig {
+  /** The address of `database`, for the connection that listens for events. */
+  databaseUrl: string;
+  /** The key of the hashes of one-time codes and phone numbers. */
+  hashSecret: string;
+  operationsToken: string;
+  /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  /** The limit for one IP address on each route that needs no token. */
+  publicRequestsPerMinute: number;
+  logLevel: string;
+  logStream?: {write(line: string): void};
+}
+
+export interface ServerDependencies {
+  database: Database;
+  clock: Clock;
+  smsGateway: SmsGateway;
+  paymentGateway: PaymentGateway;
+  cardIssuer: CardIssuer;
+  config: ServerConfig;
+}
+
+export interface ServerContext extends ServerDependencies {
+  eventBus: EventBus;
+  logger: FastifyBaseLogger;
+}

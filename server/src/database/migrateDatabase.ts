@@ -1,0 +1,41 @@
+import {Migrator, sql, type Migration} from 'kysely';
+import type {Database} from './createDatabase';
+import {FAMILIES_SQL} from './migrations/001_families';
+import {LEDGER_SQL} from './migrations/002_ledger';
+import {NOTIFICATIONS_SQL} from './migrations/003_notifications';
+import {ALLOWANCES_SQL} from './migrations/004_allowances';
+import {TASKS_SQL} from './migrations/005_tasks';
+import {CARDS_SQL} from './migrations/006_cards';
+import {METALS_SQL} from './migrations/007_metals';
+import {QUIZZES_SQL} from './migrations/008_quizzes';
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+// A released migration never changes. Append a new one.
+const MIGRATIONS = {
+  '001_families': createMigration(FAMILIES_SQL),
+  '002_ledger': createMigration(LEDGER_SQL),
+  '003_notifications': createMigration(NOTIFICATIONS_SQL),
+  '004_allowances': createMigration(ALLOWANCES_SQL),
+  '005_tasks': createMigration(TASKS_SQL),
+  '006_cards': createMigration(CARDS_SQL),
+  '007_metals': createMigration(METALS_SQL),
+  '008_quizzes': createMigration(QUIZZES_SQL),
+};
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: {getMigrations: async () => MIGRATIONS},
+  });
+  const {error} = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,296 @@
+import type {
+  AccountStatus,
+  BudgetChange,
+  CardEventResult,
+  Category,
+  Channel,
+  DeclineCode,
+  LedgerKind,
+  LedgerStatus,
+  Limits,
+  Metal,
+  MetalOrder,
+  NewQuiz,
+  NotificationContent,
+  JarIcon,
+  RequestStatus,
+  Role,
+  SkipReason,
+  TaskRepeat,
+  TaskStatus,
+  TradeSide,
+  TradeStatus,
+} from '@potli/common';
+import type {Generated, JSONColumnType} from 'kysely';
+
+export type AccountType = 'parent_wallet' | 'child_account' | 'savings_jar';
+
+export type SystemAccount =
+  | 'topup_funding'
+  | 'card_settlement'
+  | 'card_losses'
+  | 'metal_provider'
+  | 'gst';
+
+/** `sequence` is the order of insertion. */
+interface SequencedRow {
+  id: Generated<string>;
+  sequence: Generated<number>;
+}
+
+/** A child's request that waits for the parent. */
+interface RequestRow {
+  id: Generated<string>;
+  childUserId: string;
+  status: RequestStatus;
+  createdAt: Date;
+}
+
+interface TaskFields extends SequencedRow {
+  familyId: string;
+  childUserId: string;
+  title: string;
+  rewardPaise: number;
+  repeat: TaskRepeat;
+  dueTime: string;
+  /** Since this date there has been an occurrence every day. */
+  seriesStartOn: string;
+}
+
+export interface Tables {
+  families: {
+    id: string;
+    name: string | null;
+    ownerUserId: string;
+    createdAt: Date;
+  };
+  users: SequencedRow & {
+    familyId: string;
+    role: Role;
+    name: string;
+    dob: string;
+    phone: string | null;
+    isSmsEnabled: Generated<boolean>;
+    quizRewardPaise: Generated<number>;
+    createdAt: Date;
+  };
+  accounts: {
+    id: Generated<string>;
+    familyId: string;
+    /** Null for a jar, and after the user is deleted. */
+    userId: string | null;
+    type: AccountType;
+    balancePaise: Generated<number>;
+    status: Generated<AccountStatus>;
+  };
+  spendingLimits: Limits;
+  /** A jar shares its `id` with its account. */
+  savingsJars: SequencedRow & {
+    childUserId: string;
+    goalName: string;
+    icon: JarIcon;
+    targetPaise: number | null;
+    isPrimary: Generated<boolean>;
+    reachedAt: Date | null;
+    closedAt: Date | null;
+  };
+  invites: {
+    id: Generated<string>;
+    code: string;
+    familyId: string;
+    childName: string;
+    childDob: string;
+    childUserId: string | null;
+    consentedAt: Date;
+    expiresAt: Date;
+    usedAt: Date | null;
+  };
+  otpCodes: {
+    phoneHash: Buffer;
+    codeHash: Buffer;
+    attemptCount: number;
+    expiresAt: Date;
+  };
+  rateLimitEvents: {key: string; createdAt: Date};
+  sessions: {
+    id: Generated<string>;
+    phone: string;
+    lastUsedTokenId: string | null;
+    refreshedAt: Date;
+  };
+  sessionTokens: {
+    id: Generated<string>;
+    sessionId: string;
+    previousTokenId: string | null;
+    accessTokenHash: Buffer;
+    refreshTokenHash: Buffer;
+    createdAt: Date;
+  };
+  feedback: SequencedRow & {
+    userId: string;
+    topic: string;
+    message: string;
+    createdAt: Date;
+  };
+  ledgerTransactions: SequencedRow & {
+    familyId: string;
+    kind: LedgerKind;
+    status: LedgerStatus;
+    amountPaise: number;
+    childUserId: string | null;
+    /** The accounts whose histories list the transaction. */
+    walletAccountId: string | null;
+    childAccountId: string | null;
+    jarAccountId: string | null;
+    note: string | null;
+    merchantName: string | null;
+    channel: Channel | null;
+    category: Category | null;
+    declineCode: DeclineCode | null;
+    refundedTransactionId: string | null;
+    createdAt: Date;
+  };
+  ledgerEntries: {
+    transactionId: string;
+    sequence: Generated<number>;
+    accountId: string | null;
+    systemAccount: SystemAccount | null;
+    amountPaise: number;
+    balanceAfterPaise: number | null;
+    createdAt: Date;
+  };
+  idempotencyRecords: {
+    userId: string;
+    key: string;
+    status: 'pending' | 'completed' | 'cancelled';
+    requestHash: Buffer | null;
+    statusCode: number | null;
+    bodyJson: string | null;
+    createdAt: Date;
+  };
+  topups: {
+    id: string;
+    familyId: string;
+    idempotencyKey: string;
+    amountPaise: number;
+    status: 'pending' | 'succeeded' | 'failed';
+    /** When to ask the gateway for the outcome. */
+    nextAttemptAt: Date | null;
+    createdAt: Date;
+  };
+  moneyRequests: RequestRow & {amountPaise: number; reason: string};
+  notifications: SequencedRow & {
+    userId: string;
+    childUserId: string | null;
+    subjectId: string | null;
+    content: JSONColumnType<NotificationContent>;
+    readAt: Date | null;
+    /** When to send the SMS of an urgent notification. */
+    nextAttemptAt: Date | null;
+    smsSentAt: Date | null;
+    createdAt: Date;
+  };
+  allowances: SequencedRow & {
+    familyId: string;
+    childUserId: string;
+    amountPaise: number;
+    weekday: number;
+    savingsPercent: number;
+    /** Null while the rule is off. */
+    nextRunOn: string | null;
+    lastRunOn: string | null;
+    warningDueAt: Date | null;
+  };
+  allowanceRuns: SequencedRow & {
+    childUserId: string;
+    dueOn: string;
+    amountPaise: number;
+    savingsPaise: number;
+    status: 'paid' | 'skipped';
+    skipReason: SkipReason | null;
+    paidAt: Date | null;
+  };
+  taskDefinitions: TaskFields & {lastOccurrenceOn: string};
+  tasks: TaskFields & {
+    definitionId: string;
+    occurrenceDate: string;
+    status: TaskStatus;
+    rejectReason: string | null;
+    expiresAt: Date | null;
+    submittedAt: Date | null;
+    approvedAt: Date | null;
+  };
+  cards: {
+    id: Generated<string>;
+    familyId: string;
+    accountId: string;
+    childUserId: string;
+    lastFour: string | null;
+    closedAt: Date | null;
+    /** When to ask the issuer to issue or close the card. */
+    nextAttemptAt: Date | null;
+  };
+  cardPayments: {
+    authorizationId: string;
+    transactionId: string;
+    familyId: string;
+    cardId: string;
+    capturedPaise: Generated<number>;
+    /** The part of `capturedPaise` that the child's balance did not cover. */
+    lossPaise: Generated<number>;
+    refundedPaise: Generated<number>;
+    /** Set while the authorized amount is held. */
+    releaseAt: Date | null;
+  };
+  cardEvents: {
+    eventId: string;
+    contentHash: Buffer;
+    result: JSONColumnType<CardEventResult>;
+    createdAt: Date;
+  };
+  budgets: {
+    childUserId: string;
+    plannedPaise: JSONColumnType<BudgetChange['plannedPaise']>;
+  };
+  metalPrices: {
+    quoteId: Generated<string>;
+    sequence: Generated<number>;
+    metal: Metal;
+    buyPerGramPaise: number;
+    sellPerGramPaise: number;
+    publishedAt: Date;
+    validUntil: Date;
+  };
+  metalHoldings: {userId: string; metal: Metal; milligrams: number};
+  /** A trade shares its `id` with its ledger transaction. */
+  metalTrades: SequencedRow & {
+    familyId: string;
+    userId: string;
+    /** The user whose account pays for a purchase or receives a sale. */
+    accountUserId: string;
+    metal: Metal;
+    side: TradeSide;
+    milligrams: number;
+    amountPaise: number;
+    gstPaise: number;
+    quoteId: string;
+    status: TradeStatus;
+    createdAt: Date;
+  };
+  metalRequests: RequestRow & MetalOrder;
+  quizzes: {
+    id: Generated<string>;
+    weekStart: string;
+    title: string;
+    questions: JSONColumnType<NewQuiz['questions']>;
+  };
+  quizAttempts: SequencedRow & {
+    quizId: string;
+    userId: string;
+    answers: number[];
+    score: number;
+    rewardPaise: number;
+    rewardStatus: 'none' | 'paid' | 'pending' | 'rejected';
+    submittedAt: Date;
+  };
+}

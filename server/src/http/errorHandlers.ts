@@ -1,0 +1,61 @@
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {GatewayError} from '../gateways/gatewayRequest';
+import {ApiError} from './ApiError';
+import type {App} from './types';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+
+function convertToApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error instanceof GatewayError) {
+    return new ApiError('service_unavailable', error.message);
+  }
+  const issue = error.validation?.[0];
+  if (issue) {
+    const field =
+      issue.instancePath.slice(1).replaceAll('/', '.') ||
+      error.validationContext;
+    // A `refine` in a schema has the keyword `custom` and a message for the user.
+    return issue.keyword === 'custom'
+      ? new ApiError('invalid_value', `${issue.message}`, {field})
+      : new ApiError('invalid_request', `${field}: ${issue.message}`, {field});
+  }
+  const {statusCode = 500} = error;
+  if (statusCode === 413) {
+    return new ApiError(
+      'request_too_large',
+      'body exceeds the limit of 64 KB',
+      {field: 'body'},
+    );
+  }
+  if (statusCode === 429) {
+    return new ApiError('too_many_requests', error.message);
+  }
+  return statusCode < 500
+    ? new ApiError('invalid_request', error.message)
+    : new ApiError('internal_error', 'internal server error');
+}
+
+export function sendError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const {statusCode, body} = convertToApiError(error);
+  if (statusCode >= 500) {
+    request.log.error({err: error}, 'request failed');
+  }
+  if (body.retryAfterSeconds !== undefined) {
+    reply.header('retry-after', body.retryAfterSeconds);
+  }
+  reply.code(statusCode).send(body);
+}
+
+export function registerErrorHandlers(app: App): void {
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'route not found');
+  });
+}

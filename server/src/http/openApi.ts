@@ -1,0 +1,37 @@
+import swagger from '@fastify/swagger';
+import {errorResponseSchema} from '@potli/common';
+import {jsonSchemaTransform} from 'fastify-type-provider-zod';
+import type {App} from './types';
+
+/** Collects the routes for `app.swagger()`. The document is not served. */
+export async function registerOpenApi(app: App): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: {title: 'Potli API', version: '1.0.0'},
+      components: {
+        securitySchemes: {
+          accessToken: {type: 'http', scheme: 'bearer'},
+          operationsToken: {type: 'http', scheme: 'bearer'},
+        },
+      },
+    },
+    transform: input => {
+      const access = input.route.config?.access;
+      const scheme =
+        access === 'operations' ? 'operationsToken' : 'accessToken';
+      return jsonSchemaTransform({
+        ...input,
+        schema: {
+          ...input.schema,
+          description: `Access: ${access}.`,
+          security: access === 'public' ? [] : [{[scheme]: []}],
+          response: {
+            ...(input.schema.response ?? {}),
+            default: errorResponseSchema,
+          },
+        },
+      });
+    },
+  });
+}
