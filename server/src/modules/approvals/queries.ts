@@ -1,0 +1,40 @@
+import {MAX_PAGE_SIZE, type Approval} from '@potli/common';
+import {sql, type RawBuilder} from 'kysely';
+import {countRows} from '../../database/expressions';
+import {listChildIds, type FamilyScope} from '../families/scope';
+
+function selectApprovals(scope: FamilyScope): RawBuilder<Approval> {
+  const childIds = listChildIds(scope);
+  return sql`(
+    select 'task' as kind, id, child_user_id, submitted_at as created_at, title,
+      reward_paise as amount_paise, null as metal, null as side, null as size_unit, null::bigint as size
+    from tasks where child_user_id = any(${childIds}) and status = 'submitted'
+    union all
+    select 'money_request', id, child_user_id, created_at, reason, amount_paise, null, null, null, null
+    from money_requests where child_user_id = any(${childIds}) and status = 'open'
+    union all
+    select 'quiz_reward', quiz_attempts.id, user_id, submitted_at, title, reward_paise, null, null, null, null
+    from quiz_attempts join quizzes on quizzes.id = quiz_id
+    where user_id = any(${childIds}) and reward_status = 'pending'
+    union all
+    select 'metal_request', id, child_user_id, created_at, null, null, metal, side, size_unit, size
+    from metal_requests where child_user_id = any(${childIds}) and status = 'open'
+  )`;
+}
+
+/** Lists the newest 100 items that wait for the parent. Older ones appear as these are handled. */
+export async function listApprovals(scope: FamilyScope): Promise<Approval[]> {
+  const {rows} =
+    await sql<Approval>`${selectApprovals(scope)} order by created_at desc, id limit ${MAX_PAGE_SIZE}`.execute(
+      scope.database,
+    );
+  return rows;
+}
+
+export async function countApprovals(scope: FamilyScope): Promise<number> {
+  const {rowCount} = await scope.database
+    .selectFrom(selectApprovals(scope).as('approvals'))
+    .select(countRows().as('rowCount'))
+    .executeTakeFirstOrThrow();
+  return rowCount;
+}

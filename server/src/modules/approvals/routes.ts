@@ -1,0 +1,20 @@
+import {approvalPageSchema} from '@potli/common';
+import type {ServerContext} from '../../context';
+import {createSinglePage} from '../../database/pagination';
+import type {App} from '../../http/types';
+import {readFamilyScope} from '../families/scope';
+import {listApprovals} from './queries';
+
+export function registerApprovalRoutes(app: App, context: ServerContext): void {
+  app.get('/approvals', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'List the newest 100 items that wait for the parent',
+      response: {200: approvalPageSchema},
+    },
+    handler: async ({caller}) =>
+      createSinglePage(
+        await listApprovals(await readFamilyScope(context, caller)),
+      ),
+  });
+}

@@ -1,0 +1,76 @@
+import {
+  emptyResponseSchema,
+  MINUTE_MS,
+  otpRequestSchema,
+  otpVerificationSchema,
+  refreshRequestSchema,
+  tokensSchema,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import type {App} from '../../http/types';
+import {requestOtp, verifyOtp} from './otp';
+import {refreshSession, revokeOtherSessions, revokeSession} from './sessions';
+
+export function registerAuthRoutes(app: App, context: ServerContext): void {
+  const rateLimit = {
+    max: context.config.publicRequestsPerMinute,
+    timeWindow: MINUTE_MS,
+  };
+
+  app.post('/auth/otp/request', {
+    config: {access: 'public', rateLimit},
+    schema: {
+      summary: 'Send a one-time code by SMS',
+      body: otpRequestSchema,
+      response: {200: emptyResponseSchema},
+    },
+    handler: async ({body}) => {
+      await requestOtp(context, body.phone);
+      return {};
+    },
+  });
+
+  app.post('/auth/otp/verify', {
+    config: {access: 'public', rateLimit},
+    schema: {
+      summary: 'Exchange a one-time code for tokens',
+      body: otpVerificationSchema,
+      response: {200: tokensSchema},
+    },
+    handler: ({body}) => verifyOtp(context, body),
+  });
+
+  app.post('/auth/refresh', {
+    config: {access: 'public', rateLimit},
+    schema: {
+      summary: 'Rotate a refresh token',
+      body: refreshRequestSchema,
+      response: {200: tokensSchema},
+    },
+    handler: ({body}) => refreshSession(context, body.refreshToken),
+  });
+
+  app.post('/auth/logout', {
+    config: {access: 'session'},
+    schema: {
+      summary: 'Revoke this session',
+      response: {200: emptyResponseSchema},
+    },
+    handler: async ({caller}) => {
+      await revokeSession(context, caller.sessionId);
+      return {};
+    },
+  });
+
+  app.post('/auth/logout-others', {
+    config: {access: 'session'},
+    schema: {
+      summary: "Revoke this number's other sessions",
+      response: {200: emptyResponseSchema},
+    },
+    handler: async ({caller}) => {
+      await revokeOtherSessions(context, caller);
+      return {};
+    },
+  });
+}

@@ -1,0 +1,117 @@
+import type {Account, User} from '@potli/common';
+import type {Insertable} from 'kysely';
+import type {Database} from '../../database/createDatabase';
+import {isAnyOf} from '../../database/expressions';
+import type {Tables} from '../../database/tables';
+import {ApiError, requireFound} from '../../http/ApiError';
+
+export interface Member extends User {
+  account: Account;
+  isSmsEnabled: boolean;
+  quizRewardPaise: number;
+}
+
+export interface ParentAndChild {
+  parent: Member;
+  child: Member;
+}
+
+const ACCOUNT_TYPES = {
+  parent: 'parent_wallet',
+  child: 'child_account',
+} as const;
+
+/** Lists the members of `familyIds` in the order in which they joined. */
+export async function listMembers(
+  database: Database,
+  familyIds: string[],
+): Promise<Member[]> {
+  const rows = await database
+    .selectFrom('users')
+    .innerJoin('accounts', 'accounts.userId', 'users.id')
+    .select([
+      'users.id',
+      'users.familyId',
+      'role',
+      'name',
+      'dob',
+      'phone',
+      'isSmsEnabled',
+      'quizRewardPaise',
+      'createdAt',
+      'accounts.id as accountId',
+      'balancePaise',
+      'status',
+    ])
+    .where(isAnyOf('users.familyId', familyIds))
+    .orderBy('sequence')
+    .execute();
+  return rows.map(({accountId, balancePaise, status, ...user}) => ({
+    ...user,
+    account: {
+      id: accountId,
+      userId: user.id,
+      type: ACCOUNT_TYPES[user.role],
+      balancePaise,
+      status,
+    },
+  }));
+}
+
+export function getParent(members: Member[]): Member {
+  return requireFound(
+    members.find(member => member.role === 'parent'),
+    'parent',
+  );
+}
+
+/** Loads `familyIds` for a batch job. Returns the lookup of a child and their parent. */
+export async function loadChildLookup(
+  database: Database,
+  familyIds: string[],
+): Promise<(childUserId: string) => ParentAndChild> {
+  const members = await listMembers(database, familyIds);
+  const membersById = new Map(members.map(member => [member.id, member]));
+  const parentsByFamilyId = new Map(
+    members
+      .filter(member => member.role === 'parent')
+      .map(parent => [parent.familyId, parent]),
+  );
+  return childUserId => {
+    const child = requireFound(membersById.get(childUserId), 'child');
+    return {
+      child,
+      parent: requireFound(parentsByFamilyId.get(child.familyId), 'parent'),
+    };
+  };
+}
+
+export function createAlreadyInFamilyError(): ApiError {
+  return new ApiError(
+    'already_in_family',
+    'phone already belongs to a family member',
+  );
+}
+
+/** Inserts a user with an empty account. Returns the account's id. */
+export async function insertMember(
+  database: Database,
+  user: Insertable<Tables['users']>,
+): Promise<string> {
+  const insertedUser = await database
+    .insertInto('users')
+    .values(user)
+    .onConflict(conflict => conflict.column('phone').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => createAlreadyInFamilyError());
+  const account = await database
+    .insertInto('accounts')
+    .values({
+      familyId: user.familyId,
+      userId: insertedUser.id,
+      type: ACCOUNT_TYPES[user.role],
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return account.id;
+}

@@ -1,0 +1,121 @@
+import {
+  deletionCheckSchema,
+  emptyResponseSchema,
+  idParamsSchema,
+  idResponseSchema,
+  profileSchema,
+  statusChangeSchema,
+  userQuerySchema,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import type {App} from '../../http/types';
+import {deleteMember, listDeletionBlockers} from './deletion';
+import {
+  getChild,
+  getSelfOrChild,
+  readFamilyScope,
+  runFamilyWrite,
+} from './scope';
+import {createFamily, setChildStatus, updateProfile} from './service';
+
+export function registerFamilyRoutes(app: App, context: ServerContext): void {
+  app.post('/families', {
+    config: {access: 'session'},
+    schema: {
+      summary: 'Create a family with the caller as its parent',
+      body: profileSchema,
+      response: {200: idResponseSchema},
+    },
+    handler: ({caller, body}) => createFamily(context, caller, body),
+  });
+
+  app.put('/me', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Correct the parent's details",
+      body: profileSchema,
+      response: {200: profileSchema},
+    },
+    handler: async ({caller, body}) => {
+      await runFamilyWrite(context, caller, scope =>
+        updateProfile(scope, scope.parent, body),
+      );
+      return body;
+    },
+  });
+
+  app.put('/children/:id', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Correct a child's details",
+      params: idParamsSchema,
+      body: profileSchema,
+      response: {200: profileSchema},
+    },
+    handler: async ({caller, params, body}) => {
+      await runFamilyWrite(context, caller, scope =>
+        updateProfile(scope, getChild(scope, params.id), body),
+      );
+      return body;
+    },
+  });
+
+  app.put('/children/:id/status', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Freeze or unfreeze a child's account",
+      params: idParamsSchema,
+      body: statusChangeSchema,
+      response: {200: statusChangeSchema},
+    },
+    handler: async ({caller, params, body}) => {
+      await runFamilyWrite(context, caller, scope =>
+        setChildStatus(scope, params.id, body.status),
+      );
+      return body;
+    },
+  });
+
+  app.get('/deletion-check', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'List what prevents deleting a member',
+      querystring: userQuerySchema,
+      response: {200: deletionCheckSchema},
+    },
+    handler: async ({caller, query}) => {
+      const scope = await readFamilyScope(context, caller);
+      return {
+        blockers: await listDeletionBlockers(
+          scope,
+          getSelfOrChild(scope, query.userId),
+        ),
+      };
+    },
+  });
+
+  app.delete('/children/:id', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Delete a child's account",
+      params: idParamsSchema,
+      response: {200: emptyResponseSchema},
+    },
+    handler: async ({caller, params}) => {
+      await deleteMember(context, caller, scope => getChild(scope, params.id));
+      return {};
+    },
+  });
+
+  app.delete('/me', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Delete the parent's account",
+      response: {200: emptyResponseSchema},
+    },
+    handler: async ({caller}) => {
+      await deleteMember(context, caller, scope => scope.parent);
+      return {};
+    },
+  });
+}

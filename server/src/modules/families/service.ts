@@ -1,0 +1,96 @@
+import {randomUUID} from 'node:crypto';
+import {
+  getAgeError,
+  getIndiaDate,
+  type AccountStatus,
+  type Profile,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import {requireValid} from '../../http/ApiError';
+import type {Caller} from '../auth/sessions';
+import {createNotifications} from '../notifications/service';
+import {insertMember, type Member} from './members';
+import {getChild, type FamilyScope} from './scope';
+
+export async function createFamily(
+  context: ServerContext,
+  {phone}: Caller,
+  {name, dob}: Profile,
+): Promise<{id: string}> {
+  const createdAt = context.clock.getTime();
+  requireValid('dob', getAgeError('parent', dob, getIndiaDate(createdAt)));
+  const familyId = randomUUID();
+  const userId = randomUUID();
+  await context.database.transaction().execute(async database => {
+    await database
+      .insertInto('families')
+      .values({id: familyId, name, ownerUserId: userId, createdAt})
+      .execute();
+    await insertMember(database, {
+      id: userId,
+      familyId,
+      role: 'parent',
+      name,
+      dob,
+      phone,
+      createdAt,
+    });
+  });
+  return {id: familyId};
+}
+
+export async function updateProfile(
+  {database, now}: FamilyScope,
+  member: Member,
+  {name, dob}: Profile,
+): Promise<void> {
+  // A child who has turned 18 since joining keeps the account.
+  const wasEligible =
+    dob === member.dob ||
+    getAgeError(member.role, dob, getIndiaDate(member.createdAt)) === null;
+  if (!wasEligible) {
+    requireValid('dob', getAgeError(member.role, dob, getIndiaDate(now)));
+  }
+  await database
+    .updateTable('users')
+    .set({name, dob})
+    .where('id', '=', member.id)
+    .execute();
+  if (member.role === 'parent') {
+    await database
+      .updateTable('families')
+      .set({name})
+      .where('id', '=', member.familyId)
+      .execute();
+  } else {
+    await database
+      .updateTable('invites')
+      .set({childName: name, childDob: dob})
+      .where('childUserId', '=', member.id)
+      .execute();
+  }
+}
+
+export async function setChildStatus(
+  scope: FamilyScope,
+  childUserId: string,
+  status: AccountStatus,
+): Promise<void> {
+  const child = getChild(scope, childUserId);
+  if (child.account.status === status) {
+    return;
+  }
+  await scope.database
+    .updateTable('accounts')
+    .set({status})
+    .where('id', '=', child.account.id)
+    .execute();
+  await createNotifications(scope, [
+    {
+      recipient: child,
+      child,
+      kind: status === 'frozen' ? 'account_frozen' : 'account_unfrozen',
+      values: {},
+    },
+  ]);
+}

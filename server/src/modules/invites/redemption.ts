@@ -1,0 +1,126 @@
+import {randomUUID} from 'node:crypto';
+import {DEFAULT_LIMITS} from '@potli/common';
+import type {Selectable} from 'kysely';
+import type {ServerContext} from '../../context';
+import type {Tables} from '../../database/tables';
+import {ApiError} from '../../http/ApiError';
+import {consumeRateLimit} from '../auth/rateLimits';
+import type {Caller} from '../auth/sessions';
+import {requestCard} from '../cards/cards';
+import {
+  createQueryContext,
+  runInLockedFamily,
+  type LockedTransaction,
+  type QueryContext,
+} from '../families/locking';
+import {
+  createAlreadyInFamilyError,
+  insertMember,
+  loadChildLookup,
+} from '../families/members';
+import {createNotifications} from '../notifications/service';
+import {insertJar} from '../savings/queries';
+
+type InviteRow = Selectable<Tables['invites']>;
+
+async function getRedeemableInvite(
+  {database, now}: QueryContext,
+  code: string,
+): Promise<InviteRow> {
+  const invite = await database
+    .selectFrom('invites')
+    .selectAll()
+    .where('code', '=', code)
+    .executeTakeFirst();
+  if (!invite) {
+    throw new ApiError(
+      'invite_invalid',
+      "We couldn't find that code. Check it with your parent",
+    );
+  }
+  if (invite.usedAt !== null) {
+    throw new ApiError(
+      'invite_invalid',
+      'This code has already been used. Ask your parent for a new one',
+    );
+  }
+  if (invite.expiresAt <= now) {
+    throw new ApiError(
+      'invite_invalid',
+      'This code has expired. Ask your parent for a new one',
+    );
+  }
+  return invite;
+}
+
+async function createChild(
+  transaction: LockedTransaction,
+  invite: InviteRow,
+  childUserId: string,
+  phone: string,
+): Promise<void> {
+  const {database, now} = transaction;
+  const {familyId} = invite;
+  const accountId = await insertMember(database, {
+    id: childUserId,
+    familyId,
+    role: 'child',
+    name: invite.childName,
+    dob: invite.childDob,
+    phone,
+    createdAt: now,
+  });
+  await database
+    .insertInto('spendingLimits')
+    .values({accountId, ...DEFAULT_LIMITS})
+    .execute();
+  await insertJar(database, familyId, {
+    childUserId,
+    goalName: 'My savings',
+    icon: 'piggy-bank',
+    isPrimary: true,
+  });
+  await requestCard(transaction, {familyId, childUserId, accountId});
+}
+
+export async function redeemInvite(
+  context: ServerContext,
+  {userId, phone}: Caller,
+  code: string,
+): Promise<{id: string}> {
+  if (userId !== null) {
+    throw createAlreadyInFamilyError();
+  }
+  await consumeRateLimit(context, 'invite_redemption', phone);
+  const {familyId} = await getRedeemableInvite(
+    createQueryContext(context),
+    code,
+  );
+
+  return runInLockedFamily(context, familyId, async transaction => {
+    const {database, now} = transaction;
+    const invite = await getRedeemableInvite(transaction, code);
+    const childUserId = invite.childUserId ?? randomUUID();
+    if (invite.childUserId === null) {
+      await createChild(transaction, invite, childUserId, phone);
+    } else {
+      await database
+        .updateTable('users')
+        .set({phone})
+        .where('id', '=', childUserId)
+        .execute();
+    }
+    await database
+      .updateTable('invites')
+      .set({usedAt: now, childUserId})
+      .where('id', '=', invite.id)
+      .execute();
+
+    const getParentAndChild = await loadChildLookup(database, [familyId]);
+    const {parent, child} = getParentAndChild(childUserId);
+    await createNotifications(transaction, [
+      {recipient: parent, child, kind: 'child_joined', values: {phone}},
+    ]);
+    return {id: childUserId};
+  });
+}

@@ -1,0 +1,72 @@
+import {
+  idParamsSchema,
+  idResponseSchema,
+  inviteRedemptionSchema,
+  inviteSchema,
+  newInviteSchema,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import type {App} from '../../http/types';
+import {runFamilyWrite} from '../families/scope';
+import {redeemInvite} from './redemption';
+import {
+  cancelInvite,
+  createInvite,
+  reinviteChild,
+  renewInvite,
+} from './service';
+
+export function registerInviteRoutes(app: App, context: ServerContext): void {
+  app.post('/invites', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Invite a child',
+      body: newInviteSchema,
+      response: {200: inviteSchema},
+    },
+    handler: ({caller, body}) =>
+      runFamilyWrite(context, caller, scope => createInvite(scope, body)),
+  });
+
+  app.post('/invites/redeem', {
+    config: {access: 'session'},
+    schema: {
+      summary: 'Join a family as a child',
+      body: inviteRedemptionSchema,
+      response: {200: idResponseSchema},
+    },
+    handler: ({caller, body}) => redeemInvite(context, caller, body.code),
+  });
+
+  app.post('/invites/:id/renew', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Replace an unused invite's code",
+      params: idParamsSchema,
+      response: {200: inviteSchema},
+    },
+    handler: ({caller, params}) =>
+      runFamilyWrite(context, caller, scope => renewInvite(scope, params.id)),
+  });
+
+  app.delete('/invites/:id', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Cancel an unused invite',
+      params: idParamsSchema,
+      response: {200: idResponseSchema},
+    },
+    handler: ({caller, params}) =>
+      runFamilyWrite(context, caller, scope => cancelInvite(scope, params.id)),
+  });
+
+  app.post('/children/:id/reinvite', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Unlink a child from their phone and invite them again',
+      params: idParamsSchema,
+      response: {200: inviteSchema},
+    },
+    handler: ({caller, params}) => reinviteChild(context, caller, params.id),
+  });
+}

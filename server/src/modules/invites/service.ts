@@ -1,0 +1,174 @@
+import {randomInt} from 'node:crypto';
+import {
+  addMilliseconds,
+  getAgeError,
+  getIndiaDate,
+  HOUR_MS,
+  INVITE_CODE_LENGTH,
+  MAX_PAGE_SIZE,
+  type Invite,
+  type NewInvite,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import {ApiError, requireFound, requireValid} from '../../http/ApiError';
+import {deletePhoneSessions, type Caller} from '../auth/sessions';
+import {closeCard, requestCard} from '../cards/cards';
+import {getChild, runFamilyWrite, type FamilyScope} from '../families/scope';
+
+const INVITE_LIFETIME_MS = 48 * HOUR_MS;
+const MAX_CHILD_COUNT = 10;
+// Omits 0 and O, and 1, I and L, which look alike.
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const INVITE_COLUMNS = [
+  'id',
+  'code',
+  'childName',
+  'childUserId',
+  'expiresAt',
+] as const;
+
+function generateCode(now: Date): {code: string; expiresAt: Date} {
+  const characters = Array.from(
+    {length: INVITE_CODE_LENGTH},
+    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
+  );
+  return {
+    code: characters.join(''),
+    expiresAt: addMilliseconds(now, INVITE_LIFETIME_MS),
+  };
+}
+
+/** Includes expired invites, which the parent can renew. */
+export function listUnusedInvites({
+  database,
+  parent,
+}: FamilyScope): Promise<Invite[]> {
+  return database
+    .selectFrom('invites')
+    .select(INVITE_COLUMNS)
+    .where('familyId', '=', parent.familyId)
+    .where('usedAt', 'is', null)
+    .orderBy('expiresAt', 'desc')
+    .limit(MAX_PAGE_SIZE)
+    .execute();
+}
+
+async function getUnusedInvite(
+  scope: FamilyScope,
+  inviteId: string,
+): Promise<Invite> {
+  const invites = await listUnusedInvites(scope);
+  return requireFound(
+    invites.find(invite => invite.id === inviteId),
+    'invite',
+  );
+}
+
+async function requireChildCapacity(scope: FamilyScope): Promise<void> {
+  const invites = await listUnusedInvites(scope);
+  const openInvites = invites.filter(
+    invite => invite.childUserId === null && invite.expiresAt > scope.now,
+  );
+  if (scope.children.length + openInvites.length >= MAX_CHILD_COUNT) {
+    throw new ApiError(
+      'count_limit_reached',
+      `A family can have up to ${MAX_CHILD_COUNT} children and open invites`,
+    );
+  }
+}
+
+function insertInvite(
+  {database, parent, now}: FamilyScope,
+  child: {childName: string; childDob: string; childUserId?: string},
+): Promise<Invite> {
+  return database
+    .insertInto('invites')
+    .values({
+      ...child,
+      ...generateCode(now),
+      familyId: parent.familyId,
+      consentedAt: now,
+    })
+    .returning(INVITE_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function createInvite(
+  scope: FamilyScope,
+  {childName, childDob}: NewInvite,
+): Promise<Invite> {
+  requireValid(
+    'childDob',
+    getAgeError('child', childDob, getIndiaDate(scope.now)),
+  );
+  await requireChildCapacity(scope);
+  return insertInvite(scope, {childName, childDob});
+}
+
+/** Replaces the code, so the previous one stops working. */
+export async function renewInvite(
+  scope: FamilyScope,
+  inviteId: string,
+): Promise<Invite> {
+  const invite = await getUnusedInvite(scope, inviteId);
+  if (invite.childUserId === null && invite.expiresAt <= scope.now) {
+    await requireChildCapacity(scope);
+  }
+  return scope.database
+    .updateTable('invites')
+    .set(generateCode(scope.now))
+    .where('id', '=', invite.id)
+    .returning(INVITE_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function cancelInvite(
+  scope: FamilyScope,
+  inviteId: string,
+): Promise<{id: string}> {
+  const {id} = await getUnusedInvite(scope, inviteId);
+  await scope.database.deleteFrom('invites').where('id', '=', id).execute();
+  return {id};
+}
+
+/** Signs a child out everywhere, unlinks their number, replaces their card and issues a new code. */
+export async function reinviteChild(
+  context: ServerContext,
+  caller: Caller,
+  childUserId: string,
+): Promise<Invite> {
+  const {invite, sessionIds} = await runFamilyWrite(
+    context,
+    caller,
+    async scope => {
+      const {database} = scope;
+      const child = getChild(scope, childUserId);
+      await database
+        .updateTable('users')
+        .set({phone: null})
+        .where('id', '=', child.id)
+        .execute();
+      await database
+        .deleteFrom('invites')
+        .where('childUserId', '=', child.id)
+        .where('usedAt', 'is', null)
+        .execute();
+      await closeCard(scope, child.account.id);
+      await requestCard(scope, {
+        familyId: child.familyId,
+        childUserId,
+        accountId: child.account.id,
+      });
+      return {
+        invite: await insertInvite(scope, {
+          childName: child.name,
+          childDob: child.dob,
+          childUserId,
+        }),
+        sessionIds: await deletePhoneSessions(database, child.phone),
+      };
+    },
+  );
+  context.eventBus.publish(sessionIds);
+  return invite;
+}

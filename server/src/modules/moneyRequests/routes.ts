@@ -1,0 +1,76 @@
+import {
+  idempotencyHeadersSchema,
+  idParamsSchema,
+  moneyRequestSchema,
+  newMoneyRequestSchema,
+  requestRejectionSchema,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import {sendMoneyWrite} from '../../http/moneyWrite';
+import type {App} from '../../http/types';
+import {runFamilyWrite} from '../families/scope';
+import {
+  approveMoneyRequest,
+  cancelMoneyRequest,
+  createMoneyRequest,
+  rejectMoneyRequest,
+} from './service';
+
+const response = {200: moneyRequestSchema};
+
+export function registerMoneyRequestRoutes(
+  app: App,
+  context: ServerContext,
+): void {
+  app.post('/money-requests', {
+    config: {access: 'child'},
+    schema: {
+      summary: 'Ask the parent for money',
+      body: newMoneyRequestSchema,
+      response,
+    },
+    handler: ({caller, body}) =>
+      runFamilyWrite(context, caller, scope => createMoneyRequest(scope, body)),
+  });
+
+  app.post('/money-requests/:id/cancel', {
+    config: {access: 'child'},
+    schema: {
+      summary: 'Cancel a money request',
+      params: idParamsSchema,
+      response,
+    },
+    handler: ({caller, params}) =>
+      runFamilyWrite(context, caller, scope =>
+        cancelMoneyRequest(scope, params.id),
+      ),
+  });
+
+  app.post('/money-requests/:id/approve', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Approve a money request and send the money',
+      headers: idempotencyHeadersSchema,
+      params: idParamsSchema,
+      response,
+    },
+    handler: ({params}, reply) =>
+      sendMoneyWrite(context, reply, scope =>
+        approveMoneyRequest(scope, params.id),
+      ),
+  });
+
+  app.post('/money-requests/:id/reject', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Reject a money request',
+      params: idParamsSchema,
+      body: requestRejectionSchema,
+      response,
+    },
+    handler: ({caller, params, body}) =>
+      runFamilyWrite(context, caller, scope =>
+        rejectMoneyRequest(scope, params.id, body.reason),
+      ),
+  });
+}

@@ -1,0 +1,106 @@
+import type {MoneyRequest, NewMoneyRequest, RequestStatus} from '@potli/common';
+import type {Database} from '../../database/createDatabase';
+import {isAnyOf} from '../../database/expressions';
+import {requireFound} from '../../http/ApiError';
+import {closeRequest, requireRequestCapacity} from '../approvals/requests';
+import {getChild, listChildIds, type FamilyScope} from '../families/scope';
+import {createNotifications} from '../notifications/service';
+import {createTransfer} from '../transfers/service';
+
+export function listOpenMoneyRequests(
+  database: Database,
+  childUserId: string,
+): Promise<MoneyRequest[]> {
+  return database
+    .selectFrom('moneyRequests')
+    .selectAll()
+    .where('childUserId', '=', childUserId)
+    .where('status', '=', 'open')
+    .orderBy('createdAt', 'desc')
+    .execute();
+}
+
+export async function createMoneyRequest(
+  scope: FamilyScope,
+  {amountPaise, reason}: NewMoneyRequest,
+): Promise<MoneyRequest> {
+  const {database, member: child, parent, now} = scope;
+  await requireRequestCapacity(scope);
+  const request = await database
+    .insertInto('moneyRequests')
+    .values({
+      childUserId: child.id,
+      amountPaise,
+      reason,
+      status: 'open',
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await createNotifications(scope, [
+    {
+      recipient: parent,
+      child,
+      subjectId: request.id,
+      kind: 'money_requested',
+      values: {amountPaise, reason},
+    },
+  ]);
+  return request;
+}
+
+async function closeMoneyRequest(
+  scope: FamilyScope,
+  requestId: string,
+  status: RequestStatus,
+): Promise<MoneyRequest> {
+  const request = requireFound(
+    await scope.database
+      .selectFrom('moneyRequests')
+      .selectAll()
+      .where('id', '=', requestId)
+      .where(isAnyOf('childUserId', listChildIds(scope)))
+      .executeTakeFirst(),
+    'money request',
+  );
+  await closeRequest(scope, 'moneyRequests', request, status);
+  return {...request, status};
+}
+
+export function cancelMoneyRequest(
+  scope: FamilyScope,
+  requestId: string,
+): Promise<MoneyRequest> {
+  return closeMoneyRequest(scope, requestId, 'cancelled');
+}
+
+export async function approveMoneyRequest(
+  scope: FamilyScope,
+  requestId: string,
+): Promise<MoneyRequest> {
+  const request = await closeMoneyRequest(scope, requestId, 'approved');
+  await createTransfer(scope, 'to_child', {
+    childUserId: request.childUserId,
+    amountPaise: request.amountPaise,
+    note: request.reason,
+  });
+  return request;
+}
+
+export async function rejectMoneyRequest(
+  scope: FamilyScope,
+  requestId: string,
+  reason: string | undefined,
+): Promise<MoneyRequest> {
+  const request = await closeMoneyRequest(scope, requestId, 'rejected');
+  const child = getChild(scope, request.childUserId);
+  await createNotifications(scope, [
+    {
+      recipient: child,
+      child,
+      kind: 'money_request_rejected',
+      values: {amountPaise: request.amountPaise, reason: reason || null},
+    },
+  ]);
+  return request;
+}

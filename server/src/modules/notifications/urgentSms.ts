@@ -1,0 +1,99 @@
+import {
+  addMilliseconds,
+  DAY_MS,
+  formatDate,
+  formatRupeeDigits,
+  getIndiaDate,
+  getIndiaInstant,
+  type NotificationContent,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import {countRows} from '../../database/expressions';
+import {runGatewayAttempts} from '../../jobs/gatewayAttempts';
+import type {QueryContext} from '../families/locking';
+
+const MAX_DAILY_SMS_COUNT = 5;
+const MAX_SMS_AGE_MS = DAY_MS;
+
+/** Returns null for a kind that is not urgent. "Rs" keeps the text in the 7-bit alphabet. */
+function composeSms(
+  content: NotificationContent,
+  childName: string | null,
+): string | null {
+  switch (content.kind) {
+    case 'money_requested':
+      return `${childName} is asking for Rs ${formatRupeeDigits(content.values.amountPaise)}. Open Potli to answer.`;
+    case 'allowance_shortfall':
+      return `Your Potli wallet is Rs ${formatRupeeDigits(content.values.shortfallPaise)} short for ${formatDate(content.values.dueOn, 'dddd')}'s pocket money. Add money before 6 am.`;
+    case 'allowance_skipped':
+      return `${childName}'s Rs ${formatRupeeDigits(content.values.amountPaise)} pocket money was skipped. Open Potli to pay it.`;
+    default:
+      return null;
+  }
+}
+
+export function isUrgent(content: NotificationContent): boolean {
+  return composeSms(content, null) !== null;
+}
+
+/** Counts the SMS against the daily limit and returns it, or returns null if none should be sent. */
+async function reserveSms(
+  {database, now}: QueryContext,
+  id: string,
+): Promise<{phone: string; text: string} | null> {
+  // Locking the recipient serializes the daily count.
+  const notification = await database
+    .selectFrom('notifications')
+    .innerJoin('users', 'users.id', 'notifications.userId')
+    .leftJoin('users as children', 'children.id', 'notifications.childUserId')
+    .select(['userId', 'content', 'users.phone', 'children.name as childName'])
+    .where('notifications.id', '=', id)
+    .where('readAt', 'is', null)
+    .where(
+      'notifications.createdAt',
+      '>',
+      addMilliseconds(now, -MAX_SMS_AGE_MS),
+    )
+    .where('users.isSmsEnabled', '=', true)
+    .forNoKeyUpdate('users')
+    .executeTakeFirst();
+  const text =
+    notification && composeSms(notification.content, notification.childName);
+  if (!notification?.phone || !text) {
+    return null;
+  }
+  const {sentCount} = await database
+    .selectFrom('notifications')
+    .select(countRows().as('sentCount'))
+    .where('userId', '=', notification.userId)
+    .where('smsSentAt', '>=', getIndiaInstant(getIndiaDate(now)))
+    .where('id', '!=', id)
+    .executeTakeFirstOrThrow();
+  if (sentCount >= MAX_DAILY_SMS_COUNT) {
+    return null;
+  }
+  await database
+    .updateTable('notifications')
+    .set({smsSentAt: now})
+    .where('id', '=', id)
+    .execute();
+  return {phone: notification.phone, text};
+}
+
+export function sendUrgentSms(context: ServerContext): Promise<void> {
+  return runGatewayAttempts(context, 'notifications', async id => {
+    const sms = await context.database
+      .transaction()
+      .execute(database =>
+        reserveSms({database, now: context.clock.getTime()}, id),
+      );
+    if (sms) {
+      await context.smsGateway.sendSms(sms.phone, sms.text);
+    }
+    await context.database
+      .updateTable('notifications')
+      .set({nextAttemptAt: null})
+      .where('id', '=', id)
+      .execute();
+  });
+}

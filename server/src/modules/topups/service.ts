@@ -1,0 +1,202 @@
+import {randomUUID} from 'node:crypto';
+import {
+  addMilliseconds,
+  formatRupees,
+  MAX_WALLET_PAISE,
+  SECOND_MS,
+  type NewTopup,
+  type Topup,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import type {Database} from '../../database/createDatabase';
+import {sumColumn} from '../../database/expressions';
+import {GATEWAY_TIMEOUT_MS} from '../../gateways/gatewayRequest';
+import type {ChargeResult} from '../../gateways/paymentGateway';
+import {ApiError} from '../../http/ApiError';
+import {runGatewayAttempts} from '../../jobs/gatewayAttempts';
+import {runInLockedFamily} from '../families/locking';
+import {getParent, listMembers, type Member} from '../families/members';
+import type {FamilyScope} from '../families/scope';
+import {
+  getStoredResponse,
+  runIdempotentWrite,
+  storeResponse,
+  type IdempotentRequest,
+  type StoredResponse,
+} from '../idempotency/service';
+import {
+  postLedgerTransactions,
+  type NewTransaction,
+} from '../ledger/postLedgerTransactions';
+import {createNotifications} from '../notifications/service';
+
+// Resolving cancels a charge that has not arrived, so it waits out the first call.
+const RESOLUTION_DELAY_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
+
+function buildResponse(
+  id: string,
+  status: Topup['status'] | 'failed',
+): StoredResponse {
+  if (status === 'failed') {
+    const {statusCode, body} = new ApiError(
+      'payment_failed',
+      'Payment not completed, nothing was charged',
+    );
+    return {statusCode, bodyJson: JSON.stringify(body)};
+  }
+  return {
+    statusCode: status === 'pending' ? 202 : 200,
+    bodyJson: JSON.stringify({id, status} satisfies Topup),
+  };
+}
+
+export function buildTopupTransaction(
+  id: string,
+  {familyId, account}: Member,
+  amountPaise: number,
+): NewTransaction {
+  return {
+    id,
+    familyId,
+    kind: 'topup',
+    status: 'posted',
+    amountPaise: Math.abs(amountPaise),
+    entries: [
+      {systemAccount: 'topup_funding', amountPaise: -amountPaise},
+      {account, amountPaise},
+    ],
+  };
+}
+
+export async function sumPendingTopups(
+  database: Database,
+  familyId: string,
+): Promise<number> {
+  const {totalPaise} = await database
+    .selectFrom('topups')
+    .select(sumColumn('amountPaise').as('totalPaise'))
+    .where('familyId', '=', familyId)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return totalPaise;
+}
+
+async function requireWalletCapacity(
+  {database, parent}: FamilyScope,
+  amountPaise: number,
+): Promise<void> {
+  const pendingPaise = await sumPendingTopups(database, parent.familyId);
+  if (
+    parent.account.balancePaise + pendingPaise + amountPaise >
+    MAX_WALLET_PAISE
+  ) {
+    throw new ApiError(
+      'wallet_limit_exceeded',
+      `Your wallet can hold up to ${formatRupees(MAX_WALLET_PAISE)}`,
+    );
+  }
+}
+
+/** Records a charge's outcome once, however many callers report it. */
+async function settleTopup(
+  context: ServerContext,
+  id: string,
+  charge: ChargeResult,
+  options: {shouldNotify: boolean},
+): Promise<void> {
+  if (charge.status === 'pending') {
+    return;
+  }
+  const status = charge.status === 'succeeded' ? 'succeeded' : 'failed';
+  const {familyId, amountPaise, idempotencyKey} = await context.database
+    .selectFrom('topups')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+
+  await runInLockedFamily(context, familyId, async transaction => {
+    const {database} = transaction;
+    const {numUpdatedRows} = await database
+      .updateTable('topups')
+      .set({status, nextAttemptAt: null})
+      .where('id', '=', id)
+      .where('status', '=', 'pending')
+      .executeTakeFirst();
+    if (numUpdatedRows === 0n) {
+      return;
+    }
+    const parent = getParent(await listMembers(database, [familyId]));
+    if (status === 'succeeded') {
+      await postLedgerTransactions(transaction, [
+        buildTopupTransaction(id, parent, amountPaise),
+      ]);
+    }
+    await storeResponse(
+      database,
+      {userId: parent.id, key: idempotencyKey},
+      'completed',
+      buildResponse(id, status),
+    );
+    if (options.shouldNotify) {
+      await createNotifications(transaction, [
+        {recipient: parent, kind: `topup_${status}`, values: {amountPaise}},
+      ]);
+    }
+  });
+}
+
+/** Commits the top-up as pending, charges the card with no lock held, then commits the outcome. */
+export async function createTopup(
+  context: ServerContext,
+  request: IdempotentRequest,
+  {amountPaise, card}: NewTopup,
+): Promise<StoredResponse> {
+  const id = randomUUID();
+  const {response, isReplay} = await runIdempotentWrite(
+    context,
+    request,
+    'pending',
+    async scope => {
+      await requireWalletCapacity(scope, amountPaise);
+      await scope.database
+        .insertInto('topups')
+        .values({
+          id,
+          familyId: scope.parent.familyId,
+          idempotencyKey: request.key,
+          amountPaise,
+          status: 'pending',
+          nextAttemptAt: addMilliseconds(scope.now, RESOLUTION_DELAY_MS),
+          createdAt: scope.now,
+        })
+        .execute();
+      return buildResponse(id, 'pending');
+    },
+  );
+  if (isReplay) {
+    return response;
+  }
+
+  try {
+    const charge = await context.paymentGateway.createCharge({
+      reference: id,
+      amountPaise,
+      card,
+    });
+    await settleTopup(context, id, charge, {shouldNotify: false});
+  } catch (error) {
+    context.logger.warn({err: error, topupId: id}, 'top-up stays pending');
+  }
+  return getStoredResponse(context.database, request);
+}
+
+export function resolvePendingTopups(context: ServerContext): Promise<void> {
+  return runGatewayAttempts(context, 'topups', async id => {
+    await settleTopup(
+      context,
+      id,
+      await context.paymentGateway.resolveCharge(id),
+      {shouldNotify: true},
+    );
+  });
+}

@@ -1,0 +1,49 @@
+import type {NewTransfer, Transfer} from '@potli/common';
+import {getChild, type FamilyScope} from '../families/scope';
+import {buildMovement, requireBalance} from '../ledger/movements';
+import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
+import {createNotifications} from '../notifications/service';
+
+export type TransferDirection = 'to_child' | 'to_wallet';
+
+export async function createTransfer(
+  scope: FamilyScope,
+  direction: TransferDirection,
+  transfer: NewTransfer,
+): Promise<Transfer> {
+  const {childUserId, amountPaise} = transfer;
+  const note = transfer.note || null;
+  const child = getChild(scope, childUserId);
+  const wallet = scope.parent.account;
+  const isToChild = direction === 'to_child';
+  const [source, destination] = isToChild
+    ? [wallet, child.account]
+    : [child.account, wallet];
+
+  requireBalance(source, amountPaise);
+  const transaction = buildMovement(source, destination, {
+    kind: 'transfer',
+    child,
+    amountPaise,
+    note,
+  });
+  await postLedgerTransactions(scope, [transaction]);
+  await createNotifications(scope, [
+    {
+      recipient: child,
+      child,
+      kind: isToChild ? 'transfer_received' : 'transfer_returned',
+      values: {transactionId: transaction.id, amountPaise, note},
+    },
+  ]);
+
+  const childChangePaise = isToChild ? amountPaise : -amountPaise;
+  return {
+    id: transaction.id,
+    childUserId,
+    amountPaise,
+    walletBalancePaise: wallet.balancePaise - childChangePaise,
+    childBalancePaise: child.account.balancePaise + childChangePaise,
+    createdAt: scope.now,
+  };
+}
