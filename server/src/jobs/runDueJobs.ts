@@ -1,0 +1,39 @@
+import type {ServerContext} from '../context';
+import {payDueAllowances, warnOfShortfalls} from '../modules/allowances/jobs';
+import {pruneExpiredCredentials} from '../modules/auth/jobs';
+import {
+  releaseOldAuthorizations,
+  syncCardsWithIssuer,
+} from '../modules/cards/jobs';
+import {failStaleTrades} from '../modules/metals/settlement';
+import {sendUrgentSms} from '../modules/notifications/urgentSms';
+import {
+  createDailyOccurrences,
+  expireOverdueTasks,
+} from '../modules/tasks/jobs';
+import {resolvePendingTopups} from '../modules/topups/service';
+
+// Money that returns to a wallet arrives before the allowances that need it.
+const JOBS = [
+  resolvePendingTopups,
+  failStaleTrades,
+  releaseOldAuthorizations,
+  payDueAllowances,
+  warnOfShortfalls,
+  createDailyOccurrences,
+  expireOverdueTasks,
+  syncCardsWithIssuer,
+  sendUrgentSms,
+  pruneExpiredCredentials,
+];
+
+/** Runs all work that is due by the clock. Safe to run concurrently and repeatedly. */
+export async function runDueJobs(context: ServerContext): Promise<void> {
+  for (const runJob of JOBS) {
+    try {
+      await runJob(context);
+    } catch (error) {
+      context.logger.error({err: error, job: runJob.name}, 'job failed');
+    }
+  }
+}

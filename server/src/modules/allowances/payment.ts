@@ -1,0 +1,65 @@
+import type {AllowanceRun} from '@potli/common';
+import {requireFound} from '../../http/ApiError';
+import type {LockedTransaction} from '../families/locking';
+import type {ParentAndChild} from '../families/members';
+import {buildMovement} from '../ledger/movements';
+import {
+  postLedgerTransactions,
+  type NewTransaction,
+} from '../ledger/postLedgerTransactions';
+import {
+  createNotifications,
+  type NewNotification,
+} from '../notifications/service';
+import {recordReachedGoals} from '../savings/goals';
+import {getPrimaryJarAccounts} from '../savings/queries';
+
+export interface FamilyRun extends ParentAndChild {
+  run: AllowanceRun;
+}
+
+/** Pays runs that the wallets cover, and moves each savings share to the child's primary jar. */
+export async function payRuns(
+  transaction: LockedTransaction,
+  familyRuns: FamilyRun[],
+): Promise<void> {
+  const savingRuns = familyRuns.filter(({run}) => run.savingsPaise > 0);
+  const jarAccounts = await getPrimaryJarAccounts(
+    transaction.database,
+    savingRuns.map(({child}) => child.id),
+  );
+
+  const ledgerTransactions: NewTransaction[] = [];
+  const notifications: NewNotification[] = [];
+  for (const {run, parent, child} of familyRuns) {
+    const {amountPaise, savingsPaise} = run;
+    const payment = buildMovement(parent.account, child.account, {
+      kind: 'allowance',
+      child,
+      amountPaise,
+    });
+    ledgerTransactions.push(payment);
+    if (savingsPaise > 0) {
+      const jarAccount = requireFound(jarAccounts.get(child.id), 'primary jar');
+      ledgerTransactions.push(
+        buildMovement(child.account, jarAccount, {
+          kind: 'jar_move',
+          child,
+          amountPaise: savingsPaise,
+        }),
+      );
+    }
+    for (const recipient of [parent, child]) {
+      notifications.push({
+        recipient,
+        child,
+        kind: 'allowance_paid',
+        values: {transactionId: payment.id, amountPaise, savingsPaise},
+      });
+    }
+  }
+
+  await postLedgerTransactions(transaction, ledgerTransactions);
+  await createNotifications(transaction, notifications);
+  await recordReachedGoals(transaction, savingRuns);
+}

@@ -1,0 +1,153 @@
+import {randomUUID} from 'node:crypto';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getLatestDueDate,
+  getSavingsSharePaise,
+  listRunDates,
+  type AllowanceRun,
+  type SkipReason,
+} from '@potli/common';
+import {sql, type Selectable} from 'kysely';
+import {isAnyOf} from '../../database/expressions';
+import {insertRows} from '../../database/insertRows';
+import type {Tables} from '../../database/tables';
+import type {LockedTransaction} from '../families/locking';
+import {loadChildLookup} from '../families/members';
+import {
+  createNotifications,
+  type NewNotification,
+} from '../notifications/service';
+import {payRuns, type FamilyRun} from './payment';
+import {getWarningInstant} from './queries';
+
+type AllowanceRow = Selectable<Tables['allowances']>;
+
+function buildRun(
+  rule: AllowanceRow,
+  dueOn: string,
+  skipReason: SkipReason | null,
+  now: Date,
+): AllowanceRun {
+  return {
+    id: randomUUID(),
+    childUserId: rule.childUserId,
+    dueOn,
+    amountPaise: rule.amountPaise,
+    savingsPaise: getSavingsSharePaise(rule.amountPaise, rule.savingsPercent),
+    status: skipReason ? 'skipped' : 'paid',
+    skipReason,
+    paidAt: skipReason ? null : now,
+  };
+}
+
+/** The child's notification omits the reason, which would disclose the wallet's balance. */
+function buildSkipNotifications({
+  run,
+  parent,
+  child,
+}: FamilyRun): NewNotification[] {
+  const {amountPaise, dueOn, skipReason} = run;
+  if (skipReason === null) {
+    return [];
+  }
+  return [
+    {
+      recipient: parent,
+      child,
+      subjectId: run.id,
+      kind: 'allowance_skipped',
+      values: {amountPaise, dueOn, skipReason},
+    },
+    {
+      recipient: child,
+      child,
+      kind: 'allowance_delayed',
+      values: {amountPaise, dueOn},
+    },
+  ];
+}
+
+/** Moves each rule to the week after its latest run. `runs` are in date order. */
+async function advanceRules(
+  {database}: LockedTransaction,
+  runs: AllowanceRun[],
+): Promise<void> {
+  const lastRunDates = new Map(runs.map(run => [run.childUserId, run.dueOn]));
+  const nextRunDates = [...lastRunDates.values()].map(date =>
+    addDays(date, DAYS_PER_WEEK),
+  );
+  await sql`
+    update allowances
+    set last_run_on = schedule.last_run_on,
+      next_run_on = schedule.next_run_on,
+      warning_due_at = schedule.warning_due_at
+    from unnest(
+      ${[...lastRunDates.keys()]}::uuid[],
+      ${[...lastRunDates.values()]}::date[],
+      ${nextRunDates}::date[],
+      ${nextRunDates.map(getWarningInstant)}::timestamptz[]
+    ) as schedule (child_user_id, last_run_on, next_run_on, warning_due_at)
+    where allowances.child_user_id = schedule.child_user_id
+  `.execute(database);
+}
+
+/**
+ * Records every due run of the locked `familyIds`, the oldest rule first. A
+ * rule's latest due run is paid whole if the wallet covers it; earlier ones,
+ * missed in downtime, are skipped.
+ */
+export async function processDueRuns(
+  transaction: LockedTransaction,
+  familyIds: string[],
+): Promise<void> {
+  const {database, now} = transaction;
+  const latestDueDate = getLatestDueDate(now);
+  const rules = await database
+    .selectFrom('allowances')
+    .selectAll()
+    .where(isAnyOf('familyId', familyIds))
+    .where('nextRunOn', '<=', latestDueDate)
+    .orderBy('sequence')
+    .$narrowType<{nextRunOn: string}>()
+    .execute();
+  if (rules.length === 0) {
+    return;
+  }
+
+  const getParentAndChild = await loadChildLookup(database, familyIds);
+  const walletBalances = new Map<string, number>();
+  const familyRuns: FamilyRun[] = [];
+  for (const rule of rules) {
+    const {parent, child} = getParentAndChild(rule.childUserId);
+    const walletBalancePaise =
+      walletBalances.get(parent.id) ?? parent.account.balancePaise;
+    const isCovered = walletBalancePaise >= rule.amountPaise;
+    if (isCovered) {
+      walletBalances.set(parent.id, walletBalancePaise - rule.amountPaise);
+    }
+    const latestSkipReason = isCovered ? null : 'insufficient_balance';
+    const dueDates = listRunDates(rule.nextRunOn, latestDueDate);
+    for (const dueOn of dueDates) {
+      const skipReason =
+        dueOn === dueDates.at(-1) ? latestSkipReason : 'downtime';
+      familyRuns.push({
+        run: buildRun(rule, dueOn, skipReason, now),
+        parent,
+        child,
+      });
+    }
+  }
+
+  const runs = familyRuns.map(({run}) => run);
+  await insertRows(database, 'allowanceRuns', runs);
+  await advanceRules(transaction, runs);
+  await createNotifications(
+    transaction,
+    familyRuns.flatMap(buildSkipNotifications),
+  );
+  await payRuns(
+    transaction,
+    familyRuns.filter(({run}) => run.status === 'paid'),
+  );
+}

@@ -1,0 +1,39 @@
+import {isAnyOf} from '../../database/expressions';
+import type {LockedTransaction} from '../families/locking';
+import type {ParentAndChild} from '../families/members';
+import {
+  createNotifications,
+  type NewNotification,
+} from '../notifications/service';
+
+/** Tells child and parent, once per target, about each of the children's jars that has reached it. */
+export async function recordReachedGoals(
+  transaction: LockedTransaction,
+  owners: ParentAndChild[],
+): Promise<void> {
+  const childIds = owners.map(({child}) => child.id);
+  const jars = await transaction.database
+    .updateTable('savingsJars')
+    .from('accounts')
+    .set({reachedAt: transaction.now})
+    .whereRef('accounts.id', '=', 'savingsJars.id')
+    .where(isAnyOf('childUserId', childIds))
+    .where('reachedAt', 'is', null)
+    .whereRef('balancePaise', '>=', 'targetPaise')
+    .returning(['savingsJars.id', 'childUserId', 'goalName'])
+    .execute();
+
+  const notifications: NewNotification[] = [];
+  for (const {parent, child} of owners) {
+    for (const jar of jars.filter(
+      ({childUserId}) => childUserId === child.id,
+    )) {
+      const values = {savingsJarId: jar.id, goalName: jar.goalName};
+      notifications.push(
+        {recipient: child, child, kind: 'jar_goal_reached', values},
+        {recipient: parent, child, kind: 'jar_goal_reached', values},
+      );
+    }
+  }
+  await createNotifications(transaction, notifications);
+}

@@ -1,0 +1,126 @@
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getIndiaDate,
+  getIndiaInstant,
+  getSavingsSharePaise,
+  SAVINGS_AVERAGE_WEEK_COUNT,
+  type SavingsJar,
+} from '@potli/common';
+import {sql, type Insertable} from 'kysely';
+import type {Database} from '../../database/createDatabase';
+import {isAnyOf} from '../../database/expressions';
+import type {Tables} from '../../database/tables';
+import {requireFound} from '../../http/ApiError';
+import type {QueryContext} from '../families/locking';
+import type {Member} from '../families/members';
+import {getChild, listChildIds, type FamilyScope} from '../families/scope';
+import {selectNetAmount} from '../ledger/activity';
+import type {CustomerAccount} from '../ledger/postLedgerTransactions';
+
+export interface OwnedJar extends SavingsJar {
+  child: Member;
+  account: CustomerAccount;
+}
+
+/** Inserts a jar with its account. Returns their id. */
+export async function insertJar(
+  database: Database,
+  familyId: string,
+  jar: Insertable<Tables['savingsJars']>,
+): Promise<string> {
+  const {id} = await database
+    .insertInto('accounts')
+    .values({familyId, type: 'savings_jar'})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await database
+    .insertInto('savingsJars')
+    .values({...jar, id})
+    .execute();
+  return id;
+}
+
+/** Lists a child's open jars, the primary one first. */
+export async function listJars(
+  {database, now}: QueryContext,
+  child: Member,
+): Promise<SavingsJar[]> {
+  const firstDate = addDays(
+    getIndiaDate(now),
+    1 - SAVINGS_AVERAGE_WEEK_COUNT * DAYS_PER_WEEK,
+  );
+  const rows = await database
+    .selectFrom('savingsJars')
+    .innerJoin('accounts', 'accounts.id', 'savingsJars.id')
+    .leftJoin('allowances', join =>
+      join
+        .onRef('allowances.childUserId', '=', 'savingsJars.childUserId')
+        .on('nextRunOn', 'is not', null)
+        .on('isPrimary', 'is', true),
+    )
+    .select([
+      'savingsJars.id',
+      'goalName',
+      'icon',
+      'targetPaise',
+      'isPrimary',
+      'balancePaise',
+      'allowances.amountPaise',
+      'savingsPercent',
+      sql<number>`(
+        select coalesce(sum(${selectNetAmount('jarAccountId')}), 0)::bigint
+        from ledger_transactions
+        where jar_account_id = savings_jars.id and created_at >= ${getIndiaInstant(firstDate)}
+      )`.as('recentNetDepositsPaise'),
+    ])
+    .where('savingsJars.childUserId', '=', child.id)
+    .where('closedAt', 'is', null)
+    .orderBy('isPrimary', 'desc')
+    .orderBy('savingsJars.sequence')
+    .execute();
+  return rows.map(({amountPaise, savingsPercent, ...jar}) => ({
+    ...jar,
+    childAccountId: child.account.id,
+    allowanceSharePaise: getSavingsSharePaise(
+      amountPaise ?? 0,
+      savingsPercent ?? 0,
+    ),
+  }));
+}
+
+/** Returns an open jar that the caller may see, or throws a 404. */
+export async function getJar(
+  scope: FamilyScope,
+  jarId: string,
+): Promise<OwnedJar> {
+  const row = await scope.database
+    .selectFrom('savingsJars')
+    .select('childUserId')
+    .where('id', '=', jarId)
+    .where(isAnyOf('childUserId', listChildIds(scope)))
+    .executeTakeFirst();
+  const child = getChild(scope, requireFound(row, 'savings jar').childUserId);
+  const jar = (await listJars(scope, child)).find(({id}) => id === jarId);
+  return {
+    ...requireFound(jar, 'savings jar'),
+    child,
+    account: {id: jarId, type: 'savings_jar'},
+  };
+}
+
+/** Returns each child's primary jar account, by the child's user id. */
+export async function getPrimaryJarAccounts(
+  database: Database,
+  childUserIds: string[],
+): Promise<Map<string, CustomerAccount>> {
+  const jars = await database
+    .selectFrom('savingsJars')
+    .select(['id', 'childUserId'])
+    .where(isAnyOf('childUserId', childUserIds))
+    .where('isPrimary', 'is', true)
+    .execute();
+  return new Map(
+    jars.map(({id, childUserId}) => [childUserId, {id, type: 'savings_jar'}]),
+  );
+}

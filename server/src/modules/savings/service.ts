@@ -1,0 +1,173 @@
+import {
+  formatRupees,
+  MAX_JAR_COUNT,
+  type JarChange,
+  type NewJar,
+  type SavingsJar,
+} from '@potli/common';
+import {ApiError} from '../../http/ApiError';
+import type {Member} from '../families/members';
+import {getChild, getCounterparty, type FamilyScope} from '../families/scope';
+import {buildMovement, requireBalance} from '../ledger/movements';
+import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
+import {createNotifications} from '../notifications/service';
+import {recordReachedGoals} from './goals';
+import {getJar, insertJar, listJars, type OwnedJar} from './queries';
+
+function notifyOfChange(
+  scope: FamilyScope,
+  {id, goalName, child}: OwnedJar,
+  kind: 'jar_created' | 'jar_updated' | 'jar_closed',
+): Promise<void> {
+  return createNotifications(scope, [
+    {
+      recipient: getCounterparty(scope, child),
+      child,
+      kind,
+      values: {savingsJarId: id, goalName},
+    },
+  ]);
+}
+
+async function postJarMove(
+  scope: FamilyScope,
+  jar: OwnedJar,
+  kind: 'jar_deposited' | 'jar_withdrawn',
+  amountPaise: number,
+): Promise<void> {
+  const {child} = jar;
+  const [source, destination] =
+    kind === 'jar_deposited'
+      ? [child.account, jar.account]
+      : [jar.account, child.account];
+  await postLedgerTransactions(scope, [
+    buildMovement(source, destination, {kind: 'jar_move', child, amountPaise}),
+  ]);
+  await createNotifications(scope, [
+    {
+      recipient: getCounterparty(scope, child),
+      child,
+      kind,
+      values: {savingsJarId: jar.id, goalName: jar.goalName, amountPaise},
+    },
+  ]);
+}
+
+async function setPrimaryJar(
+  {database}: FamilyScope,
+  child: Member,
+  jarId: string,
+): Promise<void> {
+  await database
+    .updateTable('savingsJars')
+    .set({isPrimary: false})
+    .where('childUserId', '=', child.id)
+    .execute();
+  await database
+    .updateTable('savingsJars')
+    .set({isPrimary: true})
+    .where('id', '=', jarId)
+    .execute();
+}
+
+export async function createJar(
+  scope: FamilyScope,
+  {childUserId, goalName, targetPaise, icon = 'piggy-bank', isPrimary}: NewJar,
+): Promise<SavingsJar> {
+  const child = getChild(scope, childUserId);
+  if ((await listJars(scope, child)).length >= MAX_JAR_COUNT) {
+    throw new ApiError(
+      'count_limit_reached',
+      `You can have up to ${MAX_JAR_COUNT} jars. Close one first`,
+    );
+  }
+  const jarId = await insertJar(scope.database, child.familyId, {
+    childUserId: child.id,
+    goalName,
+    targetPaise,
+    icon,
+  });
+  if (isPrimary) {
+    await setPrimaryJar(scope, child, jarId);
+  }
+  const jar = await getJar(scope, jarId);
+  await notifyOfChange(scope, jar, 'jar_created');
+  return jar;
+}
+
+export async function updateJar(
+  scope: FamilyScope,
+  jarId: string,
+  {goalName, targetPaise, icon, isPrimary}: JarChange,
+): Promise<SavingsJar> {
+  const previous = await getJar(scope, jarId);
+  const {child} = previous;
+  // A new target above the balance is a new goal, to be announced when it is reached.
+  const isNewGoal =
+    targetPaise !== previous.targetPaise &&
+    (targetPaise ?? 0) > previous.balancePaise;
+  await scope.database
+    .updateTable('savingsJars')
+    .set({goalName, targetPaise, icon, ...(isNewGoal && {reachedAt: null})})
+    .where('id', '=', jarId)
+    .execute();
+  if (isPrimary) {
+    await setPrimaryJar(scope, child, jarId);
+  }
+  const jar = await getJar(scope, jarId);
+  await notifyOfChange(scope, jar, 'jar_updated');
+  await recordReachedGoals(scope, [{parent: scope.parent, child}]);
+  return jar;
+}
+
+export async function depositIntoJar(
+  scope: FamilyScope,
+  jarId: string,
+  amountPaise: number,
+): Promise<SavingsJar> {
+  const jar = await getJar(scope, jarId);
+  requireBalance(jar.child.account, amountPaise);
+  await postJarMove(scope, jar, 'jar_deposited', amountPaise);
+  await recordReachedGoals(scope, [{parent: scope.parent, child: jar.child}]);
+  return getJar(scope, jarId);
+}
+
+export async function withdrawFromJar(
+  scope: FamilyScope,
+  jarId: string,
+  amountPaise: number,
+): Promise<SavingsJar> {
+  const jar = await getJar(scope, jarId);
+  if (amountPaise > jar.balancePaise) {
+    throw new ApiError(
+      'insufficient_balance',
+      `This jar has only ${formatRupees(jar.balancePaise)}`,
+    );
+  }
+  await postJarMove(scope, jar, 'jar_withdrawn', amountPaise);
+  return getJar(scope, jarId);
+}
+
+/** Closes a jar and returns its money to the child's account. */
+export async function closeJar(
+  scope: FamilyScope,
+  jarId: string,
+): Promise<{id: string}> {
+  const jar = await getJar(scope, jarId);
+  if (jar.isPrimary) {
+    throw new ApiError(
+      'deletion_blocked',
+      'Make another jar the main jar before closing this one',
+    );
+  }
+  if (jar.balancePaise > 0) {
+    await postJarMove(scope, jar, 'jar_withdrawn', jar.balancePaise);
+  }
+  await scope.database
+    .updateTable('savingsJars')
+    .set({closedAt: scope.now})
+    .where('id', '=', jarId)
+    .execute();
+  await notifyOfChange(scope, jar, 'jar_closed');
+  return {id: jarId};
+}

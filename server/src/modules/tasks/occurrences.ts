@@ -1,0 +1,115 @@
+import {getIndiaDate, getResubmissionDeadline, type Task} from '@potli/common';
+import type {Updateable} from 'kysely';
+import {isAnyOf} from '../../database/expressions';
+import type {Tables} from '../../database/tables';
+import {ApiError, requireStatus} from '../../http/ApiError';
+import type {LockedTransaction} from '../families/locking';
+import {getChild, type FamilyScope} from '../families/scope';
+import {payChild} from '../ledger/movements';
+import {
+  createNotifications,
+  markSubjectHandled,
+} from '../notifications/service';
+import {getTask} from './queries';
+
+async function updateTask(
+  scope: FamilyScope,
+  taskId: string,
+  changes: Updateable<Tables['tasks']>,
+): Promise<Task> {
+  await scope.database
+    .updateTable('tasks')
+    .set(changes)
+    .where('id', '=', taskId)
+    .execute();
+  return getTask(scope, taskId);
+}
+
+/** A one-time task stops being active when its occurrence is approved or expires. */
+export async function endOneTimeDefinitions(
+  {database}: LockedTransaction,
+  closedTasks: Pick<Task, 'definitionId' | 'repeat'>[],
+): Promise<void> {
+  const definitionIds = closedTasks
+    .filter(task => task.repeat === 'once')
+    .map(task => task.definitionId);
+  await database
+    .deleteFrom('taskDefinitions')
+    .where(isAnyOf('id', definitionIds))
+    .execute();
+}
+
+export async function submitTask(
+  scope: FamilyScope,
+  taskId: string,
+): Promise<Task> {
+  const {member: child, parent, now} = scope;
+  const task = await getTask(scope, taskId);
+  // The deadline holds even if the expiry job has not run yet.
+  const isOverdue = task.expiresAt !== null && task.expiresAt <= now;
+  requireStatus(isOverdue ? 'expired' : task.status, ['open', 'rejected']);
+  if (task.repeat === 'daily' && task.occurrenceDate > getIndiaDate(now)) {
+    throw new ApiError('task_not_started', 'This task starts tomorrow');
+  }
+  await createNotifications(scope, [
+    {
+      recipient: parent,
+      child,
+      subjectId: taskId,
+      kind: 'task_submitted',
+      values: {title: task.title, amountPaise: task.rewardPaise},
+    },
+  ]);
+  return updateTask(scope, taskId, {
+    status: 'submitted',
+    submittedAt: now,
+    expiresAt: null,
+    rejectReason: null,
+  });
+}
+
+export async function approveTask(
+  scope: FamilyScope,
+  taskId: string,
+): Promise<Task> {
+  const task = await getTask(scope, taskId);
+  requireStatus(task.status, ['submitted']);
+  const {title, rewardPaise: amountPaise} = task;
+  const child = getChild(scope, task.childUserId);
+  await payChild(scope, {kind: 'reward', child, amountPaise, note: title});
+  await endOneTimeDefinitions(scope, [task]);
+  await markSubjectHandled(scope, taskId);
+  await createNotifications(scope, [
+    {
+      recipient: child,
+      child,
+      kind: 'task_approved',
+      values: {title, amountPaise},
+    },
+  ]);
+  return updateTask(scope, taskId, {status: 'approved', approvedAt: scope.now});
+}
+
+export async function rejectTask(
+  scope: FamilyScope,
+  taskId: string,
+  reason: string,
+): Promise<Task> {
+  const task = await getTask(scope, taskId);
+  requireStatus(task.status, ['submitted']);
+  const child = getChild(scope, task.childUserId);
+  await markSubjectHandled(scope, taskId);
+  await createNotifications(scope, [
+    {
+      recipient: child,
+      child,
+      kind: 'task_rejected',
+      values: {title: task.title, reason},
+    },
+  ]);
+  return updateTask(scope, taskId, {
+    status: 'rejected',
+    rejectReason: reason,
+    expiresAt: getResubmissionDeadline(task, scope.now),
+  });
+}

@@ -1,0 +1,133 @@
+import {
+  childQuerySchema,
+  idempotencyHeadersSchema,
+  idParamsSchema,
+  idResponseSchema,
+  newTaskSchema,
+  taskChangeSchema,
+  taskDefinitionPageSchema,
+  taskPageSchema,
+  taskQuerySchema,
+  taskRejectionSchema,
+  taskSchema,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import {createSinglePage} from '../../database/pagination';
+import {sendMoneyWrite} from '../../http/moneyWrite';
+import type {App} from '../../http/types';
+import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
+import {createTask, deleteDefinition, updateDefinition} from './definitions';
+import {approveTask, rejectTask, submitTask} from './occurrences';
+import {listDefinitions, listTasks} from './queries';
+
+export function registerTaskRoutes(app: App, context: ServerContext): void {
+  app.post('/tasks', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Create a task and return its first occurrence',
+      body: newTaskSchema,
+      response: {200: taskSchema},
+    },
+    handler: ({caller, body}) =>
+      runFamilyWrite(context, caller, scope => createTask(scope, body)),
+  });
+
+  app.get('/tasks', {
+    config: {access: 'member'},
+    schema: {
+      summary: "List a child's task occurrences",
+      querystring: taskQuerySchema,
+      response: {200: taskPageSchema},
+    },
+    handler: async ({caller, query}) => {
+      const scope = await readFamilyScope(context, caller);
+      return listTasks(
+        scope.database,
+        getChild(scope, query.childUserId),
+        query,
+      );
+    },
+  });
+
+  app.post('/tasks/:id/submit', {
+    config: {access: 'child'},
+    schema: {
+      summary: 'Mark a task as done',
+      params: idParamsSchema,
+      response: {200: taskSchema},
+    },
+    handler: ({caller, params}) =>
+      runFamilyWrite(context, caller, scope => submitTask(scope, params.id)),
+  });
+
+  app.post('/tasks/:id/approve', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Approve a task and pay its reward',
+      headers: idempotencyHeadersSchema,
+      params: idParamsSchema,
+      response: {200: taskSchema},
+    },
+    handler: ({params}, reply) =>
+      sendMoneyWrite(context, reply, scope => approveTask(scope, params.id)),
+  });
+
+  app.post('/tasks/:id/reject', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Reject a task with a reason',
+      params: idParamsSchema,
+      body: taskRejectionSchema,
+      response: {200: taskSchema},
+    },
+    handler: ({caller, params, body}) =>
+      runFamilyWrite(context, caller, scope =>
+        rejectTask(scope, params.id, body.reason),
+      ),
+  });
+
+  app.get('/task-definitions', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "List a child's active task definitions",
+      querystring: childQuerySchema,
+      response: {200: taskDefinitionPageSchema},
+    },
+    handler: async ({caller, query}) => {
+      const scope = await readFamilyScope(context, caller);
+      return createSinglePage(
+        await listDefinitions(
+          scope.database,
+          getChild(scope, query.childUserId),
+        ),
+      );
+    },
+  });
+
+  app.patch('/task-definitions/:id', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Change a task's open and future occurrences",
+      params: idParamsSchema,
+      body: taskChangeSchema,
+      response: {200: idResponseSchema},
+    },
+    handler: ({caller, params, body}) =>
+      runFamilyWrite(context, caller, scope =>
+        updateDefinition(scope, params.id, body),
+      ),
+  });
+
+  app.delete('/task-definitions/:id', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Delete a task's open and future occurrences",
+      params: idParamsSchema,
+      response: {200: idResponseSchema},
+    },
+    handler: ({caller, params}) =>
+      runFamilyWrite(context, caller, scope =>
+        deleteDefinition(scope, params.id),
+      ),
+  });
+}
