@@ -1,0 +1,67 @@
+import {
+  getIndiaDate,
+  sumBy,
+  type Limits,
+  type LimitsChange,
+  type SpendingState,
+} from '@potli/common';
+import type {Database} from '../../database/createDatabase';
+import type {QueryContext} from '../families/locking';
+import type {Member} from '../families/members';
+import {getChild, type FamilyScope} from '../families/scope';
+import {listDailyActivity, type DailyActivity} from '../ledger/activity';
+import {createNotifications} from '../notifications/service';
+
+export function getLimits(database: Database, child: Member): Promise<Limits> {
+  return database
+    .selectFrom('spendingLimits')
+    .selectAll()
+    .where('accountId', '=', child.account.id)
+    .executeTakeFirstOrThrow();
+}
+
+export async function saveLimits(
+  scope: FamilyScope,
+  {childUserId, ...changes}: LimitsChange,
+): Promise<Limits> {
+  const child = getChild(scope, childUserId);
+  await createNotifications(scope, [
+    {recipient: child, child, kind: 'limits_changed', values: {}},
+  ]);
+  return scope.database
+    .updateTable('spendingLimits')
+    .set(changes)
+    .where('accountId', '=', child.account.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Sums the card payments and metal purchases of `date`. A refund does not restore the cap. */
+export function sumDailyCapUsage(
+  activity: DailyActivity[],
+  date: string,
+): number {
+  return sumBy(activity, row =>
+    row.date === date && (row.kind === 'card_spend' || row.kind === 'metal_buy')
+      ? -row.amountPaise
+      : 0,
+  );
+}
+
+export async function getSpendingState(
+  {database, now}: QueryContext,
+  child: Member,
+): Promise<SpendingState> {
+  const today = getIndiaDate(now);
+  const activity = await listDailyActivity(
+    database,
+    child.account.id,
+    today,
+    today,
+  );
+  return {
+    account: child.account,
+    limits: await getLimits(database, child),
+    dailyCapUsedPaise: sumDailyCapUsage(activity, today),
+  };
+}
