@@ -1,0 +1,112 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import sse from '@fastify/sse';
+import Fastify from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type {ServerContext, ServerDependencies} from './context';
+import {registerAccessControl} from './http/access';
+import {
+  MAX_BODY_BYTES,
+  registerErrorHandlers,
+  sendError,
+} from './http/errorHandlers';
+import {registerHealthRoute} from './http/healthRoute';
+import {createLoggerOptions} from './http/logging';
+import {registerOpenApi} from './http/openApi';
+import type {App} from './http/types';
+import {registerAllowanceRoutes} from './modules/allowances/routes';
+import {registerApprovalRoutes} from './modules/approvals/routes';
+import {registerAuthRoutes} from './modules/auth/routes';
+import {registerCardRoutes} from './modules/cards/routes';
+import {EventBus} from './modules/events/eventBus';
+import {registerEventRoutes} from './modules/events/routes';
+import {registerFamilyRoutes} from './modules/families/routes';
+import {registerFeedbackRoutes} from './modules/feedback/routes';
+import {registerIdempotencyRoutes} from './modules/idempotency/routes';
+import {registerInviteRoutes} from './modules/invites/routes';
+import {registerLedgerRoutes} from './modules/ledger/routes';
+import {registerMetalRoutes} from './modules/metals/routes';
+import {registerMoneyRequestRoutes} from './modules/moneyRequests/routes';
+import {registerNotificationRoutes} from './modules/notifications/routes';
+import {registerOverviewRoutes} from './modules/overviews/routes';
+import {registerQuizRoutes} from './modules/quizzes/routes';
+import {registerSavingsRoutes} from './modules/savings/routes';
+import {registerSpendingRoutes} from './modules/spending/routes';
+import {registerTaskRoutes} from './modules/tasks/routes';
+import {registerTopupRoutes} from './modules/topups/routes';
+import {registerTransferRoutes} from './modules/transfers/routes';
+
+const ROUTE_REGISTRARS = [
+  registerHealthRoute,
+  registerAuthRoutes,
+  registerOverviewRoutes,
+  registerFamilyRoutes,
+  registerInviteRoutes,
+  registerTopupRoutes,
+  registerTransferRoutes,
+  registerIdempotencyRoutes,
+  registerLedgerRoutes,
+  registerMoneyRequestRoutes,
+  registerApprovalRoutes,
+  registerAllowanceRoutes,
+  registerTaskRoutes,
+  registerSavingsRoutes,
+  registerCardRoutes,
+  registerSpendingRoutes,
+  registerMetalRoutes,
+  registerQuizRoutes,
+  registerNotificationRoutes,
+  registerEventRoutes,
+  registerFeedbackRoutes,
+];
+
+export interface Server {
+  app: App;
+  context: ServerContext;
+}
+
+export async function createServer(
+  dependencies: ServerDependencies,
+): Promise<Server> {
+  const {config, database, clock} = dependencies;
+  const app: App = Fastify({
+    logger: createLoggerOptions(config),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: config.trustedProxies,
+    exposeHeadRoutes: false,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  const eventBus = new EventBus(database, config.databaseUrl, app.log);
+  const context: ServerContext = {...dependencies, eventBus, logger: app.log};
+  app.addHook('onReady', () => eventBus.connect());
+  // Closing the bus ends the event streams, which would keep the server open.
+  app.addHook('preClose', () => eventBus.close());
+
+  app.addHook('onSend', async (_request, reply) => {
+    reply.header('x-server-time', clock.getTime().toISOString());
+    reply.header('cache-control', 'no-store');
+    if (!app.server.listening) {
+      // A keep-alive connection would delay shutdown until its idle timeout.
+      reply.header('connection', 'close');
+    }
+  });
+
+  await app.register(helmet);
+  await app.register(rateLimit, {global: false});
+  await app.register(sse, {serializer: String});
+  await registerOpenApi(app);
+  registerErrorHandlers(app);
+  registerAccessControl(app, context);
+  for (const registerRoutes of ROUTE_REGISTRARS) {
+    registerRoutes(app, context);
+  }
+  return {app, context};
+}

@@ -1,0 +1,39 @@
+import type {Feedback, NewFeedback, Page, PageQuery} from '@potli/common';
+import type {ServerContext} from '../../context';
+import type {Database} from '../../database/createDatabase';
+import {fetchPage} from '../../database/pagination';
+import {consumeRateLimit} from '../auth/rateLimits';
+import type {Caller} from '../auth/sessions';
+import {getMembership} from '../families/scope';
+
+export async function createFeedback(
+  context: ServerContext,
+  caller: Caller,
+  feedback: NewFeedback,
+): Promise<{id: string}> {
+  await consumeRateLimit(context, 'feedback', caller.phone);
+  return context.database
+    .insertInto('feedback')
+    .values({
+      ...feedback,
+      userId: getMembership(caller).userId,
+      createdAt: context.clock.getTime(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export function listFeedback(
+  database: Database,
+  query: PageQuery,
+): Promise<Page<Feedback>> {
+  return fetchPage(
+    database
+      .selectFrom('feedback')
+      .innerJoin('users', 'users.id', 'userId')
+      .selectAll('feedback')
+      .select('phone'),
+    'feedback',
+    query,
+  );
+}

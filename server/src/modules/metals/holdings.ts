@@ -1,0 +1,64 @@
+import {
+  getMetalValuePaise,
+  metalSchema,
+  type Metal,
+  type MetalHolding,
+} from '@potli/common';
+import type {Database} from '../../database/createDatabase';
+import type {LockedTransaction, QueryContext} from '../families/locking';
+import {findFreshPrice} from './prices';
+
+export async function getHeldMilligrams(
+  database: Database,
+  userId: string,
+): Promise<Record<Metal, number>> {
+  const rows = await database
+    .selectFrom('metalHoldings')
+    .select(['metal', 'milligrams'])
+    .where('userId', '=', userId)
+    .execute();
+  return {
+    gold: 0,
+    silver: 0,
+    ...Object.fromEntries(rows.map(row => [row.metal, row.milligrams])),
+  };
+}
+
+/** Lists both metals, valued at the sell price. */
+export async function listHoldings(
+  queryContext: QueryContext,
+  userId: string,
+): Promise<MetalHolding[]> {
+  const heldMilligrams = await getHeldMilligrams(queryContext.database, userId);
+  const holdings: MetalHolding[] = [];
+  for (const metal of metalSchema.options) {
+    const milligrams = heldMilligrams[metal];
+    const price = await findFreshPrice(queryContext, metal);
+    holdings.push({
+      userId,
+      metal,
+      milligrams,
+      price,
+      valuePaise:
+        price && getMetalValuePaise(milligrams, price.sellPerGramPaise),
+    });
+  }
+  return holdings;
+}
+
+export async function changeHolding(
+  {database}: LockedTransaction,
+  userId: string,
+  metal: Metal,
+  changeMilligrams: number,
+): Promise<void> {
+  const milligrams =
+    (await getHeldMilligrams(database, userId))[metal] + changeMilligrams;
+  await database
+    .insertInto('metalHoldings')
+    .values({userId, metal, milligrams})
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'metal']).doUpdateSet({milligrams}),
+    )
+    .execute();
+}

@@ -1,0 +1,154 @@
+import {
+  getIndiaDate,
+  needsTradeApproval,
+  type MetalOrder,
+  type MetalRequest,
+  type MetalRequestReceipt,
+  type MetalTrade,
+  type NewMetalTrade,
+  type RequestStatus,
+} from '@potli/common';
+import type {Database} from '../../database/createDatabase';
+import {isAnyOf} from '../../database/expressions';
+import {ApiError, requireFound} from '../../http/ApiError';
+import {closeRequest, requireRequestCapacity} from '../approvals/requests';
+import type {Member} from '../families/members';
+import {getChild, listChildIds, type FamilyScope} from '../families/scope';
+import {createNotifications} from '../notifications/service';
+import {getValidQuote} from './prices';
+import {executeOrder, validateOrder} from './trades';
+
+async function createMetalRequest(
+  scope: FamilyScope,
+  order: MetalOrder,
+): Promise<MetalRequestReceipt> {
+  const {database, member: child, parent, now} = scope;
+  await requireRequestCapacity(scope);
+  const {id} = await database
+    .insertInto('metalRequests')
+    .values({...order, childUserId: child.id, status: 'open', createdAt: now})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await createNotifications(scope, [
+    {
+      recipient: parent,
+      child,
+      subjectId: id,
+      kind: 'metal_requested',
+      values: {...order, reason: null},
+    },
+  ]);
+  return {requestId: id};
+}
+
+/** Trades at once, or asks the parent if the caller is a child under 13. */
+export async function placeOrder(
+  scope: FamilyScope,
+  {quoteId, side, amountPaise = 0, milligrams, childUserId}: NewMetalTrade,
+): Promise<MetalTrade | MetalRequestReceipt> {
+  const {member, now} = scope;
+  const holder = childUserId ? getChild(scope, childUserId) : member;
+  const quote = await getValidQuote(scope, quoteId);
+  const order: MetalOrder = {
+    metal: quote.metal,
+    side,
+    sizeUnit: milligrams ? 'milligrams' : 'paise',
+    size: milligrams ?? amountPaise,
+  };
+  const quotedOrder = {
+    ...order,
+    quote,
+    holder,
+    isChildOrder: member.role === 'child',
+  };
+  if (
+    quotedOrder.isChildOrder &&
+    needsTradeApproval(member.dob, getIndiaDate(now))
+  ) {
+    await validateOrder(scope, quotedOrder);
+    return createMetalRequest(scope, order);
+  }
+  return executeOrder(scope, quotedOrder);
+}
+
+export function listOpenMetalRequests(
+  database: Database,
+  childUserId: string,
+): Promise<MetalRequest[]> {
+  return database
+    .selectFrom('metalRequests')
+    .select(['id', 'metal', 'side', 'sizeUnit', 'size'])
+    .where('childUserId', '=', childUserId)
+    .where('status', '=', 'open')
+    .orderBy('createdAt', 'desc')
+    .execute();
+}
+
+async function closeMetalRequest(
+  scope: FamilyScope,
+  requestId: string,
+  status: RequestStatus,
+): Promise<{order: MetalOrder; child: Member}> {
+  const row = await scope.database
+    .selectFrom('metalRequests')
+    .selectAll()
+    .where('id', '=', requestId)
+    .where(isAnyOf('childUserId', listChildIds(scope)))
+    .executeTakeFirst();
+  const {metal, side, sizeUnit, size, ...request} = requireFound(
+    row,
+    'metal request',
+  );
+  await closeRequest(scope, 'metalRequests', request, status);
+  return {
+    order: {metal, side, sizeUnit, size},
+    child: getChild(scope, request.childUserId),
+  };
+}
+
+export async function approveMetalRequest(
+  scope: FamilyScope,
+  requestId: string,
+  quoteId: string,
+): Promise<MetalTrade> {
+  const {order, child} = await closeMetalRequest(scope, requestId, 'approved');
+  const quote = await getValidQuote(scope, quoteId);
+  if (quote.metal !== order.metal) {
+    throw new ApiError(
+      'invalid_request',
+      `quoteId: expected a ${order.metal} quote`,
+      {field: 'quoteId'},
+    );
+  }
+  return executeOrder(scope, {
+    ...order,
+    quote,
+    holder: child,
+    isChildOrder: true,
+  });
+}
+
+export async function rejectMetalRequest(
+  scope: FamilyScope,
+  requestId: string,
+  reason: string | undefined,
+): Promise<MetalRequestReceipt> {
+  const {order, child} = await closeMetalRequest(scope, requestId, 'rejected');
+  await createNotifications(scope, [
+    {
+      recipient: child,
+      child,
+      kind: 'metal_request_rejected',
+      values: {...order, reason: reason || null},
+    },
+  ]);
+  return {requestId};
+}
+
+export async function cancelMetalRequest(
+  scope: FamilyScope,
+  requestId: string,
+): Promise<MetalRequestReceipt> {
+  await closeMetalRequest(scope, requestId, 'cancelled');
+  return {requestId};
+}

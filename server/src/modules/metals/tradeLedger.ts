@@ -1,0 +1,49 @@
+import {formatGrams, type LedgerStatus} from '@potli/common';
+import type {LockedTransaction} from '../families/locking';
+import type {Member} from '../families/members';
+import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
+import type {TradeRow} from './tradeQueries';
+
+export interface TradeParties {
+  /** The member whose holding changes. */
+  holder: Member;
+  /** The member whose account pays or is paid. */
+  accountOwner: Member;
+}
+
+// The sign is that of the entry on the family's account.
+const POSTINGS = {
+  purchase_held: {status: 'pending', sign: -1},
+  purchase_settled: {status: 'posted', sign: 0},
+  purchase_failed: {status: 'reversed', sign: 1},
+  sale_settled: {status: 'posted', sign: 1},
+} satisfies Record<string, {status: LedgerStatus; sign: number}>;
+
+export function postTradeStep(
+  transaction: LockedTransaction,
+  trade: TradeRow,
+  {holder, accountOwner}: TradeParties,
+  step: keyof typeof POSTINGS,
+): Promise<void> {
+  const {status, sign} = POSTINGS[step];
+  const totalPaise = trade.amountPaise + trade.gstPaise;
+  return postLedgerTransactions(transaction, [
+    {
+      id: trade.id,
+      familyId: trade.familyId,
+      childUserId: holder.role === 'child' ? holder.id : null,
+      kind: `metal_${trade.side}`,
+      status,
+      amountPaise: totalPaise,
+      note: `${formatGrams(trade.milligrams)} of ${trade.metal}`,
+      entries: [
+        {account: accountOwner.account, amountPaise: sign * totalPaise},
+        {
+          systemAccount: 'metal_provider',
+          amountPaise: -sign * trade.amountPaise,
+        },
+        {systemAccount: 'gst', amountPaise: -sign * trade.gstPaise},
+      ],
+    },
+  ]);
+}

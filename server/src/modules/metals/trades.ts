@@ -1,0 +1,121 @@
+import {
+  calculateTrade,
+  DECLINE_REASONS,
+  formatGrams,
+  getDeclineCode,
+  getTradeSizeError,
+  type DeclineCode,
+  type MetalOrder,
+  type MetalPrice,
+  type MetalTrade,
+  type TradeAmounts,
+} from '@potli/common';
+import {ApiError, requireValid} from '../../http/ApiError';
+import {getSpendingState} from '../cards/limits';
+import type {Member} from '../families/members';
+import {getCounterparty, type FamilyScope} from '../families/scope';
+import {requireBalance} from '../ledger/movements';
+import {createNotifications} from '../notifications/service';
+import {changeHolding, getHeldMilligrams} from './holdings';
+import {postTradeStep} from './tradeLedger';
+
+export interface QuotedOrder extends MetalOrder {
+  quote: MetalPrice;
+  holder: Member;
+  /** A child's own order is paid from their account, within their limits. */
+  isChildOrder: boolean;
+}
+
+async function getChildDeclineCode(
+  scope: FamilyScope,
+  {holder, side}: QuotedOrder,
+  totalPaise: number,
+): Promise<DeclineCode | null> {
+  if (side === 'sell') {
+    return holder.account.status === 'frozen' ? 'account_frozen' : null;
+  }
+  return getDeclineCode(
+    await getSpendingState(scope, holder),
+    totalPaise,
+    null,
+  );
+}
+
+/** Returns the order's amounts, or refuses it. */
+export async function validateOrder(
+  scope: FamilyScope,
+  order: QuotedOrder,
+): Promise<TradeAmounts> {
+  const {metal, side, quote, holder} = order;
+  const amounts = calculateTrade(order, quote);
+  const heldMilligrams = (await getHeldMilligrams(scope.database, holder.id))[
+    metal
+  ];
+  if (side === 'sell' && amounts.milligrams > heldMilligrams) {
+    throw new ApiError(
+      'insufficient_holding',
+      `The locker has only ${formatGrams(heldMilligrams)} of ${metal}`,
+    );
+  }
+  requireValid(
+    order.sizeUnit === 'paise' ? 'amountPaise' : 'milligrams',
+    getTradeSizeError(side, amounts, quote, heldMilligrams),
+  );
+
+  const totalPaise = amounts.amountPaise + amounts.gstPaise;
+  const declineCode =
+    order.isChildOrder && (await getChildDeclineCode(scope, order, totalPaise));
+  if (declineCode) {
+    throw new ApiError(declineCode, DECLINE_REASONS[declineCode]);
+  }
+  if (!order.isChildOrder && side === 'buy') {
+    requireBalance(scope.parent.account, totalPaise);
+  }
+  return amounts;
+}
+
+/** Records a pending trade, and takes a purchase's money or a sale's metal. */
+export async function executeOrder(
+  scope: FamilyScope,
+  order: QuotedOrder,
+): Promise<MetalTrade> {
+  const {metal, side, quote, holder} = order;
+  const amounts = await validateOrder(scope, order);
+  const {milligrams} = amounts;
+  // A sale always pays the holder, so a child's metal never becomes wallet money.
+  const accountOwner =
+    side === 'buy' && !order.isChildOrder ? scope.parent : holder;
+  const trade = await scope.database
+    .insertInto('metalTrades')
+    .values({
+      ...amounts,
+      familyId: holder.familyId,
+      userId: holder.id,
+      accountUserId: accountOwner.id,
+      metal,
+      side,
+      quoteId: quote.quoteId,
+      status: 'pending',
+      createdAt: scope.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  if (side === 'buy') {
+    await postTradeStep(scope, trade, {holder, accountOwner}, 'purchase_held');
+  } else {
+    await changeHolding(scope, holder.id, metal, -milligrams);
+  }
+  if (holder.role === 'child') {
+    const amountPaise = trade.amountPaise + trade.gstPaise;
+    await createNotifications(scope, [
+      {
+        recipient: getCounterparty(scope, holder),
+        child: holder,
+        kind: 'metal_traded',
+        values: {metal, side, milligrams, amountPaise},
+      },
+    ]);
+  }
+  return trade;
+}

@@ -1,0 +1,90 @@
+import {
+  getIndiaDate,
+  getWeekStart,
+  type CurrentQuiz,
+  type Page,
+  type PageQuery,
+  type QuizAttempt,
+  type QuizReview,
+} from '@potli/common';
+import type {SelectQueryBuilder} from 'kysely';
+import type {Database} from '../../database/createDatabase';
+import {isAnyOf} from '../../database/expressions';
+import {fetchPage} from '../../database/pagination';
+import type {Tables} from '../../database/tables';
+import {requireFound} from '../../http/ApiError';
+import type {QueryContext} from '../families/locking';
+import type {Member} from '../families/members';
+import {listChildIds, type FamilyScope} from '../families/scope';
+
+function selectAttempts(
+  database: Database,
+): SelectQueryBuilder<Tables, 'quizAttempts' | 'quizzes', QuizAttempt> {
+  return database
+    .selectFrom('quizAttempts')
+    .innerJoin('quizzes', 'quizzes.id', 'quizId')
+    .select([
+      'quizAttempts.id',
+      'quizId',
+      'userId',
+      'title',
+      'weekStart',
+      'answers',
+      'score',
+      'rewardPaise',
+      'rewardStatus',
+      'submittedAt',
+    ]);
+}
+
+/** Returns this week's quiz without its solutions. */
+export async function getCurrentQuiz(
+  {database, now}: QueryContext,
+  child: Member,
+): Promise<CurrentQuiz> {
+  const rewardPerAnswerPaise = child.quizRewardPaise;
+  const quiz = await database
+    .selectFrom('quizzes')
+    .select(['id', 'title', 'questions'])
+    .where('weekStart', '=', getWeekStart(getIndiaDate(now)))
+    .executeTakeFirst();
+  if (!quiz) {
+    return {
+      id: null,
+      title: null,
+      questions: [],
+      rewardPerAnswerPaise,
+      attempt: null,
+    };
+  }
+  const attempt = await selectAttempts(database)
+    .where('quizId', '=', quiz.id)
+    .where('userId', '=', child.id)
+    .executeTakeFirst();
+  const questions = quiz.questions.map(({text, options}) => ({text, options}));
+  return {...quiz, questions, rewardPerAnswerPaise, attempt: attempt ?? null};
+}
+
+export async function getQuizReview(
+  scope: FamilyScope,
+  attemptId: string,
+): Promise<QuizReview> {
+  const review = await selectAttempts(scope.database)
+    .select('questions')
+    .where('quizAttempts.id', '=', attemptId)
+    .where(isAnyOf('userId', listChildIds(scope)))
+    .executeTakeFirst();
+  return requireFound(review, 'quiz attempt');
+}
+
+export function listAttempts(
+  database: Database,
+  child: Member,
+  query: PageQuery,
+): Promise<Page<QuizAttempt>> {
+  return fetchPage(
+    selectAttempts(database).where('userId', '=', child.id),
+    'quizAttempts',
+    query,
+  );
+}

@@ -1,0 +1,129 @@
+import {
+  childQuerySchema,
+  currentQuizSchema,
+  idempotencyHeadersSchema,
+  idParamsSchema,
+  idResponseSchema,
+  newQuizAttemptSchema,
+  newQuizSchema,
+  pageQuerySchema,
+  quizAttemptPageSchema,
+  quizAttemptSchema,
+  quizReviewSchema,
+  quizRewardSchema,
+  requestRejectionSchema,
+} from '@potli/common';
+import type {ServerContext} from '../../context';
+import {sendMoneyWrite} from '../../http/moneyWrite';
+import type {App} from '../../http/types';
+import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
+import {publishQuiz} from './publishing';
+import {getCurrentQuiz, getQuizReview, listAttempts} from './queries';
+import {resolveQuizReward, setQuizReward, submitAttempt} from './service';
+
+export function registerQuizRoutes(app: App, context: ServerContext): void {
+  app.get('/quiz/current', {
+    config: {access: 'child'},
+    schema: {
+      summary: "Get this week's quiz",
+      response: {200: currentQuizSchema},
+    },
+    handler: async ({caller}) => {
+      const scope = await readFamilyScope(context, caller);
+      return getCurrentQuiz(scope, scope.member);
+    },
+  });
+
+  app.post('/quiz/attempts', {
+    config: {access: 'child'},
+    schema: {
+      summary: "Submit the answers to this week's quiz",
+      body: newQuizAttemptSchema,
+      response: {200: quizReviewSchema},
+    },
+    handler: ({caller, body}) =>
+      runFamilyWrite(context, caller, scope => submitAttempt(scope, body)),
+  });
+
+  app.get('/quiz/attempts', {
+    config: {access: 'member'},
+    schema: {
+      summary: "List a child's results",
+      querystring: pageQuerySchema.extend(childQuerySchema.shape),
+      response: {200: quizAttemptPageSchema},
+    },
+    handler: async ({caller, query}) => {
+      const scope = await readFamilyScope(context, caller);
+      return listAttempts(
+        scope.database,
+        getChild(scope, query.childUserId),
+        query,
+      );
+    },
+  });
+
+  app.get('/quiz/attempts/:id', {
+    config: {access: 'member'},
+    schema: {
+      summary: 'Get a result with its solutions',
+      params: idParamsSchema,
+      response: {200: quizReviewSchema},
+    },
+    handler: async ({caller, params}) =>
+      getQuizReview(await readFamilyScope(context, caller), params.id),
+  });
+
+  app.post('/quiz/attempts/:id/approve', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Pay a pending quiz reward',
+      headers: idempotencyHeadersSchema,
+      params: idParamsSchema,
+      response: {200: quizAttemptSchema},
+    },
+    handler: ({params}, reply) =>
+      sendMoneyWrite(context, reply, scope =>
+        resolveQuizReward(scope, params.id, 'paid'),
+      ),
+  });
+
+  app.post('/quiz/attempts/:id/reject', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Reject a pending quiz reward',
+      params: idParamsSchema,
+      body: requestRejectionSchema,
+      response: {200: quizAttemptSchema},
+    },
+    handler: ({caller, params, body}) =>
+      runFamilyWrite(context, caller, scope =>
+        resolveQuizReward(scope, params.id, 'rejected', body.reason),
+      ),
+  });
+
+  app.put('/children/:id/quiz-reward', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Set the reward for each correct answer',
+      params: idParamsSchema,
+      body: quizRewardSchema,
+      response: {200: quizRewardSchema},
+    },
+    handler: async ({caller, params, body}) => {
+      await runFamilyWrite(context, caller, scope =>
+        setQuizReward(scope, params.id, body.rewardPerAnswerPaise),
+      );
+      return body;
+    },
+  });
+
+  app.post('/operations/quizzes', {
+    config: {access: 'operations'},
+    schema: {
+      summary: "Publish a week's quiz",
+      body: newQuizSchema,
+      response: {200: idResponseSchema},
+    },
+    handler: ({body}) => publishQuiz(context.database, body),
+  });
+}
