@@ -1,0 +1,238 @@
+import {
+  addDays,
+  getIndiaDate,
+  getIndiaInstant,
+  type Channel,
+  type Task,
+} from '@potli/common';
+import {runDueJobs} from '../../server/src/jobs/runDueJobs';
+import {requireSuccess} from '../client/ApiClient';
+import type {TestMember} from '../client/testFamilies';
+import type {DevServer} from '../server/createDevServer';
+import {
+  addMoney,
+  approveTasks,
+  buyMetal,
+  getJarPath,
+  submitTasks,
+  takeQuiz,
+  type DemoFamily,
+} from './demoFamily';
+import type {DemoStep} from './demoSteps';
+import {publishPastPrices} from './priceHistory';
+
+interface Routine {
+  weekdays: number[];
+  time: string;
+  /** Runs in every nth week. */
+  weekInterval?: number;
+  /** `variation` is 0 to 3 and changes from day to day. */
+  runAction(variation: number): Promise<unknown>;
+}
+
+export const HISTORY_WEEK_COUNT = 8;
+
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+
+function createPurchase(
+  child: TestMember,
+  merchantName: string,
+  merchantCategoryCode: string,
+  baseRupees: number,
+  channel: Channel = 'in_store',
+): Routine['runAction'] {
+  return variation =>
+    requireSuccess(
+      child.post('/dev/card-spends', {
+        childUserId: child.id,
+        amountPaise: (baseRupees + 10 * variation) * 100,
+        channel,
+        merchantName,
+        merchantCategoryCode,
+      }),
+    );
+}
+
+function createDeposit(
+  child: TestMember,
+  jarIndex: number,
+  baseRupees: number,
+): Routine['runAction'] {
+  return async variation =>
+    requireSuccess(
+      child.post(`${await getJarPath(child, jarIndex)}/deposits`, {
+        amountPaise: (baseRupees + 10 * variation) * 100,
+      }),
+    );
+}
+
+function listRoutines(
+  {context, operator, clock}: DevServer,
+  {parent, teen, tween}: DemoFamily,
+  end: Date,
+): Routine[] {
+  async function tradeMetals(): Promise<void> {
+    await publishPastPrices(operator, clock.getTime(), end);
+    await buyMetal(parent, 'gold', 500_00);
+    await buyMetal(parent, 'gold', 250_00, tween.id);
+    await buyMetal(teen, 'silver', 50_00);
+    await operator.settleTrades();
+  }
+  return [
+    {weekdays: EVERY_DAY, time: '00:00', runAction: () => runDueJobs(context)},
+    {weekdays: [1, 6], time: '06:00', runAction: () => runDueJobs(context)},
+    {weekdays: [1], time: '09:00', runAction: () => operator.publishQuiz()},
+    {
+      weekdays: [1, 2, 3, 4, 5, 7],
+      time: '17:30',
+      runAction: () => submitTasks(teen),
+    },
+    {weekdays: EVERY_DAY, time: '19:10', runAction: () => submitTasks(tween)},
+    {weekdays: EVERY_DAY, time: '21:30', runAction: () => approveTasks(parent)},
+    {
+      weekdays: [7],
+      time: '10:15',
+      weekInterval: 2,
+      runAction: () => addMoney(parent, 2_500_00),
+    },
+    {
+      weekdays: [1, 3],
+      time: '13:05',
+      runAction: createPurchase(teen, 'School canteen', '5814', 25),
+    },
+    {
+      weekdays: [2, 5],
+      time: '16:20',
+      runAction: createPurchase(teen, 'City Metro', '4111', 20),
+    },
+    {
+      weekdays: [4],
+      time: '18:05',
+      weekInterval: 2,
+      runAction: createPurchase(teen, 'Gupta Book Depot', '5942', 85),
+    },
+    {
+      weekdays: [6],
+      time: '15:40',
+      weekInterval: 2,
+      runAction: createPurchase(teen, 'Galaxy Cinema', '7832', 160, 'online'),
+    },
+    {
+      weekdays: [7],
+      time: '20:10',
+      weekInterval: 3,
+      runAction: createPurchase(teen, 'GameZone Store', '5816', 349, 'online'),
+    },
+    {
+      weekdays: [2],
+      time: '16:45',
+      runAction: createPurchase(tween, 'Kulfi Corner', '5451', 20),
+    },
+    {
+      weekdays: [4],
+      time: '17:00',
+      runAction: createPurchase(tween, 'Rainbow Stationers', '5943', 35),
+    },
+    {
+      weekdays: [7],
+      time: '12:30',
+      weekInterval: 2,
+      runAction: createPurchase(tween, 'Little Bazaar', '5331', 60),
+    },
+    {weekdays: [7], time: '18:00', runAction: createDeposit(teen, 0, 40)},
+    {weekdays: [3], time: '20:00', runAction: createDeposit(teen, 1, 20)},
+    {weekdays: [7], time: '18:30', runAction: createDeposit(tween, 0, 90)},
+    {weekdays: [6], time: '11:00', weekInterval: 3, runAction: tradeMetals},
+    {
+      weekdays: [5],
+      time: '07:50',
+      weekInterval: 3,
+      runAction: () =>
+        requireSuccess(
+          parent.post('/transfers', {
+            childUserId: teen.id,
+            amountPaise: 150_00,
+            note: 'For the school trip',
+          }),
+        ),
+    },
+    {
+      weekdays: [7],
+      time: '21:00',
+      runAction: variation => takeQuiz(teen, 5 - (variation % 2)),
+    },
+    {
+      weekdays: [7],
+      time: '21:05',
+      runAction: variation => takeQuiz(tween, 5 - (variation % 3)),
+    },
+  ];
+}
+
+/** Plans the family's routines from the Monday of `start` until `end`. */
+export function planFamilyHistory(
+  server: DevServer,
+  family: DemoFamily,
+  start: Date,
+  end: Date,
+): DemoStep[] {
+  const steps: DemoStep[] = [];
+  for (const {weekdays, time, weekInterval = 1, runAction} of listRoutines(
+    server,
+    family,
+    end,
+  )) {
+    for (
+      let weekIndex = weekInterval - 1;
+      weekIndex <= HISTORY_WEEK_COUNT;
+      weekIndex += weekInterval
+    ) {
+      for (const weekday of weekdays) {
+        const date = addDays(getIndiaDate(start), 7 * weekIndex + weekday - 1);
+        steps.push({
+          instant: getIndiaInstant(date, time),
+          runStep: () => runAction((3 * weekIndex + weekday) % 4),
+        });
+      }
+    }
+  }
+  return steps.filter(({instant}) => instant >= start && instant < end);
+}
+
+/** Clears the old notifications, then leaves the parent something to approve. */
+export async function createOpenItems(
+  {parent, teen, tween}: DemoFamily,
+  today: string,
+): Promise<void> {
+  for (const member of [parent, teen, tween]) {
+    await requireSuccess(member.post('/notifications/read', {}));
+  }
+  const oneTimeTask = {
+    repeat: 'once',
+    occurrenceDate: addDays(today, 2),
+    dueTime: '18:00',
+  };
+  await requireSuccess(
+    parent.post('/tasks', {
+      ...oneTimeTask,
+      childUserId: teen.id,
+      title: 'Wash the car',
+      rewardPaise: 60_00,
+    }),
+  );
+  const task = await requireSuccess(
+    parent.post<Task>('/tasks', {
+      ...oneTimeTask,
+      childUserId: tween.id,
+      title: 'Tidy the bookshelf',
+      rewardPaise: 30_00,
+    }),
+  );
+  await requireSuccess(tween.post(`/tasks/${task.id}/submit`));
+  await requireSuccess(
+    teen.post('/money-requests', {
+      amountPaise: 120_00,
+      reason: 'Chart paper for the science project',
+    }),
+  );
+}

@@ -1,0 +1,39 @@
+import {GatewayError} from '../../server/src/gateways/gatewayRequest';
+import type {
+  ChargeResult,
+  NewCharge,
+  PaymentGateway,
+} from '../../server/src/gateways/paymentGateway';
+import {TEST_CARDS} from '../testCredentials';
+
+/** Charges the test cards that are meant to be charged, and declines every other card. */
+export class FakePaymentGateway implements PaymentGateway {
+  readonly charges = new Map<string, ChargeResult>();
+
+  async createCharge({reference, card}: NewCharge): Promise<ChargeResult> {
+    const isAnswerLost = card.number === TEST_CARDS.timesOut.number;
+    const isCharged =
+      isAnswerLost || card.number === TEST_CARDS.succeeds.number;
+    const result = this.recordOnce(
+      reference,
+      isCharged ? 'succeeded' : 'declined',
+    );
+    if (isAnswerLost) {
+      throw new GatewayError('payment gateway timed out');
+    }
+    return result;
+  }
+
+  async resolveCharge(reference: string): Promise<ChargeResult> {
+    return this.recordOnce(reference, 'cancelled');
+  }
+
+  private recordOnce(
+    reference: string,
+    status: ChargeResult['status'],
+  ): ChargeResult {
+    const result = this.charges.get(reference) ?? {status};
+    this.charges.set(reference, result);
+    return result;
+  }
+}

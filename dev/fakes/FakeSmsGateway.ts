@@ -1,0 +1,26 @@
+import {GatewayError} from '../../server/src/gateways/gatewayRequest';
+import type {SmsGateway} from '../../server/src/gateways/smsGateway';
+
+export interface RecordedSms {
+  phone: string;
+  text: string;
+  /** The one-time code, if the message holds one. */
+  code: string | null;
+}
+
+export class FakeSmsGateway implements SmsGateway {
+  /** The newest first. */
+  readonly messages: RecordedSms[] = [];
+  isAvailable = true;
+
+  async sendSms(phone: string, text: string): Promise<void> {
+    if (!this.isAvailable) {
+      throw new GatewayError('SMS gateway is unavailable');
+    }
+    this.messages.unshift({
+      phone,
+      text,
+      code: /^(\d{6}) is your/.exec(text)?.[1] ?? null,
+    });
+  }
+}

@@ -1,0 +1,88 @@
+import type {ServerConfig} from '../../server/src/context';
+import {createServer, type Server} from '../../server/src/createServer';
+import {createDatabase} from '../../server/src/database/createDatabase';
+import {migrateDatabase} from '../../server/src/database/migrateDatabase';
+import {ApiClient} from '../client/ApiClient';
+import {FakeCardIssuer} from '../fakes/FakeCardIssuer';
+import type {FakeClock} from '../fakes/FakeClock';
+import {FakeOperator} from '../fakes/FakeOperator';
+import {FakePaymentGateway} from '../fakes/FakePaymentGateway';
+import {FakeSmsGateway} from '../fakes/FakeSmsGateway';
+import {DEV_HASH_SECRET, DEV_OPERATIONS_TOKEN} from '../testCredentials';
+import {registerDevRoutes} from './devRoutes';
+import {loadDevState} from './devState';
+
+export interface DevServer extends Server {
+  clock: FakeClock;
+  smsGateway: FakeSmsGateway;
+  paymentGateway: FakePaymentGateway;
+  cardIssuer: FakeCardIssuer;
+  operator: FakeOperator;
+  /** A client that holds the operations token. */
+  operations: ApiClient;
+  /** Returns the server's address. Port 0 takes a free one. */
+  startListening(port?: number, host?: string): Promise<string>;
+  stopServer(): Promise<void>;
+}
+
+export function createFakeGateways(): Pick<
+  DevServer,
+  'smsGateway' | 'paymentGateway' | 'cardIssuer'
+> {
+  return {
+    smsGateway: new FakeSmsGateway(),
+    paymentGateway: new FakePaymentGateway(),
+    cardIssuer: new FakeCardIssuer(),
+  };
+}
+
+export function buildDevConfig(databaseUrl: string): ServerConfig {
+  return {
+    databaseUrl,
+    hashSecret: DEV_HASH_SECRET,
+    operationsToken: DEV_OPERATIONS_TOKEN,
+    trustedProxies: [],
+    publicRequestsPerMinute: 1_000_000,
+    logLevel: 'error',
+  };
+}
+
+/** Creates the real server with fakes for everything outside it, and the /dev routes. */
+export async function createDevServer(
+  databaseUrl: string,
+  clock: FakeClock,
+  configOverrides: Partial<ServerConfig> = {},
+): Promise<DevServer> {
+  const database = createDatabase(databaseUrl);
+  await migrateDatabase(database);
+  const fakes = {clock, ...createFakeGateways()};
+  const config = {...buildDevConfig(databaseUrl), ...configOverrides};
+  const {app, context} = await createServer({database, config, ...fakes});
+
+  // `startListening` sets the client's address.
+  const operations = new ApiClient('', {accessToken: config.operationsToken});
+  const operator = new FakeOperator(operations, clock);
+  const state = await loadDevState(database);
+  if (state) {
+    clock.offsetMs = state.clockOffsetMs;
+    operator.prices = state.prices;
+  }
+
+  const server: DevServer = {
+    app,
+    context,
+    ...fakes,
+    operator,
+    operations,
+    async startListening(port = 0, host = '127.0.0.1') {
+      operations.baseUrl = await app.listen({port, host});
+      return operations.baseUrl;
+    },
+    async stopServer() {
+      await app.close();
+      await database.destroy();
+    },
+  };
+  registerDevRoutes(server);
+  return server;
+}

@@ -1,0 +1,129 @@
+import {
+  createAmountSchema,
+  idSchema,
+  instantSchema,
+  MAX_PAGE_SIZE,
+  newMetalPriceSchema,
+  phoneSchema,
+} from '@potli/common';
+import * as z from 'zod';
+import {createSinglePage} from '../../server/src/database/pagination';
+import {ApiError} from '../../server/src/http/ApiError';
+import {runDueJobs} from '../../server/src/jobs/runDueJobs';
+import type {DevServer} from './createDevServer';
+import {saveDevState} from './devState';
+import {cardSpendSchema, setBalance, simulateCardSpend} from './simulations';
+
+const config = {access: 'public'} as const;
+
+export function registerDevRoutes({
+  app,
+  context,
+  clock,
+  smsGateway,
+  operator,
+  operations,
+}: DevServer): void {
+  const {database} = context;
+  const saveState = (): Promise<void> =>
+    saveDevState(database, {
+      clockOffsetMs: clock.offsetMs,
+      prices: operator.prices,
+    });
+
+  app.get('/dev/sms-messages', {
+    config,
+    schema: {querystring: z.object({phone: phoneSchema.optional()})},
+    handler: async ({query}) => {
+      const messages = smsGateway.messages.filter(
+        ({phone}) => !query.phone || phone === query.phone,
+      );
+      return createSinglePage(messages.slice(0, MAX_PAGE_SIZE));
+    },
+  });
+
+  app.get('/dev/clock', {
+    config,
+    handler: async () => ({now: clock.getTime()}),
+  });
+
+  app.put('/dev/clock', {
+    config,
+    schema: {body: z.object({now: instantSchema})},
+    handler: async ({body}) => {
+      if (body.now < clock.getTime()) {
+        throw new ApiError('invalid_value', 'The clock only moves forward', {
+          field: 'now',
+        });
+      }
+      clock.setTime(body.now);
+      await saveState();
+      await operator.publishPrices();
+      await operator.publishQuiz();
+      await runDueJobs(context);
+      // Open apps refetch, and so learn the new time.
+      const families = await database
+        .selectFrom('families')
+        .select('id')
+        .execute();
+      context.eventBus.publish(families.map(family => family.id));
+      return {now: clock.getTime()};
+    },
+  });
+
+  app.put('/dev/balance', {
+    config,
+    schema: {
+      body: z.object({userId: idSchema, balancePaise: createAmountSchema(0)}),
+    },
+    handler: async ({body}) => {
+      await setBalance(context, body.userId, body.balancePaise);
+      return body;
+    },
+  });
+
+  app.get('/dev/users', {
+    config,
+    handler: async () =>
+      createSinglePage(
+        await database
+          .selectFrom('users')
+          .select(['id', 'name', 'role'])
+          .orderBy('sequence', 'desc')
+          .limit(MAX_PAGE_SIZE)
+          .execute(),
+      ),
+  });
+
+  app.put('/dev/metal-price', {
+    config,
+    schema: {body: newMetalPriceSchema},
+    handler: async ({body}) => {
+      const {metal, ...prices} = body;
+      operator.prices[metal] = prices;
+      await saveState();
+      await operator.publishPrice(body);
+      return body;
+    },
+  });
+
+  app.post('/dev/quotes/expire', {
+    config,
+    handler: async () => {
+      const now = clock.getTime();
+      await database
+        .updateTable('metalPrices')
+        .set({validUntil: now})
+        .where('validUntil', '>', now)
+        .execute();
+      await operator.publishPrices();
+      return {};
+    },
+  });
+
+  app.post('/dev/card-spends', {
+    config,
+    schema: {body: cardSpendSchema},
+    handler: ({body}) => simulateCardSpend(database, operations, body),
+  });
+}

@@ -1,0 +1,4 @@
+import {runDevServer} from './server/runDevServer';
+import {exitWithStartupError} from './startupErrors';
+
+runDevServer().catch(exitWithStartupError);

@@ -1,0 +1,57 @@
+import {afterEach, beforeEach} from '@jest/globals';
+import type {ServerConfig} from '../../server/src/context';
+import {runDueJobs} from '../../server/src/jobs/runDueJobs';
+import {
+  createFamily,
+  type FamilyOptions,
+  type TestFamily,
+} from '../client/testFamilies';
+import {createTemporaryDatabase, dropDatabase} from '../databases';
+import {FakeClock} from '../fakes/FakeClock';
+import {createDevServer, type DevServer} from '../server/createDevServer';
+
+/** A Monday, 10:00 India time. */
+export const TEST_START_TIME = '2027-03-01T10:00:00+05:30';
+
+export interface TestServer extends DevServer {
+  url: string;
+  createFamily(options?: FamilyOptions): Promise<TestFamily>;
+  /** Sets the clock to `instant`, if given, and runs the jobs that are due. */
+  runJobs(instant?: Date | string): Promise<void>;
+}
+
+/**
+ * Gives each test of the file its own server and database. The clock is stopped
+ * at `TEST_START_TIME`, and jobs run only when the test runs them. The returned
+ * object is filled in before each test.
+ */
+export function setUpTestServer(config?: Partial<ServerConfig>): TestServer {
+  const testServer = {} as TestServer;
+
+  beforeEach(async () => {
+    const clock = new FakeClock('stopped');
+    clock.setTime(TEST_START_TIME);
+    const server = await createDevServer(
+      await createTemporaryDatabase(),
+      clock,
+      config,
+    );
+    const url = await server.startListening();
+    Object.assign(testServer, {
+      ...server,
+      url,
+      createFamily: options => createFamily(url, options),
+      runJobs(instant = clock.getTime()) {
+        clock.setTime(instant);
+        return runDueJobs(server.context);
+      },
+    } satisfies TestServer);
+  });
+
+  afterEach(async () => {
+    await testServer.stopServer();
+    await dropDatabase(testServer.context.config.databaseUrl);
+  });
+
+  return testServer;
+}
