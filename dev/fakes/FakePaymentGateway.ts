@@ -9,11 +9,19 @@ import {TEST_CARDS} from '../testCredentials';
 /** Charges the test cards that are meant to be charged, and declines every other card. */
 export class FakePaymentGateway implements PaymentGateway {
   readonly charges = new Map<string, ChargeResult>();
+  totalChargedPaise = 0;
 
-  async createCharge({reference, card}: NewCharge): Promise<ChargeResult> {
+  async createCharge({
+    reference,
+    amountPaise,
+    card,
+  }: NewCharge): Promise<ChargeResult> {
     const isAnswerLost = card.number === TEST_CARDS.timesOut.number;
     const isCharged =
       isAnswerLost || card.number === TEST_CARDS.succeeds.number;
+    if (isCharged && !this.charges.has(reference)) {
+      this.totalChargedPaise += amountPaise;
+    }
     const result = this.recordOnce(
       reference,
       isCharged ? 'succeeded' : 'declined',

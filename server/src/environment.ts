@@ -25,14 +25,23 @@ const environmentSchema = z.object({
     .default('loopback')
     .transform(text => text.split(/[\s,]+/).filter(Boolean)),
   PUBLIC_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(600),
+  SHUTDOWN_TIMEOUT_SECONDS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(3_600)
+    .default(25),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 
 export type Environment = z.infer<typeof environmentSchema>;
 
-/** Throws one error that names every missing or invalid variable. */
+/** Throws one error that names every missing or invalid variable. An empty one counts as missing. */
 export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
-  const result = environmentSchema.safeParse(variables, {
+  const nonEmptyVariables = Object.fromEntries(
+    Object.entries(variables).filter(([, value]) => value !== ''),
+  );
+  const result = environmentSchema.safeParse(nonEmptyVariables, {
     error: issue => (issue.input === undefined ? 'not set' : undefined),
   });
   if (!result.success) {

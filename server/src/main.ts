@@ -1,10 +1,9 @@
+import {SECOND_MS} from '@potli/common';
 import {createServer} from './createServer';
 import {createDatabase} from './database/createDatabase';
 import {migrateDatabase} from './database/migrateDatabase';
 import {parseEnvironment} from './environment';
-import {createHttpCardIssuer} from './gateways/cardIssuer';
-import {createHttpPaymentGateway} from './gateways/paymentGateway';
-import {createKannelSmsGateway} from './gateways/smsGateway';
+import {createGateways} from './gateways/createGateways';
 import {scheduleJobs} from './jobs/scheduleJobs';
 
 async function startServer(): Promise<void> {
@@ -15,20 +14,7 @@ async function startServer(): Promise<void> {
   const {app, context} = await createServer({
     database,
     clock: {getTime: () => new Date()},
-    smsGateway: createKannelSmsGateway({
-      url: environment.SMS_GATEWAY_URL,
-      username: environment.SMS_GATEWAY_USERNAME,
-      password: environment.SMS_GATEWAY_PASSWORD,
-      senderId: environment.SMS_SENDER_ID,
-    }),
-    paymentGateway: createHttpPaymentGateway({
-      url: environment.PAYMENT_GATEWAY_URL,
-      token: environment.PAYMENT_GATEWAY_TOKEN,
-    }),
-    cardIssuer: createHttpCardIssuer({
-      url: environment.CARD_ISSUER_URL,
-      token: environment.CARD_ISSUER_TOKEN,
-    }),
+    ...createGateways(environment),
     config: {
       databaseUrl: environment.DATABASE_URL,
       hashSecret: environment.HASH_SECRET,
@@ -38,15 +24,29 @@ async function startServer(): Promise<void> {
       logLevel: environment.LOG_LEVEL,
     },
   });
-  await app.listen({host: environment.HOST, port: environment.PORT});
+  const url = await app.listen({
+    host: environment.HOST,
+    port: environment.PORT,
+  });
   const stopJobs = scheduleJobs(context);
 
   async function stopServer(): Promise<void> {
+    // A closing server no longer times requests out, so one stalled client
+    // would keep the process alive.
+    setTimeout(
+      () =>
+        exitWithError(
+          new Error('work is still open after SHUTDOWN_TIMEOUT_SECONDS'),
+        ),
+      environment.SHUTDOWN_TIMEOUT_SECONDS * SECOND_MS,
+    ).unref();
     await Promise.all([app.close(), stopJobs()]);
     await database.destroy();
   }
   process.once('SIGTERM', () => stopServer().catch(exitWithError));
   process.once('SIGINT', () => stopServer().catch(exitWithError));
+  // Logged at every LOG_LEVEL, so that a supervisor can wait for it.
+  app.log.child({}, {level: 'info'}).info({url}, 'server started');
 }
 
 function exitWithError(error: Error): never {

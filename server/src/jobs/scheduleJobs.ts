@@ -4,7 +4,7 @@ import {runDueJobs} from './runDueJobs';
 
 const EVERY_FIVE_SECONDS = '*/5 * * * * *';
 
-/** Starts the job tick. The returned function stops it and awaits the current run. */
+/** Runs the due jobs now and on every tick. The returned function stops the tick and awaits the current run. */
 export function scheduleJobs(context: ServerContext): () => Promise<void> {
   let currentRun = Promise.resolve();
   // In UTC, the tick does not pause when the host's zone leaves daylight saving.
@@ -16,6 +16,7 @@ export function scheduleJobs(context: ServerContext): () => Promise<void> {
       return currentRun;
     },
   );
+  void cron.trigger();
   return () => {
     cron.stop();
     return currentRun;
