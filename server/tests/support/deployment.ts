@@ -1,0 +1,102 @@
+import type {Reconciliation} from '@potli/common';
+import pg from 'pg';
+import {ApiClient, requireSuccess} from '../../../dev/client/ApiClient';
+import {createTemporaryDatabase, dropDatabase} from '../../../dev/databases';
+import {DEV_OPERATIONS_TOKEN} from '../../../dev/testCredentials';
+import {GatewayStubs} from '../../../dev/testing/production/GatewayStubs';
+import {
+  buildServerBundle,
+  removeServerBundle,
+} from '../../../dev/testing/production/serverBundle';
+import {
+  buildServerEnvironment,
+  startServerProcess,
+  type ServerProcess,
+} from '../../../dev/testing/production/serverProcess';
+import {
+  signUpFamily,
+  topUpWallet,
+} from '../../../dev/testing/production/signUp';
+
+/** The production bundle with an empty database and gateway stubs. */
+export class Deployment {
+  bundlePath: string;
+  databaseUrl: string;
+  /** The test's own connection to the servers' database. */
+  databaseClient: pg.Client;
+  gateways: GatewayStubs;
+  /** The stdout and stderr of every server process. */
+  outputLines: string[];
+  servers: ServerProcess[];
+
+  async startServer(overrides: NodeJS.ProcessEnv = {}) {
+    const server = await startServerProcess(
+      this.bundlePath,
+      {
+        ...buildServerEnvironment(this.databaseUrl, this.gateways),
+        ...overrides,
+      },
+      line => this.outputLines.push(line),
+    );
+    this.servers.push(server);
+    return server;
+  }
+
+  async createFamily(server: ServerProcess, walletBalancePaise = 0) {
+    const family = await signUpFamily(server.url, this.gateways.smsGateway);
+    if (walletBalancePaise > 0) {
+      await topUpWallet(family.parent, walletBalancePaise);
+    }
+    return family;
+  }
+
+  async countRows(query: string) {
+    return (await this.databaseClient.query(query)).rowCount;
+  }
+}
+
+/** Builds the bundle once, and gives each test its own database and stubs. */
+export function setUpDeployment() {
+  const deployment = new Deployment();
+
+  beforeAll(async () => {
+    deployment.bundlePath = await buildServerBundle();
+  });
+
+  beforeEach(async () => {
+    deployment.servers = [];
+    deployment.outputLines = [];
+    deployment.databaseUrl = await createTemporaryDatabase();
+    deployment.databaseClient = new pg.Client(deployment.databaseUrl);
+    await deployment.databaseClient.connect();
+    deployment.gateways = new GatewayStubs();
+    await deployment.gateways.startListening();
+  });
+
+  afterEach(async () => {
+    await Promise.all(
+      deployment.servers.map(server => server.stopProcess('SIGKILL')),
+    );
+    await deployment.gateways.stopListening();
+    await deployment.databaseClient.end();
+    await dropDatabase(deployment.databaseUrl);
+  });
+
+  afterAll(() => removeServerBundle(deployment.bundlePath));
+
+  return deployment;
+}
+
+/** Returns a client with the session of `client` and the address of `server`. */
+export function createClientFor(server: ServerProcess, client: ApiClient) {
+  return new ApiClient(server.url, client.tokens);
+}
+
+export function getReconciliation(server: ServerProcess) {
+  const operations = new ApiClient(server.url, {
+    accessToken: DEV_OPERATIONS_TOKEN,
+  });
+  return requireSuccess(
+    operations.get<Reconciliation>('/operations/reconciliation'),
+  );
+}
