@@ -1,0 +1,123 @@
+import {
+  addDays,
+  getIndiaInstant,
+  getWeekday,
+  getWeekStart,
+} from '@potli/common';
+import fc from 'fast-check';
+import {requireSuccess} from '../../../dev/client/ApiClient';
+import {getBalanceRefusal, moveMoney, type FamilyModel} from './familyModel';
+import {
+  childIndexArbitrary,
+  defineOperation,
+  getToday,
+  indexArbitrary,
+  mostlyTrueArbitrary,
+  postMoneyWrite,
+  selectRecentItem,
+} from './operation';
+
+function applyPayment(
+  {parent}: FamilyModel,
+  {child, amountPaise, savingsPercent},
+) {
+  moveMoney(parent, child, amountPaise);
+  moveMoney(
+    child,
+    child.jars[0],
+    Math.floor((amountPaise * savingsPercent) / 100),
+  );
+}
+
+export function applyAllowanceJob(family: FamilyModel) {
+  const isDue = (date: string | null) =>
+    date !== null &&
+    getIndiaInstant(date, '06:00') <= family.server.clock.getTime();
+  for (const rule of family.allowances) {
+    while (isDue(rule.nextRunOn)) {
+      rule.lastRunOn = rule.nextRunOn;
+      rule.nextRunOn = addDays(rule.nextRunOn, 7);
+      const isLatestRun = !isDue(rule.nextRunOn);
+      if (isLatestRun && rule.amountPaise <= family.parent.balancePaise) {
+        applyPayment(family, rule);
+      } else {
+        family.skippedRuns.push({
+          ...rule,
+          dueOn: rule.lastRunOn,
+          isPaid: false,
+        });
+      }
+    }
+  }
+}
+
+function findNextRunDate({weekday, lastRunOn}, today: string) {
+  const lastRunWeek = lastRunOn && getWeekStart(lastRunOn);
+  let date = today;
+  while (getWeekday(date) !== weekday || getWeekStart(date) === lastRunWeek) {
+    date = addDays(date, 1);
+  }
+  return date;
+}
+
+async function saveAllowance(family: FamilyModel, {childIndex, ...fields}) {
+  const child = family.children[childIndex];
+  const allowance = await requireSuccess(
+    family.parent.client.put('/allowance', {
+      childUserId: child.client.id,
+      ...fields,
+    }),
+  );
+  // A run that is already due is paid under the previous rule.
+  applyAllowanceJob(family);
+  let rule = family.allowances.find(candidate => candidate.child === child);
+  if (!rule) {
+    rule = {child, lastRunOn: null};
+    family.allowances.push(rule);
+  }
+  Object.assign(rule, fields);
+  rule.nextRunOn = rule.enabled
+    ? findNextRunDate(rule, getToday(family))
+    : null;
+  applyAllowanceJob(family);
+  expect(allowance.nextRunOn).toBe(rule.nextRunOn);
+}
+
+async function paySkippedRun(family: FamilyModel, {index}) {
+  const run = selectRecentItem(family.skippedRuns, index);
+  if (!run) {
+    return 'skipped';
+  }
+  const {parent} = family;
+  const {items} = await requireSuccess(
+    parent.client.get(
+      `/allowance-runs?childUserId=${run.child.client.id}&limit=100`,
+    ),
+  );
+  const {id} = items.find(({dueOn}) => dueOn === run.dueOn);
+  const refusalCode = run.isPaid
+    ? 'status_conflict'
+    : getBalanceRefusal(parent, run.amountPaise);
+  await postMoneyWrite(
+    family,
+    parent.client,
+    `/allowance-runs/${id}/pay`,
+    {},
+    refusalCode,
+  );
+  if (!refusalCode) {
+    applyPayment(family, run);
+    run.isPaid = true;
+  }
+}
+
+export const ALLOWANCE_OPERATIONS = [
+  defineOperation(3, saveAllowance, {
+    childIndex: childIndexArbitrary,
+    amountPaise: fc.integer({min: 1_00, max: 300_00}),
+    weekday: fc.integer({min: 1, max: 7}),
+    enabled: mostlyTrueArbitrary,
+    savingsPercent: fc.constantFrom(0, 1, 33, 50, 100),
+  }),
+  defineOperation(2, paySkippedRun, {index: indexArbitrary}),
+];

@@ -1,0 +1,161 @@
+import type {Metal} from '@potli/common';
+import {
+  addChild,
+  createParent,
+  type TestMember,
+} from '../../../dev/client/testFamilies';
+import type {TestServer} from '../../../dev/testing/testServer';
+
+// The expected state of one family. The model takes only calendar helpers from
+// the product; it restates every rule about money.
+
+export interface MemberModel {
+  client: TestMember;
+  accountId: string;
+  balancePaise: number;
+  milligrams: Record<Metal, number>;
+}
+
+export interface ChildModel extends MemberModel {
+  needsTradeApproval: boolean;
+  cardId: string;
+  isFrozen: boolean;
+  limits: {
+    dailyCapPaise: number;
+    perTxnCapPaise: number;
+    onlineEnabled: boolean;
+    inStoreEnabled: boolean;
+  };
+  /** The primary jar first. */
+  jars: {id: string; balancePaise: number}[];
+  /** Card payments and metal purchases, by date. */
+  dailySpendPaise: Record<string, number>;
+  attemptedQuizId?: string;
+}
+
+/** A task, a money request or a quiz reward, which the wallet pays on approval. */
+export interface ApprovalModel {
+  path: string;
+  child: ChildModel;
+  amountPaise: number;
+  isOpen: boolean;
+}
+
+async function createChildModel(
+  server: TestServer,
+  parent: TestMember,
+  age: number,
+): Promise<ChildModel> {
+  const client = await addChild(parent, {age});
+  const {account, savingsJars} = (await client.getMe()).childOverview;
+  const card = await server.context.database
+    .selectFrom('cards')
+    .select('id')
+    .where('childUserId', '=', client.id)
+    .executeTakeFirstOrThrow();
+  return {
+    client,
+    accountId: account.id,
+    balancePaise: 0,
+    milligrams: {gold: 0, silver: 0},
+    needsTradeApproval: age < 13,
+    cardId: card.id,
+    isFrozen: false,
+    limits: {
+      dailyCapPaise: 500_00,
+      perTxnCapPaise: 200_00,
+      onlineEnabled: true,
+      inStoreEnabled: true,
+    },
+    jars: [{id: savingsJars[0].id, balancePaise: 0}],
+    dailySpendPaise: {},
+  };
+}
+
+export async function createFamilyModel(server: TestServer) {
+  const client = await createParent(server.url);
+  const {user, account} = await client.getMe();
+  const parent: MemberModel = {
+    client,
+    accountId: account.id,
+    balancePaise: 0,
+    milligrams: {gold: 0, silver: 0},
+  };
+  return {
+    server,
+    id: user.familyId,
+    parent,
+    children: [
+      await createChildModel(server, client, 15),
+      await createChildModel(server, client, 10),
+    ],
+    pendingTopupPaise: 0,
+    approvals: [] as ApprovalModel[],
+    /** The oldest rule first. */
+    allowances: [],
+    skippedRuns: [],
+    dailyTasks: [],
+    unsubmittedTasks: [],
+    cardPayments: [],
+    trades: [],
+    metalRequests: [],
+    acknowledgedWrites: [],
+  };
+}
+
+export type FamilyModel = Awaited<ReturnType<typeof createFamilyModel>>;
+
+export function moveMoney(
+  source: {balancePaise: number},
+  destination: {balancePaise: number},
+  amountPaise: number,
+) {
+  source.balancePaise -= amountPaise;
+  destination.balancePaise += amountPaise;
+}
+
+export function getBalanceRefusal(
+  source: {balancePaise: number},
+  amountPaise: number,
+) {
+  return amountPaise > source.balancePaise ? 'insufficient_balance' : null;
+}
+
+export function getRequestCountRefusal(family: FamilyModel, child: ChildModel) {
+  const moneyRequests = family.approvals.filter(({path}) =>
+    path.startsWith('/money-requests'),
+  );
+  const openRequests = [...moneyRequests, ...family.metalRequests].filter(
+    request => request.isOpen && request.child === child,
+  );
+  return openRequests.length >= 5 ? 'count_limit_reached' : null;
+}
+
+export function addDailySpend(
+  child: ChildModel,
+  date: string,
+  amountPaise: number,
+) {
+  child.dailySpendPaise[date] =
+    (child.dailySpendPaise[date] ?? 0) + amountPaise;
+}
+
+/** `channel` is omitted for a metal purchase. */
+export function getSpendingRefusal(
+  child: ChildModel,
+  date: string,
+  amountPaise: number,
+  channel?: string,
+) {
+  const {limits} = child;
+  const checks = {
+    account_frozen: child.isFrozen,
+    online_disabled: channel === 'online' && !limits.onlineEnabled,
+    in_store_disabled: channel === 'in_store' && !limits.inStoreEnabled,
+    over_per_payment_limit: amountPaise > limits.perTxnCapPaise,
+    over_daily_limit:
+      (child.dailySpendPaise[date] ?? 0) + amountPaise > limits.dailyCapPaise,
+    insufficient_balance: amountPaise > child.balancePaise,
+  };
+  return Object.keys(checks).find(code => checks[code]) ?? null;
+}

@@ -1,0 +1,97 @@
+import {randomUUID} from 'node:crypto';
+import fc from 'fast-check';
+import {TEST_CARDS} from '../../../dev/testCredentials';
+import {getBalanceRefusal, moveMoney, type FamilyModel} from './familyModel';
+import {
+  amountArbitrary,
+  childIndexArbitrary,
+  defineOperation,
+  expectOutcome,
+  indexArbitrary,
+  mostlyTrueArbitrary,
+  postMoneyWrite,
+  resolveAmount,
+} from './operation';
+
+async function topUpWallet(family: FamilyModel, {amountPaise, cardName}) {
+  const {parent} = family;
+  await postMoneyWrite(
+    family,
+    parent.client,
+    '/topups',
+    {amountPaise, card: TEST_CARDS[cardName]},
+    cardName === 'fails' ? 'payment_failed' : null,
+  );
+  if (cardName === 'succeeds') {
+    parent.balancePaise += amountPaise;
+  } else if (cardName === 'timesOut') {
+    family.pendingTopupPaise += amountPaise;
+  }
+}
+
+async function transferMoney(
+  family: FamilyModel,
+  {childIndex, amount, isToChild},
+) {
+  const {parent} = family;
+  const child = family.children[childIndex];
+  const [source, destination] = isToChild ? [parent, child] : [child, parent];
+  const amountPaise = resolveAmount(amount, source.balancePaise);
+  const transfer = await postMoneyWrite(
+    family,
+    parent.client,
+    isToChild ? '/transfers' : '/return-transfers',
+    {childUserId: child.client.id, amountPaise},
+    getBalanceRefusal(source, amountPaise),
+  );
+  if (transfer) {
+    moveMoney(source, destination, amountPaise);
+  }
+}
+
+async function transferWithCancelledKey(
+  {parent, children}: FamilyModel,
+  {childIndex},
+) {
+  const idempotencyKey = randomUUID();
+  await parent.client.post(`/idempotency-keys/${idempotencyKey}/resolve`);
+  const response = await parent.client.post(
+    '/transfers',
+    {childUserId: children[childIndex].client.id, amountPaise: 1},
+    {idempotencyKey},
+  );
+  expectOutcome(response, 'idempotency_key_cancelled');
+}
+
+async function replayWrite({acknowledgedWrites}: FamilyModel, {index}) {
+  const write = acknowledgedWrites[index % acknowledgedWrites.length];
+  if (!write) {
+    return 'skipped';
+  }
+  const {body} = await write.sendRequest();
+  // A top-up that was pending may have succeeded since.
+  expect(body).toMatchObject(
+    write.path === '/topups' ? {id: write.body.id} : write.body,
+  );
+}
+
+export function applyTopupJob(family: FamilyModel) {
+  family.parent.balancePaise += family.pendingTopupPaise;
+  family.pendingTopupPaise = 0;
+}
+
+export const WALLET_OPERATIONS = [
+  defineOperation(4, topUpWallet, {
+    amountPaise: fc.integer({min: 10_00, max: 1_000_00}),
+    cardName: fc.constantFrom('succeeds', 'succeeds', 'fails', 'timesOut'),
+  }),
+  defineOperation(6, transferMoney, {
+    childIndex: childIndexArbitrary,
+    amount: amountArbitrary,
+    isToChild: mostlyTrueArbitrary,
+  }),
+  defineOperation(1, transferWithCancelledKey, {
+    childIndex: childIndexArbitrary,
+  }),
+  defineOperation(5, replayWrite, {index: indexArbitrary}),
+];
