@@ -81,6 +81,18 @@ export async function findCaller(
     : undefined;
 }
 
+export async function hasSession(
+  database: Database,
+  sessionId: string,
+): Promise<boolean> {
+  const session = await database
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .executeTakeFirst();
+  return session !== undefined;
+}
+
 export async function revokeSession(
   {database, eventBus}: ServerContext,
   sessionId: string,
