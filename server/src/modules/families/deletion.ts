@@ -9,6 +9,7 @@ import {hasPendingTrade} from '../metals/tradeQueries';
 import {listJars} from '../savings/queries';
 import {getTaskSummary} from '../tasks/queries';
 import {sumPendingTopups} from '../topups/service';
+import {eraseChild, eraseParent} from './erasure';
 import type {Member} from './members';
 import {runFamilyWrite, type FamilyScope} from './scope';
 
@@ -69,20 +70,6 @@ export async function listDeletionBlockers(
   return blockers.filter(blocker => blocker !== false);
 }
 
-/** A note is free text, so it can hold the child's name. */
-async function eraseLedgerNotes(
-  {database, parent}: FamilyScope,
-  child: Member,
-): Promise<void> {
-  await database
-    .updateTable('ledgerTransactions')
-    .set({note: null})
-    .where('walletAccountId', '=', parent.account.id)
-    .where('childUserId', '=', child.id)
-    .where('note', 'is not', null)
-    .execute();
-}
-
 /** Erases a member's personal data and revokes their sessions. The ledger's amounts stay. */
 export async function deleteMember(
   context: ServerContext,
@@ -98,19 +85,10 @@ export async function deleteMember(
     }
     if (member.role === 'child') {
       await closeCard(scope, member.account.id);
-      await eraseLedgerNotes(scope, member);
+      await eraseChild(scope, member);
     } else {
-      await database
-        .deleteFrom('invites')
-        .where('familyId', '=', member.familyId)
-        .execute();
-      await database
-        .updateTable('families')
-        .set({name: null})
-        .where('id', '=', member.familyId)
-        .execute();
+      await eraseParent(scope);
     }
-    await database.deleteFrom('users').where('id', '=', member.id).execute();
     return deletePhoneSessions(database, member.phone);
   });
   context.eventBus.publish(sessionIds);

@@ -1,5 +1,6 @@
 import type {Account, User} from '@potli/common';
 import type {Insertable} from 'kysely';
+import pg from 'pg';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
@@ -15,6 +16,8 @@ export interface ParentAndChild {
   parent: Member;
   child: Member;
 }
+
+const UNIQUE_VIOLATION_CODE = '23505';
 
 const ACCOUNT_TYPES = {
   parent: 'parent_wallet',
@@ -91,6 +94,29 @@ export function createAlreadyInFamilyError(): ApiError {
     'already_in_family',
     'phone already belongs to a family member',
   );
+}
+
+/** Links `phone` to an existing user, or throws a 409 if another user has it. */
+export async function linkPhone(
+  database: Database,
+  userId: string,
+  phone: string,
+): Promise<void> {
+  try {
+    await database
+      .updateTable('users')
+      .set({phone})
+      .where('id', '=', userId)
+      .execute();
+  } catch (error) {
+    if (
+      error instanceof pg.DatabaseError &&
+      error.code === UNIQUE_VIOLATION_CODE
+    ) {
+      throw createAlreadyInFamilyError();
+    }
+    throw error;
+  }
 }
 
 /** Inserts a user with an empty account. Returns the account's id. */

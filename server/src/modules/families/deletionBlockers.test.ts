@@ -1,0 +1,176 @@
+import type {DeletionCheck, Task} from '@potli/common';
+import {requireSuccess} from '../../../../dev/client/ApiClient';
+import {
+  createParent,
+  type TestMember,
+} from '../../../../dev/client/testFamilies';
+import {buyMetal, getJarPath} from '../../../../dev/demo/demoFamily';
+import {TEST_CARDS} from '../../../../dev/testCredentials';
+import {countStatuses} from '../../../../dev/testing/concurrentRequests';
+import {setUpTestServer} from '../../../../dev/testing/testServer';
+
+const server = setUpTestServer();
+
+function buildRefusal(text: string) {
+  return {
+    status: 422,
+    body: {code: 'deletion_blocked', message: expect.stringContaining(text)},
+  };
+}
+
+/** Leaves the wallet empty and the trade pending. */
+async function buyGold(parent: TestMember, childUserId?: string) {
+  await parent.setBalance(103_00);
+  await server.operator.publishPrices();
+  await buyMetal(parent, 'gold', 100_00, childUserId);
+}
+
+describe('deleting a child is refused', () => {
+  test('with one paisa in the account', async () => {
+    const {parent, child} = await server.createFamily({childBalancePaise: 1});
+
+    expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
+      buildRefusal('₹0.01 balance'),
+    );
+  });
+
+  test('with money in a jar', async () => {
+    const {parent, child} = await server.createFamily({
+      childBalancePaise: 40_00,
+    });
+    await child.post(`${await getJarPath(child, 0)}/deposits`, {
+      amountPaise: 40_00,
+    });
+
+    expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
+      buildRefusal('₹40 out of the savings jars'),
+    );
+  });
+
+  test('with a submitted task', async () => {
+    const {parent, child} = await server.createFamily();
+    const task = await requireSuccess(
+      parent.post<Task>('/tasks', {
+        childUserId: child.id,
+        title: 'Dishes',
+        rewardPaise: 10_00,
+        repeat: 'daily',
+      }),
+    );
+    await child.post(`/tasks/${task.id}/submit`);
+
+    expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
+      buildRefusal('tasks waiting'),
+    );
+  });
+
+  test('with a pending card payment', async () => {
+    const {parent, child} = await server.createFamily({
+      childBalancePaise: 40_00,
+    });
+    const card = await server.context.database
+      .selectFrom('cards')
+      .select('id')
+      .executeTakeFirstOrThrow();
+    await server.operations.post('/operations/card-events/authorize', {
+      eventId: 'event-1',
+      authorizationId: 'authorization-1',
+      cardId: card.id,
+      amountPaise: 40_00,
+      channel: 'online',
+      merchantName: 'Book Depot',
+    });
+
+    expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
+      buildRefusal('pending card payment'),
+    );
+  });
+
+  test('with a pending trade', async () => {
+    const {parent, child} = await server.createFamily();
+    await buyGold(parent, child.id);
+
+    expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
+      buildRefusal('trade to finish'),
+    );
+  });
+
+  test('with a metal holding', async () => {
+    const {parent, child} = await server.createFamily();
+    await buyGold(parent, child.id);
+    await server.operator.settleTrades();
+
+    expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
+      buildRefusal('of gold in the locker'),
+    );
+  });
+
+  test('unless a concurrent transfer is refused', async () => {
+    const {parent, child} = await server.createFamily({
+      walletBalancePaise: 50_00,
+    });
+
+    const responses = await Promise.all([
+      parent.delete(`/children/${child.id}`),
+      parent.post('/transfers', {childUserId: child.id, amountPaise: 50_00}),
+    ]);
+
+    expect([
+      {200: 1, 404: 1},
+      {200: 1, 422: 1},
+    ]).toContainEqual(countStatuses(responses));
+  });
+});
+
+describe('deleting a parent is refused', () => {
+  test('with a child', async () => {
+    const {parent} = await server.createFamily();
+
+    expect(await parent.delete('/me')).toMatchObject(
+      buildRefusal("children's accounts"),
+    );
+  });
+
+  test('with one paisa in the wallet', async () => {
+    const parent = await createParent(server.url);
+    await parent.setBalance(1);
+
+    expect(await parent.delete('/me')).toMatchObject(buildRefusal('₹0.01'));
+  });
+
+  test('with a pending top-up', async () => {
+    const parent = await createParent(server.url);
+    await parent.post('/topups', {
+      amountPaise: 10_00,
+      card: TEST_CARDS.timesOut,
+    });
+
+    expect(await parent.delete('/me')).toMatchObject(
+      buildRefusal('money you are adding'),
+    );
+  });
+
+  test('with a metal holding', async () => {
+    const parent = await createParent(server.url);
+    await buyGold(parent);
+    await server.operator.settleTrades();
+
+    expect(await parent.delete('/me')).toMatchObject(
+      buildRefusal('of gold in the locker'),
+    );
+  });
+});
+
+test('the deletion check lists every blocker', async () => {
+  const {parent, child} = await server.createFamily({childBalancePaise: 25_00});
+  await buyGold(parent, child.id);
+
+  const {body} = await parent.get<DeletionCheck>(
+    `/deletion-check?userId=${child.id}`,
+  );
+
+  expect(body.blockers).toEqual([
+    expect.stringContaining('₹25 balance'),
+    expect.stringContaining('trade to finish'),
+  ]);
+});
