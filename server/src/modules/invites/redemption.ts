@@ -16,6 +16,7 @@ import {
 import {
   createAlreadyInFamilyError,
   insertMember,
+  linkPhone,
   loadChildLookup,
 } from '../families/members';
 import {createNotifications} from '../notifications/service';
@@ -104,11 +105,7 @@ export async function redeemInvite(
     if (invite.childUserId === null) {
       await createChild(transaction, invite, childUserId, phone);
     } else {
-      await database
-        .updateTable('users')
-        .set({phone})
-        .where('id', '=', childUserId)
-        .execute();
+      await linkPhone(database, childUserId, phone);
     }
     await database
       .updateTable('invites')

@@ -54,14 +54,21 @@ export function listUnusedInvites({
 }
 
 async function getUnusedInvite(
-  scope: FamilyScope,
+  {database, parent}: FamilyScope,
   inviteId: string,
-): Promise<Invite> {
-  const invites = await listUnusedInvites(scope);
-  return requireFound(
-    invites.find(invite => invite.id === inviteId),
-    'invite',
-  );
+): Promise<Invite & {childDob: string}> {
+  const invite = await database
+    .selectFrom('invites')
+    .select([...INVITE_COLUMNS, 'childDob'])
+    .where('id', '=', inviteId)
+    .where('familyId', '=', parent.familyId)
+    .where('usedAt', 'is', null)
+    .executeTakeFirst();
+  return requireFound(invite, 'invite');
+}
+
+function requireChildAge({now}: FamilyScope, childDob: string): void {
+  requireValid('childDob', getAgeError('child', childDob, getIndiaDate(now)));
 }
 
 async function requireChildCapacity(scope: FamilyScope): Promise<void> {
@@ -97,10 +104,7 @@ export async function createInvite(
   scope: FamilyScope,
   {childName, childDob}: NewInvite,
 ): Promise<Invite> {
-  requireValid(
-    'childDob',
-    getAgeError('child', childDob, getIndiaDate(scope.now)),
-  );
+  requireChildAge(scope, childDob);
   await requireChildCapacity(scope);
   return insertInvite(scope, {childName, childDob});
 }
@@ -112,6 +116,7 @@ export async function renewInvite(
 ): Promise<Invite> {
   const invite = await getUnusedInvite(scope, inviteId);
   if (invite.childUserId === null && invite.expiresAt <= scope.now) {
+    requireChildAge(scope, invite.childDob);
     await requireChildCapacity(scope);
   }
   return scope.database
