@@ -2,11 +2,14 @@ import * as z from 'zod';
 import type {ServerContext} from '../../context';
 import {ApiError} from '../../http/ApiError';
 import type {App} from '../../http/types';
-import {ACCESS_TOKEN_LIFETIME_MS} from '../auth/sessions';
+import {ACCESS_TOKEN_LIFETIME_MS, hasSession} from '../auth/sessions';
 import {getMembership} from '../families/scope';
 import {DISCONNECTED_TOPIC} from './eventBus';
 
-export function registerEventRoutes(app: App, {eventBus}: ServerContext): void {
+export function registerEventRoutes(
+  app: App,
+  {database, eventBus}: ServerContext,
+): void {
   app.get('/events', {
     sse: 'only',
     config: {access: 'member'},
@@ -43,6 +46,15 @@ export function registerEventRoutes(app: App, {eventBus}: ServerContext): void {
       });
       sse.keepAlive();
       await sendEvent('connected');
+
+      // A revocation between authentication and subscription was not signalled.
+      const isSessionActive = await hasSession(
+        database,
+        caller.sessionId,
+      ).catch(() => false);
+      if (!isSessionActive) {
+        closeStream();
+      }
     },
   });
 }
