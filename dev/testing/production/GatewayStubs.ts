@@ -1,7 +1,12 @@
 import {FakeCardIssuer} from '../../fakes/FakeCardIssuer';
 import {FakePaymentGateway} from '../../fakes/FakePaymentGateway';
 import {FakeSmsGateway} from '../../fakes/FakeSmsGateway';
-import {HttpStub, type StubRequest, type StubResponse} from './HttpStub';
+import {
+  HttpStub,
+  type StubMode,
+  type StubRequest,
+  type StubResponse,
+} from './HttpStub';
 
 export const STUB_CREDENTIALS = {
   SMS_GATEWAY_USERNAME: 'stub-sms-username',
@@ -35,6 +40,10 @@ export class GatewayStubs {
     this.handleIssuerRequest(request),
   );
   private readonly stubs = [this.smsStub, this.paymentStub, this.issuerStub];
+
+  setMode(mode: StubMode): void {
+    this.stubs.forEach(stub => stub.setMode(mode));
+  }
 
   async startListening(): Promise<void> {
     await Promise.all(this.stubs.map(stub => stub.startListening()));

@@ -1,0 +1,135 @@
+import {MINUTE_MS} from '@potli/common';
+import {ApiClient} from '../../../dev/client/ApiClient';
+import {generatePhone} from '../../../dev/client/testFamilies';
+import {TEST_CARDS} from '../../../dev/testCredentials';
+import {GatewayStubs} from '../../../dev/testing/production/GatewayStubs';
+import {
+  FAULT_MODES,
+  type StubMode,
+} from '../../../dev/testing/production/HttpStub';
+import {buildServerEnvironment} from '../../../dev/testing/production/serverProcess';
+import {setUpTestServer} from '../../../dev/testing/testServer';
+import {parseEnvironment} from '../../src/environment';
+import {createGateways} from '../../src/gateways/createGateways';
+
+const SLOW_MODE_TIMEOUT_MS = 200;
+const UNAVAILABLE_RESPONSE = {status: 503, body: {code: 'service_unavailable'}};
+
+const server = setUpTestServer({logLevel: 'silent'});
+let gateways: GatewayStubs;
+
+beforeEach(async () => {
+  gateways = new GatewayStubs();
+  await gateways.startListening();
+});
+
+afterEach(() => gateways.stopListening());
+
+/** Gives the server its production HTTP clients, and puts all three stubs in `mode`. */
+function setGatewayMode(mode: StubMode) {
+  const environment = parseEnvironment(
+    buildServerEnvironment(server.context.config.databaseUrl, gateways),
+  );
+  Object.assign(
+    server.context,
+    createGateways(
+      environment,
+      mode === 'slow' ? SLOW_MODE_TIMEOUT_MS : undefined,
+    ),
+  );
+  gateways.setMode(mode);
+}
+
+async function runJobsAfterMinutes(minuteCount: number) {
+  server.clock.advanceTime(minuteCount * MINUTE_MS);
+  await server.runJobs();
+}
+
+describe.each(FAULT_MODES)('with %s gateways', mode => {
+  test('a code request answers 503', async () => {
+    setGatewayMode(mode);
+
+    const response = await new ApiClient(server.url).post('/auth/otp/request', {
+      phone: generatePhone(),
+    });
+
+    expect(response).toMatchObject(UNAVAILABLE_RESPONSE);
+  });
+
+  test('an urgent SMS is sent after recovery', async () => {
+    const {parent, child} = await server.createFamily();
+    await child.post('/money-requests', {amountPaise: 50_00, reason: 'Bus'});
+    setGatewayMode(mode);
+    await runJobsAfterMinutes(3);
+    const unconfirmedCount = gateways.smsGateway.messages.length;
+
+    setGatewayMode('healthy');
+    await runJobsAfterMinutes(1);
+
+    expect(gateways.smsGateway.messages.length).toBeGreaterThan(
+      unconfirmedCount,
+    );
+    expect(gateways.smsGateway.messages[0].phone).toBe(parent.phone);
+  });
+
+  test('a top-up stays pending, then settles as the gateway recorded it', async () => {
+    const {parent} = await server.createFamily();
+    setGatewayMode(mode);
+    const response = await parent.post('/topups', {
+      amountPaise: 500_00,
+      card: TEST_CARDS.succeeds,
+    });
+    await runJobsAfterMinutes(1);
+
+    setGatewayMode('healthy');
+    await runJobsAfterMinutes(1);
+
+    expect(response).toMatchObject({status: 202, body: {status: 'pending'}});
+    expect(await parent.getMe()).toMatchObject({
+      account: {balancePaise: gateways.paymentGateway.totalChargedPaise},
+      parentOverview: {pendingTopupPaise: 0},
+    });
+  });
+
+  test('a card is issued after recovery', async () => {
+    const {child} = await server.createFamily();
+    setGatewayMode(mode);
+    await server.runJobs();
+
+    setGatewayMode('healthy');
+    await runJobsAfterMinutes(1);
+
+    expect((await child.getMe()).childOverview.cardLastFour).toMatch(/^\d{4}$/);
+  });
+
+  test('a request for card details answers 503', async () => {
+    const {child} = await server.createFamily();
+    await server.runJobs();
+    setGatewayMode(mode);
+
+    expect(await child.get('/card/details')).toMatchObject(
+      UNAVAILABLE_RESPONSE,
+    );
+  });
+
+  test('an allowance is still paid', async () => {
+    const {parent, child} = await server.createFamily({
+      walletBalancePaise: 500_00,
+    });
+    await parent.put('/allowance', {
+      childUserId: child.id,
+      amountPaise: 100_00,
+      weekday: 2,
+      enabled: true,
+    });
+    setGatewayMode(mode);
+    await parent.post('/topups', {
+      amountPaise: 500_00,
+      card: TEST_CARDS.succeeds,
+    });
+
+    await server.runJobs('2027-03-02T06:00:00+05:30');
+
+    expect(await child.getBalance()).toBe(100_00);
+  });
+});

@@ -1,0 +1,93 @@
+import {TEST_CARDS} from '../../../dev/testCredentials';
+import {setUpDeployment} from '../support/deployment';
+import {IS_LONG_RUN} from '../support/longRun';
+import {waitUntil} from '../support/waitUntil';
+import {waitForServerDisconnection} from './connections';
+import {createDueAllowances, makePendingTopupsDue} from './dueWork';
+import {
+  expectMoneyConserved,
+  listBalances,
+  listLedgerAmounts,
+} from './ledgerChecks';
+import {WriteLoad} from './WriteLoad';
+
+const KILL_COUNT = IS_LONG_RUN ? 20 : 2;
+const TIMEOUT_PER_KILL_MS = 30_000;
+
+// A transaction that has written ledger entries and now waits for a lock.
+const BLOCKED_POSTING_SQL = `
+  select from pg_locks
+  where database = (select oid from pg_database where datname = current_database())
+    and relation = 'ledger_entries'::regclass and mode = 'RowExclusiveLock'
+    and cardinality(pg_blocking_pids(pid)) > 0`;
+
+const deployment = setUpDeployment();
+
+test(
+  `keeps each acknowledged write exactly once across ${KILL_COUNT} kills under load`,
+  async () => {
+    let server = await deployment.startServer();
+    const load = new WriteLoad([
+      await deployment.createFamily(server),
+      await deployment.createFamily(server),
+    ]);
+
+    for (let killIndex = 0; killIndex < KILL_COUNT; killIndex++) {
+      await load.runDuring(server, async () => {
+        await load.waitForAcknowledgements(40);
+        await server.stopProcess('SIGKILL');
+      });
+      await waitForServerDisconnection(deployment);
+      await makePendingTopupsDue(deployment);
+      server = await deployment.startServer();
+    }
+
+    const succeededAmounts = await load.listSucceededAmounts(server);
+    expect(await listLedgerAmounts(deployment)).toEqual(succeededAmounts);
+    await expectMoneyConserved(deployment, server);
+  },
+  KILL_COUNT * TIMEOUT_PER_KILL_MS,
+);
+
+test('credits a top-up whose server was killed after the charge', async () => {
+  const {paymentStub} = deployment.gateways;
+  const server = await deployment.startServer();
+  const {parent} = await deployment.createFamily(server);
+  paymentStub.setMode('slow');
+  const topup = parent.post('/topups', {
+    amountPaise: 500_00,
+    card: TEST_CARDS.succeeds,
+  });
+  await waitUntil(() => paymentStub.withheldResponseCount > 0);
+
+  await Promise.allSettled([topup, server.stopProcess('SIGKILL')]);
+  paymentStub.setMode('healthy');
+  await makePendingTopupsDue(deployment);
+  parent.baseUrl = (await deployment.startServer()).url;
+
+  expect(await waitUntil(() => parent.getBalance())).toBe(500_00);
+});
+
+test('pays each allowance once after a kill in the middle of the batch', async () => {
+  const {databaseClient} = deployment;
+  await createDueAllowances(deployment, 3);
+  // The batch writes its notifications last, so this lock holds it before its commit.
+  await databaseClient.query('begin; lock table notifications in share mode');
+  const killedServer = await deployment.startServer();
+  await waitUntil(() => deployment.countRows(BLOCKED_POSTING_SQL));
+
+  await killedServer.stopProcess('SIGKILL');
+  await databaseClient.query('commit');
+  const server = await deployment.startServer();
+
+  await waitUntil(
+    async () => (await deployment.countRows('select from allowance_runs')) >= 3,
+  );
+  expect(await listBalances(deployment, 'child_account')).toEqual([
+    75_00, 75_00, 75_00,
+  ]);
+  expect(await listBalances(deployment, 'savings_jar')).toEqual([
+    25_00, 25_00, 25_00,
+  ]);
+  await expectMoneyConserved(deployment, server);
+});
