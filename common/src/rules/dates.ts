@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
-import {normalizeDigits} from './digits';
+import {normalizeTypedText} from './digits';
 
 // A "date" is a YYYY-MM-DD string and a "time" an HH:mm string, both in India
 // time. Arithmetic runs in UTC, so the host's time zone has no effect.
@@ -77,7 +77,7 @@ export function formatTime(time: string): string {
 
 /** Parses a date typed day first. Returns null if it is not a calendar date. */
 export function parseTypedDate(text: string): string | null {
-  const normalizedText = normalizeDigits(text).trim();
+  const normalizedText = normalizeTypedText(text);
   const match = TYPED_DATE_PATTERNS.map(pattern =>
     pattern.exec(normalizedText),
   ).find(Boolean);

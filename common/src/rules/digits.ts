@@ -2,9 +2,11 @@
 const INDIC_DIGIT_PATTERN =
   /[\u0966-\u096f\u09e6-\u09ef\u0a66-\u0a6f\u0ae6-\u0aef\u0b66-\u0b6f\u0be6-\u0bef\u0c66-\u0c6f\u0ce6-\u0cef\u0d66-\u0d6f]/g;
 
-// Whitespace, hyphens, dashes, and the invisible marks that pasted text carries.
-const SEPARATOR_PATTERN =
-  /[\s\-\u2010-\u2015\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+// The zero-width and direction marks that pasted text carries.
+const INVISIBLE_MARK_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+// Whitespace, hyphens and dashes.
+const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015]/g;
 
 /** Replaces digits typed on an Indic keyboard with ASCII digits. */
 export function normalizeDigits(text: string): string {
@@ -13,7 +15,12 @@ export function normalizeDigits(text: string): string {
   );
 }
 
+/** Converts digits to ASCII, and removes invisible marks and surrounding whitespace. */
+export function normalizeTypedText(text: string): string {
+  return normalizeDigits(text).replace(INVISIBLE_MARK_PATTERN, '').trim();
+}
+
 /** Normalizes a typed or pasted code: ASCII digits and no separators. */
 export function removeSeparators(text: string): string {
-  return normalizeDigits(text).replace(SEPARATOR_PATTERN, '');
+  return normalizeTypedText(text).replace(SEPARATOR_PATTERN, '');
 }

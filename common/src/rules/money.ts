@@ -1,4 +1,4 @@
-import {normalizeDigits} from './digits';
+import {normalizeTypedText} from './digits';
 
 export const PAISE_PER_RUPEE = 100;
 export const MAX_AMOUNT_PAISE = 2_00_000_00;
@@ -18,13 +18,14 @@ export function parseDecimal(
   text: string,
   decimalCount: number,
 ): ParsedDecimal {
-  if (text === '') {
+  const normalizedText = normalizeTypedText(text);
+  if (normalizedText === '') {
     return {isValid: false, message: 'Enter an amount'};
   }
-  if (/^[-−]/.test(text)) {
+  if (/^[-−]/.test(normalizedText)) {
     return {isValid: false, message: "The amount can't be negative"};
   }
-  const match = DECIMAL_PATTERN.exec(normalizeDigits(text));
+  const match = DECIMAL_PATTERN.exec(normalizedText);
   if (!match) {
     return {isValid: false, message: 'Use digits only, like 50 or 49.50'};
   }
@@ -55,7 +56,10 @@ export function parseDecimal(
 
 /** Parses typed or pasted rupees into paise. */
 export function parseRupees(text: string): ParsedDecimal {
-  return parseDecimal(text.trim().replace(CURRENCY_AFFIX_PATTERN, ''), 2);
+  return parseDecimal(
+    normalizeTypedText(text).replace(CURRENCY_AFFIX_PATTERN, ''),
+    2,
+  );
 }
 
 /** Formats the magnitude of `amountPaise` with Indian grouping and no symbol. */
