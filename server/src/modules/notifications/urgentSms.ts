@@ -5,6 +5,7 @@ import {
   formatRupeeDigits,
   getIndiaDate,
   getIndiaInstant,
+  getLatestDueDate,
   type NotificationContent,
 } from '@potli/common';
 import type {ServerContext} from '../../context';
@@ -36,6 +37,14 @@ export function isUrgent(content: NotificationContent): boolean {
   return composeSms(content, null) !== null;
 }
 
+/** A shortfall warning asks for money before a run, so it is obsolete once the run is due. */
+function isObsolete(content: NotificationContent, now: Date): boolean {
+  return (
+    content.kind === 'allowance_shortfall' &&
+    content.values.dueOn <= getLatestDueDate(now)
+  );
+}
+
 /** Counts the SMS against the daily limit and returns it, or returns null if none should be sent. */
 async function reserveSms(
   {database, now}: QueryContext,
@@ -59,7 +68,7 @@ async function reserveSms(
     .executeTakeFirst();
   const text =
     notification && composeSms(notification.content, notification.childName);
-  if (!notification?.phone || !text) {
+  if (!notification?.phone || !text || isObsolete(notification.content, now)) {
     return null;
   }
   const {sentCount} = await database
@@ -87,13 +96,18 @@ export function sendUrgentSms(context: ServerContext): Promise<void> {
       .execute(database =>
         reserveSms({database, now: context.clock.getTime()}, id),
       );
-    if (sms) {
-      await context.smsGateway.sendSms(sms.phone, sms.text);
-    }
-    await context.database
+    const notificationUpdate = context.database
       .updateTable('notifications')
-      .set({nextAttemptAt: null})
-      .where('id', '=', id)
-      .execute();
+      .where('id', '=', id);
+    if (sms) {
+      try {
+        await context.smsGateway.sendSms(sms.phone, sms.text);
+      } catch (error) {
+        // A failed attempt does not count against the daily limit.
+        await notificationUpdate.set({smsSentAt: null}).execute();
+        throw error;
+      }
+    }
+    await notificationUpdate.set({nextAttemptAt: null}).execute();
   });
 }
