@@ -1,0 +1,48 @@
+import {loadMember, signIn} from '../client/testFamilies';
+import {seedEmptyDatabase} from '../demo/seedEmptyDatabase';
+import {TEST_LOGINS} from '../testCredentials';
+import {setUpTestServer} from '../testing/testServer';
+
+const SEEDING_TIMEOUT_MS = 180_000;
+
+const server = setUpTestServer();
+
+beforeAll(() => {
+  jest.spyOn(console, 'log').mockImplementation();
+});
+
+test.each([
+  ['the first instant of a week', '2027-03-01T00:00:00+05:30'],
+  ['the last second of a week', '2028-01-02T23:59:59+05:30'],
+])(
+  'seeds a demo family that reconciles, ending at %s',
+  async (_description, end) => {
+    await seedEmptyDatabase(server.context.config.databaseUrl, new Date(end));
+
+    await server.runJobs(end);
+    const parent = await loadMember(
+      await signIn(server.url, TEST_LOGINS.parent.phone),
+    );
+    expect((await parent.getMe()).parentOverview).toMatchObject({
+      children: [
+        {user: {name: TEST_LOGINS.teen.name}},
+        {user: {name: TEST_LOGINS.tween.name}},
+      ],
+      skippedAllowanceRuns: [],
+    });
+    expect(
+      (await server.operations.get('/operations/reconciliation')).body,
+    ).toMatchObject({isConsistent: true});
+  },
+  SEEDING_TIMEOUT_MS,
+);
+
+test('does not seed a database that has a family', async () => {
+  const {parent} = await server.createFamily();
+
+  await seedEmptyDatabase(server.context.config.databaseUrl);
+
+  expect((await parent.get('/dev/users')).body).toMatchObject({
+    items: [{name: 'Kabir'}, {name: 'Priya'}],
+  });
+});
