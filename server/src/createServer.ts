@@ -1,3 +1,4 @@
+import {maxHeaderSize} from 'node:http';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import sse from '@fastify/sse';
@@ -79,6 +80,8 @@ export async function createServer(
     requestTimeout: 30_000,
     trustProxy: config.trustedProxies,
     exposeHeadRoutes: false,
+    // A path parameter of any length reaches its schema, whose error names it.
+    routerOptions: {maxParamLength: maxHeaderSize},
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);

@@ -5,6 +5,15 @@ import type {App} from './types';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 
+/** Returns the part of the request that Fastify could not parse, if that is the error. */
+function getUnparsableField({code = ''}: FastifyError): string | undefined {
+  if (code === 'FST_ERR_BAD_URL') {
+    return 'url';
+  }
+  // CTP is Fastify's content-type parser.
+  return code.startsWith('FST_ERR_CTP_') ? 'body' : undefined;
+}
+
 function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
@@ -34,7 +43,9 @@ function convertToApiError(error: FastifyError): ApiError {
     return new ApiError('too_many_requests', error.message);
   }
   return statusCode < 500
-    ? new ApiError('invalid_request', error.message)
+    ? new ApiError('invalid_request', error.message, {
+        field: getUnparsableField(error),
+      })
     : new ApiError('internal_error', 'internal server error');
 }
 

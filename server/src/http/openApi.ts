@@ -27,7 +27,7 @@ export async function registerOpenApi(app: App): Promise<void> {
           description: `Access: ${access}.`,
           security: access === 'public' ? [] : [{[scheme]: []}],
           response: {
-            ...(input.schema.response ?? {}),
+            ...(input.schema?.response ?? {}),
             default: errorResponseSchema,
           },
         },
