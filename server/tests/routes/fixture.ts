@@ -1,0 +1,148 @@
+import {randomUUID} from 'node:crypto';
+import {requireSuccess, type ApiClient} from '../../../dev/client/ApiClient';
+import {
+  addChild,
+  createParent,
+  type TestMember,
+} from '../../../dev/client/testFamilies';
+import type {TestServer} from '../../../dev/testing/testServer';
+
+/** Seven digits, so that no other number in a response equals a wallet balance. */
+const WALLET_BALANCE_PAISE = 98_765_43;
+
+async function createResource(client: ApiClient, path: string, body?: object) {
+  const {id, requestId, transactionId} = await requireSuccess(
+    client.post(path, body),
+  );
+  return requestId ?? transactionId ?? id;
+}
+
+async function createMetalResources(
+  parent: TestMember,
+  child: TestMember,
+  quoteId: string,
+) {
+  const order = {
+    quoteId,
+    side: 'buy',
+    amountPaise: 14_00,
+    childUserId: child.id,
+  };
+  return {
+    trade: await createResource(parent, '/metal/trades', order),
+    metalRequest: await createResource(child, '/metal/trades', order),
+  };
+}
+
+async function createEarningResources(
+  parent: TestMember,
+  child: TestMember,
+  text: string,
+) {
+  const childUserId = child.id;
+  const task = await requireSuccess(
+    parent.post('/tasks', {
+      childUserId,
+      title: text,
+      rewardPaise: 20_00,
+      repeat: 'daily',
+    }),
+  );
+  const quiz = await requireSuccess(child.get('/quiz/current'));
+  // Due at once and above the wallet's balance, so the run is skipped.
+  await requireSuccess(
+    parent.put('/allowance', {
+      childUserId,
+      amountPaise: 2_00_000_00,
+      weekday: 1,
+      enabled: true,
+    }),
+  );
+  const runs = await requireSuccess(
+    parent.get(`/allowance-runs?childUserId=${childUserId}`),
+  );
+  return {
+    task: await createResource(child, `/tasks/${task.id}/submit`),
+    taskDefinition: task.definitionId,
+    allowanceRun: runs.items[0].id,
+    moneyRequest: await createResource(child, '/money-requests', {
+      amountPaise: 30_00,
+      reason: text,
+    }),
+    quizAttempt: await createResource(child, '/quiz/attempts', {
+      quizId: quiz.id,
+      answers: [0, 1, 2, 3, 0],
+    }),
+  };
+}
+
+/** Adds a child under 13 who owns one resource of each kind. Every free text is `name`. */
+export async function addChildWithResources(
+  parent: TestMember,
+  name: string,
+  quoteId: string,
+) {
+  const child = await addChild(parent, {name, age: 11});
+  const childUserId = child.id;
+  const idempotencyKey = randomUUID();
+  const transfer = await createResource(parent, '/transfers', {
+    childUserId,
+    amountPaise: 400_00,
+    note: name,
+  });
+  const jar = await createResource(child, '/savings-jars', {goalName: name});
+  await requireSuccess(
+    child.post(
+      `/savings-jars/${jar}/deposits`,
+      {amountPaise: 50_00},
+      {idempotencyKey},
+    ),
+  );
+  const {account, unreadNotifications} = await child.getMe();
+  const ids = {
+    child: childUserId,
+    account: account.id,
+    notification: unreadNotifications[0].id,
+    transfer,
+    jar,
+    idempotencyKey,
+    cardPayment: await createResource(parent, '/dev/card-spends', {
+      childUserId,
+      amountPaise: 25_00,
+      channel: 'online',
+      merchantName: name,
+    }),
+    ...(await createEarningResources(parent, child, name)),
+    ...(await createMetalResources(parent, child, quoteId)),
+  };
+  return {child, ids, identifiers: [name, child.phone, ...Object.values(ids)]};
+}
+
+/** Creates the family whose resources the route table names. */
+export async function createFixture(server: TestServer) {
+  await server.operator.publishPrices();
+  await server.operator.publishQuiz();
+  const parent = await createParent(server.url);
+  await parent.setBalance(WALLET_BALANCE_PAISE);
+  const {quoteId} = await requireSuccess(parent.get('/metal/quote?metal=gold'));
+  const {child, ids, identifiers} = await addChildWithResources(
+    parent,
+    'Ishaan',
+    quoteId,
+  );
+  const inviteId = await createResource(parent, '/invites', {
+    childName: 'Tara',
+    childDob: '2015-01-01',
+    hasConsent: true,
+  });
+  const {id: quizId} = await requireSuccess(child.get('/quiz/current'));
+  const {id: cardId} = await server.context.database
+    .selectFrom('cards')
+    .select('id')
+    .where('childUserId', '=', child.id)
+    .executeTakeFirstOrThrow();
+  await server.runJobs();
+  return {parent, child, ids, identifiers, inviteId, quoteId, quizId, cardId};
+}
+
+export type Fixture = Awaited<ReturnType<typeof createFixture>>;

@@ -1,0 +1,229 @@
+import {DEFAULT_LIMITS} from '@potli/common';
+import {TEST_CARDS} from '../../../dev/testCredentials';
+import {buildQuiz} from '../support/quiz';
+import type {Fixture} from './fixture';
+import type {RouteRequest} from './routeRequest';
+
+// One well-formed request for every route, under the access that it requires.
+
+const PROFILE = {name: 'Priya', dob: '1985-01-01'};
+const REJECTION = {reason: 'Not today'};
+const AMOUNT = {amountPaise: 14_00};
+
+function flattenTable(
+  table: Record<string, [string, object?][]>,
+): RouteRequest[] {
+  return Object.entries(table).flatMap(([access, rows]) =>
+    rows.map(([route, fields]) => ({route, access, ...fields})),
+  );
+}
+
+function buildIdRequest(id: string, body?: object) {
+  return {path: {id}, body};
+}
+
+/** The requests that any caller with the required access may send. */
+export function listGeneralRequests({ids, quoteId, quizId, cardId}: Fixture) {
+  const payment = {authorizationId: 'authorization-1', ...AMOUNT};
+  return flattenTable({
+    public: [
+      ['GET /health'],
+      ['POST /auth/otp/verify', {body: {phone: '9876543210', code: '123456'}}],
+      ['POST /auth/otp/request', {body: {phone: '9876543210'}}],
+      ['POST /auth/refresh', {body: {refreshToken: 'unknown'}}],
+    ],
+    session: [
+      ['GET /me'],
+      ['POST /invites/redeem', {body: {code: 'ABCDEFGH'}}],
+      ['POST /families', {body: PROFILE}],
+      ['POST /auth/logout-others'],
+      ['POST /auth/logout'],
+    ],
+    member: [
+      ['GET /events'],
+      ['GET /ledger-entries'],
+      ['GET /notifications'],
+      ['GET /metal/quote', {query: {metal: 'gold'}}],
+      ['GET /metal/prices', {query: {metal: 'gold', days: 7}}],
+      ['POST /feedback', {body: {topic: 'Question', message: 'Hello'}}],
+      ['POST /notifications/read', {body: {ids: [ids.notification]}}],
+      [
+        'POST /idempotency-keys/{key}/resolve',
+        {path: {key: ids.idempotencyKey}},
+      ],
+    ],
+    child: [
+      ['GET /card/details'],
+      ['GET /quiz/current'],
+      ['POST /quiz/attempts', {body: {quizId, answers: [0, 0, 0, 0, 0]}}],
+      ['POST /money-requests', {body: {...AMOUNT, reason: 'Bus'}}],
+      ['PUT /budget', {body: {plannedPaise: {food: 100_00}}}],
+    ],
+    parent: [
+      ['GET /approvals'],
+      ['POST /topups', {body: {...AMOUNT, card: TEST_CARDS.succeeds}}],
+      [
+        'POST /invites',
+        {body: {childName: 'Dev', childDob: '2014-01-01', hasConsent: true}},
+      ],
+      ['PUT /notification-settings', {body: {isSmsEnabled: false}}],
+      ['PUT /me', {body: PROFILE}],
+      ['DELETE /me'],
+    ],
+    operations: [
+      ['GET /operations/feedback'],
+      ['GET /operations/metal-trades'],
+      ['GET /operations/reconciliation'],
+      ['POST /operations/quizzes', {body: buildQuiz('2027-03-08')}],
+      [
+        'POST /operations/metal-prices',
+        {
+          body: {
+            metal: 'silver',
+            buyPerGramPaise: 90_00,
+            sellPerGramPaise: 87_00,
+          },
+        },
+      ],
+      [
+        'POST /operations/metal-trades/{id}/settle',
+        buildIdRequest(ids.trade, {status: 'done'}),
+      ],
+      [
+        'POST /operations/card-events/authorize',
+        {
+          body: {
+            ...payment,
+            eventId: '1',
+            cardId,
+            channel: 'online',
+            merchantName: 'Shop',
+          },
+        },
+      ],
+      [
+        'POST /operations/card-events/capture',
+        {body: {...payment, eventId: '2'}},
+      ],
+      [
+        'POST /operations/card-events/reverse',
+        {body: {...payment, eventId: '3'}},
+      ],
+      [
+        'POST /operations/card-events/refund',
+        {body: {...payment, eventId: '4'}},
+      ],
+    ],
+  });
+}
+
+/** The requests that name the fixture's resources. A request that removes one follows those that use it. */
+export function listResourceRequests({ids, inviteId, quoteId}: Fixture) {
+  const childUserId = ids.child;
+  const childQuery = {query: {childUserId}};
+  const userQuery = {query: {userId: childUserId}};
+  return flattenTable({
+    member: [
+      ['GET /children/{id}', buildIdRequest(childUserId)],
+      ['GET /ledger-entries', userQuery],
+      ['GET /ledger-entries', {query: {savingsJarId: ids.jar}}],
+      ['GET /ledger-entries/{id}', buildIdRequest(ids.transfer)],
+      ['GET /ledger-entries/{id}', {path: {id: ids.transfer}, ...userQuery}],
+      [
+        'PUT /ledger-entries/{id}/category',
+        buildIdRequest(ids.cardPayment, {category: 'food'}),
+      ],
+      ['GET /tasks', childQuery],
+      ['GET /budget', childQuery],
+      ['GET /spending-summary', childQuery],
+      ['GET /spending-calendar', {query: {childUserId, month: '2027-03'}}],
+      ['GET /quiz/attempts', childQuery],
+      ['GET /quiz/attempts/{id}', buildIdRequest(ids.quizAttempt)],
+      ['GET /metal/holdings', userQuery],
+      ['GET /metal/trades', userQuery],
+      [
+        'POST /metal/trades',
+        {body: {childUserId, quoteId, side: 'buy', ...AMOUNT}},
+      ],
+      ['POST /savings-jars', {body: {childUserId, goalName: 'Bat'}}],
+      ['PUT /savings-jars/{id}', buildIdRequest(ids.jar, {goalName: 'Ball'})],
+      ['POST /savings-jars/{id}/deposits', buildIdRequest(ids.jar, AMOUNT)],
+      ['POST /savings-jars/{id}/withdrawals', buildIdRequest(ids.jar, AMOUNT)],
+      ['POST /savings-jars/{id}/close', buildIdRequest(ids.jar)],
+    ],
+    child: [
+      ['POST /tasks/{id}/submit', buildIdRequest(ids.task)],
+      ['POST /money-requests/{id}/cancel', buildIdRequest(ids.moneyRequest)],
+      ['POST /metal/requests/{id}/cancel', buildIdRequest(ids.metalRequest)],
+    ],
+    parent: [
+      ['POST /transfers', {body: {childUserId, ...AMOUNT}}],
+      ['POST /return-transfers', {body: {childUserId, ...AMOUNT}}],
+      ['PUT /limits', {body: {childUserId, ...DEFAULT_LIMITS}}],
+      [
+        'PUT /allowance',
+        {body: {childUserId, ...AMOUNT, weekday: 3, enabled: true}},
+      ],
+      ['GET /allowance-runs', childQuery],
+      ['POST /allowance-runs/{id}/pay', buildIdRequest(ids.allowanceRun)],
+      [
+        'POST /tasks',
+        {body: {childUserId, title: 'Read', rewardPaise: 5_00, repeat: 'once'}},
+      ],
+      ['POST /tasks/{id}/approve', buildIdRequest(ids.task)],
+      ['POST /tasks/{id}/reject', buildIdRequest(ids.task, REJECTION)],
+      ['GET /task-definitions', childQuery],
+      [
+        'PATCH /task-definitions/{id}',
+        buildIdRequest(ids.taskDefinition, {title: 'Write'}),
+      ],
+      ['DELETE /task-definitions/{id}', buildIdRequest(ids.taskDefinition)],
+      ['POST /money-requests/{id}/approve', buildIdRequest(ids.moneyRequest)],
+      [
+        'POST /money-requests/{id}/reject',
+        buildIdRequest(ids.moneyRequest, REJECTION),
+      ],
+      [
+        'POST /metal/requests/{id}/approve',
+        buildIdRequest(ids.metalRequest, {quoteId}),
+      ],
+      [
+        'POST /metal/requests/{id}/reject',
+        buildIdRequest(ids.metalRequest, REJECTION),
+      ],
+      ['POST /quiz/attempts/{id}/approve', buildIdRequest(ids.quizAttempt)],
+      [
+        'POST /quiz/attempts/{id}/reject',
+        buildIdRequest(ids.quizAttempt, REJECTION),
+      ],
+      ['POST /invites/{id}/renew', buildIdRequest(inviteId)],
+      ['DELETE /invites/{id}', buildIdRequest(inviteId)],
+      ['GET /deletion-check', userQuery],
+      [
+        'PUT /children/{id}',
+        buildIdRequest(childUserId, {name: 'Ishan', dob: '2015-06-01'}),
+      ],
+      [
+        'PUT /children/{id}/quiz-reward',
+        buildIdRequest(childUserId, {rewardPerAnswerPaise: 2_00}),
+      ],
+      [
+        'PUT /children/{id}/status',
+        buildIdRequest(childUserId, {status: 'frozen'}),
+      ],
+      ['POST /children/{id}/reinvite', buildIdRequest(childUserId)],
+      ['DELETE /children/{id}', buildIdRequest(childUserId)],
+    ],
+  });
+}
+
+export function listAllRequests(fixture: Fixture) {
+  return [...listGeneralRequests(fixture), ...listResourceRequests(fixture)];
+}
+
+export function filterByAccess(
+  requests: RouteRequest[],
+  accessLevels: string[],
+) {
+  return requests.filter(request => accessLevels.includes(request.access));
+}
