@@ -1,5 +1,16 @@
 import type {FastifyServerOptions} from 'fastify';
+import pg from 'pg';
 import type {ServerConfig} from '../context';
+
+const DATA_EXCEPTION_CLASS = '22';
+
+/** The message of a PostgreSQL data exception quotes the rejected value. */
+function getLoggableMessage(error: Error): string {
+  return error instanceof pg.DatabaseError &&
+    error.code?.startsWith(DATA_EXCEPTION_CLASS)
+    ? `data exception in ${error.routine}`
+    : error.message;
+}
 
 /**
  * The serializers are allowlists. A URL can hold a phone number, and the
@@ -16,12 +27,15 @@ export function createLoggerOptions(
         method: request.method,
         route: request.routeOptions.url,
       }),
-      err: error => ({
-        type: error.name,
-        code: error.code,
-        message: error.message,
-        stack: error.stack ?? '',
-      }),
+      err: error => {
+        const message = getLoggableMessage(error);
+        return {
+          type: error.name,
+          code: error.code,
+          message,
+          stack: error.stack?.replace(error.message, message) ?? '',
+        };
+      },
     },
   };
 }
