@@ -1,0 +1,69 @@
+import type {
+  Account,
+  Approval,
+  ChildOverview,
+  LedgerEntry,
+  Notification,
+  NotificationKind,
+  Page,
+  Reconciliation,
+} from '@potli/common';
+import {requireSuccess, type ApiClient} from '../../client/ApiClient';
+import type {TestFamily} from '../../client/testFamilies';
+import type {TestServer} from '../testServer';
+
+/** Returns the first page of the list at `path`. */
+export async function listItems<Item>(
+  client: ApiClient,
+  path: string,
+): Promise<Item[]> {
+  return (await requireSuccess(client.get<Page<Item>>(path))).items;
+}
+
+export function getChildOverview({
+  parent,
+  child,
+}: TestFamily): Promise<ChildOverview> {
+  return requireSuccess(parent.get(`/children/${child.id}`));
+}
+
+/** Lists the `values` of the member's notifications of `kind`, the newest first. */
+export async function listNotificationValues(
+  member: ApiClient,
+  kind: NotificationKind,
+): Promise<Notification['values'][]> {
+  const notifications = await listItems<Notification>(member, '/notifications');
+  return notifications
+    .filter(notification => notification.kind === kind)
+    .map(notification => notification.values);
+}
+
+export function listLedgerEntries(
+  member: ApiClient,
+  query: Record<string, string> = {},
+): Promise<LedgerEntry[]> {
+  return listItems(member, `/ledger-entries?${new URLSearchParams(query)}`);
+}
+
+export function listApprovals(parent: ApiClient): Promise<Approval[]> {
+  return listItems(parent, '/approvals');
+}
+
+export async function setAccountStatus(
+  {parent, child}: TestFamily,
+  status: Account['status'],
+): Promise<void> {
+  await requireSuccess(parent.put(`/children/${child.id}/status`, {status}));
+}
+
+export function getReconciliation(server: TestServer): Promise<Reconciliation> {
+  return requireSuccess(server.operations.get('/operations/reconciliation'));
+}
+
+export async function getSystemBalance(
+  server: TestServer,
+  accountName: string,
+): Promise<number | undefined> {
+  const {systemAccounts} = await getReconciliation(server);
+  return systemAccounts.find(({name}) => name === accountName)?.balancePaise;
+}
