@@ -5,7 +5,6 @@ import {
   getTaskDeadline,
   type NewTask,
   type Task,
-  type TaskChange,
 } from '@potli/common';
 import type {Insertable, Selectable} from 'kysely';
 import {isAnyOf} from '../../database/expressions';
@@ -17,7 +16,8 @@ import {getTask, listDefinitions} from './queries';
 
 const MAX_ACTIVE_TASK_COUNT = 50;
 
-type DefinitionRow = Selectable<Tables['taskDefinitions']>;
+export type DefinitionRow = Selectable<Tables['taskDefinitions']>;
+export type DefinitionFields = Required<Omit<NewTask, 'occurrenceDate'>>;
 
 /** Builds the open occurrence for the definition's `lastOccurrenceOn`. */
 export function buildOccurrence(
@@ -48,7 +48,7 @@ export function buildOccurrence(
   };
 }
 
-function requireFutureDeadline(
+export function requireFutureDeadline(
   occurrenceDate: string,
   dueTime: string,
   now: Date,
@@ -65,7 +65,7 @@ function requireFutureDeadline(
   }
 }
 
-async function getDefinition(
+export async function getDefinition(
   scope: FamilyScope,
   definitionId: string,
 ): Promise<DefinitionRow> {
@@ -78,9 +78,9 @@ async function getDefinition(
   return requireFound(definition, 'task definition');
 }
 
-function notifyChild(
+export function notifyChild(
   scope: FamilyScope,
-  definition: DefinitionRow,
+  definition: DefinitionFields,
   kind: 'task_created' | 'task_updated' | 'task_deleted',
 ): Promise<void> {
   const child = getChild(scope, definition.childUserId);
@@ -94,25 +94,37 @@ function notifyChild(
   ]);
 }
 
+/** Inserts a definition with its first occurrence, on `firstDate`. */
+export async function insertDefinition(
+  {database, parent, now}: FamilyScope,
+  fields: DefinitionFields,
+  firstDate: string,
+): Promise<{id: string; definitionId: string}> {
+  requireFutureDeadline(firstDate, fields.dueTime, now);
+  const definition = await database
+    .insertInto('taskDefinitions')
+    .values({
+      ...fields,
+      familyId: parent.familyId,
+      seriesStartOn: firstDate,
+      lastOccurrenceOn: firstDate,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return database
+    .insertInto('tasks')
+    .values(buildOccurrence(definition))
+    .returning(['id', 'definitionId'])
+    .executeTakeFirstOrThrow();
+}
+
 /** Creates a definition and returns its first occurrence. */
 export async function createTask(
   scope: FamilyScope,
-  {
-    childUserId,
-    title,
-    rewardPaise,
-    repeat,
-    dueTime = DEFAULT_DUE_TIME,
-    occurrenceDate,
-  }: NewTask,
+  {occurrenceDate, dueTime = DEFAULT_DUE_TIME, ...newTask}: NewTask,
 ): Promise<Task> {
   const {database, now} = scope;
-  const child = getChild(scope, childUserId);
-  const firstDate =
-    repeat === 'daily'
-      ? getFirstOccurrenceDate(dueTime, now)
-      : (occurrenceDate ?? getIndiaDate(now));
-  requireFutureDeadline(firstDate, dueTime, now);
+  const child = getChild(scope, newTask.childUserId);
   if (
     (await listDefinitions(database, child)).length >= MAX_ACTIVE_TASK_COUNT
   ) {
@@ -122,31 +134,18 @@ export async function createTask(
     );
   }
 
-  const definition = await database
-    .insertInto('taskDefinitions')
-    .values({
-      familyId: child.familyId,
-      childUserId,
-      title,
-      rewardPaise,
-      repeat,
-      dueTime,
-      seriesStartOn: firstDate,
-      lastOccurrenceOn: firstDate,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const task = await database
-    .insertInto('tasks')
-    .values(buildOccurrence(definition))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await notifyChild(scope, definition, 'task_created');
+  const fields = {...newTask, dueTime};
+  const firstDate =
+    fields.repeat === 'daily'
+      ? getFirstOccurrenceDate(dueTime, now)
+      : (occurrenceDate ?? getIndiaDate(now));
+  const task = await insertDefinition(scope, fields, firstDate);
+  await notifyChild(scope, fields, 'task_created');
   return getTask(scope, task.id);
 }
 
 /** Removes a definition and its open occurrence. A submitted occurrence stays payable. */
-async function removeDefinition(
+export async function removeDefinition(
   {database}: FamilyScope,
   definitionId: string,
 ): Promise<void> {
@@ -156,82 +155,24 @@ async function removeDefinition(
     .where('status', '=', 'open')
     .execute();
   await database
-    .updateTable('tasks')
-    .set({status: 'expired', expiresAt: null})
-    .where('definitionId', '=', definitionId)
-    .where('status', '=', 'rejected')
-    .execute();
-  await database
     .deleteFrom('taskDefinitions')
     .where('id', '=', definitionId)
     .execute();
 }
 
+/** Ends a task. Its rejected occurrences can no longer be resubmitted. */
 export async function deleteDefinition(
   scope: FamilyScope,
   definitionId: string,
 ): Promise<{id: string}> {
   const definition = await getDefinition(scope, definitionId);
   await removeDefinition(scope, definitionId);
-  await notifyChild(scope, definition, 'task_deleted');
-  return {id: definitionId};
-}
-
-/** Changes the open and future occurrences. A change of `repeat` replaces the definition, so the id is new. */
-export async function updateDefinition(
-  scope: FamilyScope,
-  definitionId: string,
-  change: TaskChange,
-): Promise<{id: string}> {
-  const {database, now} = scope;
-  const previous = await getDefinition(scope, definitionId);
-  const {childUserId, title, rewardPaise, repeat, dueTime, occurrenceDate} = {
-    ...previous,
-    ...change,
-  };
-  if (repeat !== previous.repeat) {
-    await removeDefinition(scope, definitionId);
-    const task = await createTask(scope, {
-      childUserId,
-      title,
-      rewardPaise,
-      repeat,
-      dueTime,
-      occurrenceDate,
-    });
-    return {id: task.definitionId};
-  }
-
-  const date =
-    (repeat === 'once' && occurrenceDate) || previous.lastOccurrenceOn;
-  const expiresAt = getTaskDeadline(date, dueTime);
-  // If a daily task's new time has passed today, today's occurrence keeps its deadline.
-  const openOccurrence = await database
+  await scope.database
     .updateTable('tasks')
-    .set({
-      title,
-      rewardPaise,
-      ...(expiresAt > now && {occurrenceDate: date, dueTime, expiresAt}),
-    })
+    .set({status: 'expired', expiresAt: null})
     .where('definitionId', '=', definitionId)
-    .where('occurrenceDate', '=', previous.lastOccurrenceOn)
-    .where('status', '=', 'open')
-    .returning('occurrenceDate')
-    .executeTakeFirst();
-  if (openOccurrence && repeat === 'once') {
-    requireFutureDeadline(date, dueTime, now);
-  }
-  const definition = await database
-    .updateTable('taskDefinitions')
-    .set({
-      title,
-      rewardPaise,
-      dueTime,
-      lastOccurrenceOn: openOccurrence?.occurrenceDate,
-    })
-    .where('id', '=', definitionId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await notifyChild(scope, definition, 'task_updated');
+    .where('status', '=', 'rejected')
+    .execute();
+  await notifyChild(scope, definition, 'task_deleted');
   return {id: definitionId};
 }

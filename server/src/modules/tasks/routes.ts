@@ -16,7 +16,8 @@ import {createSinglePage} from '../../database/pagination';
 import {sendMoneyWrite} from '../../http/moneyWrite';
 import type {App} from '../../http/types';
 import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
-import {createTask, deleteDefinition, updateDefinition} from './definitions';
+import {createTask, deleteDefinition} from './definitions';
+import {updateDefinition} from './editing';
 import {approveTask, rejectTask, submitTask} from './occurrences';
 import {listDefinitions, listTasks} from './queries';
 
