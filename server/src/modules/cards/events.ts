@@ -21,6 +21,18 @@ export type TypedCardEvent = CardEvent & {
   type: 'authorize' | 'capture' | 'reverse' | 'refund';
 };
 
+function buildEventResult(payment: PaymentState): CardEventResult {
+  const {transactionId, status} = payment;
+  // A declined authorization can still be captured, and is then posted.
+  const declineCode = status === 'declined' ? payment.declineCode : null;
+  return {
+    transactionId,
+    status,
+    declineCode,
+    declineReason: declineCode && DECLINE_REASONS[declineCode],
+  };
+}
+
 /** Applies an issuer's event once. A repeated `eventId` gets the stored result. */
 export function runCardEvent(
   context: ServerContext,
@@ -48,13 +60,7 @@ export function runCardEvent(
         'eventId was used for a different event',
       );
     }
-    const {transactionId, status, declineCode} = await applyEvent(transaction);
-    const result = {
-      transactionId,
-      status,
-      declineCode,
-      declineReason: declineCode && DECLINE_REASONS[declineCode],
-    };
+    const result = buildEventResult(await applyEvent(transaction));
     await database
       .insertInto('cardEvents')
       .values({
