@@ -4,6 +4,7 @@ type CodeRange = [firstCode: number, lastCode: number, category: Category];
 
 // ISO 18245 merchant category codes. The first range that matches applies.
 const CODE_RANGES: CodeRange[] = [
+  [3000, 3999, 'travel'], // airlines, car hire and hotels with their own codes
   [4011, 4789, 'travel'], // rail, bus, taxi and other transport
   [4899, 4899, 'entertainment'], // streaming and television
   [5411, 5499, 'food'], // groceries, sweets and bakeries
@@ -13,6 +14,7 @@ const CODE_RANGES: CodeRange[] = [
   [5942, 5943, 'education'], // books and stationery
   [5945, 5945, 'entertainment'], // toys and games
   [5200, 5999, 'shopping'], // all other retail
+  [7011, 7011, 'travel'], // other hotels
   [7829, 7999, 'entertainment'], // cinema, sport and amusement
   [8211, 8299, 'education'], // schools and courses
 ];
