@@ -111,20 +111,22 @@ export function suggestPurchasePaise(
   amountPaise: number,
   buyPerGramPaise: number,
 ): number | null {
-  const milligrams = getMilligrams(
-    {sizeUnit: 'paise', size: amountPaise},
-    buyPerGramPaise,
-  );
-  const lowerPaise = getMetalValuePaise(milligrams, buyPerGramPaise, 'up');
-  const upperPaise = getMetalValuePaise(milligrams + 1, buyPerGramPaise, 'up');
-  if (amountPaise - lowerPaise <= MAX_ROUNDING_LOSS_PAISE) {
+  const convertToMilligrams = (paise: number, rounding: Rounding): number =>
+    multiplyAndDivide(paise, MILLIGRAMS_PER_GRAM, buyPerGramPaise, rounding);
+  const getCostPaise = (milligrams: number): number =>
+    getMetalValuePaise(milligrams, buyPerGramPaise, 'up');
+
+  const lossPaise =
+    amountPaise - getCostPaise(convertToMilligrams(amountPaise, 'down'));
+  if (lossPaise <= MAX_ROUNDING_LOSS_PAISE) {
     return null;
   }
-  const isLowerNearer = amountPaise - lowerPaise <= upperPaise - amountPaise;
-  return (isLowerNearer && lowerPaise >= MIN_PURCHASE_PAISE) ||
-    upperPaise > MAX_AMOUNT_PAISE
-    ? lowerPaise
-    : upperPaise;
+  const nearestMilligrams = convertToMilligrams(amountPaise, 'nearest');
+  const minimumMilligrams = convertToMilligrams(MIN_PURCHASE_PAISE, 'up');
+  const maximumMilligrams = convertToMilligrams(MAX_AMOUNT_PAISE, 'down');
+  return getCostPaise(
+    Math.min(Math.max(nearestMilligrams, minimumMilligrams), maximumMilligrams),
+  );
 }
 
 /** Parses typed grams into milligrams. */
