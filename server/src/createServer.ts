@@ -10,6 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 import type {ServerContext, ServerDependencies} from './context';
 import {registerAccessControl} from './http/access';
+import {registerConnectionDraining} from './http/connectionDraining';
 import {
   MAX_BODY_BYTES,
   registerErrorHandlers,
@@ -92,14 +93,11 @@ export async function createServer(
   app.addHook('onReady', () => eventBus.connect());
   // Closing the bus ends the event streams, which would keep the server open.
   app.addHook('preClose', () => eventBus.close());
+  registerConnectionDraining(app);
 
   app.addHook('onSend', async (_request, reply) => {
     reply.header('x-server-time', clock.getTime().toISOString());
     reply.header('cache-control', 'no-store');
-    if (!app.server.listening) {
-      // A keep-alive connection would delay shutdown until its idle timeout.
-      reply.header('connection', 'close');
-    }
   });
 
   await app.register(helmet);

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import http from 'node:http';
+import net from 'node:net';
 import {TEST_CARDS} from '../../dev/testCredentials';
 import {setUpDeployment} from './support/deployment';
 import {openEventStream} from './support/eventStream';
@@ -41,6 +42,18 @@ test('exits on SIGTERM while an event stream is open', async () => {
   const {child} = await deployment.createFamily(server);
   const stream = await openEventStream(child);
   await waitUntil(() => stream.eventNames.includes('connected'));
+
+  const exitCode = await server.stopProcess('SIGTERM');
+
+  expect(exitCode).toBe(0);
+});
+
+test('exits on SIGTERM while a connection has sent no request', async () => {
+  const server = await deployment.startServer(LONG_SHUTDOWN_TIMEOUT);
+  const {port, hostname} = new URL(server.url);
+  await once(net.connect(Number(port), hostname), 'connect');
+  // Connections are accepted in order, so this response follows the accept.
+  await fetch(`${server.url}/health`);
 
   const exitCode = await server.stopProcess('SIGTERM');
 
