@@ -1,0 +1,104 @@
+import uuid from 'react-native-uuid';
+import {useSession} from '../context/SessionContext';
+import {
+  attemptMoneyWrite,
+  resolveMoneyWrite,
+  type WriteOutcome,
+} from '../services/api/moneyWrites';
+import type {ApiRequest} from '../services/api/requests';
+import type {MoneyAction, PendingWrite} from '../services/storedFormats';
+import {useIsOffline} from '../state/connection';
+import {
+  usePendingWriteControls,
+  useTrackedWrites,
+} from '../state/pendingWrites';
+import {useInvalidateQueries} from '../state/queries';
+import {useUser} from '../state/session';
+import {useIsMounted} from './useIsMounted';
+import {useAsyncAction, type WriteStatus} from './useWrite';
+
+export interface MoneyWrite extends WriteStatus {
+  sendWrite<Result>(
+    request: ApiRequest<Result>,
+    amountPaise: number,
+    onSuccess?: (result: Result) => void,
+  ): Promise<void>;
+  clearError(): void;
+}
+
+/**
+ * Sends a money write exactly once. Its idempotency key is stored first. With
+ * no definite answer, the write is pending until the server resolves the key,
+ * and a second write of the same `kind` and `subjectId` is blocked.
+ */
+export function useMoneyWrite(
+  kind: MoneyAction['kind'],
+  subjectId = '',
+): MoneyWrite {
+  const {api} = useSession();
+  const userId = useUser().id;
+  const isOffline = useIsOffline();
+  const invalidateQueries = useInvalidateQueries();
+  const isMounted = useIsMounted();
+  const {addWrite, updateWrite, removeWrite} = usePendingWriteControls();
+  const {runAction, ...status} = useAsyncAction();
+
+  const earlierWrite = useTrackedWrites().find(
+    write =>
+      write.kind === 'unknown' ||
+      (write.kind === kind && write.subjectId === subjectId),
+  );
+  const isPending =
+    earlierWrite !== undefined &&
+    (earlierWrite.phase === 'resolving' || !status.isBusy);
+  const offlineReason = isOffline ? 'offline' : undefined;
+  const blockReason = isPending ? 'pending' : offlineReason;
+
+  /** Returns null if the outcome is for another screen, or a later run, to show. */
+  async function obtainOutcome(
+    request: ApiRequest<unknown>,
+    write: PendingWrite,
+  ): Promise<WriteOutcome | null> {
+    await addWrite(write);
+    const directOutcome = await attemptMoneyWrite(api, request, write);
+    if (!directOutcome) {
+      updateWrite(write, {phase: 'resolving'});
+    }
+    const outcome = directOutcome ?? (await resolveMoneyWrite(api, write.key));
+    if (!outcome) {
+      return null;
+    }
+    invalidateQueries();
+    if (!isMounted.current && !directOutcome?.isSuccess) {
+      updateWrite(write, {outcome});
+      return null;
+    }
+    await removeWrite(write);
+    return outcome;
+  }
+
+  return {
+    ...status,
+    blockReason,
+    sendWrite: (request, amountPaise, onSuccess) =>
+      runAction(async () => {
+        if (blockReason) {
+          return;
+        }
+        const outcome = await obtainOutcome(request, {
+          userId,
+          key: uuid.v4(),
+          kind,
+          subjectId,
+          amountPaise,
+        });
+        if (!outcome || !isMounted.current) {
+          return;
+        }
+        if (!outcome.isSuccess) {
+          throw outcome.error;
+        }
+        onSuccess?.(request.schema.parse(outcome.json));
+      }),
+  };
+}

@@ -1,0 +1,25 @@
+import type {Notification} from '@potli/common';
+import {CommonActions, useNavigation} from '@react-navigation/native';
+import {useSession} from '../context/SessionContext';
+import {getNotificationDestination} from '../navigation/destinations';
+import {notificationRequests} from '../services/api/notifications';
+import {useInvalidateQueries} from '../state/queries';
+import {useUser} from '../state/session';
+
+/** Returns the function that marks a notification as read and opens its subject. */
+export function useOpenNotification(): (notification: Notification) => void {
+  const navigation = useNavigation();
+  const {api} = useSession();
+  const {role} = useUser();
+  const invalidateQueries = useInvalidateQueries();
+  return notification => {
+    if (notification.readAt === null) {
+      // If this fails, the item stays unread.
+      api
+        .sendRequest(notificationRequests.markAsRead([notification.id]))
+        .then(invalidateQueries, () => null);
+    }
+    const {name, params} = getNotificationDestination(notification, role);
+    navigation.dispatch(CommonActions.navigate(name, params, {pop: true}));
+  };
+}

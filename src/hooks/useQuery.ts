@@ -1,0 +1,23 @@
+import type {ChildOverview} from '@potli/common';
+import {useIsFocused} from '@react-navigation/native';
+import {familyRequests} from '../services/api/families';
+import type {ApiRequest} from '../services/api/requests';
+import {useCachedQuery, type QueryResult} from '../state/queries';
+import {useUser} from '../state/session';
+
+/** A cached read that stays fresh while its screen is visible. */
+export function useQuery<Data>(request: ApiRequest<Data>): QueryResult<Data> {
+  return useCachedQuery(request, useIsFocused());
+}
+
+/** For a child, this is their own overview, which `/me` already holds. */
+export function useChildOverview(
+  childUserId: string,
+): QueryResult<ChildOverview> {
+  const isSelf = useUser().id === childUserId;
+  return useQuery(
+    isSelf
+      ? familyRequests.getOwnOverview()
+      : familyRequests.getChildOverview(childUserId),
+  );
+}

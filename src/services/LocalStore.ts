@@ -1,0 +1,181 @@
+import {tokensSchema, type Tokens} from '@potli/common';
+import uuid from 'react-native-uuid';
+import * as z from 'zod';
+import {familyRequests} from './api/families';
+import type {Keychain, KeyValueStorage} from './deviceServices';
+import {
+  appPinSchema,
+  cacheEntrySchema,
+  moneyActionSchema,
+  parseStoredValue,
+  preferencesSchema,
+  type AppPin,
+  type CacheEntry,
+  type PendingWrite,
+  type Preferences,
+} from './storedFormats';
+
+const SESSION_ID_KEY = 'sessionId';
+const PREFERENCES_KEY = 'preferences';
+const SESSION_PREFIX = 'session:';
+const PENDING_WRITE_PREFIX = 'pendingWrite:';
+const MAX_CACHE_ENTRY_COUNT = 60;
+
+type StoredItems = Record<string, string | null>;
+
+export interface StoredState {
+  tokens: Tokens | null;
+  appPin: AppPin | null;
+  preferences: Preferences;
+  cacheEntries: [url: string, entry: CacheEntry][];
+  /** Null until the first notifications after signing in have been seen. */
+  announcedIds: string[] | null;
+  pendingWrites: PendingWrite[];
+}
+
+/** Lists the items whose key starts with `prefix`, with the prefix removed. */
+function listItems(
+  items: StoredItems,
+  prefix: string,
+): [string, string | null][] {
+  return Object.entries(items)
+    .filter(([key]) => key.startsWith(prefix))
+    .map(([key, text]) => [key.slice(prefix.length), text]);
+}
+
+function getPendingWriteKey({userId, key}: PendingWrite): string {
+  return `${PENDING_WRITE_PREFIX}${userId}:${key}`;
+}
+
+/** The user and the idempotency key are in the storage key, so a damaged value loses neither. */
+function parsePendingWrites(items: StoredItems): PendingWrite[] {
+  return listItems(items, PENDING_WRITE_PREFIX).map(([suffix, text]) => {
+    const [userId = '', key = ''] = suffix.split(':');
+    return {
+      userId,
+      key,
+      ...(parseStoredValue(moneyActionSchema, text) ??
+        moneyActionSchema.parse({})),
+    };
+  });
+}
+
+/**
+ * Reads and writes what the phone keeps. Cached data is stored under a random
+ * id of one sign-in, so it is never shown to the next user. Preferences and
+ * pending money writes outlast a sign-out.
+ */
+export class LocalStore {
+  sessionId: string = uuid.v4();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly keychain: Keychain,
+  ) {}
+
+  private get cachePrefix(): string {
+    return `${SESSION_PREFIX}${this.sessionId}:cache:`;
+  }
+
+  private get announcedIdsKey(): string {
+    return `${SESSION_PREFIX}${this.sessionId}:announcedIds`;
+  }
+
+  async loadState(): Promise<StoredState> {
+    const items = await this.storage.getAllItems();
+    const storedSessionId = items[SESSION_ID_KEY];
+    // The iOS keychain outlives an uninstall, so its secrets count only with a session id.
+    const tokens = storedSessionId
+      ? parseStoredValue(tokensSchema, await this.keychain.getSecret('tokens'))
+      : undefined;
+    if (storedSessionId && tokens) {
+      this.sessionId = storedSessionId;
+    } else {
+      await this.clearSession();
+    }
+    return {
+      tokens: tokens ?? null,
+      appPin:
+        parseStoredValue(
+          appPinSchema,
+          await this.keychain.getSecret('appPin'),
+        ) ?? null,
+      preferences:
+        parseStoredValue(preferencesSchema, items[PREFERENCES_KEY]) ??
+        preferencesSchema.parse({}),
+      cacheEntries: await this.loadCache(items),
+      announcedIds:
+        parseStoredValue(z.array(z.string()), items[this.announcedIdsKey]) ??
+        null,
+      pendingWrites: parsePendingWrites(items),
+    };
+  }
+
+  /** The next `loadState` removes the session's cached data. */
+  async clearSession(): Promise<void> {
+    await this.storage.removeItems([SESSION_ID_KEY]);
+    await this.keychain.deleteSecret('tokens');
+    await this.keychain.deleteSecret('appPin');
+  }
+
+  async saveTokens(tokens: Tokens): Promise<void> {
+    await this.storage.setItem(SESSION_ID_KEY, this.sessionId);
+    await this.keychain.setSecret('tokens', JSON.stringify(tokens));
+  }
+
+  saveAppPin(appPin: AppPin | null): Promise<void> {
+    return appPin
+      ? this.keychain.setSecret('appPin', JSON.stringify(appPin))
+      : this.keychain.deleteSecret('appPin');
+  }
+
+  savePreferences(preferences: Preferences): Promise<void> {
+    return this.storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+  }
+
+  saveCacheEntry(url: string, entry: CacheEntry): Promise<void> {
+    return this.storage.setItem(this.cachePrefix + url, JSON.stringify(entry));
+  }
+
+  saveAnnouncedIds(ids: string[]): Promise<void> {
+    return this.storage.setItem(this.announcedIdsKey, JSON.stringify(ids));
+  }
+
+  savePendingWrite(write: PendingWrite): Promise<void> {
+    return this.storage.setItem(
+      getPendingWriteKey(write),
+      JSON.stringify(moneyActionSchema.parse(write)),
+    );
+  }
+
+  removePendingWrite(write: PendingWrite): Promise<void> {
+    return this.storage.removeItems([getPendingWriteKey(write)]);
+  }
+
+  /** Returns this session's newest valid entries, and removes all other cached data. */
+  private async loadCache(
+    items: StoredItems,
+  ): Promise<StoredState['cacheEntries']> {
+    const entries = listItems(items, this.cachePrefix)
+      .flatMap(([url, text]): StoredState['cacheEntries'] => {
+        const entry = parseStoredValue(cacheEntrySchema, text);
+        return entry ? [[url, entry]] : [];
+      })
+      .sort(([, first], [, second]) => second.fetchedAtMs - first.fetchedAtMs)
+      .filter(
+        ([url], index) =>
+          index < MAX_CACHE_ENTRY_COUNT || url === familyRequests.getMe().url,
+      );
+    const retainedKeys = new Set([
+      this.announcedIdsKey,
+      ...entries.map(([url]) => this.cachePrefix + url),
+    ]);
+    const obsoleteKeys = Object.keys(items).filter(
+      key => key.startsWith(SESSION_PREFIX) && !retainedKeys.has(key),
+    );
+    if (obsoleteKeys.length > 0) {
+      await this.storage.removeItems(obsoleteKeys);
+    }
+    return entries;
+  }
+}

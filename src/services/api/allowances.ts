@@ -1,0 +1,16 @@
+import {
+  allowanceRunPageSchema,
+  allowanceRunSchema,
+  allowanceSchema,
+  type AllowanceRule,
+} from '@potli/common';
+import {buildQuery, buildWrite} from './requests';
+
+export const allowanceRequests = {
+  saveRule: (rule: AllowanceRule) =>
+    buildWrite('PUT', '/allowance', allowanceSchema, rule),
+  listRuns: (childUserId: string) =>
+    buildQuery('/allowance-runs', allowanceRunPageSchema, {childUserId}),
+  payRun: (id: string) =>
+    buildWrite('POST', `/allowance-runs/${id}/pay`, allowanceRunSchema),
+};

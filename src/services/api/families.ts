@@ -1,0 +1,42 @@
+import {
+  childOverviewSchema,
+  deletionCheckSchema,
+  emptyResponseSchema,
+  idResponseSchema,
+  meSchema,
+  profileSchema,
+  statusChangeSchema,
+  type AccountStatus,
+  type Profile,
+} from '@potli/common';
+import * as z from 'zod';
+import {buildQuery, buildWrite} from './requests';
+
+const ownOverviewSchema = z
+  .object({childOverview: childOverviewSchema})
+  .transform(me => me.childOverview);
+
+export const familyRequests = {
+  getMe: () => buildQuery('/me', meSchema),
+  /** Shares its request and cache entry with `getMe`. */
+  getOwnOverview: () => buildQuery('/me', ownOverviewSchema),
+  getChildOverview: (childUserId: string) =>
+    buildQuery(`/children/${childUserId}`, childOverviewSchema),
+  createFamily: (profile: Profile) =>
+    buildWrite('POST', '/families', idResponseSchema, profile),
+  /** Without `childUserId`, these three concern the parent. */
+  updateProfile: (profile: Profile, childUserId?: string) =>
+    buildWrite('PUT', getMemberPath(childUserId), profileSchema, profile),
+  checkDeletion: (childUserId?: string) =>
+    buildQuery('/deletion-check', deletionCheckSchema, {userId: childUserId}),
+  deleteMember: (childUserId?: string) =>
+    buildWrite('DELETE', getMemberPath(childUserId), emptyResponseSchema),
+  setChildStatus: (childUserId: string, status: AccountStatus) =>
+    buildWrite('PUT', `/children/${childUserId}/status`, statusChangeSchema, {
+      status,
+    }),
+};
+
+function getMemberPath(childUserId: string | undefined): string {
+  return childUserId ? `/children/${childUserId}` : '/me';
+}

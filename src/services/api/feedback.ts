@@ -1,0 +1,7 @@
+import {idResponseSchema, type NewFeedback} from '@potli/common';
+import {buildWrite} from './requests';
+
+export const feedbackRequests = {
+  sendFeedback: (feedback: NewFeedback) =>
+    buildWrite('POST', '/feedback', idResponseSchema, feedback),
+};

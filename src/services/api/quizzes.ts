@@ -1,0 +1,25 @@
+import {
+  currentQuizSchema,
+  quizAttemptPageSchema,
+  quizReviewSchema,
+  quizRewardSchema,
+  type NewQuizAttempt,
+} from '@potli/common';
+import {buildQuery, buildWrite} from './requests';
+
+export const quizRequests = {
+  getCurrentQuiz: () => buildQuery('/quiz/current', currentQuizSchema),
+  submitAttempt: (attempt: NewQuizAttempt) =>
+    buildWrite('POST', '/quiz/attempts', quizReviewSchema, attempt),
+  listAttempts: (childUserId: string) =>
+    buildQuery('/quiz/attempts', quizAttemptPageSchema, {childUserId}),
+  getReview: (attemptId: string) =>
+    buildQuery(`/quiz/attempts/${attemptId}`, quizReviewSchema),
+  setReward: (childUserId: string, rewardPerAnswerPaise: number) =>
+    buildWrite(
+      'PUT',
+      `/children/${childUserId}/quiz-reward`,
+      quizRewardSchema,
+      {rewardPerAnswerPaise},
+    ),
+};

@@ -1,0 +1,22 @@
+import {
+  idResponseSchema,
+  savingsJarSchema,
+  type JarChange,
+  type NewJar,
+} from '@potli/common';
+import {buildWrite} from './requests';
+
+export type JarDirection = 'deposit' | 'withdrawal';
+
+export const savingsRequests = {
+  createJar: (jar: NewJar) =>
+    buildWrite('POST', '/savings-jars', savingsJarSchema, jar),
+  updateJar: (id: string, change: JarChange) =>
+    buildWrite('PUT', `/savings-jars/${id}`, savingsJarSchema, change),
+  moveMoney: (id: string, direction: JarDirection, amountPaise: number) =>
+    buildWrite('POST', `/savings-jars/${id}/${direction}s`, savingsJarSchema, {
+      amountPaise,
+    }),
+  closeJar: (id: string) =>
+    buildWrite('POST', `/savings-jars/${id}/close`, idResponseSchema),
+};

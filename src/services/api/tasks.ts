@@ -1,0 +1,25 @@
+import {
+  idResponseSchema,
+  taskDefinitionPageSchema,
+  taskPageSchema,
+  taskSchema,
+  type NewTask,
+  type TaskChange,
+  type TaskGroup,
+} from '@potli/common';
+import {buildQuery, buildWrite} from './requests';
+
+export const taskRequests = {
+  listTasks: (group: TaskGroup) =>
+    buildQuery('/tasks', taskPageSchema, {group}),
+  submitTask: (id: string) =>
+    buildWrite('POST', `/tasks/${id}/submit`, taskSchema),
+  listDefinitions: (childUserId: string) =>
+    buildQuery('/task-definitions', taskDefinitionPageSchema, {childUserId}),
+  createTask: (task: NewTask) =>
+    buildWrite('POST', '/tasks', idResponseSchema, task),
+  updateDefinition: (id: string, change: TaskChange) =>
+    buildWrite('PATCH', `/task-definitions/${id}`, idResponseSchema, change),
+  deleteDefinition: (id: string) =>
+    buildWrite('DELETE', `/task-definitions/${id}`, idResponseSchema),
+};

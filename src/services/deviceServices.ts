@@ -1,0 +1,55 @@
+export type SecretName = 'tokens' | 'appPin';
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+export interface KeyValueStorage {
+  getAllItems(): Promise<Record<string, string | null>>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItems(keys: string[]): Promise<void>;
+}
+
+export interface Keychain {
+  getSecret(name: SecretName): Promise<string | null>;
+  setSecret(name: SecretName, value: string): Promise<void>;
+  deleteSecret(name: SecretName): Promise<void>;
+}
+
+/** `unavailable` means that the device has no screen lock. */
+export type DeviceLockResult = 'authenticated' | 'cancelled' | 'unavailable';
+
+export interface LocalAlert {
+  id: string;
+  title: string;
+  body?: string;
+}
+
+export interface Reminder extends LocalAlert {
+  delayMs: number;
+}
+
+export interface LocalNotifications {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+  showAlert(alert: LocalAlert): Promise<void>;
+  /** Schedules `reminders` and cancels all others. */
+  replaceReminders(reminders: Reminder[]): Promise<void>;
+  clearAll(): Promise<void>;
+  /** Reports the id of each pressed alert or reminder. Returns the function that unsubscribes. */
+  subscribeToPresses(listener: (id: string) => void): () => void;
+}
+
+/** Everything that the app needs from the device. The entry point supplies it. */
+export interface DeviceServices {
+  apiUrl: string;
+  storage: KeyValueStorage;
+  keychain: Keychain;
+  notifications: LocalNotifications;
+  authenticateWithDeviceLock(promptTitle: string): Promise<DeviceLockResult>;
+  /** Reports the current state, then each change. Returns the function that unsubscribes. */
+  subscribeToNetwork(listener: (isConnected: boolean) => void): () => void;
+  shareText(text: string): Promise<void>;
+  copyText(text: string): void;
+  /** Applies the theme to the keyboard and other system controls. */
+  setNativeTheme(theme: ThemePreference): void;
+  reportError(error: Error): void;
+}

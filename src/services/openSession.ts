@@ -1,0 +1,59 @@
+import type {Tokens} from '@potli/common';
+import type {Session} from '../context/SessionContext';
+import {ApiClient} from './api/ApiClient';
+import {authRequests} from './api/auth';
+import type {DeviceServices} from './deviceServices';
+import {LocalStore, type StoredState} from './LocalStore';
+
+export interface OpenedSession extends Session {
+  storedState: StoredState;
+}
+
+/** Uses a client of its own, because the session's client has been closed. */
+async function revokeOnServer(
+  baseUrl: string,
+  tokens: Tokens | null,
+): Promise<void> {
+  const api = new ApiClient({
+    baseUrl,
+    tokens,
+    saveTokens: async () => {},
+    onSessionExpired: () => {},
+  });
+  // Offline, the tokens are gone from the phone and the session expires unused.
+  await api.fetchJson(authRequests.revokeSession()).catch(() => null);
+}
+
+/** Loads what the phone stored and creates the API client. `onClose` runs after a sign-out. */
+export async function openSession(
+  services: DeviceServices,
+  onClose: () => void,
+): Promise<OpenedSession> {
+  const store = new LocalStore(services.storage, services.keychain);
+  const storedState = await store.loadState();
+  const api = new ApiClient({
+    baseUrl: services.apiUrl,
+    tokens: storedState.tokens,
+    saveTokens: tokens => store.saveTokens(tokens),
+    onSessionExpired: () => void closeSession(),
+  });
+
+  async function closeSession(): Promise<void> {
+    if (api.signal.aborted) {
+      return;
+    }
+    api.close();
+    await Promise.all([
+      store.clearSession(),
+      services.notifications.clearAll(),
+    ]).catch(services.reportError);
+    onClose();
+  }
+
+  function signOut(): Promise<void> {
+    void revokeOnServer(services.apiUrl, api.tokens);
+    return closeSession();
+  }
+
+  return {api, store, storedState, signOut};
+}

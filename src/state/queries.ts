@@ -1,0 +1,121 @@
+import {useCallback, useEffect, useMemo} from 'react';
+import {useRecoilCallback, useRecoilValue, useSetRecoilState} from 'recoil';
+import * as z from 'zod';
+import {useServices} from '../context/ServicesContext';
+import {useSession} from '../context/SessionContext';
+import {ApiClient} from '../services/api/ApiClient';
+import {buildQuery, type ApiRequest} from '../services/api/requests';
+import {getServerTime} from '../services/api/serverTime';
+import {queryStateAtoms, revisionAtom} from './atoms';
+
+// A screen that opens within this time of a request for its URL shares that request.
+const REQUEST_REUSE_MS = 5_000;
+
+export interface QueryResult<Data> {
+  /** Undefined until a response, or a cache entry that still matches the schema, is available. */
+  data: Data | undefined;
+  error: unknown;
+  fetchedAtMs: number | undefined;
+  refetch(): Promise<void>;
+}
+
+interface RequestRecord {
+  revision: number;
+  startedAtMs: number;
+  startedCount: number;
+  /** The ordinal of the newest request that has finished. */
+  finishedOrdinal: number;
+}
+
+const requestRecordsByClient = new WeakMap<
+  ApiClient,
+  Map<string, RequestRecord>
+>();
+
+function getRequestRecord(api: ApiClient, url: string): RequestRecord {
+  const records =
+    requestRecordsByClient.get(api) ?? new Map<string, RequestRecord>();
+  const record = records.get(url) ?? {
+    revision: -1,
+    startedAtMs: 0,
+    startedCount: 0,
+    finishedOrdinal: 0,
+  };
+  requestRecordsByClient.set(api, records.set(url, record));
+  return record;
+}
+
+/** Returns the function that fetches a URL into the cache. A response never replaces a newer one. */
+function useFetchIntoCache(): (url: string) => Promise<void> {
+  const {api, store} = useSession();
+  const {reportError} = useServices();
+  return useRecoilCallback(
+    ({set}) =>
+      async url => {
+        const record = getRequestRecord(api, url);
+        const ordinal = ++record.startedCount;
+        const result = await api.fetchJson(buildQuery(url, z.unknown())).then(
+          json => ({json, fetchedAtMs: getServerTime().getTime()}),
+          (error: unknown) => ({error}),
+        );
+        if (ordinal < record.finishedOrdinal || api.signal.aborted) {
+          return;
+        }
+        record.finishedOrdinal = ordinal;
+        set(queryStateAtoms(url), previous => ({
+          ...previous,
+          error: undefined,
+          ...result,
+        }));
+        if ('json' in result) {
+          store.saveCacheEntry(url, result).catch(reportError);
+        }
+      },
+    [api, store, reportError],
+  );
+}
+
+/** Returns cached data at once and, while `isActive`, keeps it fresh. */
+export function useCachedQuery<Data>(
+  {url, schema}: ApiRequest<Data>,
+  isActive: boolean,
+): QueryResult<Data> {
+  const {api} = useSession();
+  const fetchIntoCache = useFetchIntoCache();
+  const revision = useRecoilValue(revisionAtom);
+  const {json, error, fetchedAtMs} = useRecoilValue(queryStateAtoms(url));
+
+  useEffect(() => {
+    const record = getRequestRecord(api, url);
+    const isRecent =
+      record.revision === revision &&
+      Math.abs(Date.now() - record.startedAtMs) < REQUEST_REUSE_MS;
+    if (isActive && !isRecent) {
+      record.revision = revision;
+      record.startedAtMs = Date.now();
+      void fetchIntoCache(url);
+    }
+  }, [api, fetchIntoCache, isActive, revision, url]);
+
+  const parsed = useMemo(
+    () => (json === undefined ? undefined : schema.safeParse(json)),
+    [json, schema],
+  );
+  // A stored entry of an older shape counts as missing; a fresh one is an error.
+  const hasResponse = getRequestRecord(api, url).finishedOrdinal > 0;
+  return {
+    data: parsed?.data,
+    error: error ?? (hasResponse ? parsed?.error : undefined),
+    fetchedAtMs,
+    refetch: () => fetchIntoCache(url),
+  };
+}
+
+/** Returns the function that makes the visible queries fetch again. */
+export function useInvalidateQueries(): () => void {
+  const setRevision = useSetRecoilState(revisionAtom);
+  return useCallback(
+    () => setRevision(revision => revision + 1),
+    [setRevision],
+  );
+}

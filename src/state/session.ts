@@ -1,0 +1,76 @@
+import {
+  meSchema,
+  type Account,
+  type ChildOverview,
+  type ChildSummary,
+  type Me,
+  type ParentOverview,
+  type Tokens,
+  type User,
+} from '@potli/common';
+import {selector, useRecoilValue, useSetRecoilState} from 'recoil';
+import {useSession} from '../context/SessionContext';
+import {familyRequests} from '../services/api/families';
+import {requireValue} from '../utils/requireValue';
+import {isSignedInAtom, queryStateAtoms} from './atoms';
+
+export const meSelector = selector<Me | undefined>({
+  key: 'me',
+  get: ({get}) =>
+    meSchema.safeParse(get(queryStateAtoms(familyRequests.getMe().url)).json)
+      .data,
+  cachePolicy_UNSTABLE: {eviction: 'most-recent'},
+});
+
+export function useIsSignedIn(): boolean {
+  return useRecoilValue(isSignedInAtom);
+}
+
+export function useSignIn(): (tokens: Tokens) => Promise<void> {
+  const {api} = useSession();
+  const setIsSignedIn = useSetRecoilState(isSignedInAtom);
+  return async tokens => {
+    await api.setTokens(tokens);
+    setIsSignedIn(true);
+  };
+}
+
+/** The cached `/me`. The navigator keeps it fresh, and shows no signed-in screen without it. */
+export function useMe(): Me {
+  return requireValue(useRecoilValue(meSelector), 'me');
+}
+
+export function useUser(): User {
+  return requireValue(useMe().user, 'me.user');
+}
+
+/** The parent's wallet, or the child's account. */
+export function useAccount(): Account {
+  return requireValue(useMe().account, 'me.account');
+}
+
+export function useParentOverview(): ParentOverview {
+  return requireValue(useMe().parentOverview, 'me.parentOverview');
+}
+
+export function useOwnOverview(): ChildOverview {
+  return requireValue(useMe().childOverview, 'me.childOverview');
+}
+
+/** Every child for a parent; only the user for a child. */
+export function useChildren(): ChildSummary[] {
+  const {parentOverview, childOverview} = useMe();
+  return childOverview ? [childOverview] : (parentOverview?.children ?? []);
+}
+
+export function useChild(childUserId: string): ChildSummary {
+  return requireValue(
+    useChildren().find(child => child.user.id === childUserId),
+    'child',
+  );
+}
+
+export function useMeFetchedAtMs(): number | undefined {
+  return useRecoilValue(queryStateAtoms(familyRequests.getMe().url))
+    .fetchedAtMs;
+}

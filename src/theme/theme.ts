@@ -1,0 +1,15 @@
+import {createContext, useContext} from 'react';
+import palettes from './colors.json';
+
+export type ColorScheme = keyof typeof palettes;
+export type Colors = typeof palettes.light;
+export type ColorRole = keyof Colors;
+
+/** A text colour that has a matching `-tint` background. */
+export type Tone = 'link' | 'positive' | 'negative' | 'warning';
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useColors(): Colors {
+  return palettes[useContext(ColorSchemeContext)];
+}

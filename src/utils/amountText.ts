@@ -1,0 +1,18 @@
+import {amountSchema, formatRupeeDigits, rupeesTextSchema} from '@potli/common';
+import * as z from 'zod';
+
+/** Returns typed rupees as paise for a live preview, or 0 while the text is not a valid amount. */
+export function getTypedPaise(text: string): number {
+  return rupeesTextSchema.pipe(amountSchema).safeParse(text).data ?? 0;
+}
+
+/** Returns the initial text of an amount field. */
+export function getAmountText(amountPaise: number | null | undefined): string {
+  return amountPaise ? formatRupeeDigits(amountPaise) : '';
+}
+
+/** Rupees that may be left blank, which gives null. */
+export const optionalRupeesTextSchema = z
+  .string()
+  .transform(text => text.trim() || null)
+  .pipe(rupeesTextSchema.nullable());

@@ -1,0 +1,43 @@
+import {i18n} from '../i18n/i18n';
+import {ConnectionError, ResponseError} from '../services/api/errors';
+
+/** Returns what to tell the user about a failed request. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ConnectionError) {
+    return i18n.t('errors.connection');
+  }
+  if (!(error instanceof ResponseError)) {
+    return i18n.t('errors.unknown');
+  }
+  if (error.statusCode === 422) {
+    return error.body.message;
+  }
+  switch (error.body.code) {
+    case 'otp_invalid':
+      return i18n.t('errors.otpInvalid');
+    case 'otp_expired':
+      return i18n.t('errors.otpExpired');
+    case 'otp_attempts_exceeded':
+      return i18n.t('errors.otpAttempts');
+    case 'too_many_requests':
+      return i18n.t('errors.tooManyRequests', {
+        count: Math.ceil((error.body.retryAfterSeconds ?? 60) / 60),
+      });
+    case 'quote_expired':
+      return i18n.t('errors.quoteExpired');
+    case 'price_unavailable':
+      return i18n.t('errors.priceUnavailable');
+    case 'status_conflict':
+      return i18n.t('errors.statusConflict');
+    case 'not_found':
+      return i18n.t('errors.notFound');
+    case 'quiz_already_attempted':
+      return i18n.t('errors.quizAttempted');
+    case 'quiz_closed':
+      return i18n.t('errors.quizClosed');
+    case 'idempotency_key_cancelled':
+      return i18n.t('errors.notSent');
+    default:
+      return i18n.t('errors.unknown');
+  }
+}

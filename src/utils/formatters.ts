@@ -1,0 +1,56 @@
+import {
+  addDays,
+  countDaysBetween,
+  formatDate,
+  formatTime,
+  getIndiaDate,
+  getIndiaTime,
+  getWeekStart,
+} from '@potli/common';
+import {i18n} from '../i18n/i18n';
+import {getServerDate} from '../services/api/serverTime';
+
+/** Formats a date relative to the server's today. */
+export function formatDay(date: string): string {
+  const today = getServerDate();
+  switch (countDaysBetween(today, date)) {
+    case -1:
+      return i18n.t('dates.yesterday');
+    case 0:
+      return i18n.t('dates.today');
+    case 1:
+      return i18n.t('dates.tomorrow');
+    default:
+      return formatDate(
+        date,
+        date.slice(0, 4) === today.slice(0, 4) ? 'ddd, D MMM' : 'D MMM YYYY',
+      );
+  }
+}
+
+export function formatInstant(instant: Date): string {
+  return `${formatDay(getIndiaDate(instant))}, ${formatTime(getIndiaTime(instant))}`;
+}
+
+/** Names weekday 1 (Monday) to 7. */
+export function formatWeekday(
+  weekday: number,
+  template: 'ddd' | 'dddd' = 'dddd',
+): string {
+  return formatDate(
+    addDays(getWeekStart(getServerDate()), weekday - 1),
+    template,
+  );
+}
+
+/** Returns the first word that is not an initial, so "K. S. Anita" is "Anita". */
+export function getFirstName(name: string): string {
+  return name.split(' ').find(word => !/^([A-Za-z]|.*\.)$/.test(word)) ?? name;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
