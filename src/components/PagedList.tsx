@@ -1,0 +1,99 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import type {PagedResult} from '../hooks/usePagedQuery';
+import {useRefreshControl} from '../hooks/useRefreshControl';
+import {Button} from './Button';
+import {GroupHeading} from './Card';
+import {QueryPlaceholder, Spinner} from './QueryPlaceholder';
+import {ScreenFrame} from './Screen';
+
+interface Props<Item> {
+  result: PagedResult<Item>;
+  renderRow(item: Item): ReactElement;
+  /** Consecutive items with one title share a card under that heading. */
+  getGroupTitle?(item: NoInfer<Item>): string;
+  header?: ReactNode;
+  emptyState: ReactElement | null;
+  footer?: ReactNode;
+}
+
+const styles = StyleSheet.create({content: {padding: 12}});
+
+const NextPageStatus = ({
+  result,
+}: {
+  result: PagedResult<unknown>;
+}): ReactElement | null => {
+  const {t} = useTranslation();
+  if (result.nextPageError) {
+    return (
+      <Button
+        variant="text"
+        label={t('errors.loadMore')}
+        onPress={result.loadNextPage}
+      />
+    );
+  }
+  return result.hasNextPage ? <Spinner /> : null;
+};
+
+/** A screen that is one virtualized, paged list. */
+export const PagedList = <Item extends {id: string}>({
+  result,
+  renderRow,
+  getGroupTitle,
+  header,
+  emptyState,
+  footer,
+}: Props<Item>): ReactElement => {
+  const refreshControl = useRefreshControl(result);
+  const items = result.data ?? [];
+
+  function renderItem({
+    item,
+    index,
+  }: {
+    item: Item;
+    index: number;
+  }): ReactElement {
+    const title = getGroupTitle?.(item);
+    const isInGroup = (other: Item | undefined): boolean =>
+      other !== undefined && getGroupTitle?.(other) === title;
+    const isFirst = !isInGroup(items[index - 1]);
+    const isLast = !isInGroup(items[index + 1]);
+    return (
+      <View className="gap-2">
+        {isFirst && title ? <GroupHeading title={title} /> : null}
+        <View
+          className={`bg-card px-4 ${isFirst ? 'rounded-t-card pt-1.5' : ''} ${isLast ? 'mb-3 rounded-b-card pb-1.5' : ''}`}>
+          {renderRow(item)}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <ScreenFrame result={result} footer={footer}>
+      <FlatList
+        data={items}
+        renderItem={renderItem}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        refreshControl={refreshControl}
+        onEndReached={result.nextPageError ? undefined : result.loadNextPage}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          header ? <View className="gap-3 pb-3">{header}</View> : null
+        }
+        ListEmptyComponent={
+          <View>
+            {result.data ? emptyState : <QueryPlaceholder result={result} />}
+          </View>
+        }
+        ListFooterComponent={<NextPageStatus result={result} />}
+      />
+    </ScreenFrame>
+  );
+};

@@ -1,0 +1,124 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Modal, Pressable, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {WriteStatus} from '../hooks/useWrite';
+import {useIsLocked} from '../state/appLock';
+import {ThemeScope} from '../theme/ThemeScope';
+import {AppText} from './AppText';
+import {Button, IconButton} from './Button';
+import {KeyboardInset} from './KeyboardInset';
+import {SubmitButton} from './WriteButton';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
+  onClose(): void;
+}
+
+/** A bottom sheet, open while it is mounted. */
+export const Sheet = ({
+  title,
+  footer,
+  onClose,
+  children,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const {top, bottom} = useSafeAreaInsets();
+  // A modal is a window of its own, which would cover the lock screen or a newer screen.
+  const isLocked = useIsLocked();
+  const isFocused = useIsFocused();
+  return (
+    <Modal
+      visible={isFocused && !isLocked}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}>
+      <ThemeScope>
+        <View className="flex-1 bg-scrim" style={{paddingTop: top}}>
+          <KeyboardInset>
+            <Pressable
+              accessible={false}
+              className="min-h-4 flex-1"
+              onPress={() =>
+                Keyboard.isVisible() ? Keyboard.dismiss() : onClose()
+              }
+            />
+            <View
+              className="shrink rounded-t-2xl bg-card"
+              style={{paddingBottom: bottom}}>
+              <View className="flex-row items-center py-2 pl-4 pr-2">
+                <AppText role="heading" variant="heading" className="flex-1">
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  color="secondary"
+                  label={t('actions.close')}
+                  onPress={onClose}
+                />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-4">
+                {children}
+              </ScrollView>
+              {footer ? (
+                <View className="gap-2 px-4 pb-3">{footer}</View>
+              ) : null}
+            </View>
+          </KeyboardInset>
+        </View>
+      </ThemeScope>
+    </Modal>
+  );
+};
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  write?: WriteStatus;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+const IDLE_WRITE: WriteStatus = {isBusy: false, error: undefined};
+
+/** Confirms an action that destroys something or takes money from someone. */
+export const ConfirmSheet = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  write = IDLE_WRITE,
+  onConfirm,
+  onClose,
+}: ConfirmProps): ReactElement => {
+  const {t} = useTranslation();
+  const footer = (
+    <>
+      <SubmitButton
+        write={write}
+        variant="danger"
+        label={confirmLabel}
+        onPress={onConfirm}
+      />
+      <Button
+        variant="text"
+        label={cancelLabel ?? t('actions.cancel')}
+        onPress={onClose}
+      />
+    </>
+  );
+  return (
+    <Sheet title={title} footer={footer} onClose={onClose}>
+      <AppText>{message}</AppText>
+    </Sheet>
+  );
+};

@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useIsOffline} from '../state/connection';
+import {useTrackedWrites} from '../state/pendingWrites';
+import {useMeFetchedAtMs} from '../state/session';
+import {formatInstant, joinDetails} from '../utils/formatters';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+const Banner = ({
+  icon,
+  message,
+}: {
+  icon: IconName;
+  message: string;
+}): ReactElement => (
+  <View
+    role="status"
+    aria-live="polite"
+    className="flex-row items-center gap-2 bg-warning-tint px-4 py-2">
+    <Icon name={icon} color="warning" size={18} />
+    <AppText variant="subtitle" className="flex-1">
+      {message}
+    </AppText>
+  </View>
+);
+
+/** Says, at the top of every screen, that the app is offline or a money write is pending. */
+export const StatusBanners = ({
+  fetchedAtMs,
+}: {
+  fetchedAtMs?: number;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const meFetchedAtMs = useMeFetchedAtMs();
+  const pendingWrites = useTrackedWrites().filter(
+    write => write.phase === 'resolving' && !write.outcome,
+  );
+  const updatedAtMs = fetchedAtMs ?? meFetchedAtMs;
+  const lastUpdated =
+    updatedAtMs !== undefined &&
+    t('offline.lastUpdated', {instant: formatInstant(new Date(updatedAtMs))});
+  return (
+    <>
+      {isOffline && (
+        <Banner
+          icon="cloud-off-outline"
+          message={joinDetails(t('offline.title'), lastUpdated)}
+        />
+      )}
+      {pendingWrites.map(({key, kind, amountPaise}) => (
+        <Banner
+          key={key}
+          icon="timer-sand"
+          message={t('pending.banner', {
+            action: t(`moneyActions.${kind}`, {amountPaise}),
+          })}
+        />
+      ))}
+    </>
+  );
+};

@@ -1,0 +1,62 @@
+import {formatRupees, type Totals} from '@potli/common';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText, type TextColor} from './AppText';
+
+interface Column {
+  label: string;
+  amountPaise: number;
+  color?: TextColor;
+}
+
+/** Amounts side by side, each under its label. They wrap if they do not fit. */
+export const SummaryColumns = ({
+  columns,
+}: {
+  columns: Column[];
+}): ReactElement => (
+  <View className="flex-row flex-wrap gap-2">
+    {columns.map(({label, amountPaise, color}) => (
+      <View
+        key={label}
+        accessible
+        aria-label={`${label} ${formatRupees(amountPaise)}`}
+        className="min-w-[30%] grow items-center gap-0.5">
+        <AppText variant="subtitle" color="secondary">
+          {label}
+        </AppText>
+        <AppText
+          variant="heading"
+          color={amountPaise === 0 ? 'foreground' : color}>
+          {formatRupees(amountPaise)}
+        </AppText>
+      </View>
+    ))}
+  </View>
+);
+
+export const TotalsColumns = ({totals}: {totals: Totals}): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <SummaryColumns
+      columns={[
+        {
+          label: t('totals.earned'),
+          amountPaise: totals.earnedPaise,
+          color: 'positive',
+        },
+        {
+          label: t('totals.saved'),
+          amountPaise: totals.savedPaise,
+          color: 'warning',
+        },
+        {
+          label: t('totals.spent'),
+          amountPaise: totals.spentPaise,
+          color: 'negative',
+        },
+      ]}
+    />
+  );
+};

@@ -1,0 +1,47 @@
+import {inviteRedemptionSchema} from '@potli/common';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {FormScreen} from '../../components/FormScreen';
+import {TextField} from '../../components/TextField';
+import {useWrite} from '../../hooks/useWrite';
+import {useZodForm} from '../../hooks/useZodForm';
+import {inviteRequests} from '../../services/api/invites';
+import {FormIntro} from './FormIntro';
+
+const JoinFamilyScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const write = useWrite();
+  const {control, handleSubmit} = useZodForm(inviteRedemptionSchema, {
+    code: '',
+  });
+  const submitForm = handleSubmit(({code}) =>
+    write.sendWrite(inviteRequests.redeemInvite(code)),
+  );
+  return (
+    <FormScreen
+      write={write}
+      submitLabel={t('family.join')}
+      onSubmit={submitForm}>
+      <FormIntro
+        title={t('family.joinTitle')}
+        message={t('family.joinMessage')}
+      />
+      <Card>
+        <TextField
+          control={control}
+          name="code"
+          label={t('invite.code')}
+          isLarge
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="off"
+          autoFocus
+          onSubmitEditing={() => submitForm()}
+        />
+      </Card>
+    </FormScreen>
+  );
+};
+
+export default JoinFamilyScreen;

@@ -1,0 +1,27 @@
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, View} from 'react-native';
+import {Button} from '../../components/Button';
+import {HeaderlessScreen} from '../../components/HeaderlessScreen';
+import {Logo} from '../../components/Logo';
+import {VerifyPinForm} from '../../components/PinForms';
+import {useSession} from '../../context/SessionContext';
+
+const LockScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const {signOut} = useSession();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <View aria-modal className="absolute bottom-0 left-0 right-0 top-0">
+      <HeaderlessScreen>
+        <View className="items-center">
+          <Logo size={64} />
+        </View>
+        <VerifyPinForm />
+        <Button variant="text" label={t('pin.forgot')} onPress={signOut} />
+      </HeaderlessScreen>
+    </View>
+  );
+};
+
+export default LockScreen;

@@ -1,0 +1,60 @@
+import {addDays, getWeekday, listRunDates} from '@potli/common';
+import {useMemo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {HintText} from '../../components/AppText';
+import {SectionCard} from '../../components/Card';
+import {Notice} from '../../components/Notice';
+import {ThemedCalendar} from '../../components/ThemedCalendar';
+import {getServerDate} from '../../services/api/serverTime';
+import {useAccount} from '../../state/session';
+
+const PREVIEW_DAY_COUNT = 365;
+
+/** Says, before saving, what a run that is already due will do. */
+export const ImmediateRunNotice = ({
+  amountPaise,
+}: {
+  amountPaise: number;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const shortfallPaise = amountPaise - useAccount().balancePaise;
+  return shortfallPaise > 0 ? (
+    <Notice
+      tone="warning"
+      message={t('allowance.skipsNow', {shortfallPaise})}
+    />
+  ) : (
+    <Notice message={t('allowance.runsNow', {amountPaise})} />
+  );
+};
+
+/** Marks the coming runs. Pressing a date selects its weekday. */
+export const RunCalendar = ({
+  nextRunOn,
+  onSelectWeekday,
+}: {
+  nextRunOn: string;
+  onSelectWeekday(weekday: number): void;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const markedDates = useMemo(
+    () =>
+      Object.fromEntries(
+        listRunDates(nextRunOn, addDays(nextRunOn, PREVIEW_DAY_COUNT)).map(
+          date => [date, {selected: true}],
+        ),
+      ),
+    [nextRunOn],
+  );
+  return (
+    <SectionCard title={t('allowance.calendar')}>
+      <HintText>{t('allowance.calendarHint')}</HintText>
+      <ThemedCalendar
+        initialDate={nextRunOn}
+        minDate={getServerDate()}
+        markedDates={markedDates}
+        onDayPress={day => onSelectWeekday(getWeekday(day.dateString))}
+      />
+    </SectionCard>
+  );
+};

@@ -1,0 +1,30 @@
+import {formatDate} from '@potli/common';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
+import type {ScreenProps} from '../../navigation/types';
+import {allowanceRequests} from '../../services/api/allowances';
+import {AllowanceRunRow} from './AllowanceRunRow';
+
+const AllowanceRunsScreen = ({
+  route,
+}: ScreenProps<'AllowanceRuns'>): ReactElement => {
+  const {t} = useTranslation();
+  const result = usePagedQuery(
+    allowanceRequests.listRuns(route.params.childUserId),
+  );
+  return (
+    <PagedList
+      result={result}
+      renderRow={run => <AllowanceRunRow run={run} />}
+      getGroupTitle={run => formatDate(run.dueOn, 'MMMM YYYY')}
+      emptyState={
+        <EmptyState icon="calendar-check" title={t('allowance.noRuns')} />
+      }
+    />
+  );
+};
+
+export default AllowanceRunsScreen;

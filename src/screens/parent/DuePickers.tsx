@@ -1,0 +1,108 @@
+import {DEFAULT_DUE_TIME, formatTime} from '@potli/common';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {ChipGroup} from '../../components/ChoiceControls';
+import {IconCircle, type IconName} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Sheet} from '../../components/Sheet';
+import {ThemedCalendar} from '../../components/ThemedCalendar';
+import {getServerDate} from '../../services/api/serverTime';
+import {formatDay} from '../../utils/formatters';
+
+const FIRST_HOUR = 6;
+const HOUR_COUNT = 17;
+
+// Every half hour from 06:00 to 22:30, then the end of the day.
+const DUE_TIMES = Array.from({length: HOUR_COUNT}, (_, index) =>
+  String(FIRST_HOUR + index).padStart(2, '0'),
+)
+  .flatMap(hour => [`${hour}:00`, `${hour}:30`])
+  .concat(DEFAULT_DUE_TIME);
+
+interface PickerProps {
+  value: string;
+  onChange(value: string): void;
+}
+
+interface RowProps extends Pick<PickerProps, 'onChange'> {
+  icon: IconName;
+  label: string;
+  valueText: string;
+  renderPicker(onSelect: (value: string) => void): ReactElement;
+}
+
+const PickerRow = ({
+  icon,
+  label,
+  valueText,
+  renderPicker,
+  onChange,
+}: RowProps): ReactElement => {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<IconCircle icon={icon} />}
+        title={label}
+        trailing={
+          <AppText color="link" isBold>
+            {valueText}
+          </AppText>
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          {renderPicker(value => {
+            onChange(value);
+            setIsOpen(false);
+          })}
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+export const DueDatePicker = ({value, onChange}: PickerProps): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <PickerRow
+      icon="calendar"
+      label={t('tasks.dueDate')}
+      valueText={formatDay(value)}
+      onChange={onChange}
+      renderPicker={onSelect => (
+        <ThemedCalendar
+          initialDate={value}
+          minDate={getServerDate()}
+          markedDates={{[value]: {selected: true}}}
+          onDayPress={day => onSelect(day.dateString)}
+        />
+      )}
+    />
+  );
+};
+
+export const DueTimePicker = ({value, onChange}: PickerProps): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <PickerRow
+      icon="clock-outline"
+      label={t('tasks.dueTime')}
+      valueText={formatTime(value)}
+      onChange={onChange}
+      renderPicker={onSelect => (
+        <ChipGroup
+          label={t('tasks.dueTime')}
+          choices={DUE_TIMES.map(time => ({
+            value: time,
+            label: formatTime(time),
+          }))}
+          value={value}
+          onChange={onSelect}
+        />
+      )}
+    />
+  );
+};
