@@ -1,0 +1,11 @@
+import 'intl-pluralrules';
+import './global.css';
+import {AppRegistry} from 'react-native';
+import App from './App';
+import {name as appName} from './app.json';
+import {createDeviceServices} from './src/services/device/createDeviceServices';
+
+const services = createDeviceServices();
+const PhoneApp = () => <App services={services} />;
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import CreateFamilyScreen from '../screens/auth/CreateFamilyScreen';
+import JoinFamilyScreen from '../screens/auth/JoinFamilyScreen';
+import OtpScreen from '../screens/auth/OtpScreen';
+import PhoneScreen from '../screens/auth/PhoneScreen';
+import RoleScreen from '../screens/auth/RoleScreen';
+import WelcomeScreen from '../screens/auth/WelcomeScreen';
+import {RootStack, useStackOptions} from './RootStack';
+
+export const SignInNavigator = (): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <RootStack.Navigator screenOptions={useStackOptions()}>
+      <RootStack.Screen
+        name="Welcome"
+        component={WelcomeScreen}
+        options={{headerShown: false}}
+      />
+      <RootStack.Screen
+        name="Phone"
+        component={PhoneScreen}
+        options={{title: t('titles.signIn')}}
+      />
+      <RootStack.Screen
+        name="Otp"
+        component={OtpScreen}
+        options={{title: t('titles.signIn')}}
+      />
+    </RootStack.Navigator>
+  );
+};
+
+export const OnboardingNavigator = (): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <RootStack.Navigator screenOptions={useStackOptions()}>
+      <RootStack.Screen
+        name="Role"
+        component={RoleScreen}
+        options={{title: t('titles.role')}}
+      />
+      <RootStack.Screen
+        name="CreateFamily"
+        component={CreateFamilyScreen}
+        options={{title: t('titles.createFamily')}}
+      />
+      <RootStack.Screen
+        name="JoinFamily"
+        component={JoinFamilyScreen}
+        options={{title: t('titles.joinFamily')}}
+      />
+    </RootStack.Navigator>
+  );
+};

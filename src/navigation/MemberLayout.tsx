@@ -1,0 +1,110 @@
+import type {Notification, NotificationKind} from '@potli/common';
+import {useNavigation} from '@react-navigation/native';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {View} from 'react-native';
+import {Celebration} from '../components/Celebration';
+import {useServices} from '../context/ServicesContext';
+import {useLiveUpdates} from '../hooks/useLiveUpdates';
+import {useOpenNotification} from '../hooks/useOpenNotification';
+import {useTaskReminders} from '../hooks/useTaskReminders';
+import {useNewNotifications} from '../state/announcements';
+import {
+  useStoredWriteResolution,
+  useTrackedWrites,
+} from '../state/pendingWrites';
+import {usePreferences} from '../state/preferences';
+import {useMe, useUser} from '../state/session';
+import {
+  describeNotification,
+  NOTIFICATION_STYLES,
+} from '../utils/notificationText';
+import {REMINDER_ID_PREFIX} from '../utils/taskReminders';
+
+const CELEBRATED_KINDS: NotificationKind[] = [
+  'jar_goal_reached',
+  'transfer_received',
+  'allowance_paid',
+  'task_approved',
+  'quiz_reward_paid',
+];
+
+/** Opens the outcome of a money write whose own screen had closed before it arrived. */
+function useLateOutcomes(): void {
+  const navigation = useNavigation();
+  const writeKey = useTrackedWrites().find(write => write.outcome)?.key;
+  useEffect(() => {
+    if (writeKey) {
+      navigation.navigate('WriteOutcome', {writeKey});
+    }
+  }, [navigation, writeKey]);
+}
+
+function useAlertPresses(): void {
+  const navigation = useNavigation();
+  const {notifications} = useServices();
+  const {unreadNotifications} = useMe();
+  const openNotification = useOpenNotification();
+
+  const handlePress = useEffectEvent((id: string) => {
+    const notification = unreadNotifications.find(item => item.id === id);
+    if (notification) {
+      openNotification(notification);
+    } else if (id.startsWith(REMINDER_ID_PREFIX)) {
+      navigation.navigate('ChildTabs', {screen: 'Tasks'}, {pop: true});
+    } else {
+      navigation.navigate('Notifications');
+    }
+  });
+  useEffect(
+    () => notifications.subscribeToPresses(id => handlePress(id)),
+    [notifications],
+  );
+}
+
+/** Runs what goes on behind every screen of a family member. */
+export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
+  const {role} = useUser();
+  const {notifications, reportError} = useServices();
+  const [{mutedAlertGroups}] = usePreferences();
+  const [celebrated, setCelebrated] = useState<Notification>();
+  useLiveUpdates();
+  useStoredWriteResolution();
+  useLateOutcomes();
+  useTaskReminders();
+  useAlertPresses();
+
+  useNewNotifications(arrivals => {
+    for (const arrival of arrivals.filter(
+      ({kind}) => !mutedAlertGroups.includes(NOTIFICATION_STYLES[kind].group),
+    )) {
+      notifications
+        .showAlert({id: arrival.id, ...describeNotification(arrival, role)})
+        .catch(reportError);
+    }
+    const [mostNotable] = CELEBRATED_KINDS.flatMap(kind =>
+      arrivals.filter(arrival => arrival.kind === kind),
+    );
+    if (mostNotable && role === 'child') {
+      setCelebrated(mostNotable);
+    }
+  });
+
+  return (
+    <View className="flex-1">
+      {children}
+      {celebrated && (
+        <Celebration
+          key={celebrated.id}
+          {...describeNotification(celebrated, role)}
+          onClose={() => setCelebrated(undefined)}
+        />
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,140 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, type IconName} from '../components/Icon';
+import ChildHomeScreen from '../screens/child/ChildHomeScreen';
+import TasksScreen from '../screens/child/TasksScreen';
+import MetalHoldingsScreen from '../screens/metal/MetalHoldingsScreen';
+import HistoryScreen from '../screens/money/HistoryScreen';
+import ApprovalsScreen from '../screens/parent/ApprovalsScreen';
+import ParentHomeScreen from '../screens/parent/ParentHomeScreen';
+import LearnScreen from '../screens/quiz/LearnScreen';
+import SavingsScreen from '../screens/savings/SavingsScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
+import SpendingScreen from '../screens/spending/SpendingScreen';
+import {useParentOverview, useUser} from '../state/session';
+import {useColors} from '../theme/theme';
+import {getFirstName} from '../utils/formatters';
+import {HeaderActions} from './HeaderActions';
+import {useHeaderOptions} from './RootStack';
+import type {ChildTabParamList, ParentTabParamList} from './types';
+
+const TAB_BAR_HEIGHT = 58;
+
+const ParentTab = createBottomTabNavigator<ParentTabParamList>();
+const ChildTab = createBottomTabNavigator<ChildTabParamList>();
+
+function useTabOptions(): BottomTabNavigationOptions {
+  const colors = useColors();
+  const {bottom} = useSafeAreaInsets();
+  return {
+    ...useHeaderOptions(),
+    headerTitleAlign: 'left',
+    headerTitleContainerStyle: {flexShrink: 1},
+    headerRightContainerStyle: {flexBasis: 'auto'},
+    headerRight: () => <HeaderActions />,
+    tabBarInactiveTintColor: colors.secondary,
+    tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
+    tabBarLabelStyle: {fontSize: 12, lineHeight: 16, marginHorizontal: -4},
+    tabBarLabelPosition: 'below-icon',
+    tabBarAllowFontScaling: false,
+    tabBarBadgeStyle: {color: colors['accent-foreground'], fontWeight: '700'},
+  };
+}
+
+function buildTabOptions(
+  title: string,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({focused}) => (
+      <Icon name={icon} color={focused ? 'link' : 'secondary'} />
+    ),
+  };
+}
+
+function useHomeOptions(): BottomTabNavigationOptions {
+  const {t} = useTranslation();
+  const name = getFirstName(useUser().name);
+  return {
+    ...buildTabOptions(t('tabs.home'), 'home'),
+    headerTitle: t('tabs.greeting', {name}),
+  };
+}
+
+export const ParentTabs = (): ReactElement => {
+  const {t} = useTranslation();
+  const {approvalCount} = useParentOverview();
+  const approvalOptions: BottomTabNavigationOptions = {
+    ...buildTabOptions(t('tabs.approvals'), 'check-decagram'),
+    tabBarBadge: approvalCount || undefined,
+    tabBarAccessibilityLabel: t('tabs.approvalsLabel', {approvalCount}),
+  };
+  return (
+    <ParentTab.Navigator screenOptions={useTabOptions()}>
+      <ParentTab.Screen
+        name="ParentHome"
+        component={ParentHomeScreen}
+        options={useHomeOptions()}
+      />
+      <ParentTab.Screen
+        name="Approvals"
+        component={ApprovalsScreen}
+        options={approvalOptions}
+      />
+      <ParentTab.Screen
+        name="Activity"
+        component={HistoryScreen}
+        options={buildTabOptions(t('tabs.activity'), 'format-list-bulleted')}
+      />
+      <ParentTab.Screen
+        name="Locker"
+        component={MetalHoldingsScreen}
+        options={buildTabOptions(t('tabs.locker'), 'gold')}
+      />
+      <ParentTab.Screen
+        name="ParentSettings"
+        component={SettingsScreen}
+        options={buildTabOptions(t('titles.settings'), 'cog')}
+      />
+    </ParentTab.Navigator>
+  );
+};
+
+export const ChildTabs = (): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <ChildTab.Navigator screenOptions={useTabOptions()}>
+      <ChildTab.Screen
+        name="ChildHome"
+        component={ChildHomeScreen}
+        options={useHomeOptions()}
+      />
+      <ChildTab.Screen
+        name="Tasks"
+        component={TasksScreen}
+        options={buildTabOptions(t('tabs.tasks'), 'clipboard-check')}
+      />
+      <ChildTab.Screen
+        name="Save"
+        component={SavingsScreen}
+        options={buildTabOptions(t('tabs.save'), 'piggy-bank')}
+      />
+      <ChildTab.Screen
+        name="Spend"
+        component={SpendingScreen}
+        options={buildTabOptions(t('tabs.spend'), 'credit-card')}
+      />
+      <ChildTab.Screen
+        name="Learn"
+        component={LearnScreen}
+        options={buildTabOptions(t('tabs.learn'), 'school')}
+      />
+    </ChildTab.Navigator>
+  );
+};

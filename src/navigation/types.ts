@@ -1,0 +1,111 @@
+import type {
+  Budget,
+  Metal,
+  MetalRequest,
+  SavingsJar,
+  TaskDefinition,
+  TradeSide,
+} from '@potli/common';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {JarDirection} from '../services/api/savings';
+
+export type ParentTabParamList = {
+  ParentHome: undefined;
+  Approvals: undefined;
+  Activity: undefined;
+  Locker: undefined;
+  ParentSettings: undefined;
+};
+
+export type ChildTabParamList = {
+  ChildHome: undefined;
+  Tasks: undefined;
+  Save: undefined;
+  Spend: undefined;
+  Learn: undefined;
+};
+
+interface ChildParams {
+  childUserId: string;
+}
+
+interface JarParams extends ChildParams {
+  jarId: string;
+}
+
+/** Where `childUserId` is optional, omitting it means the signed-in user. */
+export type RootStackParamList = {
+  // Signed out
+  Welcome: undefined;
+  Phone: undefined;
+  Otp: {phone: string};
+  // Signed in, with no family
+  Role: undefined;
+  CreateFamily: undefined;
+  JoinFamily: undefined;
+  // Parent
+  ParentTabs: NavigatorScreenParams<ParentTabParamList>;
+  AddMoney: {shortfallPaise: number} | undefined;
+  AddChild: undefined;
+  Invite: {inviteId: string};
+  ChildDetail: ChildParams;
+  SendMoney: ChildParams;
+  ReturnTransfer: ChildParams;
+  AllowanceForm: ChildParams;
+  AllowanceRuns: ChildParams;
+  LimitsForm: ChildParams;
+  TaskList: ChildParams;
+  TaskForm: ChildParams & {definition?: TaskDefinition};
+  ChildSavings: ChildParams;
+  ChildSpending: ChildParams;
+  ChildQuiz: ChildParams;
+  ManageChild: ChildParams;
+  ProfileForm: Partial<ChildParams>;
+  DeleteAccount: Partial<ChildParams>;
+  // Child
+  ChildTabs: NavigatorScreenParams<ChildTabParamList>;
+  MoneyRequestForm: undefined;
+  Card: undefined;
+  BudgetForm: {budget: Budget};
+  Quiz: undefined;
+  Settings: undefined;
+  // Parent and child
+  Notifications: undefined;
+  History: Partial<ChildParams>;
+  Transaction: Partial<ChildParams> & {
+    transactionId: string;
+    entryJson?: unknown;
+  };
+  WriteOutcome: {writeKey: string};
+  Jar: JarParams;
+  JarForm: ChildParams & {jar?: SavingsJar};
+  JarMove: JarParams & {direction: JarDirection};
+  MetalHoldings: Partial<ChildParams>;
+  MetalTrade: Partial<ChildParams> & {
+    metal: Metal;
+    side: TradeSide;
+    request?: MetalRequest;
+  };
+  QuizReview: {attemptId: string};
+  AppPin: undefined;
+  Help: undefined;
+  Feedback: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+/** A screen's name with its matching params. */
+export type Destination = {
+  [Name in keyof RootStackParamList]: {
+    name: Name;
+    params?: RootStackParamList[Name];
+  };
+}[keyof RootStackParamList];
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

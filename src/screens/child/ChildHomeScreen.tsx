@@ -1,0 +1,120 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AlertPrompt} from '../../components/AlertPrompt';
+import {HintText} from '../../components/AppText';
+import {BalanceCard} from '../../components/BalanceCard';
+import {RowCard, SectionCard} from '../../components/Card';
+import {IconCircle} from '../../components/Icon';
+import {JarRow} from '../../components/JarRow';
+import {ListRow} from '../../components/ListRow';
+import {RecentActivityCard} from '../../components/RecentActivityCard';
+import {Screen} from '../../components/Screen';
+import {TotalsColumns} from '../../components/SummaryColumns';
+import {MoneyActionButton} from '../../components/WriteButton';
+import {useQuery} from '../../hooks/useQuery';
+import {familyRequests} from '../../services/api/families';
+import {getServerDate} from '../../services/api/serverTime';
+import {useOwnOverview} from '../../state/session';
+import {joinDetails} from '../../utils/formatters';
+import {AllowanceCard} from './AllowanceCard';
+import {OpenRequestsCard} from './OpenRequestsCard';
+import {SaveRewardPrompt} from './SaveRewardPrompt';
+import {TaskRow} from './TaskRow';
+
+const VISIBLE_TASK_COUNT = 3;
+
+const TodayTasksCard = (): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {actionableTasks, submittedCount} = useOwnOverview().taskSummary;
+  const todayTasks = actionableTasks.filter(
+    task => task.occurrenceDate <= getServerDate(),
+  );
+  return (
+    <SectionCard
+      title={t('tasks.today')}
+      action={{
+        label: t('actions.seeAll'),
+        onPress: () => navigation.navigate('ChildTabs', {screen: 'Tasks'}),
+      }}>
+      {todayTasks.slice(0, VISIBLE_TASK_COUNT).map(task => (
+        <TaskRow key={task.id} task={task} />
+      ))}
+      {todayTasks.length === 0 && (
+        <HintText>
+          {submittedCount > 0
+            ? t('tasks.allSubmitted', {submittedCount})
+            : t('tasks.noneToday')}
+        </HintText>
+      )}
+    </SectionCard>
+  );
+};
+
+const QuizBanner = (): ReactElement | null => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {quiz} = useOwnOverview();
+  if (quiz.id === null || quiz.attempt) {
+    return null;
+  }
+  return (
+    <RowCard>
+      <ListRow
+        leading={<IconCircle icon="lightbulb-on" color="series-2" />}
+        title={t('quiz.banner')}
+        subtitle={joinDetails(
+          quiz.title,
+          quiz.rewardPerAnswerPaise > 0 && t('quiz.rewardSummary', quiz),
+        )}
+        onPress={() => navigation.navigate('ChildTabs', {screen: 'Learn'})}
+      />
+    </RowCard>
+  );
+};
+
+const ChildHomeScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const result = useQuery(familyRequests.getMe());
+  const overview = useOwnOverview();
+  const {user, account, spendableTodayPaise} = overview;
+  const primaryJar = overview.savingsJars.find(jar => jar.isPrimary);
+  return (
+    <Screen result={result}>
+      <BalanceCard
+        label={t('child.ownBalance')}
+        balancePaise={account.balancePaise}
+        caption={
+          account.status === 'frozen'
+            ? t('child.frozen')
+            : t('child.youCanSpend', {spendableTodayPaise})
+        }>
+        <MoneyActionButton
+          variant="inverse"
+          icon="hand-coin"
+          label={t('request.ask')}
+          onPress={() => navigation.navigate('MoneyRequestForm')}
+        />
+      </BalanceCard>
+      <SaveRewardPrompt />
+      <OpenRequestsCard />
+      <AllowanceCard />
+      <SectionCard title={t('totals.thisWeek')}>
+        <TotalsColumns totals={overview.weekTotals} />
+      </SectionCard>
+      {primaryJar && (
+        <RowCard>
+          <JarRow jar={primaryJar} childUserId={user.id} />
+        </RowCard>
+      )}
+      <TodayTasksCard />
+      <QuizBanner />
+      <AlertPrompt />
+      <RecentActivityCard overview={overview} />
+    </Screen>
+  );
+};
+
+export default ChildHomeScreen;

@@ -1,0 +1,90 @@
+import {
+  multiplyAndDivide,
+  PAISE_PER_RUPEE,
+  type SavingsJar,
+} from '@potli/common';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {WriteButton, WriteNotice} from '../../components/WriteButton';
+import {useMoneyWrite} from '../../hooks/useMoneyWrite';
+import {isInProgress, useWrite} from '../../hooks/useWrite';
+import {notificationRequests} from '../../services/api/notifications';
+import {savingsRequests} from '../../services/api/savings';
+import {useAccount, useMe, useOwnOverview} from '../../state/session';
+
+interface Reward {
+  notificationId: string;
+  amountPaise: number;
+}
+
+const RewardOffer = ({
+  reward,
+  jar,
+}: {
+  reward: Reward;
+  jar: SavingsJar;
+}): ReactElement | null => {
+  const {t} = useTranslation();
+  const {balancePaise} = useAccount();
+  const deposit = useMoneyWrite('jar_move', jar.id);
+  const dismissal = useWrite();
+  const [isDismissed, setIsDismissed] = useState(false);
+  // Half of the reward, rounded up to a rupee.
+  const sharePaise =
+    multiplyAndDivide(reward.amountPaise, 1, 2 * PAISE_PER_RUPEE, 'up') *
+    PAISE_PER_RUPEE;
+  if (isDismissed || (sharePaise > balancePaise && !isInProgress(deposit))) {
+    return null;
+  }
+
+  function dismissOffer(): void {
+    setIsDismissed(true);
+    void dismissal.sendWrite(
+      notificationRequests.markAsRead([reward.notificationId]),
+    );
+  }
+  return (
+    <>
+      <Notice
+        tone="positive"
+        icon="star"
+        message={t('savings.rewardPrompt', {amountPaise: reward.amountPaise})}>
+        <Button
+          variant="text"
+          isCompact
+          label={t('actions.notNow')}
+          onPress={dismissOffer}
+        />
+        <WriteButton
+          write={deposit}
+          isCompact
+          icon="piggy-bank"
+          label={t('savings.saveAmount', {sharePaise})}
+          onPress={() =>
+            deposit.sendWrite(
+              savingsRequests.moveMoney(jar.id, 'deposit', sharePaise),
+              sharePaise,
+              dismissOffer,
+            )
+          }
+        />
+      </Notice>
+      <WriteNotice write={deposit} />
+    </>
+  );
+};
+
+/** Offers to put part of the newest unread reward into the primary jar. */
+export const SaveRewardPrompt = (): ReactElement | null => {
+  const jar = useOwnOverview().savingsJars.find(({isPrimary}) => isPrimary);
+  const [reward] = useMe().unreadNotifications.flatMap(({id, kind, values}) =>
+    kind === 'task_approved' || kind === 'quiz_reward_paid'
+      ? {notificationId: id, amountPaise: values.amountPaise}
+      : [],
+  );
+  return reward && jar ? (
+    <RewardOffer key={reward.notificationId} reward={reward} jar={jar} />
+  ) : null;
+};

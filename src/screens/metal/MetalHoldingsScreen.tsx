@@ -1,0 +1,153 @@
+import {
+  formatRupees,
+  metalSchema,
+  type Metal,
+  type MetalHolding,
+  type MetalTrade,
+  type TradeSide,
+} from '@potli/common';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText, HintText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {SegmentedControl} from '../../components/ChoiceControls';
+import {ListRow} from '../../components/ListRow';
+import {HoldingRow, MetalIcon} from '../../components/MetalSummaryCard';
+import {Notice} from '../../components/Notice';
+import {PagedList} from '../../components/PagedList';
+import {QueryPlaceholder} from '../../components/QueryPlaceholder';
+import {SummaryColumns} from '../../components/SummaryColumns';
+import {MoneyActionButton} from '../../components/WriteButton';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useQuery} from '../../hooks/useQuery';
+import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useSubjectUserId} from '../../hooks/useSubjectUserId';
+import {metalRequests} from '../../services/api/metals';
+import {useChildren, useUser} from '../../state/session';
+import {formatInstant, getFirstName, joinDetails} from '../../utils/formatters';
+import {PriceChartCard} from './PriceChart';
+
+const HoldingCard = ({holding}: {holding: MetalHolding}): ReactElement => {
+  const {t} = useTranslation();
+  const {price} = holding;
+  return (
+    <Card>
+      <View className="-my-2">
+        <HoldingRow holding={holding} />
+      </View>
+      {price ? (
+        <View className="border-t border-border pt-3">
+          <SummaryColumns
+            columns={[
+              {label: t('metal.buyPrice'), amountPaise: price.buyPerGramPaise},
+              {
+                label: t('metal.sellPrice'),
+                amountPaise: price.sellPerGramPaise,
+              },
+            ]}
+          />
+        </View>
+      ) : (
+        <Notice tone="warning" message={t('errors.priceUnavailable')} />
+      )}
+    </Card>
+  );
+};
+
+const TradeRow = ({trade}: {trade: MetalTrade}): ReactElement => {
+  const {t} = useTranslation();
+  const isFailed = trade.status === 'failed';
+  return (
+    <ListRow
+      leading={<MetalIcon metal={trade.metal} />}
+      title={t(`tradeSides.${trade.side}.summary`, trade)}
+      subtitle={joinDetails(
+        trade.status !== 'done' && t(`tradeStatuses.${trade.status}`),
+        formatInstant(trade.createdAt),
+      )}
+      subtitleColor={isFailed ? 'negative' : 'secondary'}
+      trailing={
+        <AppText isBold className={isFailed ? 'line-through' : ''}>
+          {formatRupees(trade.amountPaise + trade.gstPaise)}
+        </AppText>
+      }
+    />
+  );
+};
+
+/** The user's own holdings, or a child's. */
+const MetalHoldingsScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const userId = useSubjectUserId();
+  const isParent = useUser().role === 'parent';
+  const child = useChildren().find(({user}) => user.id === userId);
+  const [metal, setMetal] = useState<Metal>('gold');
+  const holdings = useQuery(metalRequests.listHoldings(userId));
+  const trades = usePagedQuery(metalRequests.listTrades(userId));
+  useScreenTitle(
+    isParent && child
+      ? t('metal.childTitle', {name: getFirstName(child.user.name)})
+      : undefined,
+  );
+
+  const holding = holdings.data?.items.find(item => item.metal === metal);
+  const openTrade = (side: TradeSide): void =>
+    navigation.navigate('MetalTrade', {
+      metal,
+      side,
+      childUserId: child?.user.id,
+    });
+  const header = (
+    <>
+      <SegmentedControl
+        label={t('metal.choice')}
+        choices={metalSchema.options.map(value => ({
+          value,
+          label: t(`metals.${value}`),
+        }))}
+        value={metal}
+        onChange={setMetal}
+      />
+      {holding ? (
+        <HoldingCard holding={holding} />
+      ) : (
+        <QueryPlaceholder result={holdings} />
+      )}
+      <View className="flex-row gap-2">
+        <MoneyActionButton
+          variant="secondary"
+          className="flex-1"
+          label={t('tradeSides.sell.action', {metal})}
+          isDisabled={!holding?.price || holding.milligrams === 0}
+          onPress={() => openTrade('sell')}
+        />
+        <MoneyActionButton
+          className="flex-1"
+          label={t('tradeSides.buy.action', {metal})}
+          isDisabled={!holding?.price}
+          onPress={() => openTrade('buy')}
+        />
+      </View>
+      <PriceChartCard metal={metal} />
+      <AppText variant="subtitle" color="secondary" className="px-1">
+        {t('metal.risk')}
+      </AppText>
+    </>
+  );
+  return (
+    <PagedList
+      result={trades}
+      header={header}
+      getGroupTitle={() => t('metal.trades')}
+      renderRow={trade => <TradeRow trade={trade} />}
+      emptyState={
+        <HintText className="p-4 text-center">{t('metal.noTrades')}</HintText>
+      }
+    />
+  );
+};
+
+export default MetalHoldingsScreen;

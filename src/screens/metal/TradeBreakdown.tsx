@@ -1,0 +1,93 @@
+import {
+  calculateTrade,
+  formatGrams,
+  formatRupees,
+  getMetalValuePaise,
+  GST_PERCENT,
+  type MetalOrder,
+  type MetalPrice,
+  type TradeAmounts,
+  type TradeSide,
+} from '@potli/common';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/ListRow';
+import {ResultView} from '../../components/ResultView';
+import type {OrderResult} from '../../services/api/metals';
+
+interface Props extends PropsWithChildren {
+  side: TradeSide;
+  amounts: TradeAmounts;
+}
+
+export const TradeBreakdown = ({
+  side,
+  amounts: {milligrams, amountPaise, gstPaise},
+  children,
+}: Props): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <Card>
+      <DetailRow label={t('metal.quantity')} value={formatGrams(milligrams)} />
+      {side === 'buy' && (
+        <DetailRow label={t('metal.price')} value={formatRupees(amountPaise)} />
+      )}
+      {side === 'buy' && (
+        <DetailRow
+          label={t('metal.gst', {percent: GST_PERCENT})}
+          value={formatRupees(gstPaise)}
+        />
+      )}
+      <DetailRow
+        label={t(`tradeSides.${side}.total`)}
+        value={formatRupees(amountPaise + gstPaise)}
+        isBold
+      />
+      {children}
+    </Card>
+  );
+};
+
+/** The breakdown before confirming. A purchase also shows what it would sell for now. */
+export const OrderPreview = ({
+  order,
+  quote,
+}: {
+  order: MetalOrder;
+  quote: MetalPrice;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const amounts = calculateTrade(order, quote);
+  return (
+    <TradeBreakdown side={order.side} amounts={amounts}>
+      {order.side === 'buy' && (
+        <DetailRow
+          label={t('metal.resale')}
+          value={formatRupees(
+            getMetalValuePaise(amounts.milligrams, quote.sellPerGramPaise),
+          )}
+        />
+      )}
+    </TradeBreakdown>
+  );
+};
+
+export const OrderReceipt = ({result}: {result: OrderResult}): ReactElement => {
+  const {t} = useTranslation();
+  if ('requestId' in result) {
+    return (
+      <ResultView
+        title={t('metal.requested')}
+        message={t('metal.requestedMessage')}
+      />
+    );
+  }
+  return (
+    <ResultView
+      title={t(`tradeSides.${result.side}.summary`, result)}
+      message={t(`tradeSides.${result.side}.settlement`)}>
+      <TradeBreakdown side={result.side} amounts={result} />
+    </ResultView>
+  );
+};

@@ -1,0 +1,108 @@
+import {
+  amountSchema,
+  calculateTrade,
+  formatGramDigits,
+  getTradeSizeError,
+  gramsTextSchema,
+  metalOrderSchema,
+  rupeesTextSchema,
+  type Metal,
+  type MetalOrder,
+  type MetalPrice,
+  type TradeSide,
+} from '@potli/common';
+import {useController, type UseFormReturn} from 'react-hook-form';
+import * as z from 'zod';
+import {useZodForm} from '../../hooks/useZodForm';
+import {i18n} from '../../i18n/i18n';
+import {getAmountText} from '../../utils/amountText';
+
+const SIZE_SCHEMAS = {
+  paise: rupeesTextSchema.pipe(amountSchema),
+  milligrams: gramsTextSchema,
+};
+
+interface OrderValues {
+  sizeUnit: MetalOrder['sizeUnit'];
+  sizeText: string;
+}
+
+interface OrderContext {
+  metal: Metal;
+  side: TradeSide;
+  quote: MetalPrice;
+  heldMilligrams: number;
+}
+
+export interface OrderForm extends UseFormReturn<
+  OrderValues,
+  unknown,
+  MetalOrder
+> {
+  /** The order that the fields describe, while they are valid. */
+  order: MetalOrder | undefined;
+  sizeUnit: MetalOrder['sizeUnit'];
+  setSize(sizeUnit: MetalOrder['sizeUnit'], size?: number): void;
+}
+
+function getSizeText(
+  sizeUnit: MetalOrder['sizeUnit'],
+  size: number | undefined,
+): string {
+  return sizeUnit === 'milligrams' && size
+    ? formatGramDigits(size)
+    : getAmountText(size);
+}
+
+function getOrderError(
+  order: MetalOrder,
+  {quote, heldMilligrams}: OrderContext,
+): string | null {
+  const amounts = calculateTrade(order, quote);
+  if (order.side === 'sell' && amounts.milligrams > heldMilligrams) {
+    return i18n.t('metal.overHolding', {heldMilligrams});
+  }
+  return getTradeSizeError(order.side, amounts, quote, heldMilligrams);
+}
+
+function createOrderSchema(
+  orderContext: OrderContext,
+): z.ZodType<MetalOrder, OrderValues> {
+  return z
+    .object({sizeUnit: metalOrderSchema.shape.sizeUnit, sizeText: z.string()})
+    .transform(({sizeUnit, sizeText}, context) => {
+      const size = SIZE_SCHEMAS[sizeUnit].safeParse(sizeText);
+      const order = {
+        metal: orderContext.metal,
+        side: orderContext.side,
+        sizeUnit,
+        size: size.data ?? 0,
+      };
+      const message =
+        size.error?.issues[0]?.message ?? getOrderError(order, orderContext);
+      if (message) {
+        context.addIssue({code: 'custom', path: ['sizeText'], message});
+      }
+      return order;
+    });
+}
+
+export function useOrderForm(
+  orderContext: OrderContext,
+  request: MetalOrder | undefined,
+): OrderForm {
+  const schema = createOrderSchema(orderContext);
+  const initialUnit = request?.sizeUnit ?? 'paise';
+  const form = useZodForm(schema, {
+    sizeUnit: initialUnit,
+    sizeText: getSizeText(initialUnit, request?.size),
+  });
+  return {
+    ...form,
+    order: schema.safeParse(form.watch()).data,
+    sizeUnit: useController({control: form.control, name: 'sizeUnit'}).field
+      .value,
+    setSize: (sizeUnit, size) =>
+      form.reset({sizeUnit, sizeText: getSizeText(sizeUnit, size)}),
+  };
+}

@@ -1,0 +1,147 @@
+import type {CurrentQuiz, QuizReview} from '@potli/common';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {AppText, HintText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {DiscardGuard} from '../../components/FormScreen';
+import {Icon} from '../../components/Icon';
+import {ProgressBar} from '../../components/ProgressBar';
+import {PlaceholderScreen} from '../../components/QueryPlaceholder';
+import {Screen} from '../../components/Screen';
+import {WriteButton, WriteNotice} from '../../components/WriteButton';
+import {useQuery} from '../../hooks/useQuery';
+import {useWrite} from '../../hooks/useWrite';
+import {quizRequests} from '../../services/api/quizzes';
+import {requireValue} from '../../utils/requireValue';
+import {CurrentQuizCard} from './CurrentQuizCard';
+import {QuizReviewView} from './QuizReviewView';
+
+const AnswerOption = ({
+  text,
+  isSelected,
+  onSelect,
+}: {
+  text: string;
+  isSelected: boolean;
+  onSelect(): void;
+}): ReactElement => (
+  <Pressable
+    role="radio"
+    aria-checked={isSelected}
+    onPress={onSelect}
+    className={`min-h-14 flex-row items-center gap-3 rounded-card border p-3 active:opacity-60 ${isSelected ? 'border-link bg-link-tint' : 'border-border bg-card'}`}>
+    <Icon
+      name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+      color={isSelected ? 'link' : 'secondary'}
+    />
+    <AppText className="flex-1">{text}</AppText>
+  </Pressable>
+);
+
+const QuizQuestions = ({
+  quizId,
+  questions,
+  onSubmitted,
+}: {
+  quizId: string;
+  questions: CurrentQuiz['questions'];
+  onSubmitted(review: QuizReview): void;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const write = useWrite();
+  const [questionIndex, setQuestionIndex] = useState(0);
+  const [answersByIndex, setAnswersByIndex] = useState<Record<number, number>>(
+    {},
+  );
+  const question = requireValue(questions[questionIndex], 'question');
+  const isLast = questionIndex === questions.length - 1;
+  const answers = Object.values(answersByIndex);
+  const position = t('quiz.position', {number: questionIndex + 1});
+
+  const footer = (
+    <>
+      <WriteNotice write={write} />
+      <View className="flex-row gap-2">
+        {questionIndex > 0 && (
+          <Button
+            variant="secondary"
+            className="flex-1"
+            label={t('quiz.previous')}
+            onPress={() => setQuestionIndex(questionIndex - 1)}
+          />
+        )}
+        <WriteButton
+          write={write}
+          className="flex-1"
+          label={isLast ? t('quiz.finish') : t('quiz.next')}
+          isDisabled={answersByIndex[questionIndex] === undefined}
+          onPress={() =>
+            isLast
+              ? write.sendWrite(
+                  quizRequests.submitAttempt({quizId, answers}),
+                  onSubmitted,
+                )
+              : setQuestionIndex(questionIndex + 1)
+          }
+        />
+      </View>
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Card>
+        <HintText>{position}</HintText>
+        <ProgressBar
+          percent={((questionIndex + 1) * 100) / questions.length}
+          label={position}
+        />
+        <AppText role="heading" variant="heading" aria-live="polite">
+          {question.text}
+        </AppText>
+      </Card>
+      {question.options.map((text, optionIndex) => (
+        <AnswerOption
+          key={optionIndex}
+          text={text}
+          isSelected={answersByIndex[questionIndex] === optionIndex}
+          onSelect={() =>
+            setAnswersByIndex({...answersByIndex, [questionIndex]: optionIndex})
+          }
+        />
+      ))}
+      <DiscardGuard isActive={answers.length > 0 && !write.isBusy} />
+    </Screen>
+  );
+};
+
+const QuizScreen = (): ReactElement => {
+  const result = useQuery(quizRequests.getCurrentQuiz());
+  const [review, setReview] = useState<QuizReview>();
+  const quiz = result.data;
+  const attemptId = review?.id ?? quiz?.attempt?.id;
+  if (attemptId) {
+    return <QuizReviewView attemptId={attemptId} knownReview={review} />;
+  }
+  if (!quiz) {
+    return <PlaceholderScreen result={result} />;
+  }
+  if (quiz.id === null) {
+    return (
+      <Screen>
+        <CurrentQuizCard quiz={quiz} />
+      </Screen>
+    );
+  }
+  return (
+    <QuizQuestions
+      key={quiz.id}
+      quizId={quiz.id}
+      questions={quiz.questions}
+      onSubmitted={setReview}
+    />
+  );
+};
+
+export default QuizScreen;

@@ -1,0 +1,172 @@
+import {
+  jarChangeSchema,
+  jarIconSchema,
+  type JarIcon,
+  type SavingsJar,
+} from '@potli/common';
+import {useState, type ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {AmountField} from '../../components/AmountField';
+import {Card, RowCard} from '../../components/Card';
+import {FormScreen} from '../../components/FormScreen';
+import {Icon} from '../../components/Icon';
+import {SwitchRow} from '../../components/ListRow';
+import {ConfirmSheet} from '../../components/Sheet';
+import {FieldGroup, TextField} from '../../components/TextField';
+import {MoneyActionButton} from '../../components/WriteButton';
+import {useMoneyWrite} from '../../hooks/useMoneyWrite';
+import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useWrite} from '../../hooks/useWrite';
+import {useZodForm} from '../../hooks/useZodForm';
+import type {ScreenProps} from '../../navigation/types';
+import {savingsRequests} from '../../services/api/savings';
+import {getAmountText, optionalRupeesTextSchema} from '../../utils/amountText';
+
+const formSchema = jarChangeSchema.required().extend({
+  targetPaise: optionalRupeesTextSchema.pipe(
+    jarChangeSchema.shape.targetPaise.unwrap(),
+  ),
+});
+
+const IconPicker = ({
+  value,
+  onChange,
+}: {
+  value: JarIcon;
+  onChange(icon: JarIcon): void;
+}): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <FieldGroup label={t('savings.icon')}>
+      <View
+        role="radiogroup"
+        aria-label={t('savings.icon')}
+        className="flex-row flex-wrap gap-y-2">
+        {jarIconSchema.options.map(icon => (
+          <Pressable
+            key={icon}
+            role="radio"
+            aria-label={t(`jarIcons.${icon}`)}
+            aria-checked={icon === value}
+            className="w-1/5 items-center active:opacity-60"
+            onPress={() => onChange(icon)}>
+            <View
+              className={`h-12 w-12 items-center justify-center rounded-full ${icon === value ? 'bg-accent' : 'bg-page'}`}>
+              <Icon
+                name={icon}
+                color={icon === value ? 'accent-foreground' : 'secondary'}
+              />
+            </View>
+          </Pressable>
+        ))}
+      </View>
+    </FieldGroup>
+  );
+};
+
+const CloseJarSheet = ({
+  jar,
+  onClosed,
+  onDismiss,
+}: {
+  jar: SavingsJar;
+  onClosed(): void;
+  onDismiss(): void;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const write = useMoneyWrite('jar_move', jar.id);
+  return (
+    <ConfirmSheet
+      title={t('savings.closeTitle', jar)}
+      message={t('savings.closeMessage')}
+      confirmLabel={t('savings.closeConfirm')}
+      write={write}
+      onConfirm={() =>
+        write.sendWrite(
+          savingsRequests.closeJar(jar.id),
+          jar.balancePaise,
+          onClosed,
+        )
+      }
+      onClose={onDismiss}
+    />
+  );
+};
+
+const JarFormScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'JarForm'>): ReactElement => {
+  const {childUserId, jar} = route.params;
+  const {t} = useTranslation();
+  const write = useWrite();
+  const [isClosing, setIsClosing] = useState(false);
+  const {control, handleSubmit, formState} = useZodForm(formSchema, {
+    goalName: jar?.goalName ?? '',
+    targetPaise: getAmountText(jar?.targetPaise),
+    icon: jar?.icon ?? 'piggy-bank',
+    isPrimary: jar?.isPrimary ?? false,
+  });
+  const icon = useController({control, name: 'icon'}).field;
+  const isPrimary = useController({control, name: 'isPrimary'}).field;
+  useScreenTitle(jar && t('savings.editTitle'));
+  const submitForm = handleSubmit(values =>
+    write.sendWrite(
+      jar
+        ? savingsRequests.updateJar(jar.id, values)
+        : savingsRequests.createJar({childUserId, ...values}),
+      () => navigation.goBack(),
+    ),
+  );
+
+  return (
+    <FormScreen
+      write={write}
+      submitLabel={t('savings.save')}
+      hasUnsavedChanges={formState.isDirty && !isClosing}
+      onSubmit={submitForm}>
+      <Card>
+        <TextField
+          control={control}
+          name="goalName"
+          label={t('savings.goalName')}
+        />
+        <AmountField
+          control={control}
+          name="targetPaise"
+          label={t('savings.target')}
+        />
+        <IconPicker value={icon.value} onChange={icon.onChange} />
+      </Card>
+      {!jar?.isPrimary && (
+        <RowCard>
+          <SwitchRow
+            title={t('savings.makePrimary')}
+            subtitle={t('savings.primaryDetail')}
+            value={isPrimary.value}
+            onChange={isPrimary.onChange}
+          />
+        </RowCard>
+      )}
+      {jar && !jar.isPrimary && (
+        <MoneyActionButton
+          variant="danger"
+          label={t('savings.close')}
+          onPress={() => setIsClosing(true)}
+        />
+      )}
+      {/* Closing also leaves the jar's own screen, which is beneath this one. */}
+      {jar && isClosing && (
+        <CloseJarSheet
+          jar={jar}
+          onClosed={() => navigation.pop(2)}
+          onDismiss={() => setIsClosing(false)}
+        />
+      )}
+    </FormScreen>
+  );
+};
+
+export default JarFormScreen;

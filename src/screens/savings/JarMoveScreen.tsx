@@ -1,0 +1,117 @@
+import {
+  amountSchema,
+  getRemainingPaise,
+  rupeesTextSchema,
+  type SavingsJar,
+} from '@potli/common';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {AmountField} from '../../components/AmountField';
+import {Card, RowCard} from '../../components/Card';
+import {FormScreen} from '../../components/FormScreen';
+import {JarRing} from '../../components/JarRow';
+import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {useMoneyWrite} from '../../hooks/useMoneyWrite';
+import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {isInProgress} from '../../hooks/useWrite';
+import {useZodForm} from '../../hooks/useZodForm';
+import type {ScreenProps} from '../../navigation/types';
+import {savingsRequests, type JarDirection} from '../../services/api/savings';
+import {useChild} from '../../state/session';
+import {getTypedPaise} from '../../utils/amountText';
+import {describeForecast} from '../../utils/descriptions';
+import {JarLoader} from './JarLoader';
+import {describeMoveEffect} from './savingAdvice';
+
+const PRESETS_PAISE = [10_00, 50_00, 100_00];
+const formSchema = z.object({amountPaise: rupeesTextSchema.pipe(amountSchema)});
+
+const JarMoveForm = ({
+  jar,
+  childUserId,
+  direction,
+}: {
+  jar: SavingsJar;
+  childUserId: string;
+  direction: JarDirection;
+}): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {account} = useChild(childUserId);
+  const write = useMoneyWrite('jar_move', jar.id);
+  const {control, handleSubmit, watch, setError} = useZodForm(formSchema, {
+    amountPaise: '',
+  });
+  const isDeposit = direction === 'deposit';
+  useScreenTitle(t(`jarDirections.${direction}.title`));
+
+  const availablePaise = isDeposit ? account.balancePaise : jar.balancePaise;
+  const presetsPaise = [
+    ...PRESETS_PAISE,
+    isDeposit ? getRemainingPaise(jar) : jar.balancePaise,
+  ].filter(preset => preset <= availablePaise);
+  const typedPaise = getTypedPaise(watch('amountPaise'));
+  const submitForm = handleSubmit(async ({amountPaise}) => {
+    if (amountPaise > availablePaise) {
+      setError('amountPaise', {
+        message: t('savings.tooMuch', {availablePaise}),
+      });
+    } else {
+      await write.sendWrite(
+        savingsRequests.moveMoney(jar.id, direction, amountPaise),
+        amountPaise,
+        () => navigation.goBack(),
+      );
+    }
+  });
+
+  return (
+    <FormScreen
+      write={write}
+      submitLabel={t(`jarDirections.${direction}.submit`)}
+      onSubmit={submitForm}>
+      <RowCard>
+        <ListRow
+          leading={<JarRing jar={jar} size={48} />}
+          title={jar.goalName}
+          subtitle={describeForecast(jar)}
+        />
+      </RowCard>
+      <Card>
+        <AmountField
+          control={control}
+          name="amountPaise"
+          label={t('fields.amount')}
+          hint={t(`jarDirections.${direction}.available`, {availablePaise})}
+          isLarge
+          presetsPaise={presetsPaise}
+        />
+        {typedPaise > 0 &&
+          typedPaise <= availablePaise &&
+          !isInProgress(write) && (
+            <Notice
+              tone={isDeposit ? 'positive' : 'warning'}
+              icon="calendar-clock"
+              message={describeMoveEffect(
+                jar,
+                isDeposit ? typedPaise : -typedPaise,
+              )}
+            />
+          )}
+      </Card>
+    </FormScreen>
+  );
+};
+
+const JarMoveScreen = ({
+  route: {params},
+}: ScreenProps<'JarMove'>): ReactElement => (
+  <JarLoader {...params}>
+    {jar => <JarMoveForm jar={jar} {...params} />}
+  </JarLoader>
+);
+
+export default JarMoveScreen;

@@ -1,0 +1,74 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {HintText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {RowCard} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import type {ScreenProps} from '../../navigation/types';
+import {useUser} from '../../state/session';
+
+const TOPICS = {
+  parent: [
+    'pending',
+    'allowance',
+    'mistake',
+    'declinedParent',
+    'lostPhoneParent',
+    'metal',
+    'alerts',
+    'withdrawal',
+    'codes',
+  ],
+  child: [
+    'reward',
+    'declinedChild',
+    'jars',
+    'lostPhoneChild',
+    'metal',
+    'visibility',
+    'codes',
+  ],
+} as const;
+
+const HelpScreen = ({navigation}: ScreenProps<'Help'>): ReactElement => {
+  const {t} = useTranslation();
+  const {role} = useUser();
+  const [openTopic, setOpenTopic] = useState<string>();
+  return (
+    <Screen
+      footer={
+        <Button
+          icon="message-text"
+          label={t('feedback.open')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+      }>
+      <RowCard>
+        {TOPICS[role].map(topic => {
+          const isOpen = topic === openTopic;
+          return (
+            <View key={topic}>
+              <ListRow
+                title={t(`help.${topic}.question`)}
+                trailing={
+                  <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
+                }
+                onPress={() => setOpenTopic(isOpen ? undefined : topic)}
+              />
+              {isOpen && (
+                <HintText className="pb-3">
+                  {t(`help.${topic}.answer`)}
+                </HintText>
+              )}
+            </View>
+          );
+        })}
+      </RowCard>
+    </Screen>
+  );
+};
+
+export default HelpScreen;

@@ -1,0 +1,92 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {SectionCard} from '../../components/Card';
+import {SwitchRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {WriteNotice} from '../../components/WriteButton';
+import {useServices} from '../../context/ServicesContext';
+import {useAlertPermission} from '../../hooks/useAlertPermission';
+import {useWrite} from '../../hooks/useWrite';
+import {notificationRequests} from '../../services/api/notifications';
+import {alertGroupSchema} from '../../services/storedFormats';
+import {usePreferences} from '../../state/preferences';
+import {useParentOverview, useUser} from '../../state/session';
+
+const PermissionNotice = (): ReactElement | null => {
+  const {t} = useTranslation();
+  const {notifications, reportError} = useServices();
+  const {isGranted, requestPermission} = useAlertPermission();
+  const [isDenied, setIsDenied] = useState(false);
+  if (isGranted !== false) {
+    return null;
+  }
+  return (
+    <Notice icon="bell-off" message={t('alerts.off')}>
+      {isDenied ? (
+        <Button
+          isCompact
+          label={t('alerts.openSettings')}
+          onPress={() => notifications.openSettings().catch(reportError)}
+        />
+      ) : (
+        <Button
+          isCompact
+          label={t('alerts.turnOn')}
+          onPress={() =>
+            requestPermission().then(
+              hasPermission => setIsDenied(!hasPermission),
+              reportError,
+            )
+          }
+        />
+      )}
+    </Notice>
+  );
+};
+
+const SmsSwitch = (): ReactElement => {
+  const {t} = useTranslation();
+  const {isSmsEnabled} = useParentOverview();
+  const write = useWrite();
+  return (
+    <>
+      <SwitchRow
+        title={t('alerts.sms')}
+        subtitle={t('alerts.smsDetail')}
+        value={isSmsEnabled}
+        isDisabled={write.isBusy}
+        onChange={value =>
+          write.sendWrite(notificationRequests.setSmsEnabled(value))
+        }
+      />
+      <WriteNotice write={write} />
+    </>
+  );
+};
+
+export const NotificationSettingsCard = (): ReactElement => {
+  const {t} = useTranslation();
+  const {role} = useUser();
+  const [{mutedAlertGroups}, updatePreferences] = usePreferences();
+  return (
+    <SectionCard title={t('alerts.title')}>
+      <PermissionNotice />
+      {alertGroupSchema.options.map(group => (
+        <SwitchRow
+          key={group}
+          title={t(`alertGroups.${group}`)}
+          value={!mutedAlertGroups.includes(group)}
+          onChange={isEnabled =>
+            updatePreferences({
+              mutedAlertGroups: isEnabled
+                ? mutedAlertGroups.filter(muted => muted !== group)
+                : [...mutedAlertGroups, group],
+            })
+          }
+        />
+      ))}
+      {role === 'parent' && <SmsSwitch />}
+    </SectionCard>
+  );
+};

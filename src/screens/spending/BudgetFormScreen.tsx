@@ -1,0 +1,100 @@
+import {
+  amountSchema,
+  categorySchema,
+  formatRupees,
+  getSavingsSharePaise,
+  sumBy,
+} from '@potli/common';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import * as z from 'zod';
+import {AmountField} from '../../components/AmountField';
+import {Card} from '../../components/Card';
+import {FormScreen} from '../../components/FormScreen';
+import {DetailRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {useWrite} from '../../hooks/useWrite';
+import {useZodForm} from '../../hooks/useZodForm';
+import type {ScreenProps} from '../../navigation/types';
+import {spendingRequests} from '../../services/api/spending';
+import {useOwnOverview} from '../../state/session';
+import {
+  getAmountText,
+  getTypedPaise,
+  optionalRupeesTextSchema,
+} from '../../utils/amountText';
+
+const formSchema = z.record(
+  categorySchema,
+  optionalRupeesTextSchema.pipe(amountSchema.nullable()),
+);
+
+const BudgetFormScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'BudgetForm'>): ReactElement => {
+  const {t} = useTranslation();
+  const {allowance} = useOwnOverview();
+  const write = useWrite();
+  const {control, handleSubmit, watch, formState} = useZodForm(
+    formSchema,
+    Object.fromEntries(
+      route.params.budget.categories.map(row => [
+        row.category,
+        getAmountText(row.plannedPaise),
+      ]),
+    ),
+  );
+  const submitForm = handleSubmit(amounts => {
+    const plannedPaise = Object.fromEntries(
+      Object.entries(amounts).filter(([, amountPaise]) => amountPaise !== null),
+    );
+    return write.sendWrite(spendingRequests.saveBudget({plannedPaise}), () =>
+      navigation.goBack(),
+    );
+  });
+  return (
+    <FormScreen
+      write={write}
+      submitLabel={t('budget.save')}
+      hasUnsavedChanges={formState.isDirty}
+      onSubmit={submitForm}>
+      <Notice message={t('budget.explained')} />
+      <Card>
+        <View className="flex-row flex-wrap gap-3">
+          {categorySchema.options.map(category => (
+            <View key={category} className="w-[45%] grow">
+              <AmountField
+                control={control}
+                name={category}
+                label={t(`categories.${category}`)}
+              />
+            </View>
+          ))}
+        </View>
+      </Card>
+      <Card>
+        <DetailRow
+          label={t('budget.total')}
+          value={formatRupees(sumBy(Object.values(watch()), getTypedPaise))}
+          isBold
+        />
+        {allowance?.enabled && (
+          <DetailRow
+            label={t('budget.income')}
+            value={formatRupees(
+              allowance.amountPaise -
+                getSavingsSharePaise(
+                  allowance.amountPaise,
+                  allowance.savingsPercent,
+                ),
+            )}
+          />
+        )}
+      </Card>
+    </FormScreen>
+  );
+};
+
+export default BudgetFormScreen;
