@@ -1,0 +1,107 @@
+import type {
+  DeviceLockResult,
+  DeviceServices,
+  LocalAlert,
+  LocalNotifications,
+  Reminder,
+} from '../../src/services/deviceServices';
+
+const SECRET_PREFIX = 'keychain:';
+
+/** A phone's services in memory, for the preview and for screen tests. */
+export class FakeDevice {
+  /** What the device's lock answers. `unavailable` is a phone with no screen lock. */
+  deviceLockResult: DeviceLockResult = 'unavailable';
+  /** What the user answers when asked to allow alerts. */
+  willGrantPermission = true;
+  hasPermission = false;
+  alerts: LocalAlert[] = [];
+  reminders: Reminder[] = [];
+  sharedTexts: string[] = [];
+  clipboardText = '';
+  reportedErrors: Error[] = [];
+  /** Called after `items` changes. */
+  onItemsChange?: () => void;
+
+  private isConnected = true;
+  private networkListener?: (isConnected: boolean) => void;
+  private pressListener?: (id: string) => void;
+
+  /** `items` holds the storage and, under the prefix `keychain:`, the keychain. */
+  constructor(readonly items = new Map<string, string>()) {}
+
+  setConnected(isConnected: boolean): void {
+    this.isConnected = isConnected;
+    this.networkListener?.(isConnected);
+  }
+
+  pressAlert(id: string): void {
+    this.pressListener?.(id);
+  }
+
+  createServices(apiUrl: string): DeviceServices {
+    return {
+      apiUrl,
+      storage: {
+        getAllItems: async () =>
+          Object.fromEntries(
+            [...this.items].filter(([key]) => !key.startsWith(SECRET_PREFIX)),
+          ),
+        setItem: (key, value) => this.setItem(key, value),
+        removeItems: keys => this.removeItems(keys),
+      },
+      keychain: {
+        getSecret: async name => this.items.get(SECRET_PREFIX + name) ?? null,
+        setSecret: (name, value) => this.setItem(SECRET_PREFIX + name, value),
+        deleteSecret: name => this.removeItems([SECRET_PREFIX + name]),
+      },
+      notifications: this.createNotifications(),
+      authenticateWithDeviceLock: async () => this.deviceLockResult,
+      subscribeToNetwork: listener => {
+        this.networkListener = listener;
+        listener(this.isConnected);
+        return () => (this.networkListener = undefined);
+      },
+      shareText: async text => void this.sharedTexts.push(text),
+      copyText: text => (this.clipboardText = text),
+      setNativeTheme: () => {},
+      reportError: error => this.reportedErrors.push(error),
+    };
+  }
+
+  private createNotifications(): LocalNotifications {
+    return {
+      hasPermission: async () => this.hasPermission,
+      requestPermission: async () => {
+        this.hasPermission = this.willGrantPermission;
+      },
+      openSettings: async () => {},
+      showAlert: async alert => {
+        if (this.hasPermission) {
+          this.alerts.push(alert);
+        }
+      },
+      replaceReminders: async reminders => {
+        this.reminders = reminders;
+      },
+      clearAll: async () => {
+        this.alerts = [];
+        this.reminders = [];
+      },
+      subscribeToPresses: listener => {
+        this.pressListener = listener;
+        return () => (this.pressListener = undefined);
+      },
+    };
+  }
+
+  private async setItem(key: string, value: string): Promise<void> {
+    this.items.set(key, value);
+    this.onItemsChange?.();
+  }
+
+  private async removeItems(keys: string[]): Promise<void> {
+    keys.forEach(key => this.items.delete(key));
+    this.onItemsChange?.();
+  }
+}
