@@ -117,7 +117,17 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
       dueTime: '21:00',
     }),
   );
+  await requireSuccess(
+    teen.put('/budget', {
+      plannedPaise: {food: 120_00, travel: 100_00, entertainment: 150_00},
+    }),
+  );
   for (const child of [teen, tween]) {
+    await requireSuccess(
+      parent.put(`/children/${child.id}/quiz-reward`, {
+        rewardPerAnswerPaise: 2_00,
+      }),
+    );
     await requireSuccess(
       parent.post('/transfers', {
         childUserId: child.id,

@@ -6,7 +6,7 @@ import {Icon, type IconName} from './Icon';
 
 const VARIANT_CLASSES = {
   primary: 'bg-primary',
-  secondary: 'bg-link-tint',
+  secondary: 'border border-link-edge bg-link-tint',
   danger: 'bg-negative-tint',
   inverse: 'bg-inverse',
   text: '',

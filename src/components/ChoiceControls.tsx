@@ -76,12 +76,14 @@ export const SegmentedControl = <Value,>({
           key={index}
           role="radio"
           aria-checked={isSelected}
-          className={`min-h-11 flex-1 justify-center rounded-full px-2 active:opacity-60 ${isSelected ? 'bg-primary' : 'bg-card'}`}
+          className={`min-h-11 flex-1 justify-center rounded-full px-1 active:opacity-60 ${isSelected ? 'bg-primary' : 'bg-card'}`}
           onPress={() => onChange(choice.value)}>
           <AppText
             variant="label"
             color={isSelected ? 'inverse' : 'secondary'}
             isBold
+            numberOfLines={1}
+            adjustsFontSizeToFit
             className="text-center">
             {choice.label}
           </AppText>

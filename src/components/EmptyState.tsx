@@ -3,12 +3,14 @@ import {View} from 'react-native';
 import type {ColorRole} from '../theme/theme';
 import {AppText, HintText} from './AppText';
 import {IconCircle, type IconName} from './Icon';
+import {Illustration} from './Illustration';
 
 interface Props extends PropsWithChildren {
   icon: IconName;
   title: string;
   message?: string;
   color?: ColorRole;
+  isIllustrated?: boolean;
 }
 
 /** A centred picture and message. `children` are its actions. */
@@ -17,11 +19,16 @@ export const EmptyState = ({
   title,
   message,
   color = 'link',
+  isIllustrated = false,
   children,
 }: Props): ReactElement => (
   <View className="gap-2 px-4 py-6">
     <View className="mb-1 items-center">
-      <IconCircle icon={icon} color={color} size={72} />
+      {isIllustrated ? (
+        <Illustration icon={icon} color={color} />
+      ) : (
+        <IconCircle icon={icon} color={color} size={72} />
+      )}
     </View>
     <AppText variant="heading" className="text-center">
       {title}

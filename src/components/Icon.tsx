@@ -54,7 +54,8 @@ export const IconCircle = ({
   color?: ColorRole;
   size?: number;
 }): ReactElement => (
-  <TintedCircle color={color} size={size}>
+  // A tint of the dark warning text would look muddy.
+  <TintedCircle color={color === 'warning' ? 'accent' : color} size={size}>
     <Icon name={icon} color={color} size={Math.round(size * 0.55)} />
   </TintedCircle>
 );

@@ -30,6 +30,7 @@ export const ResultView = ({
       footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
       <Card>
         <EmptyState
+          isIllustrated={isSuccess}
           icon={isSuccess ? 'check-bold' : 'close-thick'}
           color={isSuccess ? 'positive' : 'negative'}
           title={title}

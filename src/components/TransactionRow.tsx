@@ -67,7 +67,8 @@ export const TransactionRow = memo(
         subtitle={joinDetails(
           entry.status !== 'posted' && t(`ledgerStatuses.${entry.status}`),
           childName && getFirstName(childName),
-          entry.declineReason ?? entry.note,
+          entry.declineReason,
+          entry.kind === 'reward' ? t('ledgerKinds.reward') : entry.note,
           hasDate
             ? getEntryDay(entry)
             : formatTime(getIndiaTime(entry.createdAt)),

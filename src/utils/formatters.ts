@@ -48,9 +48,14 @@ export function getFirstName(name: string): string {
   return name.split(' ').find(word => !/^([A-Za-z]|.*\.)$/.test(word)) ?? name;
 }
 
+type TextPart = string | false | null | undefined;
+
 /** Joins the parts that are present with a middle dot. */
-export function joinDetails(
-  ...parts: (string | false | null | undefined)[]
-): string {
+export function joinDetails(...parts: TextPart[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Puts each part that is present on its own line. */
+export function joinLines(...parts: TextPart[]): string {
+  return parts.filter(Boolean).join('\n');
 }

@@ -60,5 +60,8 @@ export function getEntryTitle(entry: LedgerEntry): string {
       ? i18n.t('ledger.from', {name})
       : i18n.t('ledger.savedTo', {name});
   }
+  if (entry.kind === 'reward' && entry.note) {
+    return entry.note;
+  }
   return entry.merchantName ?? i18n.t(`ledgerKinds.${entry.kind}`);
 }

@@ -17,7 +17,7 @@ import {useServerTime} from '../../hooks/useServerTime';
 import {useWrite} from '../../hooks/useWrite';
 import {taskRequests} from '../../services/api/tasks';
 import type {ColorRole} from '../../theme/theme';
-import {joinDetails} from '../../utils/formatters';
+import {joinDetails, joinLines} from '../../utils/formatters';
 import {describeTaskState, hasTaskStarted} from '../../utils/taskText';
 
 const STATUS_STYLES: Record<TaskStatus, {icon: IconName; color: ColorRole}> = {
@@ -62,9 +62,11 @@ export const TaskRow = ({task}: {task: Task}): ReactElement => {
       <ListRow
         leading={<IconCircle {...STATUS_STYLES[status]} />}
         title={title}
-        subtitle={joinDetails(
-          canSubmit && formatRupees(task.rewardPaise),
-          describeTaskState(task, now),
+        subtitle={joinLines(
+          joinDetails(
+            canSubmit && formatRupees(task.rewardPaise),
+            describeTaskState(task, now),
+          ),
           streak,
         )}
         control={

@@ -16,7 +16,12 @@ const TasksScreen = (): ReactElement => {
   const {t} = useTranslation();
   const {taskSummary} = useOwnOverview();
   const [group, setGroup] = useState<TaskGroup>('actionable');
-  const result = usePagedQuery(taskRequests.listTasks(group));
+  const pagedResult = usePagedQuery(taskRequests.listTasks(group));
+  // The overview already holds the actionable tasks, in deadline order.
+  const result =
+    group === 'actionable'
+      ? {...pagedResult, data: taskSummary.actionableTasks}
+      : pagedResult;
   const counts = {
     actionable: taskSummary.actionableTasks.length,
     submitted: taskSummary.submittedCount,
@@ -62,6 +67,7 @@ const TasksScreen = (): ReactElement => {
       renderRow={task => <TaskRow task={task} />}
       emptyState={
         <EmptyState
+          isIllustrated
           icon="clipboard-check"
           title={t(`taskGroups.${group}.emptyTitle`)}
           message={t(`taskGroups.${group}.emptyMessage`)}

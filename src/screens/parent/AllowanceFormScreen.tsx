@@ -18,12 +18,11 @@ import {AmountField} from '../../components/AmountField';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {IconButton} from '../../components/Button';
-import {Card, RowCard} from '../../components/Card';
-import {ChipGroup} from '../../components/ChoiceControls';
+import {Card, GroupHeading, RowCard} from '../../components/Card';
+import {SegmentedControl} from '../../components/ChoiceControls';
 import {DiscardGuard} from '../../components/FormScreen';
 import {ListRow, SwitchRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
-import {FieldGroup} from '../../components/TextField';
 import {SubmitButton} from '../../components/WriteButton';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useWrite} from '../../hooks/useWrite';
@@ -149,18 +148,17 @@ const AllowanceFormScreen = ({
           isLarge
           presetsPaise={PRESETS_PAISE}
         />
-        <FieldGroup label={t('allowance.weekday')}>
-          <ChipGroup
-            label={t('allowance.weekday')}
-            choices={WEEKDAYS.map(value => ({
-              value,
-              label: formatWeekday(value, 'ddd'),
-            }))}
-            value={weekday.value}
-            onChange={weekday.onChange}
-          />
-        </FieldGroup>
       </Card>
+      <GroupHeading title={t('allowance.weekday')} />
+      <SegmentedControl
+        label={t('allowance.weekday')}
+        choices={WEEKDAYS.map(value => ({
+          value,
+          label: formatWeekday(value, 'ddd'),
+        }))}
+        value={weekday.value}
+        onChange={weekday.onChange}
+      />
       <RowCard>
         <ListRow
           title={t('allowance.share')}

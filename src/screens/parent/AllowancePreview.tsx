@@ -5,7 +5,6 @@ import {HintText} from '../../components/AppText';
 import {SectionCard} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {ThemedCalendar} from '../../components/ThemedCalendar';
-import {getServerDate} from '../../services/api/serverTime';
 import {useAccount} from '../../state/session';
 
 const PREVIEW_DAY_COUNT = 365;
@@ -51,7 +50,7 @@ export const RunCalendar = ({
       <HintText>{t('allowance.calendarHint')}</HintText>
       <ThemedCalendar
         initialDate={nextRunOn}
-        minDate={getServerDate()}
+
         markedDates={markedDates}
         onDayPress={day => onSelectWeekday(getWeekday(day.dateString))}
       />

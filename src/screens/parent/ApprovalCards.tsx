@@ -24,7 +24,7 @@ import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useWalletShortfall} from '../../hooks/useWalletShortfall';
 import {approvalRequests} from '../../services/api/approvals';
 import {describeMetalOrder} from '../../utils/descriptions';
-import {formatInstant, getFirstName, joinDetails} from '../../utils/formatters';
+import {formatInstant, getFirstName, joinLines} from '../../utils/formatters';
 import {PaymentLimitNotice} from './PaymentLimitNotice';
 
 interface CardProps<Item> {
@@ -61,7 +61,7 @@ const ApprovalLayout = ({
       <ListRow
         leading={<Avatar user={child.user} />}
         title={title}
-        subtitle={joinDetails(
+        subtitle={joinLines(
           t(`approvalKinds.${approval.kind}`, {
             name: getFirstName(child.user.name),
           }),

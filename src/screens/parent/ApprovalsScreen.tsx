@@ -35,6 +35,7 @@ const ApprovalsScreen = (): ReactElement => {
         renderCard={renderCard}
         emptyState={
           <EmptyState
+            isIllustrated
             icon="check-all"
             color="positive"
             title={t('approvals.empty')}

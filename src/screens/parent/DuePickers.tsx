@@ -7,7 +7,6 @@ import {IconCircle, type IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {ThemedCalendar} from '../../components/ThemedCalendar';
-import {getServerDate} from '../../services/api/serverTime';
 import {formatDay} from '../../utils/formatters';
 
 const FIRST_HOUR = 6;
@@ -75,7 +74,7 @@ export const DueDatePicker = ({value, onChange}: PickerProps): ReactElement => {
       renderPicker={onSelect => (
         <ThemedCalendar
           initialDate={value}
-          minDate={getServerDate()}
+
           markedDates={{[value]: {selected: true}}}
           onDayPress={day => onSelect(day.dateString)}
         />

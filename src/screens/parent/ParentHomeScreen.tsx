@@ -91,6 +91,7 @@ const ParentHomeScreen = (): ReactElement => {
       {isNewFamily ? (
         <Card>
           <EmptyState
+            isIllustrated
             icon="account-child"
             title={t('family.firstChild')}
             message={t('family.firstChildMessage')}>

@@ -10,7 +10,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '../../components/AmountField';
 import {Button} from '../../components/Button';
-import {Card, RowCard} from '../../components/Card';
+import {Card, GroupHeading, RowCard} from '../../components/Card';
 import {ChipGroup, SegmentedControl} from '../../components/ChoiceControls';
 import {FormScreen} from '../../components/FormScreen';
 import {Notice} from '../../components/Notice';
@@ -91,6 +91,7 @@ const TaskFormScreen = ({
       submitLabel={t('tasks.save')}
       hasUnsavedChanges={formState.isDirty && !isDeleting}
       onSubmit={submitForm}>
+      {!definition && <GroupHeading title={t('tasks.suggestions')} />}
       {!definition && (
         <ChipGroup
           isScrollable

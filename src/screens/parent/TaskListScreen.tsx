@@ -86,6 +86,7 @@ const TaskListScreen = ({
         )}
         emptyState={
           <EmptyState
+            isIllustrated
             icon="clipboard-check"
             title={t('tasks.noneSet')}
             message={t('tasks.noneSetMessage')}

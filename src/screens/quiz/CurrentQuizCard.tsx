@@ -30,6 +30,7 @@ export const CurrentQuizCard = ({
     <RowCard>
       {attempt ? (
         <EmptyState
+          isIllustrated
           icon="trophy"
           color="warning"
           title={t('quiz.youScored', attempt)}
@@ -44,6 +45,7 @@ export const CurrentQuizCard = ({
         </EmptyState>
       ) : (
         <EmptyState
+          isIllustrated
           icon="lightbulb-on"
           color="series-2"
           title={title}

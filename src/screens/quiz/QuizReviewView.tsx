@@ -57,6 +57,7 @@ export const QuizReviewView = ({
       footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
       <RowCard>
         <EmptyState
+          isIllustrated
           icon="trophy"
           color="warning"
           title={t('quiz.correctCount', review)}

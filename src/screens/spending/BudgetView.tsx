@@ -63,6 +63,7 @@ const BudgetCard = ({budget}: {budget: Budget}): ReactElement => {
     return (
       <Card>
         <EmptyState
+          isIllustrated
           icon="bullseye-arrow"
           title={t('budget.empty')}
           message={isChild ? t('budget.emptyChild') : t('budget.emptyParent')}>
