@@ -17,8 +17,24 @@ const nodeProject = {
   },
 };
 
+const appProject = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  roots: ['src'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: './dev/testing/app/resolver.js',
+  globalSetup: './dev/testing/app/compileStyles.js',
+  setupFilesAfterEnv: ['./dev/testing/app/setUpEnvironment.ts'],
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|nativewind|recoil))',
+  ],
+};
+
 module.exports = {
-  projects: [nodeProject],
+  projects: [nodeProject, appProject],
   testTimeout: 60_000,
   // Each worker's server has its own pool; PostgreSQL allows 100 connections by default.
   maxWorkers: 3,

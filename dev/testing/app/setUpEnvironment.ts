@@ -1,0 +1,29 @@
+import 'react-native-gesture-handler/jestSetup';
+import 'react-native-css-interop/dist/runtime/components';
+import {configure} from '@testing-library/react-native';
+import axios from 'axios';
+import {AppState} from 'react-native';
+import {injectData} from 'react-native-css-interop/dist/runtime/native/styles';
+import {StreamingXhr} from './StreamingXhr';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: require('./fakeAppState').fakeAppState,
+}));
+
+injectData(JSON.parse(process.env.POTLI_TEST_STYLES));
+globalThis.XMLHttpRequest = StreamingXhr;
+// axios would otherwise choose `StreamingXhr`, which serves only the event stream.
+axios.defaults.adapter = 'http';
+axios.defaults.proxy = false;
+configure({asyncUtilTimeout: 20_000});
+
+beforeEach(() => {
+  // Responses come from a real socket, so React schedules their updates itself, as on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  AppState.currentState = 'active';
+});
