@@ -4,7 +4,7 @@ import type {DeviceServices} from '../deviceServices';
 import {startCrashReporter} from './crashReporter';
 import {authenticateWithDeviceLock} from './deviceLock';
 import {keychain} from './keychain';
-import {localNotifications} from './localNotifications';
+import {createLocalNotifications} from './localNotifications';
 import {subscribeToNetwork} from './network';
 import {copyText, shareText} from './sharing';
 import {createStorage} from './storage';
@@ -12,17 +12,19 @@ import {createStorage} from './storage';
 // Babel replaces this variable when it builds the bundle.
 declare const process: {env: {POTLI_API_URL?: string}};
 
+/** Runs when the bundle loads, because Android delivers notification presses with no view mounted. */
 export function createDeviceServices(): DeviceServices {
+  const reportError = startCrashReporter();
   return {
     apiUrl: requireValue(
       process.env.POTLI_API_URL ??
         (__DEV__ ? 'http://127.0.0.1:3000' : undefined),
       'POTLI_API_URL',
     ),
-    reportError: startCrashReporter(),
+    reportError,
     storage: createStorage(),
     keychain,
-    notifications: localNotifications,
+    notifications: createLocalNotifications(reportError),
     authenticateWithDeviceLock,
     subscribeToNetwork,
     shareText,
