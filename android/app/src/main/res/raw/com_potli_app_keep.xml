@@ -1,0 +1,3 @@
+<!-- JavaScript refers to this drawable by name, which the resource shrinker cannot see. -->
+<resources xmlns:tools="http://schemas.android.com/tools"
+    tools:keep="@drawable/ic_notification" />
