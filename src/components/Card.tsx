@@ -30,7 +30,7 @@ export const SectionCard = ({
 }: SectionProps): ReactElement => (
   <View className="rounded-card bg-card px-4 pb-3 pt-1">
     <View className="min-h-11 flex-row items-center">
-      <AppText role="heading" isBold className="flex-1">
+      <AppText role="heading" isBold className="flex-1 py-2">
         {title}
       </AppText>
       {action && (

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   confetti: {
     position: 'absolute',
     left: '50%',
-    top: 30,
+    top: 56,
     width: 8,
     height: 12,
     borderRadius: 2,
@@ -53,7 +53,7 @@ const Confetti = ({
         {
           translateY:
             Math.sin(angle) * distance * 0.6 * progress.value +
-            120 * progress.value ** 2,
+            200 * progress.value ** 2,
         },
         {rotate: `${(index + 6) * 40 * progress.value}deg`},
       ],
@@ -90,6 +90,9 @@ export const Celebration = ({title, body, onClose}: Props): ReactElement => {
     <View
       className="pointer-events-none absolute left-2 right-2"
       style={{top: top + 4}}>
+      {Array.from({length: CONFETTI_COUNT}, (_, index) => (
+        <Confetti key={index} index={index} progress={progress} />
+      ))}
       <View
         role="status"
         className="flex-row items-center gap-3 rounded-2xl border-2 border-accent bg-card px-3 py-2">
@@ -99,9 +102,6 @@ export const Celebration = ({title, body, onClose}: Props): ReactElement => {
           {body ? <HintText>{body}</HintText> : null}
         </View>
       </View>
-      {Array.from({length: CONFETTI_COUNT}, (_, index) => (
-        <Confetti key={index} index={index} progress={progress} />
-      ))}
     </View>
   );
 };

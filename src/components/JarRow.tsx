@@ -22,6 +22,7 @@ export const JarRing = ({
   const isReached = percent === 100;
   return (
     <View
+      accessible
       role="img"
       aria-label={t('savings.percent', {percent})}
       aria-hidden={jar.targetPaise === null}>

@@ -1,5 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
+import {
+  useEffect,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Modal, Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -30,6 +35,8 @@ export const Sheet = ({
   // A modal is a window of its own, which would cover the lock screen or a newer screen.
   const isLocked = useIsLocked();
   const isFocused = useIsFocused();
+  // A keyboard that is already open sends no event to the new window, and would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       visible={isFocused && !isLocked}

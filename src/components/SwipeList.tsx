@@ -55,6 +55,7 @@ export const SwipeCard = ({
     stopRightSwipe={-ACTIVATION_DISTANCE * 1.3}
     directionalDistanceChangeThreshold={10}
     closeOnRowPress={false}
+    recalculateHiddenLayout
     setScrollEnabled={useContext(ScrollControlContext)}
     swipeGestureEnded={(_key, {translateX}) => {
       if (translateX >= ACTIVATION_DISTANCE) {

@@ -85,7 +85,7 @@ export const TextField = <Values extends FieldValues, Output>({
             setIsFocused(false);
             field.onBlur();
           }}
-          placeholderTextColor={colors.field}
+          placeholderTextColor={colors.secondary}
           maxFontSizeMultiplier={isLarge ? 1.25 : 2}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 py-2.5 text-foreground ${isLarge ? 'text-input-lg font-bold' : 'text-input'} ${inputProps.multiline ? 'min-h-32' : 'min-h-12'}`}

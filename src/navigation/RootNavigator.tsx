@@ -52,7 +52,7 @@ const LockableNavigator = (): ReactElement => {
   return (
     <View className="flex-1 bg-page">
       {/* The screens stay mounted under the lock, so typed text survives it. */}
-      <View className="flex-1" aria-hidden={isLocked}>
+      <View className="flex-1" collapsable={false} aria-hidden={isLocked}>
         <KeyboardInset>
           <NavigationContainer theme={theme}>
             {isSignedIn ? <SignedInNavigator /> : <SignInNavigator />}

@@ -5,6 +5,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AppText} from '../components/AppText';
 import {Icon, type IconName} from '../components/Icon';
 import ChildHomeScreen from '../screens/child/ChildHomeScreen';
 import TasksScreen from '../screens/child/TasksScreen';
@@ -39,9 +40,18 @@ function useTabOptions(): BottomTabNavigationOptions {
     headerRight: () => <HeaderActions />,
     tabBarInactiveTintColor: colors.secondary,
     tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
-    tabBarLabelStyle: {fontSize: 12, lineHeight: 16, marginHorizontal: -4},
+    // The default label is truncated by the tab's padding on a 320-point screen.
+    tabBarLabel: ({focused, children}) => (
+      <AppText
+        variant="caption"
+        color={focused ? 'link' : 'secondary'}
+        allowFontScaling={false}
+        className="w-16 text-center">
+        {children}
+      </AppText>
+    ),
     tabBarLabelPosition: 'below-icon',
-    tabBarAllowFontScaling: false,
+
     tabBarBadgeStyle: {color: colors['accent-foreground'], fontWeight: '700'},
   };
 }

@@ -13,7 +13,7 @@ export interface Keychain {
   deleteSecret(name: SecretName): Promise<void>;
 }
 
-/** `unavailable` means that the device has no screen lock. */
+/** `unavailable` means that the device has no screen lock, or runs Android 10 or older. */
 export type DeviceLockResult = 'authenticated' | 'cancelled' | 'unavailable';
 
 export interface LocalAlert {

@@ -1,6 +1,6 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {BackHandler, Keyboard, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {HeaderlessScreen} from '../../components/HeaderlessScreen';
 import {Logo} from '../../components/Logo';
@@ -10,9 +10,22 @@ import {useSession} from '../../context/SessionContext';
 const LockScreen = (): ReactElement => {
   const {t} = useTranslation();
   const {signOut} = useSession();
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    // Android's Back button would otherwise close the screens under the lock.
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        BackHandler.exitApp();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
   return (
-    <View aria-modal className="absolute bottom-0 left-0 right-0 top-0">
+    <View
+      accessibilityViewIsModal
+      className="absolute bottom-0 left-0 right-0 top-0">
       <HeaderlessScreen>
         <View className="items-center">
           <Logo size={64} />

@@ -48,7 +48,7 @@ const AddChildScreen = ({
         />
         <DobField control={control} name="childDob" hint={t('invite.ages')} />
       </Card>
-      <Notice icon="cellphone" message={t('invite.ownNumber')} />
+
       <RowCard>
         <SwitchRow
           title={t('invite.consent')}
@@ -58,6 +58,7 @@ const AddChildScreen = ({
         />
         <FieldError message={consent.fieldState.error?.message} />
       </RowCard>
+      <Notice icon="cellphone" message={t('invite.ownNumber')} />
     </FormScreen>
   );
 };

@@ -60,7 +60,10 @@ const PercentStepper = ({
         isDisabled={percent === 0}
         onPress={() => onChange(Math.max(percent - PERCENT_STEP, 0))}
       />
-      <AppText isBold aria-live="polite" className="min-w-11 text-center">
+      <AppText
+        isBold
+        accessibilityLiveRegion="polite"
+        className="min-w-11 text-center">
         {percent}%
       </AppText>
       <IconButton

@@ -24,7 +24,7 @@ import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useWalletShortfall} from '../../hooks/useWalletShortfall';
 import {approvalRequests} from '../../services/api/approvals';
 import {describeMetalOrder} from '../../utils/descriptions';
-import {formatInstant, getFirstName, joinLines} from '../../utils/formatters';
+import {formatInstant, getFirstName} from '../../utils/formatters';
 import {PaymentLimitNotice} from './PaymentLimitNotice';
 
 interface CardProps<Item> {
@@ -60,20 +60,18 @@ const ApprovalLayout = ({
       negativeAction={{label: t('approvals.reject'), onActivate: onReject}}>
       <ListRow
         leading={<Avatar user={child.user} />}
-        title={title}
-        subtitle={joinLines(
-          t(`approvalKinds.${approval.kind}`, {
-            name: getFirstName(child.user.name),
-          }),
-          formatInstant(approval.createdAt),
-        )}
+        title={t(`approvalKinds.${approval.kind}`, {
+          name: getFirstName(child.user.name),
+        })}
+        subtitle={formatInstant(approval.createdAt)}
         trailing={
           amountPaise !== undefined && (
             <AppText variant="heading">{formatRupees(amountPaise)}</AppText>
           )
         }
       />
-      <View className="gap-2 pb-2.5 pt-1">
+      <View className="gap-2.5 pb-2.5">
+        <AppText isBold>{title}</AppText>
         {children}
         <View className="flex-row gap-2">
           <Button

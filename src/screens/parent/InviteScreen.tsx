@@ -17,8 +17,9 @@ import type {ScreenProps} from '../../navigation/types';
 import {familyRequests} from '../../services/api/families';
 import {inviteRequests} from '../../services/api/invites';
 import {getServerTime} from '../../services/api/serverTime';
-import {useParentOverview} from '../../state/session';
+import {useMe, useParentOverview} from '../../state/session';
 import {formatInstant, getFirstName} from '../../utils/formatters';
+import {describeNotification} from '../../utils/notificationText';
 
 const InviteCode = ({invite}: {invite: Invite}): ReactElement => {
   const {t} = useTranslation();
@@ -68,6 +69,29 @@ const InviteCode = ({invite}: {invite: Invite}): ReactElement => {
   );
 };
 
+const ClosedInvite = ({invite}: {invite: Invite}): ReactElement => {
+  const {t} = useTranslation();
+  const joining = useMe().unreadNotifications.find(
+    ({kind, childName}) =>
+      kind === 'child_joined' && childName === invite.childName,
+  );
+  return joining ? (
+    <EmptyState
+      isIllustrated
+      icon="account-check"
+      color="positive"
+      title={describeNotification(joining, 'parent').title}
+      message={t('invite.joinedMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon="email-check"
+      title={t('invite.closed')}
+      message={t('invite.closedMessage')}
+    />
+  );
+};
+
 const InviteScreen = ({
   navigation,
   route,
@@ -81,9 +105,9 @@ const InviteScreen = ({
   const [isConfirming, setIsConfirming] = useState(false);
 
   // A new invite is missing until `/me` is fetched again; later, missing means used or cancelled.
-  const [wasListed, setWasListed] = useState(false);
-  if (invite && !wasListed) {
-    setWasListed(true);
+  const [listedInvite, setListedInvite] = useState(invite);
+  if (invite && !listedInvite) {
+    setListedInvite(invite);
   }
   const doneButton = (
     <Button
@@ -95,12 +119,8 @@ const InviteScreen = ({
   if (!invite) {
     return (
       <Screen footer={doneButton}>
-        {wasListed ? (
-          <EmptyState
-            icon="email-check"
-            title={t('invite.closed')}
-            message={t('invite.closedMessage')}
-          />
+        {listedInvite ? (
+          <ClosedInvite invite={listedInvite} />
         ) : (
           <QueryPlaceholder result={result} />
         )}

@@ -97,7 +97,10 @@ const QuizQuestions = ({
           percent={((questionIndex + 1) * 100) / questions.length}
           label={position}
         />
-        <AppText role="heading" variant="heading" aria-live="polite">
+        <AppText
+          role="heading"
+          variant="heading"
+          accessibilityLiveRegion="polite">
           {question.text}
         </AppText>
       </Card>

@@ -121,6 +121,11 @@ const JarFormScreen = ({
     ),
   );
 
+  function leaveClosedJar(): void {
+    const isOverJarScreen = navigation.getState().routes.at(-2)?.name === 'Jar';
+    navigation.pop(isOverJarScreen ? 2 : 1);
+  }
+
   return (
     <FormScreen
       write={write}
@@ -157,11 +162,11 @@ const JarFormScreen = ({
           onPress={() => setIsClosing(true)}
         />
       )}
-      {/* Closing also leaves the jar's own screen, which is beneath this one. */}
+
       {jar && isClosing && (
         <CloseJarSheet
           jar={jar}
-          onClosed={() => navigation.pop(2)}
+          onClosed={leaveClosedJar}
           onDismiss={() => setIsClosing(false)}
         />
       )}

@@ -44,7 +44,22 @@ const SavingsScreen = (): ReactElement => {
         <RowCard key={jar.id}>
           <JarRow jar={jar} childUserId={childUserId} />
           <View className="flex-row items-center gap-3 border-t border-border py-2.5">
-            <HintText className="flex-1">{describeSavingAdvice(jar)}</HintText>
+            {jar.targetPaise === null ? (
+              <Button
+                variant="secondary"
+                isCompact
+                className="flex-1"
+                icon="bullseye-arrow"
+                label={t('savings.setGoal')}
+                onPress={() =>
+                  navigation.navigate('JarForm', {childUserId, jar})
+                }
+              />
+            ) : (
+              <HintText className="flex-1">
+                {describeSavingAdvice(jar)}
+              </HintText>
+            )}
             <MoneyActionButton
               variant={jar.isPrimary ? 'primary' : 'secondary'}
               isCompact

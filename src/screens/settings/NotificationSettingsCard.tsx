@@ -18,8 +18,14 @@ const PermissionNotice = (): ReactElement | null => {
   const {notifications, reportError} = useServices();
   const {isGranted, requestPermission} = useAlertPermission();
   const [isDenied, setIsDenied] = useState(false);
+  const [, updatePreferences] = usePreferences();
   if (isGranted !== false) {
     return null;
+  }
+
+  async function enableAlerts(): Promise<void> {
+    setIsDenied(!(await requestPermission()));
+    updatePreferences({hasAnsweredAlertPrompt: true});
   }
   return (
     <Notice icon="bell-off" message={t('alerts.off')}>
@@ -33,12 +39,7 @@ const PermissionNotice = (): ReactElement | null => {
         <Button
           isCompact
           label={t('alerts.turnOn')}
-          onPress={() =>
-            requestPermission().then(
-              hasPermission => setIsDenied(!hasPermission),
-              reportError,
-            )
-          }
+          onPress={() => enableAlerts().catch(reportError)}
         />
       )}
     </Notice>
