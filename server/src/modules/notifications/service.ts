@@ -1,7 +1,6 @@
 import {
   addMilliseconds,
   MAX_PAGE_SIZE,
-  MINUTE_MS,
   type Notification,
   type NotificationContent,
   type Page,
@@ -13,9 +12,7 @@ import {fetchPage} from '../../database/pagination';
 import type {LockedTransaction} from '../families/locking';
 import type {Member} from '../families/members';
 import type {FamilyScope} from '../families/scope';
-import {isUrgent} from './urgentSms';
-
-const SMS_DELAY_MS = 2 * MINUTE_MS;
+import {isUrgent, SMS_DELAY_MS} from './urgentSms';
 
 export type NewNotification = NotificationContent & {
   recipient: Member;

@@ -218,6 +218,22 @@ describe('after a gateway failure', () => {
     expect(listUrgentMessages()).toHaveLength(5);
   });
 
+  test('the delay doubles while the gateway keeps failing', async () => {
+    server.smsGateway.isAvailable = false;
+    const sendSms = jest.spyOn(server.smsGateway, 'sendSms');
+
+    const attemptMinutes = [];
+    for (let minute = 1; minute <= 20; minute++) {
+      sendSms.mockClear();
+      await runJobsAfter(MINUTE_MS);
+      if (sendSms.mock.calls.length > 0) {
+        attemptMinutes.push(minute);
+      }
+    }
+
+    expect(attemptMinutes).toEqual([1, 2, 4, 8, 16]);
+  });
+
   test('an item that was closed meanwhile is not retried', async () => {
     await child.post(`/money-requests/${requests[0].id}/cancel`);
 

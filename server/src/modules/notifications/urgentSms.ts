@@ -6,12 +6,15 @@ import {
   getIndiaDate,
   getIndiaInstant,
   getLatestDueDate,
+  MINUTE_MS,
   type NotificationContent,
 } from '@potli/common';
 import type {ServerContext} from '../../context';
 import {countRows} from '../../database/expressions';
-import {runGatewayAttempts} from '../../jobs/gatewayAttempts';
+import {RETRY_DELAY_MS, runGatewayAttempts} from '../../jobs/gatewayAttempts';
 import type {QueryContext} from '../families/locking';
+
+export const SMS_DELAY_MS = 2 * MINUTE_MS;
 
 const MAX_DAILY_SMS_COUNT = 5;
 const MAX_SMS_AGE_MS = DAY_MS;
@@ -49,13 +52,19 @@ function isObsolete(content: NotificationContent, now: Date): boolean {
 async function reserveSms(
   {database, now}: QueryContext,
   id: string,
-): Promise<{phone: string; text: string} | null> {
+): Promise<{phone: string; text: string; dueAt: Date} | null> {
   // Locking the recipient serializes the daily count.
   const notification = await database
     .selectFrom('notifications')
     .innerJoin('users', 'users.id', 'notifications.userId')
     .leftJoin('users as children', 'children.id', 'notifications.childUserId')
-    .select(['userId', 'content', 'users.phone', 'children.name as childName'])
+    .select([
+      'userId',
+      'content',
+      'users.phone',
+      'children.name as childName',
+      'notifications.createdAt',
+    ])
     .where('notifications.id', '=', id)
     .where('readAt', 'is', null)
     .where(
@@ -86,7 +95,17 @@ async function reserveSms(
     .set({smsSentAt: now})
     .where('id', '=', id)
     .execute();
-  return {phone: notification.phone, text};
+  return {
+    phone: notification.phone,
+    text,
+    dueAt: addMilliseconds(notification.createdAt, SMS_DELAY_MS),
+  };
+}
+
+/** The delay doubles with each attempt, because an SMS whose call timed out may have been delivered. */
+function getRetryTime(dueAt: Date, now: Date): Date {
+  const overdueMs = now.getTime() - dueAt.getTime();
+  return addMilliseconds(now, Math.max(overdueMs, RETRY_DELAY_MS));
 }
 
 export function sendUrgentSms(context: ServerContext): Promise<void> {
@@ -103,8 +122,11 @@ export function sendUrgentSms(context: ServerContext): Promise<void> {
       try {
         await context.smsGateway.sendSms(sms.phone, sms.text);
       } catch (error) {
+        const nextAttemptAt = getRetryTime(sms.dueAt, context.clock.getTime());
         // A failed attempt does not count against the daily limit.
-        await notificationUpdate.set({smsSentAt: null}).execute();
+        await notificationUpdate
+          .set({smsSentAt: null, nextAttemptAt})
+          .execute();
         throw error;
       }
     }
