@@ -10,6 +10,7 @@ import * as z from 'zod';
 import {createSinglePage} from '../../server/src/database/pagination';
 import {ApiError} from '../../server/src/http/ApiError';
 import {runDueJobs} from '../../server/src/jobs/runDueJobs';
+import {TEST_CARDS, TEST_LOGINS} from '../testCredentials';
 import type {DevServer} from './createDevServer';
 import {saveDevState} from './devState';
 import {cardSpendSchema, setBalance, simulateCardSpend} from './simulations';
@@ -40,6 +41,15 @@ export function registerDevRoutes({
       );
       return createSinglePage(messages.slice(0, MAX_PAGE_SIZE));
     },
+  });
+
+  app.get('/dev/test-credentials', {
+    config,
+    handler: async () => ({
+      logins: TEST_LOGINS,
+      cards: TEST_CARDS,
+      operationsToken: context.config.operationsToken,
+    }),
   });
 
   app.get('/dev/clock', {
