@@ -82,7 +82,7 @@ export class FakeDevice {
         }
       },
       replaceReminders: async reminders => {
-        this.reminders = reminders;
+        this.reminders = this.hasPermission ? reminders : [];
       },
       clearAll: async () => {
         this.alerts = [];

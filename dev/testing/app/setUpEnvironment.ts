@@ -14,13 +14,21 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
   __esModule: true,
   default: require('./fakeAppState').fakeAppState,
 }));
+jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
+  __esModule: true,
+  default: require('./fakeBackHandler').fakeBackHandler,
+}));
 
 injectData(JSON.parse(process.env.POTLI_TEST_STYLES));
+// The preset's mock records every call, and React makes one for each render.
+globalThis.performance.now = () => Date.now();
 globalThis.XMLHttpRequest = StreamingXhr;
 // axios would otherwise choose `StreamingXhr`, which serves only the event stream.
 axios.defaults.adapter = 'http';
 axios.defaults.proxy = false;
 configure({asyncUtilTimeout: 20_000});
+// The server answers in real time, so `waitFor` must not advance fake timers.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 
 beforeEach(() => {
   // Responses come from a real socket, so React schedules their updates itself, as on a phone.

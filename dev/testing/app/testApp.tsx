@@ -1,23 +1,33 @@
-import {act, cleanup, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import type {AppStateStatus} from 'react-native';
 import App from '../../../App';
 import {LocalStore} from '../../../src/services/LocalStore';
 import {signIn, type TestMember} from '../../client/testFamilies';
 import {FakeDevice} from '../../device/FakeDevice';
-import {setUpTestServer, type TestServer} from '../testServer';
+import type {TestServer} from '../testServer';
 import {fakeAppState} from './fakeAppState';
+import {fakeBackHandler} from './fakeBackHandler';
 import {NetworkProxy} from './NetworkProxy';
+import {setUpSharedServer} from './sharedServer';
 
 /** The whole app on a fake device, connected through a proxy to a real server. */
 export class TestApp {
   device = new FakeDevice();
   network = new NetworkProxy();
+  /** What the app receives. Spy on a method to make the device fail. */
+  services = this.device.createServices('');
 
   constructor(readonly server: TestServer) {}
 
   /** Starts the app with what the device has stored. */
-  launchApp(services = this.device.createServices(this.network.url)): void {
-    render(<App services={services} />);
+  launchApp(): void {
+    render(<App services={this.services} />);
   }
 
   /** Kills the app and starts it again. */
@@ -29,7 +39,7 @@ export class TestApp {
   /** Stores a new session of `member` on the device. The member's own client keeps its session. */
   async storeSession(member: TestMember): Promise<void> {
     const {tokens} = await signIn(this.server.url, member.phone);
-    const {storage, keychain} = this.device.createServices(this.network.url);
+    const {storage, keychain} = this.services;
     await new LocalStore(storage, keychain).saveTokens(tokens);
   }
 
@@ -37,7 +47,32 @@ export class TestApp {
   async launchAs(member: TestMember): Promise<void> {
     await this.storeSession(member);
     this.launchApp();
-    await screen.findByText(/^Hi, /);
+    await screen.findByText(/^Hi, /, {includeHiddenElements: true});
+  }
+
+  /** Waits until the event stream is open and the refetch that follows it has been answered. */
+  async waitForEventStream(): Promise<void> {
+    await waitFor(() => {
+      expect(this.network.countOpenRequests('GET /events')).toBe(1);
+      expect(this.network.countRequests('GET /me')).toBeGreaterThan(1);
+      expect(this.network.countOpenRequests('GET /me')).toBe(0);
+    });
+  }
+
+  async waitForHeldResponses(count: number): Promise<void> {
+    await waitFor(() =>
+      expect(this.network.heldResponses.length).toBeGreaterThanOrEqual(count),
+    );
+  }
+
+  /** Returns every key and value in the device's storage and keychain. */
+  getStoredText(): string {
+    return [...this.device.items].flat().join('\n');
+  }
+
+  /** Presses Android's back button. */
+  pressBack(): void {
+    act(() => fakeBackHandler.pressBack());
   }
 
   setAppState(state: AppStateStatus): void {
@@ -51,21 +86,21 @@ export class TestApp {
   }
 }
 
-/** Gives each test its own device, server and database. A crash report fails the test. */
+/** Gives each test its own device and proxy. A crash report fails the test. */
 export function setUpTestApp(): TestApp {
-  // Registered first, so that the app stops before the server does.
-  afterEach(async () => {
-    cleanup();
-    await app.network.stopListening();
-    expect(app.device.reportedErrors).toEqual([]);
-  });
-
-  const app = new TestApp(setUpTestServer());
+  const app = new TestApp(setUpSharedServer());
 
   beforeEach(async () => {
     app.device = new FakeDevice();
     app.network = new NetworkProxy();
     await app.network.startListening(app.server.url);
+    app.services = app.device.createServices(app.network.url);
+  });
+
+  afterEach(async () => {
+    cleanup();
+    await app.network.stopListening();
+    expect(app.device.reportedErrors).toEqual([]);
   });
 
   return app;
