@@ -17,7 +17,19 @@ interface LaterPages<Item> {
   firstPage?: Page<Item>;
   pages: Page<Item>[];
   requestedCount: number;
-  error?: unknown;
+  /** The last failure. It holds only until the first page is fetched again. */
+  failure?: {error: unknown; firstPage: Page<Item>};
+}
+
+/** Lists each item once, as the earliest page that holds it has it. */
+function mergePages<Item extends {id: string}>(pages: Page<Item>[]): Item[] {
+  const itemsById = new Map<string, Item>();
+  for (const item of pages.flatMap(page => page.items)) {
+    if (!itemsById.has(item.id)) {
+      itemsById.set(item.id, item);
+    }
+  }
+  return [...itemsById.values()];
 }
 
 /** A cursor-paged list. The first page is cached; when it changes, the later ones are fetched again. */
@@ -36,10 +48,12 @@ export function usePagedQuery<Item extends {id: string}>(
   if (later.url !== url) {
     setLater({url, pages: [], requestedCount: 0});
   }
+  const nextPageError =
+    later.failure?.firstPage === firstPage ? later.failure?.error : undefined;
 
   useEffect(() => {
     const pages = later.firstPage === firstPage ? [...later.pages] : [];
-    if (!firstPage || later.error || pages.length >= later.requestedCount) {
+    if (!firstPage || nextPageError || pages.length >= later.requestedCount) {
       return;
     }
     let isCurrent = true;
@@ -53,28 +67,31 @@ export function usePagedQuery<Item extends {id: string}>(
       return {url, firstPage, pages, requestedCount: pages.length};
     }
     void fetchMissingPages()
-      .catch((error: unknown) => ({...later, error}))
+      .catch((error: unknown) => ({...later, failure: {error, firstPage}}))
       .then(updated => isCurrent && setLater(updated));
     return () => {
       isCurrent = false;
     };
-  }, [api, firstPage, later, schema, url]);
+  }, [api, firstPage, later, nextPageError, schema, url]);
 
   const data = useMemo(() => {
-    const items =
-      firstPage && [firstPage, ...later.pages].flatMap(page => page.items);
-    // Until the later pages are fetched again, one can overlap a new first page.
-    return items && [...new Map(items.map(item => [item.id, item])).values()];
-  }, [firstPage, later.pages]);
+    // Until the later pages are fetched again, only the previous first page
+    // holds the items that newer ones pushed out of it.
+    const olderPages =
+      later.firstPage && later.pages.length > 0
+        ? [later.firstPage, ...later.pages]
+        : [];
+    return firstPage && mergePages([firstPage, ...olderPages]);
+  }, [firstPage, later.firstPage, later.pages]);
 
   const hasNextPage = Boolean((later.pages.at(-1) ?? firstPage)?.nextCursor);
   function loadNextPage(): void {
     const isIdle = later.requestedCount === later.pages.length;
-    if ((hasNextPage && isIdle) || later.error) {
+    if ((hasNextPage && isIdle) || nextPageError) {
       setLater({
         ...later,
         requestedCount: later.pages.length + 1,
-        error: undefined,
+        failure: undefined,
       });
     }
   }
@@ -82,7 +99,7 @@ export function usePagedQuery<Item extends {id: string}>(
     ...firstResult,
     data,
     hasNextPage,
-    nextPageError: later.error,
+    nextPageError,
     loadNextPage,
   };
 }
