@@ -69,11 +69,16 @@ export function useMoneyWrite(
       return null;
     }
     invalidateQueries();
-    if (!isMounted.current && !directOutcome?.isSuccess) {
+    // A success that does not match the schema must not look like a failure, or the user would repeat it.
+    const canCallerShowOutcome =
+      isMounted.current &&
+      (!outcome.isSuccess || request.schema.safeParse(outcome.json).success);
+    if (!canCallerShowOutcome && !directOutcome?.isSuccess) {
       updateWrite(write, {outcome});
       return null;
     }
-    await removeWrite(write);
+    // Not awaited: the screen could close meanwhile, and the outcome would be lost.
+    void removeWrite(write);
     return outcome;
   }
 

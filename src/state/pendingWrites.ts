@@ -26,10 +26,21 @@ export function usePendingWriteControls(): PendingWriteControls {
   const {store} = useSession();
   const {reportError} = useServices();
   const setWrites = useSetRecoilState(trackedWritesAtom);
+
+  function untrackWrite({key}: PendingWrite): void {
+    setWrites(writes => writes.filter(write => write.key !== key));
+  }
+
   return {
     async addWrite(write) {
-      await store.savePendingWrite(write);
+      // Tracking comes first, so that a second attempt is blocked while storage is busy.
       setWrites(writes => [...writes, {...write, phase: 'sending'}]);
+      try {
+        await store.savePendingWrite(write);
+      } catch (error) {
+        untrackWrite(write);
+        throw error;
+      }
     },
     updateWrite({key}, changes) {
       setWrites(writes =>
@@ -39,9 +50,9 @@ export function usePendingWriteControls(): PendingWriteControls {
       );
     },
     async removeWrite(write) {
+      untrackWrite(write);
       // A record that stays on disk only shows its outcome again at the next launch.
       await store.removePendingWrite(write).catch(reportError);
-      setWrites(writes => writes.filter(({key}) => key !== write.key));
     },
   };
 }
