@@ -2,6 +2,9 @@ import EventSource from 'react-native-sse';
 
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
+const CONNECT_TIMEOUT_MS = 15_000;
+// A connection can die without an error, as when the phone changes networks.
+const IDLE_TIMEOUT_MS = 120_000;
 
 export interface EventStreamOptions {
   baseUrl: string;
@@ -21,6 +24,7 @@ export function openEventStream({
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
 
   function scheduleReconnect(): void {
+    source.removeAllEventListeners();
     source.close();
     // The refetch renews an expired token and detects an unreachable server.
     onSignal();
@@ -32,7 +36,20 @@ export function openEventStream({
     reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
   }
 
+  /** Replaces the connection after `timeoutMs`, unless this is called again first. */
+  function resetTimeout(timeoutMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(scheduleReconnect, timeoutMs);
+  }
+
+  function handleEvent(): void {
+    reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+    resetTimeout(IDLE_TIMEOUT_MS);
+    onSignal();
+  }
+
   function connectSource(): void {
+    resetTimeout(CONNECT_TIMEOUT_MS);
     source = new EventSource(`${baseUrl}/events`, {
       headers: {Authorization: `Bearer ${getAccessToken()}`},
       timeoutBeforeConnection: 0,
@@ -40,16 +57,10 @@ export function openEventStream({
       pollingInterval: MIN_RECONNECT_DELAY_MS,
       lineEndingCharacter: '\n',
     });
-    source.addEventListener('family_updated', onSignal);
-    source.addEventListener('connected', () => {
-      reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-      onSignal();
-    });
-    source.addEventListener('error', () => {
-      source.removeAllEventListeners();
-      // The library schedules its own retry after this listener, so close it later.
-      timer = setTimeout(scheduleReconnect, 0);
-    });
+    source.addEventListener('connected', handleEvent);
+    source.addEventListener('family_updated', handleEvent);
+    // The library schedules its own retry after this listener, so close it later.
+    source.addEventListener('error', () => resetTimeout(0));
   }
 
   connectSource();
