@@ -1,5 +1,5 @@
 import {errorResponseSchema, tokensSchema, type Tokens} from '@potli/common';
-import axios, {type AxiosInstance} from 'axios';
+import axios, {AxiosError, isAxiosError, type AxiosInstance} from 'axios';
 import {waitForDelay} from '../../utils/waitForDelay';
 import {authRequests} from './auth';
 import {
@@ -34,6 +34,7 @@ export class ApiClient {
     this.http = axios.create({
       baseURL: options.baseUrl,
       timeout: REQUEST_TIMEOUT_MS,
+      transitional: {clarifyTimeoutError: true},
       signal: this.signal,
       validateStatus: null,
     });
@@ -71,11 +72,17 @@ export class ApiClient {
       } catch (error) {
         const delayMs = retryDelaysMs.shift();
         if (delayMs === undefined || isRefusal(error)) {
-          this.onReachabilityChange?.(!(error instanceof ConnectionError));
+          this.reportReachability(!(error instanceof ConnectionError));
           throw error;
         }
         await waitForDelay(delayMs, this.signal);
       }
+    }
+  }
+
+  private reportReachability(isReachable: boolean): void {
+    if (!this.signal.aborted) {
+      this.onReachabilityChange?.(isReachable);
     }
   }
 
@@ -127,7 +134,13 @@ export class ApiClient {
     // An axios error holds the token and the body, so it is not passed on.
     const response = await this.http
       .request<unknown>({method, url, data: body, headers})
-      .catch(() => null);
+      .catch((error: unknown) => {
+        // The retries of a read could take another 30 s, so a timeout is reported at once.
+        if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) {
+          this.reportReachability(false);
+        }
+        return null;
+      });
     // Without this header, the answer came from a proxy or a captive portal.
     const serverTime: unknown = response?.headers['x-server-time'];
     if (!response || typeof serverTime !== 'string') {
@@ -136,7 +149,7 @@ export class ApiClient {
       );
     }
     recordServerTime(serverTime);
-    this.onReachabilityChange?.(true);
+    this.reportReachability(true);
     if (response.status >= 400) {
       throw new ResponseError(
         response.status,
