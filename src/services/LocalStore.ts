@@ -113,8 +113,11 @@ export class LocalStore {
 
   /** The next `loadState` removes the session's cached data. */
   async clearSession(): Promise<void> {
-    await this.storage.removeItems([SESSION_ID_KEY]);
-    await this.keychain.deleteSecret('tokens');
+    // Either removal ends the session, so both are attempted. The PIN guards it until then.
+    await Promise.all([
+      this.storage.removeItems([SESSION_ID_KEY]),
+      this.keychain.deleteSecret('tokens'),
+    ]);
     await this.keychain.deleteSecret('appPin');
   }
 

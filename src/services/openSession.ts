@@ -31,6 +31,10 @@ export async function openSession(
 ): Promise<OpenedSession> {
   const store = new LocalStore(services.storage, services.keychain);
   const storedState = await store.loadState();
+  // Clearing here covers every end of a session, also an interrupted sign-out.
+  if (!storedState.tokens) {
+    services.notifications.clearAll().catch(services.reportError);
+  }
   const api = new ApiClient({
     baseUrl: services.apiUrl,
     tokens: storedState.tokens,
@@ -43,10 +47,7 @@ export async function openSession(
       return;
     }
     api.close();
-    await Promise.all([
-      store.clearSession(),
-      services.notifications.clearAll(),
-    ]).catch(services.reportError);
+    await store.clearSession().catch(services.reportError);
     onClose();
   }
 

@@ -36,7 +36,9 @@ export function useAppPin(): AppPinControls {
 
   async function verifyPin(pin: string): Promise<boolean> {
     const stored = requireValue(appPin, 'appPin');
-    const isCorrect = pin === stored.pin;
+    // The count is at its limit if the app was killed before it could sign out.
+    const isCorrect =
+      pin === stored.pin && stored.failedAttemptCount < MAX_PIN_ATTEMPT_COUNT;
     const failedAttemptCount = isCorrect ? 0 : stored.failedAttemptCount + 1;
     // The count is stored before the result shows, so a restart cannot reset it.
     await storeAppPin({...stored, failedAttemptCount});
