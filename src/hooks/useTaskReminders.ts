@@ -4,13 +4,16 @@ import {getServerTime} from '../services/api/serverTime';
 import {usePreferences} from '../state/preferences';
 import {useMe} from '../state/session';
 import {buildTaskReminders} from '../utils/taskReminders';
+import {useAppState} from './useAppState';
 
 /** Keeps one local reminder for each task that the child can still submit. */
 export function useTaskReminders(): void {
   const {notifications, reportError} = useServices();
   const [preferences] = usePreferences();
   const tasks = useMe().childOverview?.taskSummary.actionableTasks;
+  const appState = useAppState();
 
+  // Scheduling needs permission, which the user may have granted since, so `appState` is a dependency.
   useEffect(() => {
     if (tasks) {
       const reminders = preferences.mutedAlertGroups.includes('tasks')
@@ -18,5 +21,5 @@ export function useTaskReminders(): void {
         : buildTaskReminders(tasks, getServerTime());
       notifications.replaceReminders(reminders).catch(reportError);
     }
-  }, [notifications, preferences, reportError, tasks]);
+  }, [appState, notifications, preferences, reportError, tasks]);
 }

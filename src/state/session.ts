@@ -1,5 +1,4 @@
 import {
-  meSchema,
   type Account,
   type ChildOverview,
   type ChildSummary,
@@ -14,11 +13,12 @@ import {familyRequests} from '../services/api/families';
 import {requireValue} from '../utils/requireValue';
 import {isSignedInAtom, queryStateAtoms} from './atoms';
 
+const meRequest = familyRequests.getMe();
+const meStateAtom = queryStateAtoms(meRequest.url);
+
 export const meSelector = selector<Me | undefined>({
   key: 'me',
-  get: ({get}) =>
-    meSchema.safeParse(get(queryStateAtoms(familyRequests.getMe().url)).json)
-      .data,
+  get: ({get}) => meRequest.schema.safeParse(get(meStateAtom).json).data,
   cachePolicy_UNSTABLE: {eviction: 'most-recent'},
 });
 
@@ -71,6 +71,5 @@ export function useChild(childUserId: string): ChildSummary {
 }
 
 export function useMeFetchedAtMs(): number | undefined {
-  return useRecoilValue(queryStateAtoms(familyRequests.getMe().url))
-    .fetchedAtMs;
+  return useRecoilValue(meStateAtom).fetchedAtMs;
 }

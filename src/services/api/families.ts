@@ -10,14 +10,18 @@ import {
   type Profile,
 } from '@potli/common';
 import * as z from 'zod';
+import {knownNotificationsSchema} from './notifications';
 import {buildQuery, buildWrite} from './requests';
 
+const tolerantMeSchema = meSchema.extend({
+  unreadNotifications: knownNotificationsSchema,
+});
 const ownOverviewSchema = z
   .object({childOverview: childOverviewSchema})
   .transform(me => me.childOverview);
 
 export const familyRequests = {
-  getMe: () => buildQuery('/me', meSchema),
+  getMe: () => buildQuery('/me', tolerantMeSchema),
   /** Shares its request and cache entry with `getMe`. */
   getOwnOverview: () => buildQuery('/me', ownOverviewSchema),
   getChildOverview: (childUserId: string) =>

@@ -1,12 +1,26 @@
 import {
   emptyResponseSchema,
-  notificationPageSchema,
+  notificationSchema,
   notificationSettingsSchema,
 } from '@potli/common';
+import * as z from 'zod';
 import {buildQuery, buildWrite} from './requests';
 
+/** Skips the kinds that a newer server has added, which would otherwise fail the whole response. */
+export const knownNotificationsSchema = z
+  .array(z.unknown())
+  .transform(items =>
+    items.flatMap(item => notificationSchema.safeParse(item).data ?? []),
+  );
+
+const knownNotificationPageSchema = z.object({
+  items: knownNotificationsSchema,
+  nextCursor: z.string().nullable(),
+});
+
 export const notificationRequests = {
-  listNotifications: () => buildQuery('/notifications', notificationPageSchema),
+  listNotifications: () =>
+    buildQuery('/notifications', knownNotificationPageSchema),
   /** Without `ids`, marks every notification. */
   markAsRead: (ids?: string[]) =>
     buildWrite('POST', '/notifications/read', emptyResponseSchema, {ids}),

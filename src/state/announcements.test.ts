@@ -1,0 +1,165 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {setUpTestApp} from '../../dev/testing/app/testApp';
+import {
+  expectText,
+  openSettings,
+  pressButton,
+  toggleSwitch,
+} from '../../dev/testing/app/userActions';
+import {
+  createSubmittedTask,
+  createTask,
+} from '../../dev/testing/features/tasks';
+import {familyRequests} from '../services/api/families';
+import {notificationRequests} from '../services/api/notifications';
+
+const app = setUpTestApp();
+let family;
+
+beforeEach(async () => {
+  family = await app.server.createFamily({walletBalancePaise: 500_00});
+  app.device.hasPermission = true;
+});
+
+function requestMoney(amountPaise) {
+  return family.child.post('/money-requests', {
+    amountPaise,
+    reason: 'Bus fare',
+  });
+}
+
+function expectAlertTitles(titles) {
+  return waitFor(() =>
+    expect(app.device.alerts.map(({title}) => title)).toEqual(titles),
+  );
+}
+
+describe('alerts', () => {
+  test('skip what was unread before signing in', async () => {
+    await requestMoney(10_00);
+    await app.launchAs(family.parent);
+
+    await requestMoney(20_00);
+
+    await expectAlertTitles(['Kabir is asking for ₹20']);
+  });
+
+  test('are not repeated after a restart', async () => {
+    await app.launchAs(family.parent);
+    await requestMoney(10_00);
+    await expectAlertTitles(['Kabir is asking for ₹10']);
+
+    app.restartApp();
+    await requestMoney(20_00);
+
+    await expectAlertTitles([
+      'Kabir is asking for ₹10',
+      'Kabir is asking for ₹20',
+    ]);
+  });
+
+  test('skip a group that is switched off', async () => {
+    await app.launchAs(family.parent);
+    await openSettings();
+    await toggleSwitch('Money and requests');
+
+    await requestMoney(10_00);
+    await createSubmittedTask(family);
+
+    await expectAlertTitles(['Kabir finished “Water the plants”']);
+  });
+
+  test('open their subject when pressed', async () => {
+    await app.launchAs(family.parent);
+    await requestMoney(10_00);
+    await expectAlertTitles(['Kabir is asking for ₹10']);
+
+    act(() => app.device.pressAlert(app.device.alerts[0].id));
+
+    expect(
+      await screen.findByRole('button', {name: 'Approve: Bus fare'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('leave the item to the inbox when permission is denied', async () => {
+    Object.assign(app.device, {
+      hasPermission: false,
+      willGrantPermission: false,
+    });
+    await app.launchAs(family.parent);
+    await pressButton('Turn on alerts');
+
+    await requestMoney(10_00);
+    await pressButton(/^Inbox/);
+
+    await expectText('Kabir is asking for ₹10');
+    expect(app.device.alerts).toEqual([]);
+  });
+});
+
+test('skips a notification whose kind is newer than the app', async () => {
+  await requestMoney(10_00);
+  const {body: me} = await family.parent.get('/me');
+  const [known] = me.unreadNotifications;
+  const items = [{...known, kind: 'birthday_gift'}, known];
+
+  const parsedMe = familyRequests
+    .getMe()
+    .schema.parse({...me, unreadNotifications: items});
+  const page = notificationRequests
+    .listNotifications()
+    .schema.parse({items, nextCursor: null});
+
+  expect(parsedMe.unreadNotifications).toMatchObject([
+    {kind: 'money_requested'},
+  ]);
+  expect(page.items).toMatchObject([{kind: 'money_requested'}]);
+});
+
+describe('a task reminder', () => {
+  async function launchWithReminder() {
+    await createTask(family);
+    await app.launchAs(family.child);
+    await waitFor(() =>
+      expect(app.device.reminders).toMatchObject([{title: 'Water the plants'}]),
+    );
+  }
+
+  test('is cancelled when the task is submitted', async () => {
+    await launchWithReminder();
+
+    await pressButton(/: Water the plants$/);
+
+    await waitFor(() => expect(app.device.reminders).toEqual([]));
+  });
+
+  test('is cancelled when task alerts are switched off', async () => {
+    await launchWithReminder();
+
+    await openSettings();
+    await toggleSwitch('Tasks and quizzes');
+
+    await waitFor(() => expect(app.device.reminders).toEqual([]));
+  });
+
+  test('opens the Tasks tab when pressed', async () => {
+    await launchWithReminder();
+
+    act(() => app.device.pressAlert(app.device.reminders[0].id));
+
+    await expectText('Still to earn');
+  });
+
+  test('is scheduled when the child allows alerts and leaves the app', async () => {
+    app.device.hasPermission = false;
+    await createTask(family);
+    await app.launchAs(family.child);
+    await app.waitForEventStream();
+
+    await openSettings();
+    await pressButton('Turn on alerts');
+    app.setAppState('background');
+
+    await waitFor(() => expect(app.device.reminders).toHaveLength(1));
+  });
+});
