@@ -1,0 +1,69 @@
+import {screen} from '@testing-library/react-native';
+import {createParent} from '../../../dev/client/testFamilies';
+import {setUpTestApp} from '../../../dev/testing/app/testApp';
+import {
+  expectText,
+  fillField,
+  openSettings,
+  pressButton,
+  toggleSwitch,
+} from '../../../dev/testing/app/userActions';
+
+const app = setUpTestApp();
+let parent;
+
+beforeEach(async () => {
+  parent = await createParent(app.server.url);
+  await app.launchAs(parent);
+  await openSettings();
+});
+
+test('a help question opens its answer', async () => {
+  await pressButton('Help');
+
+  await pressButton('My child lost their phone');
+
+  await expectText(/That signs the old phone out/);
+});
+
+test('feedback that failed to send keeps its text and can be sent again', async () => {
+  await pressButton('Send a question or feedback');
+  await fillField('Message', 'Please add Hindi');
+  app.network.setFault('POST /feedback', 'dropRequest');
+  await pressButton('Send message');
+  await expectText(/We couldn't reach Potli/);
+  app.network.restoreNetwork();
+
+  await pressButton('Send message');
+
+  await expectText('Thank you');
+});
+
+test('the SMS switch is saved on the server', async () => {
+  await toggleSwitch('Urgent items by SMS');
+
+  await screen.findByRole('switch', {
+    name: 'Urgent items by SMS',
+    checked: false,
+  });
+  expect((await parent.getMe()).parentOverview.isSmsEnabled).toBe(false);
+});
+
+test('signing out other phones revokes their sessions', async () => {
+  await pressButton('Sign out other phones');
+  await pressButton('Yes, sign them out');
+
+  await expectText('Only this phone is signed in now');
+  expect((await parent.get('/me')).status).toBe(401);
+});
+
+test('deleting the parent’s account signs out and clears the phone', async () => {
+  await pressButton('Delete my account');
+  await expectText(/^Deleting erases/);
+
+  await pressButton('Delete my account');
+  await pressButton('Yes, delete for good');
+
+  await expectText('Get started');
+  expect(app.getStoredText()).toBe('');
+});

@@ -1,0 +1,70 @@
+import {screen} from '@testing-library/react-native';
+import {setUpTestApp} from '../../../dev/testing/app/testApp';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../../../dev/testing/app/userActions';
+import {CardEventClient} from '../../../dev/testing/features/cards';
+
+const RESTAURANT_CATEGORY_CODE = '5812';
+
+const app = setUpTestApp();
+const cards = new CardEventClient(app.server);
+let child;
+
+beforeEach(async () => {
+  ({child} = await app.server.createFamily({childBalancePaise: 500_00}));
+  await cards.makePayment(child, 120_00, {
+    merchantName: 'Sagar Cafe',
+    merchantCategoryCode: RESTAURANT_CATEGORY_CODE,
+  });
+  await app.launchAs(child);
+  await openTab('Spend');
+});
+
+test('the calendar totals each day’s money in and out', async () => {
+  await pressButton('Show calendar');
+
+  expect(
+    await screen.findByLabelText(/^Mon, 1 Mar: .* ₹120 out/),
+  ).toBeOnTheScreen();
+});
+
+test('a plan shows what is left in its category', async () => {
+  await selectOption('Plan');
+  await pressButton('Make a plan');
+
+  await fillField('Food', '150');
+  await pressButton('Save plan');
+
+  await expectText('₹30 left of ₹150');
+});
+
+test('insights chart the week’s spending', async () => {
+  await selectOption('Insights');
+
+  expect(
+    await screen.findByLabelText('Chart of ₹120 spent, by category'),
+  ).toBeOnTheScreen();
+});
+
+test('a payment’s category can be changed', async () => {
+  await pressButton('Sagar Cafe');
+
+  await selectOption('Fun');
+
+  expect(
+    await screen.findByRole('radio', {name: 'Fun', checked: true}),
+  ).toBeOnTheScreen();
+});
+
+test('a declined payment says what to do next', async () => {
+  await cards.makePayment(child, 250_00, {merchantName: 'Game Store'});
+
+  await pressButton('Game Store');
+
+  await expectText(/ask your parent to raise the limit/);
+});
