@@ -8,6 +8,7 @@ import {
 import fc from 'fast-check';
 import {requireSuccess} from '../../../dev/client/ApiClient';
 import type {TestServer} from '../../../dev/testing/testServer';
+import {resolvePendingTopups} from '../../src/modules/topups/service';
 import {buildQuiz} from '../support/quiz';
 import {ALLOWANCE_OPERATIONS, applyAllowanceJob} from './allowanceOperations';
 import {applyDailyTaskJob, APPROVAL_OPERATIONS} from './approvalOperations';
@@ -107,7 +108,14 @@ export async function runJobs(
   families: FamilyModel[],
   runCount: number,
 ) {
-  await Promise.all(Array.from({length: runCount}, () => server.runJobs()));
+  const runConcurrently = (runJob: () => Promise<void>) =>
+    Promise.all(Array.from({length: runCount}, () => runJob()));
+  if (runCount > 1) {
+    // One run can skip an allowance while another is crediting the top-up that
+    // would cover it. Both orders are valid, and the model predicts only one.
+    await runConcurrently(() => resolvePendingTopups(server.context));
+  }
+  await runConcurrently(() => server.runJobs());
   for (const family of families) {
     MODEL_JOBS.forEach(applyJob => applyJob(family));
     await expectModelBalances(family);
