@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
 import {ApiClient} from '../services/api/ApiClient';
+import {ReadLimiter} from '../services/api/ReadLimiter';
 import {buildQuery, type ApiRequest} from '../services/api/requests';
 import {getServerTime} from '../services/api/serverTime';
 import {queryStateAtoms, revisionAtom} from './atoms';
@@ -25,6 +26,7 @@ interface RequestRecord {
   startedCount: number;
   /** The ordinal of the newest request that has finished. */
   finishedOrdinal: number;
+  limiter: ReadLimiter;
 }
 
 const requestRecordsByClient = new WeakMap<
@@ -40,6 +42,7 @@ function getRequestRecord(api: ApiClient, url: string): RequestRecord {
     startedAtMs: 0,
     startedCount: 0,
     finishedOrdinal: 0,
+    limiter: new ReadLimiter(),
   };
   requestRecordsByClient.set(api, records.set(url, record));
   return record;
@@ -49,9 +52,9 @@ function getRequestRecord(api: ApiClient, url: string): RequestRecord {
 function useFetchIntoCache(): (url: string) => Promise<void> {
   const {api, store} = useSession();
   const {reportError} = useServices();
-  return useRecoilCallback(
+  const fetchUrl = useRecoilCallback(
     ({set}) =>
-      async url => {
+      async (url: string) => {
         const record = getRequestRecord(api, url);
         const ordinal = ++record.startedCount;
         const result = await api.fetchJson(buildQuery(url, z.unknown())).then(
@@ -69,9 +72,16 @@ function useFetchIntoCache(): (url: string) => Promise<void> {
         }));
         if ('json' in result) {
           store.saveCacheEntry(url, result).catch(reportError);
+        } else {
+          // A failed request is not shared.
+          record.startedAtMs = 0;
         }
       },
     [api, store, reportError],
+  );
+  return useCallback(
+    url => getRequestRecord(api, url).limiter.runRead(() => fetchUrl(url)),
+    [api, fetchUrl],
   );
 }
 
