@@ -5,6 +5,7 @@ import type {
   Category,
   Channel,
   DeclineCode,
+  JarIcon,
   LedgerKind,
   LedgerStatus,
   Limits,
@@ -12,7 +13,6 @@ import type {
   MetalOrder,
   NewQuiz,
   NotificationContent,
-  JarIcon,
   RequestStatus,
   Role,
   SkipReason,
@@ -236,7 +236,7 @@ export interface Tables {
     familyId: string;
     cardId: string;
     capturedPaise: Generated<number>;
-    /** The part of `capturedPaise` that the child's balance did not cover. */
+    /** The part of `capturedPaise` that the child's balance did not cover and no refund has repaid. */
     lossPaise: Generated<number>;
     refundedPaise: Generated<number>;
     /** Set while the authorized amount is held. */

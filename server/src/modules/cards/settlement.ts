@@ -169,6 +169,7 @@ export async function refundPayment(
   ]);
   await updatePayment(database, payment, {
     refundedPaise: payment.refundedPaise + amountPaise,
+    lossPaise: payment.lossPaise - (amountPaise - familyPaise),
   });
   await notifyOfPayment(transaction, payment, {
     kind: 'card_refunded',
