@@ -5,6 +5,8 @@ const keySchema = z.guid();
 export const idempotencyHeadersSchema = z.looseObject({
   'idempotency-key': keySchema,
 });
+export const optionalIdempotencyHeadersSchema =
+  idempotencyHeadersSchema.partial();
 export const idempotencyKeyParamsSchema = z.object({key: keySchema});
 
 export const keyResolutionSchema = z.discriminatedUnion('status', [

@@ -99,6 +99,8 @@ export const reconciliationSchema = z.object({
   negativeBalanceCount: z.int(),
   mismatchedHoldingCount: z.int(),
   customerBalancePaise: z.int(),
+  /** The part of `customerBalancePaise` that was refunded after its whole family was deleted. */
+  unclaimedBalancePaise: z.int(),
   systemAccounts: z.array(z.object({name: z.string(), balancePaise: z.int()})),
 });
 export type Reconciliation = z.infer<typeof reconciliationSchema>;

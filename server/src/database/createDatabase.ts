@@ -27,6 +27,7 @@ export function createDatabase(databaseUrl: string): Database {
     types,
     max: POOL_SIZE,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
     lock_timeout: 10_000,
     idle_in_transaction_session_timeout: 15_000,

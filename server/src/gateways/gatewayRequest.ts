@@ -14,6 +14,9 @@ export class GatewayError extends Error {
   override name = 'GatewayError';
 }
 
+/** The gateway did not answer in time, and may still act on the call. */
+export class GatewayTimeoutError extends GatewayError {}
+
 /**
  * Sends a request and reads its 2xx response. The error names only the kind of
  * failure, because a URL or a response body can hold codes and card numbers.
@@ -37,8 +40,11 @@ export async function requestGateway<Result>(
     }
     return await readResponse(response);
   } catch (error) {
-    throw new GatewayError(
-      `gateway request to ${url.pathname} failed: ${(error as Error).name}, status ${status}`,
+    const {name} = error as Error;
+    const ErrorClass =
+      name === 'TimeoutError' ? GatewayTimeoutError : GatewayError;
+    throw new ErrorClass(
+      `gateway request to ${url.pathname} failed: ${name}, status ${status}`,
     );
   }
 }

@@ -9,7 +9,7 @@ import {
   pageQuerySchema,
 } from '@potli/common';
 import type {ServerContext} from '../../context';
-import {sendMoneyWrite} from '../../http/moneyWrite';
+import {sendIdempotentWrite} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
 import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
 import {listRuns} from './queries';
@@ -56,6 +56,8 @@ export function registerAllowanceRoutes(
       response: {200: allowanceRunSchema},
     },
     handler: ({params}, reply) =>
-      sendMoneyWrite(context, reply, scope => paySkippedRun(scope, params.id)),
+      sendIdempotentWrite(context, reply, scope =>
+        paySkippedRun(scope, params.id),
+      ),
   });
 }

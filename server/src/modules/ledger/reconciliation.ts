@@ -45,6 +45,10 @@ export async function reconcileLedger(
       sql<number>`(select coalesce(sum(balance_paise), 0)::bigint from accounts)`.as(
         'customerBalancePaise',
       ),
+      sql<number>`(
+        select coalesce(sum(balance_paise), 0)::bigint from accounts
+        where user_id is null and type = 'parent_wallet'
+      )`.as('unclaimedBalancePaise'),
       sql<Reconciliation['systemAccounts']>`(
         select coalesce(json_agg(totals), '[]') from (
           select system_account as name, sum(amount_paise) as "balancePaise"
@@ -54,11 +58,17 @@ export async function reconcileLedger(
       )`.as('systemAccounts'),
     ])
     .executeTakeFirstOrThrow();
-  const {customerBalancePaise, systemAccounts, ...faultCounts} = report;
+  const {
+    customerBalancePaise,
+    unclaimedBalancePaise,
+    systemAccounts,
+    ...faultCounts
+  } = report;
   return {
     isConsistent: Object.values(faultCounts).every(count => count === 0),
     ...faultCounts,
     customerBalancePaise,
+    unclaimedBalancePaise,
     systemAccounts,
   };
 }

@@ -20,7 +20,7 @@ import {
 } from '@potli/common';
 import type {ServerContext} from '../../context';
 import {createSinglePage} from '../../database/pagination';
-import {sendMoneyWrite} from '../../http/moneyWrite';
+import {sendIdempotentWrite} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
 import {createQueryContext} from '../families/locking';
 import {
@@ -117,7 +117,7 @@ function registerTradeRoutes(app: App, context: ServerContext): void {
       response: {200: metalTradeSchema, 202: metalRequestReceiptSchema},
     },
     handler: ({body}, reply) =>
-      sendMoneyWrite(
+      sendIdempotentWrite(
         context,
         reply,
         scope => placeOrder(scope, body),
@@ -159,7 +159,7 @@ function registerRequestRoutes(app: App, context: ServerContext): void {
       response: {200: metalTradeSchema},
     },
     handler: ({params, body}, reply) =>
-      sendMoneyWrite(context, reply, scope =>
+      sendIdempotentWrite(context, reply, scope =>
         approveMetalRequest(scope, params.id, body.quoteId),
       ),
   });

@@ -3,10 +3,11 @@ import {
   idParamsSchema,
   moneyRequestSchema,
   newMoneyRequestSchema,
+  optionalIdempotencyHeadersSchema,
   requestRejectionSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../context';
-import {sendMoneyWrite} from '../../http/moneyWrite';
+import {sendIdempotentWrite} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
 import {runFamilyWrite} from '../families/scope';
 import {
@@ -26,11 +27,14 @@ export function registerMoneyRequestRoutes(
     config: {access: 'child'},
     schema: {
       summary: 'Ask the parent for money',
+      headers: optionalIdempotencyHeadersSchema,
       body: newMoneyRequestSchema,
       response,
     },
-    handler: ({caller, body}) =>
-      runFamilyWrite(context, caller, scope => createMoneyRequest(scope, body)),
+    handler: ({body}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        createMoneyRequest(scope, body),
+      ),
   });
 
   app.post('/money-requests/:id/cancel', {
@@ -55,7 +59,7 @@ export function registerMoneyRequestRoutes(
       response,
     },
     handler: ({params}, reply) =>
-      sendMoneyWrite(context, reply, scope =>
+      sendIdempotentWrite(context, reply, scope =>
         approveMoneyRequest(scope, params.id),
       ),
   });

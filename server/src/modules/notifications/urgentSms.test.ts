@@ -2,6 +2,7 @@ import {DAY_MS, MINUTE_MS, type MoneyRequest} from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
 import {addChild, type TestMember} from '../../../../dev/client/testFamilies';
 import {setUpTestServer} from '../../../../dev/testing/testServer';
+import {GatewayTimeoutError} from '../../gateways/gatewayRequest';
 
 const server = setUpTestServer({logLevel: 'silent'});
 let parent: TestMember;
@@ -258,4 +259,16 @@ describe('after a gateway failure', () => {
 
     expect(listUrgentMessages()).toHaveLength(1);
   });
+});
+
+test('does not repeat an SMS whose call timed out', async () => {
+  await requestMoney();
+  const sendSms = jest
+    .spyOn(server.smsGateway, 'sendSms')
+    .mockRejectedValue(new GatewayTimeoutError('timed out'));
+
+  await runJobsAfter(2 * MINUTE_MS);
+  await runJobsAfter(60 * MINUTE_MS);
+
+  expect(sendSms).toHaveBeenCalledTimes(1);
 });

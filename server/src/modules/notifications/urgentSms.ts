@@ -11,6 +11,7 @@ import {
 } from '@potli/common';
 import type {ServerContext} from '../../context';
 import {countRows} from '../../database/expressions';
+import {GatewayTimeoutError} from '../../gateways/gatewayRequest';
 import {RETRY_DELAY_MS, runGatewayAttempts} from '../../jobs/gatewayAttempts';
 import type {QueryContext} from '../families/locking';
 
@@ -102,7 +103,7 @@ async function reserveSms(
   };
 }
 
-/** The delay doubles with each attempt, because an SMS whose call timed out may have been delivered. */
+/** The delay doubles with each attempt. */
 function getRetryTime(dueAt: Date, now: Date): Date {
   const overdueMs = now.getTime() - dueAt.getTime();
   return addMilliseconds(now, Math.max(overdueMs, RETRY_DELAY_MS));
@@ -123,9 +124,13 @@ export function sendUrgentSms(context: ServerContext): Promise<void> {
         await context.smsGateway.sendSms(sms.phone, sms.text);
       } catch (error) {
         const nextAttemptAt = getRetryTime(sms.dueAt, context.clock.getTime());
-        // A failed attempt does not count against the daily limit.
+        // An SMS whose call timed out may arrive, so it counts as sent. Any other is retried.
         await notificationUpdate
-          .set({smsSentAt: null, nextAttemptAt})
+          .set(
+            error instanceof GatewayTimeoutError
+              ? {nextAttemptAt: null}
+              : {smsSentAt: null, nextAttemptAt},
+          )
           .execute();
         throw error;
       }

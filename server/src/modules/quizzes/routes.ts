@@ -14,7 +14,7 @@ import {
   requestRejectionSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../context';
-import {sendMoneyWrite} from '../../http/moneyWrite';
+import {sendIdempotentWrite} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
 import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
 import {publishQuiz} from './publishing';
@@ -82,7 +82,7 @@ export function registerQuizRoutes(app: App, context: ServerContext): void {
       response: {200: quizAttemptSchema},
     },
     handler: ({params}, reply) =>
-      sendMoneyWrite(context, reply, scope =>
+      sendIdempotentWrite(context, reply, scope =>
         resolveQuizReward(scope, params.id, 'paid'),
       ),
   });

@@ -5,10 +5,11 @@ import {
   jarChangeSchema,
   jarMoveSchema,
   newJarSchema,
+  optionalIdempotencyHeadersSchema,
   savingsJarSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../context';
-import {sendMoneyWrite} from '../../http/moneyWrite';
+import {sendIdempotentWrite} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
 import {runFamilyWrite} from '../families/scope';
 import {
@@ -30,9 +31,14 @@ const moveSchema = {
 export function registerSavingsRoutes(app: App, context: ServerContext): void {
   app.post('/savings-jars', {
     config: {access: 'member'},
-    schema: {summary: 'Create a jar', body: newJarSchema, response},
-    handler: ({caller, body}) =>
-      runFamilyWrite(context, caller, scope => createJar(scope, body)),
+    schema: {
+      summary: 'Create a jar',
+      headers: optionalIdempotencyHeadersSchema,
+      body: newJarSchema,
+      response,
+    },
+    handler: ({body}, reply) =>
+      sendIdempotentWrite(context, reply, scope => createJar(scope, body)),
   });
 
   app.put('/savings-jars/:id', {
@@ -56,7 +62,7 @@ export function registerSavingsRoutes(app: App, context: ServerContext): void {
       ...moveSchema,
     },
     handler: ({params, body}, reply) =>
-      sendMoneyWrite(context, reply, scope =>
+      sendIdempotentWrite(context, reply, scope =>
         depositIntoJar(scope, params.id, body.amountPaise),
       ),
   });
@@ -68,7 +74,7 @@ export function registerSavingsRoutes(app: App, context: ServerContext): void {
       ...moveSchema,
     },
     handler: ({params, body}, reply) =>
-      sendMoneyWrite(context, reply, scope =>
+      sendIdempotentWrite(context, reply, scope =>
         withdrawFromJar(scope, params.id, body.amountPaise),
       ),
   });
@@ -82,6 +88,6 @@ export function registerSavingsRoutes(app: App, context: ServerContext): void {
       response: {200: idResponseSchema},
     },
     handler: ({params}, reply) =>
-      sendMoneyWrite(context, reply, scope => closeJar(scope, params.id)),
+      sendIdempotentWrite(context, reply, scope => closeJar(scope, params.id)),
   });
 }

@@ -4,6 +4,7 @@ import {
   idParamsSchema,
   idResponseSchema,
   newTaskSchema,
+  optionalIdempotencyHeadersSchema,
   taskChangeSchema,
   taskDefinitionPageSchema,
   taskPageSchema,
@@ -13,7 +14,7 @@ import {
 } from '@potli/common';
 import type {ServerContext} from '../../context';
 import {createSinglePage} from '../../database/pagination';
-import {sendMoneyWrite} from '../../http/moneyWrite';
+import {sendIdempotentWrite} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
 import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
 import {createTask, deleteDefinition} from './definitions';
@@ -26,11 +27,12 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: 'Create a task and return its first occurrence',
+      headers: optionalIdempotencyHeadersSchema,
       body: newTaskSchema,
       response: {200: taskSchema},
     },
-    handler: ({caller, body}) =>
-      runFamilyWrite(context, caller, scope => createTask(scope, body)),
+    handler: ({body}, reply) =>
+      sendIdempotentWrite(context, reply, scope => createTask(scope, body)),
   });
 
   app.get('/tasks', {
@@ -70,7 +72,9 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
       response: {200: taskSchema},
     },
     handler: ({params}, reply) =>
-      sendMoneyWrite(context, reply, scope => approveTask(scope, params.id)),
+      sendIdempotentWrite(context, reply, scope =>
+        approveTask(scope, params.id),
+      ),
   });
 
   app.post('/tasks/:id/reject', {

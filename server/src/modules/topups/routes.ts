@@ -4,7 +4,10 @@ import {
   topupSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../context';
-import {getIdempotentRequest, sendStoredResponse} from '../../http/moneyWrite';
+import {
+  getIdempotentRequest,
+  sendStoredResponse,
+} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
 import {createTopup} from './service';
 

@@ -4,7 +4,7 @@ import {
   transferSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../context';
-import {sendMoneyWrite} from '../../http/moneyWrite';
+import {sendIdempotentWrite} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
 import {createTransfer} from './service';
 
@@ -19,7 +19,7 @@ export function registerTransferRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {summary: 'Send money from the wallet to a child', ...schema},
     handler: ({body}, reply) =>
-      sendMoneyWrite(context, reply, scope =>
+      sendIdempotentWrite(context, reply, scope =>
         createTransfer(scope, 'to_child', body),
       ),
   });
@@ -31,7 +31,7 @@ export function registerTransferRoutes(app: App, context: ServerContext): void {
       ...schema,
     },
     handler: ({body}, reply) =>
-      sendMoneyWrite(context, reply, scope =>
+      sendIdempotentWrite(context, reply, scope =>
         createTransfer(scope, 'to_wallet', body),
       ),
   });

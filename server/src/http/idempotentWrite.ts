@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {createHash, randomUUID} from 'node:crypto';
 import type {FastifyReply} from 'fastify';
 import type {ServerContext} from '../context';
 import type {FamilyScope} from '../modules/families/scope';
@@ -20,7 +20,8 @@ export function getIdempotentRequest({
   );
   return {
     caller: request.caller,
-    key: String(request.headers['idempotency-key']),
+    // Where the header is optional, a request without it is never a replay.
+    key: String(request.headers['idempotency-key'] ?? randomUUID()),
     requestHash: createHash('sha256').update(content).digest(),
   };
 }
@@ -36,7 +37,7 @@ export async function sendStoredResponse(
  * Answers a route that takes an Idempotency-Key. `write` runs at most once for
  * a key, under the family lock, and a replay gets the stored response.
  */
-export async function sendMoneyWrite<Body extends Record<string, unknown>>(
+export async function sendIdempotentWrite<Body extends Record<string, unknown>>(
   context: ServerContext,
   reply: FastifyReply,
   write: (scope: FamilyScope) => Promise<Body>,
