@@ -2,7 +2,7 @@ import {maxHeaderSize} from 'node:http';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import sse from '@fastify/sse';
-import Fastify from 'fastify';
+import Fastify, {LogController} from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -17,7 +17,7 @@ import {
   sendError,
 } from './http/errorHandlers';
 import {registerHealthRoute} from './http/healthRoute';
-import {createLoggerOptions} from './http/logging';
+import {createLoggerOptions, registerRequestLogging} from './http/logging';
 import {registerOpenApi} from './http/openApi';
 import type {App} from './http/types';
 import {registerAllowanceRoutes} from './modules/allowances/routes';
@@ -77,6 +77,7 @@ export async function createServer(
   const {config, database, clock} = dependencies;
   const app: App = Fastify({
     logger: createLoggerOptions(config),
+    logController: new LogController({disableRequestLogging: true}),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     trustProxy: config.trustedProxies,
@@ -94,6 +95,7 @@ export async function createServer(
   // Closing the bus ends the event streams, which would keep the server open.
   app.addHook('preClose', () => eventBus.close());
   registerConnectionDraining(app);
+  registerRequestLogging(app);
 
   app.addHook('onSend', async (_request, reply) => {
     reply.header('x-server-time', clock.getTime().toISOString());

@@ -1,5 +1,6 @@
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
+import {createPreparingPool} from './preparedStatements';
 import type {Tables} from './tables';
 
 export type Database = Kysely<Tables>;
@@ -37,7 +38,7 @@ export function createDatabase(databaseUrl: string): Database {
   pool.on('connect', client => client.on('error', ignoreConnectionError));
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({pool}),
+    dialect: new PostgresDialect({pool: createPreparingPool(pool)}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
 }

@@ -1,6 +1,7 @@
 import type {FastifyServerOptions} from 'fastify';
 import pg from 'pg';
 import type {ServerConfig} from '../context';
+import type {App} from './types';
 
 const DATA_EXCEPTION_CLASS = '22';
 
@@ -38,4 +39,18 @@ export function createLoggerOptions(
       },
     },
   };
+}
+
+/** Logs one line for each request, in place of Fastify's two. */
+export function registerRequestLogging(app: App): void {
+  app.addHook('onResponse', async (request, reply) => {
+    request.log.info(
+      {
+        req: request,
+        statusCode: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime),
+      },
+      'request completed',
+    );
+  });
 }

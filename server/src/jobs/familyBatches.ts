@@ -5,7 +5,9 @@ import {
   type LockedTransaction,
 } from '../modules/families/locking';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
+// While PostgreSQL works on one batch, this process prepares the next.
+const CONCURRENT_BATCH_COUNT = 3;
 
 export interface FamilyJob {
   listDueFamilies(): Promise<{familyId: string}[]>;
@@ -54,13 +56,19 @@ export async function runFamilyJob(
   if (dueIds.length === 0) {
     return;
   }
-  for (let index = 0; index < dueIds.length; index += BATCH_SIZE) {
-    try {
-      await processBatch(context, job, dueIds.slice(index, index + BATCH_SIZE));
-    } catch (error) {
-      context.logger.error({err: error}, 'job batch failed');
+  async function processBatches(): Promise<void> {
+    while (dueIds.length > 0) {
+      try {
+        await processBatch(context, job, dueIds.splice(-BATCH_SIZE));
+      } catch (error) {
+        context.logger.error({err: error}, 'job batch failed');
+      }
     }
   }
+  await Promise.all(
+    Array.from({length: CONCURRENT_BATCH_COUNT}, processBatches),
+  );
+
   for (const {familyId} of await job.listDueFamilies()) {
     try {
       await runInLockedFamily(context, familyId, transaction =>

@@ -22,6 +22,10 @@ create index on ledger_transactions (wallet_account_id, created_at, sequence)
   where wallet_account_id is not null;
 create index on ledger_transactions (child_account_id, created_at, sequence)
   where child_account_id is not null;
+create index on ledger_transactions (wallet_account_id, kind, created_at, sequence)
+  where wallet_account_id is not null;
+create index on ledger_transactions (child_account_id, kind, created_at, sequence)
+  where child_account_id is not null;
 create index on ledger_transactions (jar_account_id, created_at, sequence)
   where jar_account_id is not null;
 create index on ledger_transactions (refunded_transaction_id)

@@ -6,6 +6,7 @@ import {
   type Role,
   type Tokens,
 } from '@potli/common';
+import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
@@ -61,24 +62,19 @@ export async function findCaller(
   {database, clock}: ServerContext,
   accessToken: string,
 ): Promise<Caller | undefined> {
-  const row = await database
-    .selectFrom('sessionTokens')
-    .innerJoin('sessions', 'sessions.id', 'sessionTokens.sessionId')
-    .leftJoin('users', 'users.phone', 'sessions.phone')
-    .select([
-      'sessionId',
-      'sessions.phone',
-      'users.id as userId',
-      'familyId',
-      'role',
-      'sessionTokens.createdAt',
-    ])
-    .where('accessTokenHash', '=', hashToken(accessToken))
-    .executeTakeFirst();
-  return row &&
-    addMilliseconds(row.createdAt, ACCESS_TOKEN_LIFETIME_MS) > clock.getTime()
-    ? row
-    : undefined;
+  const issuedAfter = addMilliseconds(
+    clock.getTime(),
+    -ACCESS_TOKEN_LIFETIME_MS,
+  );
+  const {rows} = await sql<Caller>`
+    select session_id, sessions.phone, users.id as user_id, family_id, role
+    from session_tokens
+    join sessions on sessions.id = session_id
+    left join users on users.phone = sessions.phone
+    where access_token_hash = ${hashToken(accessToken)}
+      and session_tokens.created_at > ${issuedAfter}
+  `.execute(database);
+  return rows[0];
 }
 
 export async function hasSession(

@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/createDatabase';
 
@@ -31,12 +32,9 @@ export async function runInLockedFamily<Result>(
     .transaction()
     .execute(async database => {
       // Nothing is joined here: such a read would see rows from before the lock.
-      await database
-        .selectFrom('families')
-        .select('id')
-        .where('id', '=', familyId)
-        .forNoKeyUpdate()
-        .execute();
+      await sql`select from families where id = ${familyId} for no key update`.execute(
+        database,
+      );
       return write({database, now: context.clock.getTime()});
     });
   context.eventBus.publish([familyId]);

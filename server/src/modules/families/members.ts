@@ -1,8 +1,7 @@
 import type {Account, User} from '@potli/common';
-import type {Insertable} from 'kysely';
+import {sql, type Insertable} from 'kysely';
 import pg from 'pg';
 import type {Database} from '../../database/createDatabase';
-import {isAnyOf} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
 import {ApiError, requireFound} from '../../http/ApiError';
 
@@ -19,6 +18,9 @@ export interface ParentAndChild {
 
 const UNIQUE_VIOLATION_CODE = '23505';
 
+type MemberRow = Omit<Member, 'account'> &
+  Pick<Account, 'balancePaise' | 'status'> & {accountId: string};
+
 const ACCOUNT_TYPES = {
   parent: 'parent_wallet',
   child: 'child_account',
@@ -29,26 +31,13 @@ export async function listMembers(
   database: Database,
   familyIds: string[],
 ): Promise<Member[]> {
-  const rows = await database
-    .selectFrom('users')
-    .innerJoin('accounts', 'accounts.userId', 'users.id')
-    .select([
-      'users.id',
-      'users.familyId',
-      'role',
-      'name',
-      'dob',
-      'phone',
-      'isSmsEnabled',
-      'quizRewardPaise',
-      'createdAt',
-      'accounts.id as accountId',
-      'balancePaise',
-      'status',
-    ])
-    .where(isAnyOf('users.familyId', familyIds))
-    .orderBy('sequence')
-    .execute();
+  const {rows} = await sql<MemberRow>`
+    select users.id, users.family_id, role, name, dob, phone, is_sms_enabled,
+      quiz_reward_paise, created_at, accounts.id as account_id, balance_paise, status
+    from users join accounts on accounts.user_id = users.id
+    where users.family_id = any(${familyIds})
+    order by sequence
+  `.execute(database);
   return rows.map(({accountId, balancePaise, status, ...user}) => ({
     ...user,
     account: {

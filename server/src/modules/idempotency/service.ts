@@ -1,5 +1,5 @@
 import type {KeyResolution} from '@potli/common';
-import type {Insertable} from 'kysely';
+import {sql, type Insertable} from 'kysely';
 import type {ServerContext} from '../../context';
 import type {Database} from '../../database/createDatabase';
 import type {Tables} from '../../database/tables';
@@ -35,14 +35,20 @@ type IdempotencyRecord =
 /** Returns false if the key has a record. Waits for a concurrent claim to end. */
 async function claimKey(
   database: Database,
-  record: Insertable<Tables['idempotencyRecords']>,
+  {
+    userId,
+    key,
+    status,
+    requestHash = null,
+    createdAt,
+  }: Insertable<Tables['idempotencyRecords']>,
 ): Promise<boolean> {
-  const result = await database
-    .insertInto('idempotencyRecords')
-    .values(record)
-    .onConflict(conflict => conflict.doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+  const {numAffectedRows} = await sql`
+    insert into idempotency_records (user_id, key, status, request_hash, created_at)
+    values (${userId}, ${key}, ${status}, ${requestHash}, ${createdAt})
+    on conflict do nothing
+  `.execute(database);
+  return numAffectedRows === 1n;
 }
 
 function getRecord(
@@ -64,12 +70,11 @@ export async function storeResponse(
   status: WriteStatus,
   response: StoredResponse,
 ): Promise<void> {
-  await database
-    .updateTable('idempotencyRecords')
-    .set({status, ...response})
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .execute();
+  await sql`
+    update idempotency_records
+    set status = ${status}, status_code = ${response.statusCode}, body_json = ${response.bodyJson}
+    where user_id = ${userId} and key = ${key}
+  `.execute(database);
 }
 
 export async function getStoredResponse(

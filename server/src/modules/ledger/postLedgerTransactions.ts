@@ -106,7 +106,8 @@ export async function postLedgerTransactions(
       on conflict (id) do update set status = excluded.status
     ),
     new_entries as (
-      select * from unnest(
+      select transaction_id, account_id, system_account, amount_paise, entry_index
+      from unnest(
         ${entries.map(entry => entry.transactionId)}::uuid[],
         ${entries.map(entry => entry.account?.id)}::uuid[],
         ${entries.map(entry => entry.systemAccount)}::text[],

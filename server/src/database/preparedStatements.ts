@@ -1,0 +1,44 @@
+import type {PostgresPool, PostgresPoolClient} from 'kysely';
+import pg from 'pg';
+
+// A multi-row insert has a different text for each row count, so it is not prepared.
+const MAX_PARAMETER_COUNT = 16;
+
+const statementNames = new Map<string, string>();
+
+function getStatementName(
+  text: string,
+  parameterCount: number,
+): string | undefined {
+  // A prepared `select *` fails once a newer release adds a column to its table.
+  if (
+    parameterCount === 0 ||
+    parameterCount > MAX_PARAMETER_COUNT ||
+    text.includes('*')
+  ) {
+    return undefined;
+  }
+  if (!statementNames.has(text)) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** Names each statement, so that a connection parses and plans it once. Kysely does not do this itself. */
+export function createPreparingPool(pool: pg.Pool): PostgresPool {
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: (text: string, values: unknown[]) =>
+          client.query({
+            text,
+            values,
+            name: getStatementName(text, values.length),
+          }),
+        release: () => client.release(),
+      } as unknown as PostgresPoolClient;
+    },
+  };
+}
