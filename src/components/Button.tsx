@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, Pressable} from 'react-native';
+import {usePressCooldown} from '../context/PressCooldownContext';
 import {useColors, type ColorRole} from '../theme/theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -45,6 +46,7 @@ export const Button = ({
   className = '',
 }: ButtonProps): ReactElement => {
   const colors = useColors();
+  const cooldown = usePressCooldown();
   const color = LABEL_COLORS[variant];
   const sizeClassName = isCompact ? 'min-h-11 px-3' : 'min-h-12 px-4';
   return (
@@ -52,7 +54,7 @@ export const Button = ({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || cooldown.isActive}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-1.5 rounded-card py-2 active:opacity-70 ${sizeClassName} ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-50' : ''} ${className}`}>
       {isBusy && <ActivityIndicator color={colors[color]} />}

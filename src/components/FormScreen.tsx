@@ -1,13 +1,7 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {useState, type PropsWithChildren, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {PropsWithChildren, ReactElement} from 'react';
 import type {WriteStatus} from '../hooks/useWrite';
+import {DiscardGuard} from './DiscardGuard';
 import {Screen} from './Screen';
-import {ConfirmSheet} from './Sheet';
 import {SubmitButton} from './WriteButton';
 
 interface Props extends PropsWithChildren {
@@ -17,34 +11,6 @@ interface Props extends PropsWithChildren {
   hasUnsavedChanges?: boolean;
   onSubmit(): void;
 }
-
-/** Asks before the screen is left while `isActive`. */
-export const DiscardGuard = ({
-  isActive,
-}: {
-  isActive: boolean;
-}): ReactElement | null => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(isActive, ({data}) => setBlockedAction(data.action));
-  if (!blockedAction) {
-    return null;
-  }
-  return (
-    <ConfirmSheet
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
-      onConfirm={() => {
-        setBlockedAction(undefined);
-        navigation.dispatch(blockedAction);
-      }}
-      onClose={() => setBlockedAction(undefined)}
-    />
-  );
-};
 
 export const FormScreen = ({
   write,
@@ -58,7 +24,6 @@ export const FormScreen = ({
       <SubmitButton write={write} label={submitLabel} onPress={onSubmit} />
     }>
     {children}
-    {/* A write is still busy when its `onSuccess` leaves the screen. */}
-    <DiscardGuard isActive={hasUnsavedChanges && !write.isBusy} />
+    <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} write={write} />
   </Screen>
 );

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {WriteStatus} from '../hooks/useWrite';
+import {usePressCooldown} from '../context/PressCooldownContext';
+import {isInProgress, type WriteStatus} from '../hooks/useWrite';
 import {useIsOffline} from '../state/connection';
 import {getErrorMessage} from '../utils/errorMessages';
 import {Button, type ButtonProps} from './Button';
@@ -30,6 +31,7 @@ export const WriteButton = ({
   ...buttonProps
 }: ButtonProps & {write: WriteStatus}): ReactElement => {
   const {t} = useTranslation();
+  const {startCooldown} = usePressCooldown();
   if (write.blockReason === 'offline') {
     const label = t('offline.title');
     return (
@@ -45,7 +47,11 @@ export const WriteButton = ({
   return (
     <Button
       {...buttonProps}
-      isBusy={write.isBusy || write.blockReason === 'pending'}
+      isBusy={isInProgress(write)}
+      onPress={() => {
+        startCooldown();
+        buttonProps.onPress();
+      }}
     />
   );
 };

@@ -1,3 +1,4 @@
+import {useEffect, useEffectEvent} from 'react';
 import uuid from 'react-native-uuid';
 import {useSession} from '../context/SessionContext';
 import {
@@ -16,6 +17,13 @@ import {useInvalidateQueries} from '../state/queries';
 import {useUser} from '../state/session';
 import {useIsMounted} from './useIsMounted';
 import {useAsyncAction, type WriteStatus} from './useWrite';
+
+// A list row unmounts when its write succeeds, and that is confirmation enough.
+const ROW_KINDS: MoneyAction['kind'][] = [
+  'approval',
+  'allowance_run',
+  'jar_move',
+];
 
 export interface MoneyWrite extends WriteStatus {
   sendWrite<Result>(
@@ -54,6 +62,14 @@ export function useMoneyWrite(
   const offlineReason = isOffline ? 'offline' : undefined;
   const blockReason = isPending ? 'pending' : offlineReason;
 
+  // Once the screen has closed, the banner shows a write that is still being sent.
+  const showBanner = useEffectEvent(() => {
+    if (earlierWrite && !ROW_KINDS.includes(kind)) {
+      updateWrite(earlierWrite, {phase: 'resolving'});
+    }
+  });
+  useEffect(() => () => showBanner(), []);
+
   /** Returns null if the outcome is for another screen, or a later run, to show. */
   async function obtainOutcome(
     request: ApiRequest<unknown>,
@@ -73,7 +89,8 @@ export function useMoneyWrite(
     const canCallerShowOutcome =
       isMounted.current &&
       (!outcome.isSuccess || request.schema.safeParse(outcome.json).success);
-    if (!canCallerShowOutcome && !directOutcome?.isSuccess) {
+    const isSelfEvident = directOutcome?.isSuccess && ROW_KINDS.includes(kind);
+    if (!canCallerShowOutcome && !isSelfEvident) {
       updateWrite(write, {outcome});
       return null;
     }

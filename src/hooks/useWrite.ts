@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import uuid from 'react-native-uuid';
 import {useSession} from '../context/SessionContext';
 import type {ApiRequest} from '../services/api/requests';
 import {useIsOffline} from '../state/connection';
@@ -8,6 +9,7 @@ import {useIsMounted} from './useIsMounted';
 export interface WriteStatus {
   isBusy: boolean;
   error: unknown;
+  hasSucceeded?: boolean;
   /** Set for a money write that cannot be sent now. */
   blockReason?: 'offline' | 'pending';
 }
@@ -30,6 +32,7 @@ export function useAsyncAction(): AsyncAction {
   const isRunning = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<unknown>();
+  const [hasSucceeded, setHasSucceeded] = useState(false);
 
   async function runAction(action: () => Promise<void>): Promise<void> {
     if (isRunning.current) {
@@ -38,15 +41,22 @@ export function useAsyncAction(): AsyncAction {
     isRunning.current = true;
     setIsBusy(true);
     setError(undefined);
-    await action().catch(setError);
+    setHasSucceeded(false);
+    await action().then(() => setHasSucceeded(true), setError);
     isRunning.current = false;
     setIsBusy(false);
   }
-  return {isBusy, error, runAction, clearError: () => setError(undefined)};
+  return {
+    isBusy,
+    error,
+    hasSucceeded,
+    runAction,
+    clearError: () => setError(undefined),
+  };
 }
 
 /**
- * Sends a write that takes no idempotency key, then refetches. `onSuccess` runs
+ * Sends a write that needs no pending state, then refetches. `onSuccess` runs
  * only if the caller is still mounted. `isMoneyAction` disables it while offline.
  */
 export function useWrite({isMoneyAction = false} = {}): Write {
@@ -55,14 +65,29 @@ export function useWrite({isMoneyAction = false} = {}): Write {
   const invalidateQueries = useInvalidateQueries();
   const isMounted = useIsMounted();
   const {runAction, ...status} = useAsyncAction();
+  const unconfirmed = useRef<{content: string; key: string}>(null);
+
+  /** Repeating an unconfirmed request reuses its idempotency key, so it creates nothing twice. */
+  async function sendWithKey<Result>(
+    request: ApiRequest<Result>,
+  ): Promise<Result> {
+    const content = JSON.stringify([request.url, request.body]);
+    if (unconfirmed.current?.content !== content) {
+      unconfirmed.current = {content, key: uuid.v4()};
+    }
+    const result = request.schema.parse(
+      await api.fetchJson(request, unconfirmed.current.key),
+    );
+    unconfirmed.current = null;
+    return result;
+  }
+
   return {
     ...status,
     blockReason: isMoneyAction && isOffline ? 'offline' : undefined,
     sendWrite: (request, onSuccess) =>
       runAction(async () => {
-        const result = await api
-          .sendRequest(request)
-          .finally(invalidateQueries);
+        const result = await sendWithKey(request).finally(invalidateQueries);
         if (isMounted.current) {
           await onSuccess?.(result);
         }

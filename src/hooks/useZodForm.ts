@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, useEffectEvent} from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -7,14 +8,29 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 
+interface FormOptions {
+  /** Unedited fields follow `defaultValues`, so saving does not undo another phone's change. */
+  followsDefaults?: boolean;
+  onEdit?(): void;
+}
+
 /** A form that validates a field once it has been touched, and submits the schema's output. */
 export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
+  {followsDefaults = false, onEdit}: FormOptions = {},
 ): UseFormReturn<Input, unknown, Output> {
-  return useForm<Input, unknown, Output>({
+  const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
     mode: 'onTouched',
+    ...(followsDefaults && {
+      values: defaultValues as Input,
+      resetOptions: {keepDirtyValues: true},
+    }),
   });
+  const {watch} = form;
+  const handleEdit = useEffectEvent(() => onEdit?.());
+  useEffect(() => watch(() => handleEdit()).unsubscribe, [watch]);
+  return form;
 }

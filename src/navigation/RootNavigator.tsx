@@ -6,6 +6,7 @@ import {
 import {useContext, useEffect, type ReactElement} from 'react';
 import {useColorScheme, View} from 'react-native';
 import {KeyboardInset} from '../components/KeyboardInset';
+import {PressCooldownProvider} from '../context/PressCooldownContext';
 import {useServices} from '../context/ServicesContext';
 import AccountLoadingScreen from '../screens/auth/AccountLoadingScreen';
 import LockScreen from '../screens/auth/LockScreen';
@@ -74,7 +75,9 @@ export const RootNavigator = (): ReactElement => {
   return (
     <ColorSchemeContext value={theme === 'system' ? systemScheme : theme}>
       <ThemeScope>
-        <LockableNavigator />
+        <PressCooldownProvider>
+          <LockableNavigator />
+        </PressCooldownProvider>
       </ThemeScope>
     </ColorSchemeContext>
   );

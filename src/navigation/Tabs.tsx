@@ -5,7 +5,6 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText} from '../components/AppText';
 import {Icon, type IconName} from '../components/Icon';
 import ChildHomeScreen from '../screens/child/ChildHomeScreen';
 import TasksScreen from '../screens/child/TasksScreen';
@@ -40,16 +39,9 @@ function useTabOptions(): BottomTabNavigationOptions {
     headerRight: () => <HeaderActions />,
     tabBarInactiveTintColor: colors.secondary,
     tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
-    // The default label is truncated by the tab's padding on a 320-point screen.
-    tabBarLabel: ({focused, children}) => (
-      <AppText
-        variant="caption"
-        color={focused ? 'link' : 'secondary'}
-        allowFontScaling={false}
-        className="w-16 text-center">
-        {children}
-      </AppText>
-    ),
+    // Without a width, the tab's padding truncates a label on a 320-point screen.
+    tabBarLabelStyle: {fontSize: 12, lineHeight: 16, minWidth: 64},
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
 
     tabBarBadgeStyle: {color: colors['accent-foreground'], fontWeight: '700'},

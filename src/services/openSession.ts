@@ -27,7 +27,7 @@ async function revokeOnServer(
 /** Loads what the phone stored and creates the API client. `onClose` runs after a sign-out. */
 export async function openSession(
   services: DeviceServices,
-  onClose: () => void,
+  onClose: (wasRevoked: boolean) => void,
 ): Promise<OpenedSession> {
   const store = new LocalStore(services.storage, services.keychain);
   const storedState = await store.loadState();
@@ -39,21 +39,21 @@ export async function openSession(
     baseUrl: services.apiUrl,
     tokens: storedState.tokens,
     saveTokens: tokens => store.saveTokens(tokens),
-    onSessionExpired: () => void closeSession(),
+    onSessionExpired: () => void closeSession(true),
   });
 
-  async function closeSession(): Promise<void> {
+  async function closeSession(wasRevoked: boolean): Promise<void> {
     if (api.signal.aborted) {
       return;
     }
     api.close();
     await store.clearSession().catch(services.reportError);
-    onClose();
+    onClose(wasRevoked);
   }
 
   function signOut(): Promise<void> {
     void revokeOnServer(services.apiUrl, api.tokens);
-    return closeSession();
+    return closeSession(false);
   }
 
   return {api, store, storedState, signOut};

@@ -18,6 +18,7 @@ import {
   preferencesAtom,
   queryStateAtoms,
   trackedWritesAtom,
+  wasSessionRevokedAtom,
   type TrackedWrite,
 } from './atoms';
 
@@ -43,10 +44,12 @@ function initializeAtoms({set}: MutableSnapshot, state: StoredState): void {
 export const StateProvider = ({children}: PropsWithChildren): ReactElement => {
   const services = useServices();
   const [session, setSession] = useState<OpenedSession>();
+  const [wasSessionRevoked, setWasSessionRevoked] = useState(false);
   const [loadError, setLoadError] = useState<Error>();
 
   useEffect(() => {
-    function loadSession(): void {
+    function loadSession(wasRevoked = false): void {
+      setWasSessionRevoked(wasRevoked);
       openSession(services, loadSession).then(setSession, setLoadError);
     }
     loadSession();
@@ -62,9 +65,10 @@ export const StateProvider = ({children}: PropsWithChildren): ReactElement => {
   return (
     <RecoilRoot
       key={session.store.sessionId}
-      initializeState={snapshot =>
-        initializeAtoms(snapshot, session.storedState)
-      }>
+      initializeState={snapshot => {
+        initializeAtoms(snapshot, session.storedState);
+        snapshot.set(wasSessionRevokedAtom, wasSessionRevoked);
+      }}>
       <SessionContext value={session}>{children}</SessionContext>
     </RecoilRoot>
   );

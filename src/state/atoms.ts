@@ -20,6 +20,7 @@ export interface TrackedWrite extends PendingWrite {
 }
 
 export const isSignedInAtom = atom<boolean>({key: 'isSignedIn'});
+export const wasSessionRevokedAtom = atom<boolean>({key: 'wasSessionRevoked'});
 export const preferencesAtom = atom<Preferences>({key: 'preferences'});
 export const appPinAtom = atom<AppPin | null>({key: 'appPin'});
 export const isLockedAtom = atom<boolean>({key: 'isLocked'});

@@ -1,17 +1,17 @@
-import {
-  type Account,
-  type ChildOverview,
-  type ChildSummary,
-  type Me,
-  type ParentOverview,
-  type Tokens,
-  type User,
+import type {
+  Account,
+  ChildOverview,
+  ChildSummary,
+  Me,
+  ParentOverview,
+  Tokens,
+  User,
 } from '@potli/common';
 import {selector, useRecoilValue, useSetRecoilState} from 'recoil';
 import {useSession} from '../context/SessionContext';
 import {familyRequests} from '../services/api/families';
 import {requireValue} from '../utils/requireValue';
-import {isSignedInAtom, queryStateAtoms} from './atoms';
+import {isSignedInAtom, queryStateAtoms, wasSessionRevokedAtom} from './atoms';
 
 const meRequest = familyRequests.getMe();
 const meStateAtom = queryStateAtoms(meRequest.url);
@@ -24,6 +24,11 @@ export const meSelector = selector<Me | undefined>({
 
 export function useIsSignedIn(): boolean {
   return useRecoilValue(isSignedInAtom);
+}
+
+/** True if the server, and not the user, ended the previous session. */
+export function useWasSessionRevoked(): boolean {
+  return useRecoilValue(wasSessionRevokedAtom);
 }
 
 export function useSignIn(): (tokens: Tokens) => Promise<void> {

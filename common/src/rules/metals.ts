@@ -69,6 +69,13 @@ export function calculateTrade(
   };
 }
 
+export function getTradeTotalPaise({
+  amountPaise,
+  gstPaise,
+}: TradeAmounts): number {
+  return amountPaise + gstPaise;
+}
+
 /** Returns why a trade's size is refused, in the user's words, or null. */
 export function getTradeSizeError(
   side: TradeSide,

@@ -12,9 +12,13 @@ import {FormIntro} from './FormIntro';
 const JoinFamilyScreen = (): ReactElement => {
   const {t} = useTranslation();
   const write = useWrite();
-  const {control, handleSubmit} = useZodForm(inviteRedemptionSchema, {
-    code: '',
-  });
+  const {control, handleSubmit} = useZodForm(
+    inviteRedemptionSchema,
+    {
+      code: '',
+    },
+    {onEdit: write.clearError},
+  );
   const submitForm = handleSubmit(({code}) =>
     write.sendWrite(inviteRequests.redeemInvite(code)),
   );

@@ -49,10 +49,14 @@ const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
   const {t} = useTranslation();
   const signIn = useSignIn();
   const write = useWrite();
-  const {control, handleSubmit} = useZodForm(otpVerificationSchema, {
-    phone,
-    code: '',
-  });
+  const {control, handleSubmit} = useZodForm(
+    otpVerificationSchema,
+    {
+      phone,
+      code: '',
+    },
+    {onEdit: write.clearError},
+  );
   const submitForm = handleSubmit(verification =>
     write.sendWrite(authRequests.verifyOtp(verification), signIn),
   );

@@ -7,10 +7,13 @@ import {Button} from '../../components/Button';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
+import {Notice} from '../../components/Notice';
 import type {ScreenProps} from '../../navigation/types';
+import {useWasSessionRevoked} from '../../state/session';
 
 const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
   const {t} = useTranslation();
+  const wasSessionRevoked = useWasSessionRevoked();
   const {top, bottom} = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-primary" style={{paddingTop: top}}>
@@ -42,7 +45,10 @@ const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
           />
         </View>
       </ScrollView>
-      <View className="bg-card px-5 pt-3" style={{paddingBottom: bottom + 16}}>
+      <View
+        className="gap-2 bg-card px-5 pt-3"
+        style={{paddingBottom: bottom + 16}}>
+        {wasSessionRevoked && <Notice message={t('welcome.signedOut')} />}
         <Button
           label={t('welcome.start')}
           onPress={() => navigation.navigate('Phone')}

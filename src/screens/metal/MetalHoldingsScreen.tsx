@@ -1,5 +1,6 @@
 import {
   formatRupees,
+  getTradeTotalPaise,
   metalSchema,
   type Metal,
   type MetalHolding,
@@ -70,7 +71,7 @@ const TradeRow = ({trade}: {trade: MetalTrade}): ReactElement => {
       subtitleColor={isFailed ? 'negative' : 'secondary'}
       trailing={
         <AppText isBold className={isFailed ? 'line-through' : ''}>
-          {formatRupees(trade.amountPaise + trade.gstPaise)}
+          {formatRupees(getTradeTotalPaise(trade))}
         </AppText>
       }
     />

@@ -1,19 +1,18 @@
 import {
   calculateTrade,
-  needsTradeApproval,
+  formatRupees,
+  getTradeTotalPaise,
   type MetalPrice,
 } from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {FieldError} from '../../components/TextField';
-import {
-  SubmitButton,
-  WriteButton,
-  WriteNotice,
-} from '../../components/WriteButton';
+import {WriteButton, WriteNotice} from '../../components/WriteButton';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useQuery} from '../../hooks/useQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
@@ -21,13 +20,14 @@ import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import type {RootStackParamList, ScreenProps} from '../../navigation/types';
 import {hasErrorCode} from '../../services/api/errors';
 import {metalRequests, type OrderResult} from '../../services/api/metals';
-import {getServerDate, getServerTime} from '../../services/api/serverTime';
-import {useChild, useUser} from '../../state/session';
+import {getServerTime} from '../../services/api/serverTime';
+import {useAccount, useChild, useUser} from '../../state/session';
 import {describeMetalOrder} from '../../utils/descriptions';
 import {getFirstName} from '../../utils/formatters';
 import {OrderFields} from './OrderFields';
 import {QuoteCard} from './QuoteCard';
 import {OrderPreview, OrderReceipt} from './TradeBreakdown';
+import {TradeFooter} from './TradeFooter';
 import {useOrderForm} from './useOrderForm';
 import {useQuote, type QuoteState} from './useQuote';
 
@@ -69,7 +69,12 @@ const TradeForm = ({
   const {t} = useTranslation();
   const user = useUser();
   const write = useMoneyWrite('metal_trade', childUserId);
-  const form = useOrderForm({metal, side, quote, heldMilligrams}, request);
+  const form = useOrderForm(
+    {metal, side, quote, heldMilligrams},
+    request,
+    write.clearError,
+  );
+  const {balancePaise} = useAccount();
   const [result, setResult] = useState<OrderResult>();
   const [expiredQuoteId, setExpiredQuoteId] = useState<string>();
   if (result) {
@@ -82,7 +87,7 @@ const TradeForm = ({
       setExpiredQuoteId(quoteId);
       return;
     }
-    const {amountPaise, gstPaise} = calculateTrade(order, quote);
+
     const size =
       order.sizeUnit === 'paise'
         ? {amountPaise: order.size}
@@ -91,7 +96,7 @@ const TradeForm = ({
       request
         ? metalRequests.approveRequest(request.id, quoteId)
         : metalRequests.placeOrder({quoteId, side, childUserId, ...size}),
-      amountPaise + gstPaise,
+      getTradeTotalPaise(calculateTrade(order, quote)),
       setResult,
     );
   });
@@ -103,8 +108,11 @@ const TradeForm = ({
   const needsRefresh =
     expiredQuoteId === quote.quoteId ||
     hasErrorCode(write.error, 'quote_expired');
-  const needsApproval =
-    user.role === 'child' && needsTradeApproval(user.dob, getServerDate());
+  const isUserPaying = side === 'buy' && !request;
+  const walletChargePaise =
+    isUserPaying && user.role === 'parent' && form.order
+      ? getTradeTotalPaise(calculateTrade(form.order, quote))
+      : 0;
   const footer = needsRefresh ? (
     <>
       <Notice tone="warning" message={t('errors.quoteExpired')} />
@@ -116,10 +124,11 @@ const TradeForm = ({
       />
     </>
   ) : (
-    <SubmitButton
+    <TradeFooter
       write={write}
-      label={needsApproval ? t('metal.ask') : t(`tradeSides.${side}.confirm`)}
-      onPress={submitForm}
+      side={side}
+      walletChargePaise={walletChargePaise}
+      onSubmit={submitForm}
     />
   );
   return (
@@ -140,6 +149,15 @@ const TradeForm = ({
         />
       )}
       {form.order && <OrderPreview order={form.order} quote={quote} />}
+      {isUserPaying && (
+        <Card>
+          <DetailRow
+            label={t('child.ownBalance')}
+            value={formatRupees(balancePaise)}
+            isBold
+          />
+        </Card>
+      )}
     </Screen>
   );
 };

@@ -90,13 +90,18 @@ function createOrderSchema(
 export function useOrderForm(
   orderContext: OrderContext,
   request: MetalOrder | undefined,
+  onEdit: () => void,
 ): OrderForm {
   const schema = createOrderSchema(orderContext);
   const initialUnit = request?.sizeUnit ?? 'paise';
-  const form = useZodForm(schema, {
-    sizeUnit: initialUnit,
-    sizeText: getSizeText(initialUnit, request?.size),
-  });
+  const form = useZodForm(
+    schema,
+    {
+      sizeUnit: initialUnit,
+      sizeText: getSizeText(initialUnit, request?.size),
+    },
+    {onEdit},
+  );
   return {
     ...form,
     order: schema.safeParse(form.watch()).data,

@@ -20,7 +20,7 @@ import {Avatar} from '../../components/Avatar';
 import {IconButton} from '../../components/Button';
 import {Card, GroupHeading, RowCard} from '../../components/Card';
 import {SegmentedControl} from '../../components/ChoiceControls';
-import {DiscardGuard} from '../../components/FormScreen';
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {ListRow, SwitchRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
@@ -86,13 +86,17 @@ const AllowanceFormScreen = ({
   const now = useServerTime(10 * SECOND_MS);
   const write = useWrite({isMoneyAction: true});
   const today = getIndiaDate(now);
-  const {control, handleSubmit, watch, formState} = useZodForm(formSchema, {
-    childUserId,
-    amountPaise: getAmountText(allowance?.amountPaise),
-    weekday: allowance?.weekday ?? getWeekday(addDays(today, 1)),
-    enabled: allowance?.enabled ?? true,
-    savingsPercent: allowance?.savingsPercent ?? 0,
-  });
+  const {control, handleSubmit, watch, formState} = useZodForm(
+    formSchema,
+    {
+      childUserId,
+      amountPaise: getAmountText(allowance?.amountPaise),
+      weekday: allowance?.weekday ?? getWeekday(addDays(today, 1)),
+      enabled: allowance?.enabled ?? true,
+      savingsPercent: allowance?.savingsPercent ?? 0,
+    },
+    {followsDefaults: true},
+  );
   const enabled = useController({control, name: 'enabled'}).field;
   const weekday = useController({control, name: 'weekday'}).field;
   const savingsPercent = useController({control, name: 'savingsPercent'}).field;
@@ -180,7 +184,7 @@ const AllowanceFormScreen = ({
       {allowance?.lastRunOn ? (
         <RecentRunsCard childUserId={childUserId} />
       ) : null}
-      <DiscardGuard isActive={formState.isDirty && !write.isBusy} />
+      <DiscardGuard hasUnsavedChanges={formState.isDirty} write={write} />
     </Screen>
   );
 };

@@ -1,8 +1,9 @@
 import type {Approval} from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {SwipeList} from '../../components/SwipeList';
+import {usePressCooldown} from '../../context/PressCooldownContext';
 import {useQuery} from '../../hooks/useQuery';
 import {approvalRequests} from '../../services/api/approvals';
 import {useChildren} from '../../state/session';
@@ -13,14 +14,20 @@ const ApprovalsScreen = (): ReactElement => {
   const {t} = useTranslation();
   const result = useQuery(approvalRequests.listApprovals());
   const children = useChildren();
-  const [itemToReject, setItemToReject] = useState<Approval>();
+  const [rejectionId, setRejectionId] = useState<string>();
+  const itemToReject = result.data?.items.find(({id}) => id === rejectionId);
+
+  // An item that arrives or leaves moves the others under the parent's finger.
+  const {startCooldown} = usePressCooldown();
+  const itemIds = result.data?.items.map(({id}) => id).join();
+  useLayoutEffect(() => startCooldown(), [itemIds, startCooldown]);
 
   function renderCard(approval: Approval): ReactElement | null {
     const child = children.find(({user}) => user.id === approval.childUserId);
     if (!child) {
       return null;
     }
-    const cardProps = {child, onReject: () => setItemToReject(approval)};
+    const cardProps = {child, onReject: () => setRejectionId(approval.id)};
     return approval.kind === 'metal_request' ? (
       <MetalApprovalCard approval={approval} {...cardProps} />
     ) : (
@@ -46,7 +53,7 @@ const ApprovalsScreen = (): ReactElement => {
       {itemToReject && (
         <RejectionSheet
           approval={itemToReject}
-          onClose={() => setItemToReject(undefined)}
+          onClose={() => setRejectionId(undefined)}
         />
       )}
     </>

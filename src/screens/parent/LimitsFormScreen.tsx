@@ -30,13 +30,17 @@ const LimitsFormScreen = ({
   const {t} = useTranslation();
   const {user, limits} = useChild(childUserId);
   const write = useWrite();
-  const {control, handleSubmit, watch, formState} = useZodForm(formSchema, {
-    childUserId,
-    dailyCapPaise: getAmountText(limits.dailyCapPaise),
-    perTxnCapPaise: getAmountText(limits.perTxnCapPaise),
-    onlineEnabled: limits.onlineEnabled,
-    inStoreEnabled: limits.inStoreEnabled,
-  });
+  const {control, handleSubmit, watch, formState} = useZodForm(
+    formSchema,
+    {
+      childUserId,
+      dailyCapPaise: getAmountText(limits.dailyCapPaise),
+      perTxnCapPaise: getAmountText(limits.perTxnCapPaise),
+      onlineEnabled: limits.onlineEnabled,
+      inStoreEnabled: limits.inStoreEnabled,
+    },
+    {followsDefaults: true},
+  );
   const online = useController({control, name: 'onlineEnabled'}).field;
   const inStore = useController({control, name: 'inStoreEnabled'}).field;
   const isDailyCapLower =

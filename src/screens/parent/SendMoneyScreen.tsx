@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ShortfallFooter} from '../../components/AddShortfallButton';
 import {Card} from '../../components/Card';
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {DetailRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {
@@ -78,6 +79,10 @@ const SendMoneyScreen = ({route}: ScreenProps<'SendMoney'>): ReactElement => {
         </Card>
       )}
       <PaymentLimitNotice child={child} amountPaise={amountPaise} />
+      <DiscardGuard
+        hasUnsavedChanges={form.watch('note') !== '' && !isInProgress(write)}
+        write={write}
+      />
     </Screen>
   );
 };

@@ -57,6 +57,7 @@ const TaskFormScreen = ({
       dueTime: definition?.dueTime ?? DEFAULT_DUE_TIME,
       occurrenceDate: definition?.occurrenceDate ?? getServerDate(),
     },
+    {onEdit: write.clearError},
   );
   const repeat = useController({control, name: 'repeat'}).field;
   const dueDate = useController({control, name: 'occurrenceDate'}).field;
@@ -103,7 +104,7 @@ const TaskFormScreen = ({
           onChange={applySuggestion}
         />
       )}
-      {definition && definition.status !== 'open' && (
+      {definition?.repeat === 'daily' && definition.status !== 'open' && (
         <Notice message={t('tasks.editNotice')} />
       )}
       <Card>

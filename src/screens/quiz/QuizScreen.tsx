@@ -5,7 +5,7 @@ import {Pressable, View} from 'react-native';
 import {AppText, HintText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {DiscardGuard} from '../../components/FormScreen';
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {Icon} from '../../components/Icon';
 import {ProgressBar} from '../../components/ProgressBar';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
@@ -114,7 +114,7 @@ const QuizQuestions = ({
           }
         />
       ))}
-      <DiscardGuard isActive={answers.length > 0 && !write.isBusy} />
+      <DiscardGuard hasUnsavedChanges={answers.length > 0} write={write} />
     </Screen>
   );
 };

@@ -1,9 +1,10 @@
 import type {SavingsJar} from '@potli/common';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {useChildOverview} from '../../hooks/useQuery';
+import {useMeFetchedAtMs} from '../../state/session';
 
 interface Props {
   childUserId: string;
@@ -19,10 +20,14 @@ export const JarLoader = ({
 }: Props): ReactElement => {
   const {t} = useTranslation();
   const result = useChildOverview(childUserId);
-  if (!result.data) {
+  const [openedAtMs] = useState(useMeFetchedAtMs() ?? 0);
+  const jar = result.data?.savingsJars.find(({id}) => id === jarId);
+  // An overview that was cached before this screen opened may lack a new jar.
+  const isOutdated = (result.fetchedAtMs ?? 0) < openedAtMs;
+  if (!jar && (!result.data || isOutdated)) {
     return <PlaceholderScreen result={result} />;
   }
-  const jar = result.data.savingsJars.find(({id}) => id === jarId);
+
   return jar ? (
     children(jar)
   ) : (

@@ -53,6 +53,15 @@ const DeleteAccountScreen = ({
       {blockers.map(blocker => (
         <Notice key={blocker} tone="warning" message={blocker} />
       ))}
+      {child && blockers.length > 0 && (
+        <Button
+          variant="secondary"
+          label={t('deletion.openChild', {name: getFirstName(child.user.name)})}
+          onPress={() =>
+            navigation.popTo('ChildDetail', {childUserId: child.user.id})
+          }
+        />
+      )}
       {isConfirming && (
         <ConfirmSheet
           title={`${label}?`}

@@ -26,10 +26,14 @@ const ProfileFormScreen = ({
   const user =
     useChildren().find(child => child.user.id === childUserId)?.user ?? parent;
   const write = useWrite();
-  const {control, handleSubmit, formState} = useZodForm(formSchema, {
-    name: user.name,
-    dob: formatDate(user.dob, 'DD/MM/YYYY'),
-  });
+  const {control, handleSubmit, formState} = useZodForm(
+    formSchema,
+    {
+      name: user.name,
+      dob: formatDate(user.dob, 'DD/MM/YYYY'),
+    },
+    {onEdit: write.clearError},
+  );
   const submitForm = handleSubmit(profile =>
     write.sendWrite(familyRequests.updateProfile(profile, childUserId), () =>
       navigation.goBack(),

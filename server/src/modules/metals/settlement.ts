@@ -1,4 +1,9 @@
-import {addMilliseconds, DAY_MS, type MetalTrade} from '@potli/common';
+import {
+  addMilliseconds,
+  DAY_MS,
+  getTradeTotalPaise,
+  type MetalTrade,
+} from '@potli/common';
 import type {ServerContext} from '../../context';
 import {isAnyOf} from '../../database/expressions';
 import {requireFound, requireStatus} from '../../http/ApiError';
@@ -50,7 +55,7 @@ async function resolveTrade(
       metal,
       side,
       milligrams,
-      amountPaise: trade.amountPaise + trade.gstPaise,
+      amountPaise: getTradeTotalPaise(trade),
     };
     await createNotifications(
       transaction,

@@ -1,4 +1,8 @@
-import {formatGrams, type LedgerStatus} from '@potli/common';
+import {
+  formatGrams,
+  getTradeTotalPaise,
+  type LedgerStatus,
+} from '@potli/common';
 import type {LockedTransaction} from '../families/locking';
 import type {Member} from '../families/members';
 import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
@@ -26,7 +30,7 @@ export function postTradeStep(
   step: keyof typeof POSTINGS,
 ): Promise<void> {
   const {status, sign} = POSTINGS[step];
-  const totalPaise = trade.amountPaise + trade.gstPaise;
+  const totalPaise = getTradeTotalPaise(trade);
   return postLedgerTransactions(transaction, [
     {
       id: trade.id,

@@ -4,6 +4,7 @@ import {
   formatGrams,
   getDeclineCode,
   getTradeSizeError,
+  getTradeTotalPaise,
   type DeclineCode,
   type MetalOrder,
   type MetalPrice,
@@ -107,7 +108,7 @@ export async function executeOrder(
     await changeHolding(scope, holder.id, metal, -milligrams);
   }
   if (holder.role === 'child') {
-    const amountPaise = trade.amountPaise + trade.gstPaise;
+    const amountPaise = getTradeTotalPaise(trade);
     await createNotifications(scope, [
       {
         recipient: getCounterparty(scope, holder),
