@@ -57,8 +57,8 @@ async function causeGatewayErrors({parent, child}: TestFamily) {
 /** PostgreSQL puts the phone in the `detail` of the first error and the `message` of the second. */
 async function causeDatabaseErrors({child}: TestFamily) {
   const alterations = [
-    'add check (false) not valid',
-    'alter phone type uuid using id',
+    'add constraint rejection check (false) not valid',
+    'drop constraint rejection, add check (phone::uuid is null)',
   ];
   for (const alteration of alterations) {
     await deployment.databaseClient.query(

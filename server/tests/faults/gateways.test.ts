@@ -56,7 +56,7 @@ describe.each(FAULT_MODES)('with %s gateways', mode => {
     expect(response).toMatchObject(UNAVAILABLE_RESPONSE);
   });
 
-  test('an urgent SMS is sent after recovery', async () => {
+  test('an urgent SMS is sent again after recovery, unless its call timed out', async () => {
     const {parent, child} = await server.createFamily();
     await child.post('/money-requests', {amountPaise: 50_00, reason: 'Bus'});
     setGatewayMode(mode);
@@ -66,8 +66,8 @@ describe.each(FAULT_MODES)('with %s gateways', mode => {
     setGatewayMode('healthy');
     await runJobsAfterMinutes(1);
 
-    expect(gateways.smsGateway.messages.length).toBeGreaterThan(
-      unconfirmedCount,
+    expect(gateways.smsGateway.messages.length).toBe(
+      unconfirmedCount + (mode === 'slow' ? 0 : 1),
     );
     expect(gateways.smsGateway.messages[0].phone).toBe(parent.phone);
   });

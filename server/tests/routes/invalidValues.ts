@@ -115,7 +115,11 @@ function listInvalidParameterValues({in: location, name, schema, required}) {
     return values.map(encodeURIComponent);
   }
   if (location === 'header') {
-    return [...INVALID_TEXTS_BY_FORMAT.uuid, '', undefined];
+    return [
+      ...INVALID_TEXTS_BY_FORMAT.uuid,
+      '',
+      ...(required ? [undefined] : []),
+    ];
   }
   // A query omits an empty array, and repeats the parameter for a longer one.
   return [...values, ['1', '2'], ...(required ? [[]] : [])];
