@@ -47,3 +47,15 @@ test('a top-up that times out is pending until the charge is resolved', async ({
   await expect(phone.getValue('Wallet balance')).toHaveText('₹500');
   expect(server.paymentGateway.totalChargedPaise).toBe(500_00);
 });
+
+test('dragging the card sheet down closes it', async ({server, openPhone}) => {
+  const {parent} = await server.createFamily();
+  const phone = await openPhone(parent);
+  await phone.tapButton('Add Money');
+  await phone.getField('Amount').fill('500');
+  await phone.tapButton('Continue to pay');
+
+  await phone.swipeText('Pay by card', 'down');
+
+  await expect(phone.getField('Card number')).toBeHidden();
+});

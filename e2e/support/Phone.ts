@@ -4,7 +4,11 @@ import type {FrameLocator, Locator, Page} from '@playwright/test';
 type TextMatcher = string | RegExp;
 
 const SWIPE_STEP_COUNT = 10;
-const SWIPE_STEP_PIXELS = 16;
+const SWIPE_STEPS = {
+  left: {x: -16, y: 0},
+  right: {x: 16, y: 0},
+  down: {x: 0, y: 16},
+};
 
 /** Finds and operates what is on one phone's current screen. */
 export class Phone {
@@ -71,7 +75,10 @@ export class Phone {
   }
 
   /** Drags a finger from the centre of `text`. */
-  async swipeText(text: string, direction: 'left' | 'right'): Promise<void> {
+  async swipeText(
+    text: string,
+    direction: keyof typeof SWIPE_STEPS,
+  ): Promise<void> {
     const target = this.getText(text);
     // A trial tap waits until the target is stable and uncovered.
     await target.tap({trial: true});
@@ -86,7 +93,8 @@ export class Phone {
       touchPoints: [point],
     });
     for (let step = 0; step < SWIPE_STEP_COUNT; step++) {
-      point.x += direction === 'right' ? SWIPE_STEP_PIXELS : -SWIPE_STEP_PIXELS;
+      point.x += SWIPE_STEPS[direction].x;
+      point.y += SWIPE_STEPS[direction].y;
       await session.send('Input.dispatchTouchEvent', {
         type: 'touchMove',
         touchPoints: [point],

@@ -7,12 +7,14 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Modal, Pressable, ScrollView, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {WriteStatus} from '../hooks/useWrite';
 import {useIsLocked} from '../state/appLock';
 import {ThemeScope} from '../theme/ThemeScope';
 import {AppText} from './AppText';
 import {Button, IconButton} from './Button';
+import {DraggablePanel} from './DraggablePanel';
 import {KeyboardInset} from './KeyboardInset';
 import {SubmitButton} from './WriteButton';
 
@@ -37,6 +39,19 @@ export const Sheet = ({
   const isFocused = useIsFocused();
   // A keyboard that is already open sends no event to the new window, and would cover it.
   useEffect(() => Keyboard.dismiss(), []);
+  const header = (
+    <View className="flex-row items-center pb-1 pl-4 pr-2">
+      <AppText role="heading" variant="heading" className="flex-1">
+        {title}
+      </AppText>
+      <IconButton
+        icon="close"
+        color="secondary"
+        label={t('actions.close')}
+        onPress={onClose}
+      />
+    </View>
+  );
   return (
     <Modal
       visible={isFocused && !isLocked}
@@ -45,42 +60,31 @@ export const Sheet = ({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}>
-      <ThemeScope>
-        <View className="flex-1 bg-scrim" style={{paddingTop: top}}>
-          <KeyboardInset>
-            <Pressable
-              accessible={false}
-              className="min-h-4 flex-1"
-              onPress={() =>
-                Keyboard.isVisible() ? Keyboard.dismiss() : onClose()
-              }
-            />
-            <View
-              className="shrink rounded-t-2xl bg-card"
-              style={{paddingBottom: bottom}}>
-              <View className="flex-row items-center py-2 pl-4 pr-2">
-                <AppText role="heading" variant="heading" className="flex-1">
-                  {title}
-                </AppText>
-                <IconButton
-                  icon="close"
-                  color="secondary"
-                  label={t('actions.close')}
-                  onPress={onClose}
-                />
-              </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-4 pb-4">
-                {children}
-              </ScrollView>
-              {footer ? (
-                <View className="gap-2 px-4 pb-3">{footer}</View>
-              ) : null}
-            </View>
-          </KeyboardInset>
-        </View>
-      </ThemeScope>
+      <GestureHandlerRootView>
+        <ThemeScope>
+          <View className="flex-1 bg-scrim" style={{paddingTop: top}}>
+            <KeyboardInset>
+              <Pressable
+                accessible={false}
+                className="min-h-4 flex-1"
+                onPress={() =>
+                  Keyboard.isVisible() ? Keyboard.dismiss() : onClose()
+                }
+              />
+              <DraggablePanel header={header} onDismiss={onClose}>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName="gap-3 px-4 pb-4">
+                  {children}
+                </ScrollView>
+                {footer ? (
+                  <View className="gap-2 px-4 pb-3">{footer}</View>
+                ) : null}
+              </DraggablePanel>
+            </KeyboardInset>
+          </View>
+        </ThemeScope>
+      </GestureHandlerRootView>
     </Modal>
   );
 };

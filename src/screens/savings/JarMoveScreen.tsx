@@ -10,10 +10,11 @@ import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {AmountField} from '../../components/AmountField';
 import {Card, RowCard} from '../../components/Card';
-import {FormScreen} from '../../components/FormScreen';
 import {JarRing} from '../../components/JarRow';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {SubmitButton} from '../../components/WriteButton';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {isInProgress} from '../../hooks/useWrite';
@@ -68,11 +69,30 @@ const JarMoveForm = ({
     }
   });
 
+  // In the footer, the effect on the goal stays visible above the keyboard.
+  const footer = (
+    <>
+      {typedPaise > 0 &&
+        typedPaise <= availablePaise &&
+        !isInProgress(write) && (
+          <Notice
+            tone={isDeposit ? 'positive' : 'warning'}
+            icon="calendar-clock"
+            message={describeMoveEffect(
+              jar,
+              isDeposit ? typedPaise : -typedPaise,
+            )}
+          />
+        )}
+      <SubmitButton
+        write={write}
+        label={t(`jarDirections.${direction}.submit`)}
+        onPress={submitForm}
+      />
+    </>
+  );
   return (
-    <FormScreen
-      write={write}
-      submitLabel={t(`jarDirections.${direction}.submit`)}
-      onSubmit={submitForm}>
+    <Screen footer={footer}>
       <RowCard>
         <ListRow
           leading={<JarRing jar={jar} size={48} />}
@@ -89,20 +109,8 @@ const JarMoveForm = ({
           isLarge
           presetsPaise={presetsPaise}
         />
-        {typedPaise > 0 &&
-          typedPaise <= availablePaise &&
-          !isInProgress(write) && (
-            <Notice
-              tone={isDeposit ? 'positive' : 'warning'}
-              icon="calendar-clock"
-              message={describeMoveEffect(
-                jar,
-                isDeposit ? typedPaise : -typedPaise,
-              )}
-            />
-          )}
       </Card>
-    </FormScreen>
+    </Screen>
   );
 };
 

@@ -93,8 +93,6 @@ const SpendingScreen = (): ReactElement => {
   const SegmentView = SEGMENT_VIEWS[segment];
   const header = (
     <>
-      {isChild && <CardLink />}
-      <WeeklyCapCard child={child} />
       <SegmentedControl
         label={t('titles.childSpending')}
         choices={SEGMENTS.map(value => ({
@@ -104,6 +102,8 @@ const SpendingScreen = (): ReactElement => {
         value={segment}
         onChange={setSegment}
       />
+      {isChild && segment === 'activity' && <CardLink />}
+      {segment !== 'summary' && <WeeklyCapCard child={child} />}
     </>
   );
   return <SegmentView childUserId={childUserId} header={header} />;

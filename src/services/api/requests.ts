@@ -10,10 +10,7 @@ export interface ApiRequest<Result> {
 
 type QueryParameters = Record<string, string | undefined>;
 
-export function appendParameters(
-  url: string,
-  parameters: QueryParameters,
-): string {
+function appendParameters(url: string, parameters: QueryParameters): string {
   const pairs = Object.entries(parameters).flatMap(([name, value]) =>
     value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
   );
