@@ -1,4 +1,5 @@
 import {addMilliseconds, SECOND_MS} from '@potli/common';
+import {sql} from 'kysely';
 import type {ServerContext} from '../context';
 
 export const RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -22,10 +23,11 @@ function claimDueRows(
     .limit(CONCURRENT_ATTEMPT_COUNT)
     .forNoKeyUpdate()
     .skipLocked();
+  // `array` runs the subquery once. With `in`, the planner may run it for each row, which defeats the limit.
   return database
     .updateTable(table)
     .set({nextAttemptAt: addMilliseconds(now, RETRY_DELAY_MS)})
-    .where('id', 'in', dueIds)
+    .where('id', '=', sql<string>`any(array${dueIds})`)
     .returning('id')
     .execute();
 }
