@@ -1,4 +1,6 @@
 import {sumBy, type Allowance, type AllowanceShortfall} from '@potli/common';
+import type {Database} from '../../database/createDatabase';
+import {getParent, listMembers} from '../families/members';
 
 /** Returns what the wallet lacks for the family's earliest coming runs, or null if it covers them. */
 export function findShortfall(
@@ -10,4 +12,17 @@ export function findShortfall(
     sumBy(rules, rule => (rule.nextRunOn === dueOn ? rule.amountPaise : 0)) -
     walletBalancePaise;
   return dueOn && shortfallPaise > 0 ? {dueOn, shortfallPaise} : null;
+}
+
+export async function findFamilyShortfall(
+  database: Database,
+  familyId: string,
+): Promise<AllowanceShortfall | null> {
+  const rules = await database
+    .selectFrom('allowances')
+    .select(['amountPaise', 'nextRunOn'])
+    .where('familyId', '=', familyId)
+    .execute();
+  const parent = getParent(await listMembers(database, [familyId]));
+  return findShortfall(rules, parent.account.balancePaise);
 }

@@ -76,6 +76,18 @@ describe('an SMS is sent', () => {
     ]);
   });
 
+  test('with the shortfall that remains after a partial top-up', async () => {
+    await saveAllowance(2);
+    await server.runJobs('2027-03-01T18:00:00+05:30');
+    await parent.setBalance(75_00);
+
+    await runJobsAfter(2 * MINUTE_MS);
+
+    expect(listUrgentMessages()).toMatchObject([
+      {text: expect.stringContaining('Rs 25 short')},
+    ]);
+  });
+
   test('for an unread skipped run', async () => {
     await saveAllowance(1);
 
@@ -131,6 +143,26 @@ describe('no SMS is sent', () => {
       expect(listUrgentMessages()).toEqual([]);
     },
   );
+
+  test('for a shortfall that the wallet has since covered', async () => {
+    await saveAllowance(2);
+    await server.runJobs('2027-03-01T18:00:00+05:30');
+    await parent.setBalance(100_00);
+
+    await runJobsAfter(2 * MINUTE_MS);
+
+    expect(listUrgentMessages()).toEqual([]);
+  });
+
+  test('for a shortfall whose run has since moved to a later date', async () => {
+    await saveAllowance(2);
+    await server.runJobs('2027-03-01T18:00:00+05:30');
+    await saveAllowance(7);
+
+    await runJobsAfter(2 * MINUTE_MS);
+
+    expect(listUrgentMessages()).toEqual([]);
+  });
 
   test('for a shortfall warning whose run is already due', async () => {
     await saveAllowance(2);

@@ -13,6 +13,7 @@ import type {ServerContext} from '../../context';
 import {countRows} from '../../database/expressions';
 import {GatewayTimeoutError} from '../../gateways/gatewayRequest';
 import {RETRY_DELAY_MS, runGatewayAttempts} from '../../jobs/gatewayAttempts';
+import {findFamilyShortfall} from '../allowances/shortfall';
 import type {QueryContext} from '../families/locking';
 
 export const SMS_DELAY_MS = 2 * MINUTE_MS;
@@ -41,12 +42,23 @@ export function isUrgent(content: NotificationContent): boolean {
   return composeSms(content, null) !== null;
 }
 
-/** A shortfall warning asks for money before a run, so it is obsolete once the run is due. */
-function isObsolete(content: NotificationContent, now: Date): boolean {
-  return (
-    content.kind === 'allowance_shortfall' &&
-    content.values.dueOn <= getLatestDueDate(now)
-  );
+/**
+ * Returns `content`, with the current amount if it is a shortfall warning.
+ * Returns null if that warning's run is covered, rescheduled or already due.
+ */
+async function refreshContent(
+  {database, now}: QueryContext,
+  familyId: string,
+  content: NotificationContent,
+): Promise<NotificationContent | null> {
+  if (content.kind !== 'allowance_shortfall') {
+    return content;
+  }
+  const {dueOn} = content.values;
+  const shortfall = await findFamilyShortfall(database, familyId);
+  return shortfall?.dueOn === dueOn && dueOn > getLatestDueDate(now)
+    ? {...content, values: shortfall}
+    : null;
 }
 
 /** Counts the SMS against the daily limit and returns it, or returns null if none should be sent. */
@@ -62,6 +74,7 @@ async function reserveSms(
     .select([
       'userId',
       'content',
+      'users.familyId',
       'users.phone',
       'children.name as childName',
       'notifications.createdAt',
@@ -76,9 +89,16 @@ async function reserveSms(
     .where('users.isSmsEnabled', '=', true)
     .forNoKeyUpdate('users')
     .executeTakeFirst();
-  const text =
-    notification && composeSms(notification.content, notification.childName);
-  if (!notification?.phone || !text || isObsolete(notification.content, now)) {
+  if (!notification?.phone) {
+    return null;
+  }
+  const content = await refreshContent(
+    {database, now},
+    notification.familyId,
+    notification.content,
+  );
+  const text = content && composeSms(content, notification.childName);
+  if (!text) {
     return null;
   }
   const {sentCount} = await database
