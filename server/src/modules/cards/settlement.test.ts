@@ -203,6 +203,31 @@ describe('a refund', () => {
     expect(await getSystemBalance(server, 'card_losses')).toBe(0);
   });
 
+  test('that only repays card losses sends no notification', async () => {
+    const {child} = await server.createFamily({childBalancePaise: 50_00});
+    const payment = await issuer.authorizePayment(child, 50_00);
+    await issuer.capturePayment(payment, 80_00);
+    await issuer.refundPayment(payment, 50_00);
+
+    await issuer.refundPayment(payment, 30_00);
+
+    expect(await listNotificationValues(child, 'card_refunded')).toMatchObject([
+      {amountPaise: 50_00},
+    ]);
+  });
+
+  test('returns a further capture in full once card losses are repaid', async () => {
+    const {child} = await server.createFamily({childBalancePaise: 50_00});
+    const payment = await issuer.authorizePayment(child, 50_00);
+    await issuer.capturePayment(payment, 80_00);
+    await issuer.refundPayment(payment, 80_00);
+    await issuer.capturePayment(payment, 40_00);
+
+    await issuer.refundPayment(payment, 40_00);
+
+    expect(await child.getBalance()).toBe(50_00);
+  });
+
   test('for a deleted child goes to the wallet', async () => {
     const {parent, child} = await server.createFamily({
       childBalancePaise: 60_00,

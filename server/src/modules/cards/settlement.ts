@@ -171,9 +171,11 @@ export async function refundPayment(
     refundedPaise: payment.refundedPaise + amountPaise,
     lossPaise: payment.lossPaise - (amountPaise - familyPaise),
   });
-  await notifyOfPayment(transaction, payment, {
-    kind: 'card_refunded',
-    values: {transactionId, merchantName, amountPaise: familyPaise},
-  });
+  if (familyPaise > 0) {
+    await notifyOfPayment(transaction, payment, {
+      kind: 'card_refunded',
+      values: {transactionId, merchantName, amountPaise: familyPaise},
+    });
+  }
   return {transactionId, status: 'posted', declineCode: null};
 }
