@@ -49,11 +49,14 @@ export class FakeOperator {
     }
     const weekIndex =
       countDaysBetween(QUIZ_CYCLE_START, weekStart) / DAYS_PER_WEEK;
-    // A 409 means that the week has another quiz with attempts, which stays.
-    await this.operations.post('/operations/quizzes', {
+    const {status} = await this.operations.post('/operations/quizzes', {
       ...starterQuizzes.at(weekIndex % starterQuizzes.length),
       weekStart,
     });
+    // A 409 means that the week has another quiz with attempts, which stays.
+    if (status !== 200 && status !== 409) {
+      throw new Error(`expected status 200 or 409, received ${status}`);
+    }
     this.publishedWeekStart = weekStart;
   }
 
