@@ -12,6 +12,8 @@ import {DEV_HASH_SECRET, DEV_OPERATIONS_TOKEN} from '../testCredentials';
 import {registerDevRoutes} from './devRoutes';
 import {loadDevState} from './devState';
 
+export const DEFAULT_HOST = '127.0.0.1';
+
 export interface DevServer extends Server {
   clock: FakeClock;
   smsGateway: FakeSmsGateway;
@@ -74,7 +76,7 @@ export async function createDevServer(
     ...fakes,
     operator,
     operations,
-    async startListening(port = 0, host = '127.0.0.1') {
+    async startListening(port = 0, host = DEFAULT_HOST) {
       operations.baseUrl = await app.listen({port, host});
       return operations.baseUrl;
     },

@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import net from 'node:net';
 import {SECOND_MS} from '@potli/common';
 import type {App} from '../../server/src/http/types';
 import {scheduleJobs} from '../../server/src/jobs/scheduleJobs';
@@ -9,7 +11,14 @@ import {
   TEST_CARDS,
   TEST_LOGINS,
 } from '../testCredentials';
-import {createDevServer, type DevServer} from './createDevServer';
+import {createDevServer, DEFAULT_HOST, type DevServer} from './createDevServer';
+
+/** Rejects with EADDRINUSE if another process listens on `port`. */
+async function requireFreePort(port: number, host: string): Promise<void> {
+  const listener = net.createServer().listen(port, host);
+  await once(listener, 'listening');
+  await once(listener.close(), 'close');
+}
 
 async function startOperator({operator, context}: DevServer): Promise<void> {
   const logError = (error: unknown): void =>
@@ -38,6 +47,11 @@ function printTestCredentials(url: string): void {
 export async function runDevServer(
   registerExtraRoutes?: (app: App) => Promise<void>,
 ): Promise<void> {
+  const port = Number(process.env.PORT ?? 3000);
+  const host = process.env.HOST ?? DEFAULT_HOST;
+  // Checked first, because the seed takes several seconds.
+  await requireFreePort(port, host);
+
   const databaseUrl = getDevDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   await seedEmptyDatabase(databaseUrl);
@@ -47,10 +61,7 @@ export async function runDevServer(
     logLevel: process.env.LOG_LEVEL ?? 'error',
   });
   await registerExtraRoutes?.(server.app);
-  const url = await server.startListening(
-    Number(process.env.PORT ?? 3000),
-    process.env.HOST,
-  );
+  const url = await server.startListening(port, host);
   await startOperator(server);
   scheduleJobs(server.context);
   console.log(`Potli is running at ${url}`);
