@@ -5,6 +5,8 @@ import {
   getIndiaInstant,
   getWeekStart,
 } from '@potli/common';
+import {sql} from 'kysely';
+import type {Database} from '../../server/src/database/createDatabase';
 import {FakeClock} from '../fakes/FakeClock';
 import {createDevServer, type DevServer} from '../server/createDevServer';
 import {createDemoFamily} from './demoFamily';
@@ -16,8 +18,11 @@ import {
 } from './familyHistory';
 import {planPriceHistory} from './priceHistory';
 
-/** Plays a year of prices and the demo family's history through the API, up to `end`. */
-async function playHistory(server: DevServer, end: Date): Promise<void> {
+/** An empty table that exists from the start of a seed until it completes. */
+const SEED_MARKER_TABLE = 'dev_incomplete_seed';
+
+/** Creates a year of prices and the demo family's history through the API, up to `end`. */
+async function createHistory(server: DevServer, end: Date): Promise<void> {
   const {clock, operator} = server;
   const baseUrl = await server.startListening();
   const today = getIndiaDate(end);
@@ -41,20 +46,48 @@ async function playHistory(server: DevServer, end: Date): Promise<void> {
   await createOpenItems(family, today);
 }
 
-/** Creates the demo data unless the database has a family. */
+async function hasFamily(database: Database): Promise<boolean> {
+  const family = await database
+    .selectFrom('families')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  return family !== undefined;
+}
+
+async function hasIncompleteSeed(database: Database): Promise<boolean> {
+  const {rows} =
+    await sql`select from pg_tables where tablename = ${SEED_MARKER_TABLE}`.execute(
+      database,
+    );
+  return rows.length > 0;
+}
+
+/**
+ * Creates the demo data unless the database has a family. An interrupted seed is
+ * reported and not deleted, because the database may also hold other data.
+ */
 export async function seedEmptyDatabase(
   databaseUrl: string,
   end: Date = new Date(),
 ): Promise<void> {
   const server = await createDevServer(databaseUrl, new FakeClock('stopped'));
-  const family = await server.context.database
-    .selectFrom('families')
-    .select('id')
-    .limit(1)
-    .executeTakeFirst();
-  if (!family) {
-    console.log('Creating the demo family…');
-    await playHistory(server, end);
+  const {database} = server.context;
+  try {
+    if (!(await hasFamily(database))) {
+      console.log('Creating the demo family…');
+      await database.schema
+        .createTable(SEED_MARKER_TABLE)
+        .ifNotExists()
+        .execute();
+      await createHistory(server, end);
+      await database.schema.dropTable(SEED_MARKER_TABLE).execute();
+    } else if (await hasIncompleteSeed(database)) {
+      console.warn(
+        'The demo family is incomplete because its seed was interrupted: `npm run dev:reset` drops the dev database, and the next start seeds it again.',
+      );
+    }
+  } finally {
+    await server.stopServer();
   }
-  await server.stopServer();
 }

@@ -1,15 +1,20 @@
 import {loadMember, signIn} from '../client/testFamilies';
-import {seedEmptyDatabase} from '../demo/seedEmptyDatabase';
+import {FakeOperator} from '../fakes/FakeOperator';
 import {TEST_LOGINS} from '../testCredentials';
+import {getReconciliation} from '../testing/features/accounts';
 import {setUpTestServer} from '../testing/testServer';
+import {seedEmptyDatabase} from './seedEmptyDatabase';
 
 const SEEDING_TIMEOUT_MS = 180_000;
 
 const server = setUpTestServer();
 
-beforeAll(() => {
+beforeEach(() => {
   jest.spyOn(console, 'log').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['the first instant of a week', '2027-03-01T00:00:00+05:30'],
@@ -30,9 +35,7 @@ test.each([
       ],
       skippedAllowanceRuns: [],
     });
-    expect(
-      (await server.operations.get('/operations/reconciliation')).body,
-    ).toMatchObject({isConsistent: true});
+    expect(await getReconciliation(server)).toMatchObject({isConsistent: true});
   },
   SEEDING_TIMEOUT_MS,
 );
@@ -46,3 +49,34 @@ test('does not seed a database that has a family', async () => {
     items: [{name: 'Kabir'}, {name: 'Priya'}],
   });
 });
+
+test(
+  'warns of an interrupted seed on the next start',
+  async () => {
+    const {databaseUrl} = server.context.config;
+    jest
+      .spyOn(FakeOperator.prototype, 'publishQuiz')
+      .mockRejectedValue(new Error('interrupted'));
+    await expect(seedEmptyDatabase(databaseUrl)).rejects.toThrow('interrupted');
+
+    await seedEmptyDatabase(databaseUrl);
+
+    expect(console.warn).toHaveBeenCalledWith(
+      expect.stringContaining('npm run dev:reset'),
+    );
+  },
+  SEEDING_TIMEOUT_MS,
+);
+
+test(
+  'does not warn after a complete seed',
+  async () => {
+    const {databaseUrl} = server.context.config;
+    await seedEmptyDatabase(databaseUrl);
+
+    await seedEmptyDatabase(databaseUrl);
+
+    expect(console.warn).not.toHaveBeenCalled();
+  },
+  SEEDING_TIMEOUT_MS,
+);
