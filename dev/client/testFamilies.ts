@@ -8,6 +8,7 @@ import {
   type Tokens,
 } from '@potli/common';
 import type {RecordedSms} from '../fakes/FakeSmsGateway';
+import {TEST_CARDS} from '../testCredentials';
 import {ApiClient, requireSuccess} from './ApiClient';
 
 export interface MemberOptions {
@@ -56,6 +57,15 @@ export function generatePhone(): string {
   return `+918${randomInt(100_000_000, 1_000_000_000)}`;
 }
 
+/** Returns the code of the first of `messages` that has one. */
+export function extractOtp(messages: RecordedSms[]): string {
+  const code = messages.find(message => message.code)?.code;
+  if (!code) {
+    throw new Error(`none of ${messages.length} messages has a code`);
+  }
+  return code;
+}
+
 export async function getLatestOtp(
   baseUrl: string,
   phone: string,
@@ -65,30 +75,28 @@ export async function getLatestOtp(
       `/dev/sms-messages?phone=${encodeURIComponent(phone)}`,
     ),
   );
-  const code = items.find(message => message.code)?.code;
-  if (!code) {
-    throw new Error(`no code was sent to phone ${phone}`);
-  }
-  return code;
+  return extractOtp(items);
 }
 
+/** `readOtp` returns the code that was sent. By default it uses a /dev route. */
 export async function signIn(
   baseUrl: string,
   phone: string = generatePhone(),
+  readOtp = (): Promise<string> => getLatestOtp(baseUrl, phone),
 ): Promise<ApiClient> {
   const client = new ApiClient(baseUrl);
   await requireSuccess(client.post('/auth/otp/request', {phone}));
-  const code = await getLatestOtp(baseUrl, phone);
   client.tokens = await requireSuccess(
-    client.post<Tokens>('/auth/otp/verify', {phone, code}),
+    client.post<Tokens>('/auth/otp/verify', {phone, code: await readOtp()}),
   );
   return client;
 }
 
 /** Returns a date of birth that is `age` years and four months before the server's date. */
 async function getDobForAge(client: ApiClient, age: number): Promise<string> {
-  const {now} = await requireSuccess(client.get<{now: string}>('/dev/clock'));
-  return addMonths(getIndiaDate(new Date(now)), -12 * age - 4);
+  const {headers} = await client.get('/health');
+  const serverTime = new Date(String(headers.get('x-server-time')));
+  return addMonths(getIndiaDate(serverTime), -12 * age - 4);
 }
 
 export async function loadMember(client: ApiClient): Promise<TestMember> {
@@ -99,20 +107,22 @@ export async function loadMember(client: ApiClient): Promise<TestMember> {
   return new TestMember(client, user.id, phone);
 }
 
-export async function createParent(
-  baseUrl: string,
-  {name = 'Priya', age = 40, phone}: MemberOptions = {},
+/** Creates a family whose parent is the signed-in `client`. */
+export async function registerParent(
+  client: ApiClient,
+  {name = 'Priya', age = 40}: MemberOptions = {},
 ): Promise<TestMember> {
-  const client = await signIn(baseUrl, phone);
   await requireSuccess(
     client.post('/families', {name, dob: await getDobForAge(client, age)}),
   );
   return loadMember(client);
 }
 
-export async function addChild(
+/** Invites a child, and redeems the invite as the signed-in `client`. */
+export async function registerChild(
   parent: TestMember,
-  {name = 'Kabir', age = 14, phone}: MemberOptions = {},
+  client: ApiClient,
+  {name = 'Kabir', age = 14}: MemberOptions = {},
 ): Promise<TestMember> {
   const {code} = await requireSuccess(
     parent.post<Invite>('/invites', {
@@ -121,9 +131,35 @@ export async function addChild(
       hasConsent: true,
     }),
   );
-  const client = await signIn(parent.baseUrl, phone);
   await requireSuccess(client.post('/invites/redeem', {code}));
   return loadMember(client);
+}
+
+export async function createParent(
+  baseUrl: string,
+  options: MemberOptions = {},
+): Promise<TestMember> {
+  return registerParent(await signIn(baseUrl, options.phone), options);
+}
+
+export async function addChild(
+  parent: TestMember,
+  options: MemberOptions = {},
+): Promise<TestMember> {
+  return registerChild(
+    parent,
+    await signIn(parent.baseUrl, options.phone),
+    options,
+  );
+}
+
+export async function topUpWallet(
+  parent: TestMember,
+  amountPaise: number,
+): Promise<void> {
+  await requireSuccess(
+    parent.post('/topups', {amountPaise, card: TEST_CARDS.succeeds}),
+  );
 }
 
 /** Creates the parent Priya and the child Kabir. */

@@ -7,18 +7,17 @@ import {
 } from '@potli/common';
 import {runDueJobs} from '../../server/src/jobs/runDueJobs';
 import {requireSuccess} from '../client/ApiClient';
-import type {TestMember} from '../client/testFamilies';
+import {topUpWallet, type TestMember} from '../client/testFamilies';
 import type {DevServer} from '../server/createDevServer';
+import type {DemoFamily} from './demoFamily';
+import type {DemoStep} from './demoSteps';
 import {
-  addMoney,
   approveTasks,
   buyMetal,
   getJarPath,
+  submitQuizAttempt,
   submitTasks,
-  takeQuiz,
-  type DemoFamily,
-} from './demoFamily';
-import type {DemoStep} from './demoSteps';
+} from './memberActions';
 import {publishPastPrices} from './priceHistory';
 
 interface Routine {
@@ -93,7 +92,7 @@ function listRoutines(
       weekdays: [7],
       time: '10:15',
       weekInterval: 2,
-      runAction: () => addMoney(parent, 2_500_00),
+      runAction: () => topUpWallet(parent, 2_500_00),
     },
     {
       weekdays: [1, 3],
@@ -159,12 +158,12 @@ function listRoutines(
     {
       weekdays: [7],
       time: '21:00',
-      runAction: variation => takeQuiz(teen, 5 - (variation % 2)),
+      runAction: variation => submitQuizAttempt(teen, 5 - (variation % 2)),
     },
     {
       weekdays: [7],
       time: '21:05',
-      runAction: variation => takeQuiz(tween, 5 - (variation % 3)),
+      runAction: variation => submitQuizAttempt(tween, 5 - (variation % 3)),
     },
   ];
 }

@@ -1,6 +1,7 @@
 import {DAY_MS, type MetalPrice} from '@potli/common';
 import {ApiClient, requireSuccess} from '../client/ApiClient';
 import {FakeClock} from '../fakes/FakeClock';
+import {saveAllowance} from '../testing/features/allowances';
 import {setUpTestServer} from '../testing/testServer';
 import {createDevServer} from './createDevServer';
 
@@ -66,12 +67,7 @@ describe('PUT /dev/clock', () => {
     const {parent, child} = await server.createFamily({
       walletBalancePaise: 500_00,
     });
-    await parent.put('/allowance', {
-      childUserId: child.id,
-      amountPaise: 100_00,
-      weekday: 2,
-      enabled: true,
-    });
+    await saveAllowance({parent, child});
 
     await client.put('/dev/clock', {now: '2027-03-02T06:00:00+05:30'});
 

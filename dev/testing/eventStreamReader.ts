@@ -12,12 +12,13 @@ export interface EventStreamReader {
   readEvent(): Promise<string | null>;
 }
 
+/** Opens /events on a keep-alive connection that only the server closes, as a proxy does. */
 export async function openEventStream({
   baseUrl,
   tokens,
 }: ApiClient): Promise<EventStreamReader> {
   const request = http.get(`${baseUrl}/events`, {
-    agent: false,
+    agent: new http.Agent({keepAlive: true}),
     headers: {
       accept: 'text/event-stream',
       authorization: `Bearer ${tokens.accessToken}`,
@@ -30,7 +31,11 @@ export async function openEventStream({
     response.resume();
     throw new Error(`expected status 200, received ${response.statusCode}`);
   }
-  const lines = createInterface({input: response})[Symbol.asyncIterator]();
+  const lineReader = createInterface({input: response});
+  // A killed server resets the connection, which also ends the stream.
+  request.on('error', () => lineReader.close());
+  lineReader.on('error', () => lineReader.close());
+  const lines = lineReader[Symbol.asyncIterator]();
   return {
     async readEvent() {
       let line = await lines.next();

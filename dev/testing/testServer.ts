@@ -55,3 +55,12 @@ export function setUpTestServer(config?: Partial<ServerConfig>): TestServer {
 
   return testServer;
 }
+
+/** Advances the clock by `durationMs` and runs the jobs that are due. */
+export function runJobsAfter(
+  server: TestServer,
+  durationMs: number,
+): Promise<void> {
+  server.clock.advanceTime(durationMs);
+  return server.runJobs();
+}

@@ -6,7 +6,7 @@ import {
   TEST_CARDS,
 } from '../../dev/testCredentials';
 import {STUB_CREDENTIALS} from '../../dev/testing/production/GatewayStubs';
-import {signInBySms} from '../../dev/testing/production/signUp';
+import type {ServerProcess} from '../../dev/testing/production/serverProcess';
 import {getReconciliation, setUpDeployment} from './support/deployment';
 import {waitUntil} from './support/waitUntil';
 
@@ -55,7 +55,7 @@ async function causeGatewayErrors({parent, child}: TestFamily) {
 }
 
 /** PostgreSQL puts the phone in the `detail` of the first error and the `message` of the second. */
-async function causeDatabaseErrors({child}: TestFamily) {
+async function causeDatabaseErrors(server: ServerProcess, {child}: TestFamily) {
   const alterations = [
     'add constraint rejection check (false) not valid',
     'drop constraint rejection, add check (phone::uuid is null)',
@@ -64,9 +64,9 @@ async function causeDatabaseErrors({child}: TestFamily) {
     await deployment.databaseClient.query(
       `delete from sessions; alter table sessions ${alteration}`,
     );
-    await expect(
-      signInBySms(child.baseUrl, deployment.gateways.smsGateway, child.phone),
-    ).rejects.toThrow('received 500');
+    await expect(deployment.signIn(server, child.phone)).rejects.toThrow(
+      'received 500',
+    );
   }
 }
 
@@ -91,7 +91,7 @@ test('the logs of a journey with errors hold no phone number, code, token or car
   await getReconciliation(server);
   await sendRefusedRequests(family);
   await causeGatewayErrors(family);
-  await causeDatabaseErrors(family);
+  await causeDatabaseErrors(server, family);
   await server.stopProcess();
 
   const output = deployment.outputLines.join('\n');

@@ -6,9 +6,9 @@ import {
   TEST_CARDS,
   TEST_LOGINS,
 } from '../../dev/testCredentials';
+import {openEventStream} from '../../dev/testing/eventStreamReader';
 import {startServerProcess} from '../../dev/testing/production/serverProcess';
 import {createClientFor, setUpDeployment} from './support/deployment';
-import {openEventStream} from './support/eventStream';
 import {waitUntil} from './support/waitUntil';
 
 const deployment = setUpDeployment();
@@ -50,11 +50,8 @@ test('relays an event to a child connected to a second process', async () => {
 
   await parent.post('/transfers', {childUserId: child.id, amountPaise: 200_00});
 
-  await waitUntil(() => stream.eventNames.length >= 2);
-  expect(stream.eventNames.slice(0, 2)).toEqual([
-    'connected',
-    'family_updated',
-  ]);
+  expect(await stream.readEvent()).toBe('connected');
+  expect(await stream.readEvent()).toBe('family_updated');
 });
 
 test('names every missing setting at once', async () => {

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {getReconciliation} from '../../dev/testing/features/accounts';
 import {setUpTestServer} from '../../dev/testing/testServer';
 
 const server = setUpTestServer();
@@ -6,9 +7,9 @@ const server = setUpTestServer();
 test('reports an intact ledger as consistent', async () => {
   await server.createFamily({walletBalancePaise: 500_00});
 
-  const {body} = await server.operations.get('/operations/reconciliation');
+  const report = await getReconciliation(server);
 
-  expect(body).toMatchObject({
+  expect(report).toMatchObject({
     isConsistent: true,
     customerBalancePaise: 500_00,
     systemAccounts: [{name: 'topup_funding', balancePaise: -500_00}],
@@ -20,6 +21,11 @@ test.each([
     fault: 'a balance that is one paisa off',
     countName: 'mismatchedAccountCount',
     statement: `update accounts set balance_paise = balance_paise + 1 where type = 'parent_wallet'`,
+  },
+  {
+    fault: 'a balance without entries',
+    countName: 'mismatchedAccountCount',
+    statement: `update accounts set balance_paise = 1 where type = 'child_account'`,
   },
   {
     fault: 'an unbalanced transaction',
@@ -53,7 +59,7 @@ test.each([
   await server.createFamily({walletBalancePaise: 500_00});
   await sql.raw(statement).execute(server.context.database);
 
-  const {body} = await server.operations.get('/operations/reconciliation');
+  const report = await getReconciliation(server);
 
-  expect(body).toMatchObject({isConsistent: false, [countName]: 1});
+  expect(report).toMatchObject({isConsistent: false, [countName]: 1});
 });

@@ -2,8 +2,8 @@ import {once} from 'node:events';
 import http from 'node:http';
 import net from 'node:net';
 import {TEST_CARDS} from '../../dev/testCredentials';
+import {openEventStream} from '../../dev/testing/eventStreamReader';
 import {setUpDeployment} from './support/deployment';
-import {openEventStream} from './support/eventStream';
 import {waitUntil} from './support/waitUntil';
 
 // Longer than a test may run, so that an exit is never due to the timeout.
@@ -41,7 +41,7 @@ test('exits on SIGTERM while an event stream is open', async () => {
   const server = await deployment.startServer(LONG_SHUTDOWN_TIMEOUT);
   const {child} = await deployment.createFamily(server);
   const stream = await openEventStream(child);
-  await waitUntil(() => stream.eventNames.includes('connected'));
+  expect(await stream.readEvent()).toBe('connected');
 
   const exitCode = await server.stopProcess('SIGTERM');
 

@@ -29,6 +29,19 @@ export async function saveLimits(
   );
 }
 
+export async function getOpenCardId(
+  server: TestServer,
+  child: TestMember,
+): Promise<string> {
+  const card = await server.context.database
+    .selectFrom('cards')
+    .select('id')
+    .where('childUserId', '=', child.id)
+    .where('closedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return card.id;
+}
+
 /** Sends the events that a card issuer would. */
 export class CardEventClient {
   constructor(private readonly server: TestServer) {}
@@ -49,16 +62,10 @@ export class CardEventClient {
     child: TestMember,
     amountPaise: number,
   ): Promise<CardAuthorization> {
-    const card = await this.server.context.database
-      .selectFrom('cards')
-      .select('id')
-      .where('childUserId', '=', child.id)
-      .where('closedAt', 'is', null)
-      .executeTakeFirstOrThrow();
     return {
       eventId: randomUUID(),
       authorizationId: randomUUID(),
-      cardId: card.id,
+      cardId: await getOpenCardId(this.server, child),
       amountPaise,
       channel: 'in_store',
       merchantName: 'Sagar Cafe',

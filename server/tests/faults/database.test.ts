@@ -1,5 +1,8 @@
+import {
+  openEventStream,
+  type EventStreamReader,
+} from '../../../dev/testing/eventStreamReader';
 import {setUpDeployment} from '../support/deployment';
-import {openEventStream} from '../support/eventStream';
 import {waitUntil} from '../support/waitUntil';
 import {terminateServerConnections} from './connections';
 import {makePendingTopupsDue} from './dueWork';
@@ -10,6 +13,10 @@ import {WriteLoad} from './WriteLoad';
 const TERMINATION_COUNT = 6;
 
 const deployment = setUpDeployment();
+
+function waitForStreamEnd(stream: EventStreamReader) {
+  return waitUntil(async () => (await stream.readEvent()) === null);
+}
 
 test('keeps each acknowledged write exactly once when connections are terminated under load', async () => {
   const server = await deployment.startServer();
@@ -38,8 +45,7 @@ test('ends event streams when the LISTEN connection is terminated', async () => 
 
   await terminateServerConnections(deployment);
 
-  await waitUntil(() => stream.isClosed);
-  expect(stream).toMatchObject({status: 200, isClosed: true});
+  await expect(waitForStreamEnd(stream)).resolves.toBe(true);
 });
 
 test('relays events again after the LISTEN connection is terminated', async () => {
@@ -47,17 +53,13 @@ test('relays events again after the LISTEN connection is terminated', async () =
   const {parent, child} = await deployment.createFamily(server, 500_00);
   const previousStream = await openEventStream(child);
   await terminateServerConnections(deployment);
-  await waitUntil(() => previousStream.isClosed);
-  const stream = await waitUntil(async () => {
-    const candidate = await openEventStream(child);
-    return candidate.status === 200 && candidate;
-  });
+  await waitForStreamEnd(previousStream);
+  const stream = await waitUntil(() =>
+    openEventStream(child).catch(() => null),
+  );
 
   await parent.post('/transfers', {childUserId: child.id, amountPaise: 200_00});
 
-  await waitUntil(() => stream.eventNames.length >= 2);
-  expect(stream.eventNames.slice(0, 2)).toEqual([
-    'connected',
-    'family_updated',
-  ]);
+  expect(await stream.readEvent()).toBe('connected');
+  expect(await stream.readEvent()).toBe('family_updated');
 });

@@ -2,13 +2,14 @@ import {MINUTE_MS} from '@potli/common';
 import {ApiClient} from '../../../dev/client/ApiClient';
 import {generatePhone} from '../../../dev/client/testFamilies';
 import {TEST_CARDS} from '../../../dev/testCredentials';
+import {saveAllowance} from '../../../dev/testing/features/allowances';
 import {GatewayStubs} from '../../../dev/testing/production/GatewayStubs';
 import {
   FAULT_MODES,
   type StubMode,
 } from '../../../dev/testing/production/HttpStub';
 import {buildServerEnvironment} from '../../../dev/testing/production/serverProcess';
-import {setUpTestServer} from '../../../dev/testing/testServer';
+import {runJobsAfter, setUpTestServer} from '../../../dev/testing/testServer';
 import {parseEnvironment} from '../../src/environment';
 import {createGateways} from '../../src/gateways/createGateways';
 
@@ -40,11 +41,6 @@ function setGatewayMode(mode: StubMode) {
   gateways.setMode(mode);
 }
 
-async function runJobsAfterMinutes(minuteCount: number) {
-  server.clock.advanceTime(minuteCount * MINUTE_MS);
-  await server.runJobs();
-}
-
 describe.each(FAULT_MODES)('with %s gateways', mode => {
   test('a code request answers 503', async () => {
     setGatewayMode(mode);
@@ -60,11 +56,11 @@ describe.each(FAULT_MODES)('with %s gateways', mode => {
     const {parent, child} = await server.createFamily();
     await child.post('/money-requests', {amountPaise: 50_00, reason: 'Bus'});
     setGatewayMode(mode);
-    await runJobsAfterMinutes(3);
+    await runJobsAfter(server, 3 * MINUTE_MS);
     const unconfirmedCount = gateways.smsGateway.messages.length;
 
     setGatewayMode('healthy');
-    await runJobsAfterMinutes(1);
+    await runJobsAfter(server, MINUTE_MS);
 
     expect(gateways.smsGateway.messages.length).toBe(
       unconfirmedCount + (mode === 'slow' ? 0 : 1),
@@ -79,10 +75,10 @@ describe.each(FAULT_MODES)('with %s gateways', mode => {
       amountPaise: 500_00,
       card: TEST_CARDS.succeeds,
     });
-    await runJobsAfterMinutes(1);
+    await runJobsAfter(server, MINUTE_MS);
 
     setGatewayMode('healthy');
-    await runJobsAfterMinutes(1);
+    await runJobsAfter(server, MINUTE_MS);
 
     expect(response).toMatchObject({status: 202, body: {status: 'pending'}});
     expect(await parent.getMe()).toMatchObject({
@@ -97,7 +93,7 @@ describe.each(FAULT_MODES)('with %s gateways', mode => {
     await server.runJobs();
 
     setGatewayMode('healthy');
-    await runJobsAfterMinutes(1);
+    await runJobsAfter(server, MINUTE_MS);
 
     expect((await child.getMe()).childOverview.cardLastFour).toMatch(/^\d{4}$/);
   });
@@ -116,12 +112,7 @@ describe.each(FAULT_MODES)('with %s gateways', mode => {
     const {parent, child} = await server.createFamily({
       walletBalancePaise: 500_00,
     });
-    await parent.put('/allowance', {
-      childUserId: child.id,
-      amountPaise: 100_00,
-      weekday: 2,
-      enabled: true,
-    });
+    await saveAllowance({parent, child});
     setGatewayMode(mode);
     await parent.post('/topups', {
       amountPaise: 500_00,

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import {requireSuccess} from '../../../dev/client/ApiClient';
 import {
+  CORRECT_ANSWERS,
+  WRONG_ANSWERS,
+} from '../../../dev/testing/features/quizzes';
+import {
   getBalanceRefusal,
   getRequestCountRefusal,
   moveMoney,
@@ -73,7 +77,6 @@ async function submitTask(family: FamilyModel) {
   }
 }
 
-/** In the quiz of `quizId`, option 0 is always correct. */
 async function attemptQuiz(
   family: FamilyModel,
   {childIndex, answers, rewardPerAnswerPaise},
@@ -95,7 +98,8 @@ async function attemptQuiz(
   }
   child.attemptedQuizId = quizId;
   const amountPaise =
-    answers.filter(answer => answer === 0).length * rewardPerAnswerPaise;
+    answers.filter((answer, index) => answer === CORRECT_ANSWERS[index])
+      .length * rewardPerAnswerPaise;
   if (amountPaise <= parent.balancePaise) {
     moveMoney(parent, child, amountPaise);
   } else {
@@ -160,7 +164,11 @@ export const APPROVAL_OPERATIONS = [
   defineOperation(2, submitTask, {}),
   defineOperation(2, attemptQuiz, {
     childIndex: childIndexArbitrary,
-    answers: fc.array(fc.nat(1), {minLength: 5, maxLength: 5}),
+    answers: fc.tuple(
+      ...CORRECT_ANSWERS.map((answer, index) =>
+        fc.constantFrom(answer, WRONG_ANSWERS[index]),
+      ),
+    ),
     rewardPerAnswerPaise: rewardArbitrary,
   }),
   defineOperation(4, approveItem, {index: indexArbitrary}),

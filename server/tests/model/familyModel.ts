@@ -4,6 +4,7 @@ import {
   createParent,
   type TestMember,
 } from '../../../dev/client/testFamilies';
+import {getOpenCardId} from '../../../dev/testing/features/cards';
 import type {TestServer} from '../../../dev/testing/testServer';
 
 // The expected state of one family. The model takes only calendar helpers from
@@ -48,18 +49,13 @@ async function createChildModel(
 ): Promise<ChildModel> {
   const client = await addChild(parent, {age});
   const {account, savingsJars} = (await client.getMe()).childOverview;
-  const card = await server.context.database
-    .selectFrom('cards')
-    .select('id')
-    .where('childUserId', '=', client.id)
-    .executeTakeFirstOrThrow();
   return {
     client,
     accountId: account.id,
     balancePaise: 0,
     milligrams: {gold: 0, silver: 0},
     needsTradeApproval: age < 13,
-    cardId: card.id,
+    cardId: await getOpenCardId(server, client),
     isFrozen: false,
     limits: {
       dailyCapPaise: 500_00,

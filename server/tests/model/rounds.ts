@@ -4,12 +4,13 @@ import {
   getWeekStart,
   HOUR_MS,
   MINUTE_MS,
+  type Metal,
 } from '@potli/common';
 import fc from 'fast-check';
-import {requireSuccess} from '../../../dev/client/ApiClient';
+import {MetalTradeClient} from '../../../dev/testing/features/metals';
+import {publishQuiz} from '../../../dev/testing/features/quizzes';
 import type {TestServer} from '../../../dev/testing/testServer';
 import {resolvePendingTopups} from '../../src/modules/topups/service';
-import {buildQuiz} from '../support/quiz';
 import {ALLOWANCE_OPERATIONS, applyAllowanceJob} from './allowanceOperations';
 import {applyDailyTaskJob, APPROVAL_OPERATIONS} from './approvalOperations';
 import {getExpectedBalances, readStoredBalances} from './balances';
@@ -55,23 +56,17 @@ export const roundArbitrary = fc.record({
   jobRunCount: fc.constantFrom(0, 1, 1, 2),
 });
 
-async function publishQuotesAndQuiz({operations, clock}: TestServer, round) {
-  const publishPrice = (metal: string, buyPerGramPaise: number) =>
-    requireSuccess(
-      operations.post('/operations/metal-prices', {
-        metal,
-        buyPerGramPaise,
-        sellPerGramPaise: buyPerGramPaise - 2_37,
-      }),
-    );
-  const quiz = await requireSuccess(
-    operations.post(
-      '/operations/quizzes',
-      buildQuiz(getWeekStart(getIndiaDate(clock.getTime()))),
-    ),
-  );
+async function publishQuotesAndQuiz(server: TestServer, round) {
+  const metals = new MetalTradeClient(server);
+  const publishPrice = (metal: Metal, buyPerGramPaise: number) =>
+    metals.publishPrice({
+      metal,
+      buyPerGramPaise,
+      sellPerGramPaise: buyPerGramPaise - 2_37,
+    });
+  const weekStart = getWeekStart(getIndiaDate(server.clock.getTime()));
   return {
-    quizId: quiz.id,
+    quizId: await publishQuiz(server, {weekStart}),
     quotes: {
       gold: await publishPrice('gold', round.goldPerGramPaise),
       silver: await publishPrice('silver', round.silverPerGramPaise),

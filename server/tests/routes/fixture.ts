@@ -5,6 +5,7 @@ import {
   createParent,
   type TestMember,
 } from '../../../dev/client/testFamilies';
+import {getOpenCardId} from '../../../dev/testing/features/cards';
 import type {TestServer} from '../../../dev/testing/testServer';
 
 /** Seven digits, so that no other number in a response equals a wallet balance. */
@@ -136,11 +137,7 @@ export async function createFixture(server: TestServer) {
     hasConsent: true,
   });
   const {id: quizId} = await requireSuccess(child.get('/quiz/current'));
-  const {id: cardId} = await server.context.database
-    .selectFrom('cards')
-    .select('id')
-    .where('childUserId', '=', child.id)
-    .executeTakeFirstOrThrow();
+  const cardId = await getOpenCardId(server, child);
   await server.runJobs();
   return {parent, child, ids, identifiers, inviteId, quoteId, quizId, cardId};
 }

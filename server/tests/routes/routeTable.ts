@@ -1,6 +1,6 @@
 import {DEFAULT_LIMITS} from '@potli/common';
 import {TEST_CARDS} from '../../../dev/testCredentials';
-import {buildQuiz} from '../support/quiz';
+import {buildQuiz} from '../../../dev/testing/features/quizzes';
 import type {Fixture} from './fixture';
 import type {RouteRequest} from './routeRequest';
 
@@ -74,7 +74,10 @@ export function listGeneralRequests({ids, quizId, cardId}: Fixture) {
       ['GET /operations/feedback'],
       ['GET /operations/metal-trades'],
       ['GET /operations/reconciliation'],
-      ['POST /operations/quizzes', {body: buildQuiz('2027-03-08')}],
+      [
+        'POST /operations/quizzes',
+        {body: buildQuiz({weekStart: '2027-03-08'})},
+      ],
       [
         'POST /operations/metal-prices',
         {

@@ -1,13 +1,16 @@
-import {MINUTE_MS, type MoneyRequest, type Task} from '@potli/common';
+import {MINUTE_MS, type MoneyRequest} from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
 import {addChild} from '../../../../dev/client/testFamilies';
-import {buyMetal} from '../../../../dev/demo/demoFamily';
 import {sendConcurrentRequests} from '../../../../dev/testing/concurrentRequests';
+import {MetalTradeClient} from '../../../../dev/testing/features/metals';
+import {createTask} from '../../../../dev/testing/features/tasks';
 import {setUpTestServer} from '../../../../dev/testing/testServer';
 
 const NEW_REQUEST = {amountPaise: 120_00, reason: 'Bus pass'};
+const PURCHASE = {side: 'buy', amountPaise: 100_00} as const;
 
 const server = setUpTestServer();
+const metals = new MetalTradeClient(server);
 
 test("lists and counts every child's items, the newest first", async () => {
   const {parent, child} = await server.createFamily({
@@ -15,20 +18,15 @@ test("lists and counts every child's items, the newest first", async () => {
     childBalancePaise: 200_00,
   });
   const sibling = await addChild(parent, {name: 'Tara'});
-  const task = await requireSuccess(
-    parent.post<Task>('/tasks', {
-      childUserId: child.id,
-      title: 'Dishes',
-      rewardPaise: 10_00,
-      repeat: 'daily',
-    }),
+  const task = await createTask(
+    {parent, child},
+    {title: 'Dishes', rewardPaise: 10_00},
   );
   await sibling.post('/money-requests', NEW_REQUEST);
   server.clock.advanceTime(MINUTE_MS);
   await child.post(`/tasks/${task.id}/submit`);
   server.clock.advanceTime(MINUTE_MS);
-  await server.operator.publishPrices();
-  await buyMetal(child, 'gold', 100_00);
+  await requireSuccess(metals.placeOrder(child, PURCHASE));
 
   const response = await parent.get('/approvals');
 
@@ -77,8 +75,7 @@ test('counts metal and money requests toward one limit of five', async () => {
     childAge: 11,
     childBalancePaise: 200_00,
   });
-  await server.operator.publishPrices();
-  await buyMetal(child, 'gold', 100_00);
+  await requireSuccess(metals.placeOrder(child, PURCHASE));
   await sendConcurrentRequests(4, () =>
     child.post('/money-requests', NEW_REQUEST),
   );

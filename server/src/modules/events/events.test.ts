@@ -10,6 +10,7 @@ import {
   flushEventBus,
   openEventStream,
 } from '../../../../dev/testing/eventStreamReader';
+import {saveAllowance} from '../../../../dev/testing/features/allowances';
 import {setUpTestServer} from '../../../../dev/testing/testServer';
 
 // Writes go to `server`. Streams connect to `streamServer`, on the same database.
@@ -67,12 +68,7 @@ describe('family_updated', () => {
     const {parent, child} = await server.createFamily({
       walletBalancePaise: 500_00,
     });
-    await parent.put('/allowance', {
-      childUserId: child.id,
-      amountPaise: 100_00,
-      weekday: 2,
-      enabled: true,
-    });
+    await saveAllowance({parent, child});
     await server.runJobs();
     const stream = await connectStream(parent);
 

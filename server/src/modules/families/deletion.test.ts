@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DAY_MS, type MoneyRequest, type Task} from '@potli/common';
+import {DAY_MS, type MoneyRequest} from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
 import {
   addChild,
@@ -7,8 +7,24 @@ import {
   signIn,
   type TestMember,
 } from '../../../../dev/client/testFamilies';
-import {getJarPath} from '../../../../dev/demo/demoFamily';
 import {listTablesContaining} from '../../../../dev/testing/databaseSearch';
+import {getReconciliation} from '../../../../dev/testing/features/accounts';
+import {
+  saveAllowance,
+  WEEKDAYS,
+} from '../../../../dev/testing/features/allowances';
+import {
+  createJar,
+  depositIntoJar,
+  withdrawFromJar,
+} from '../../../../dev/testing/features/savings';
+import {
+  approveTask,
+  createSubmittedTask,
+  createTask,
+  rejectTask,
+  submitTask,
+} from '../../../../dev/testing/features/tasks';
 import {setUpTestServer} from '../../../../dev/testing/testServer';
 
 const server = setUpTestServer();
@@ -30,24 +46,17 @@ async function createHistory(
   );
   await requireSuccess(parent.post(`/money-requests/${request.id}/approve`));
 
-  const task = await requireSuccess(
-    parent.post<Task>('/tasks', {
-      childUserId,
-      title: text,
-      rewardPaise: amountPaise,
-      repeat: 'daily',
-    }),
-  );
-  await requireSuccess(child.post(`/tasks/${task.id}/submit`));
-  await requireSuccess(parent.post(`/tasks/${task.id}/reject`, {reason: text}));
-  await requireSuccess(child.post(`/tasks/${task.id}/submit`));
-  await requireSuccess(parent.post(`/tasks/${task.id}/approve`));
-
-  const jarPath = await getJarPath(child, 0);
-  await requireSuccess(child.put(jarPath, {goalName: text}));
-  await requireSuccess(child.post(`${jarPath}/deposits`, {amountPaise}));
-  await requireSuccess(parent.post(`${jarPath}/withdrawals`, {amountPaise}));
-
+  const family = {parent, child};
+  const task = await createSubmittedTask(family, {
+    title: text,
+    rewardPaise: amountPaise,
+  });
+  await rejectTask(family, task, text);
+  await submitTask(family, task);
+  await approveTask(family, task);
+  const jar = await createJar(child, {goalName: text});
+  await depositIntoJar(child, jar, amountPaise);
+  await withdrawFromJar(parent, jar, amountPaise);
   await requireSuccess(
     child.post('/feedback', {topic: 'Other', message: text}),
   );
@@ -155,9 +164,7 @@ describe('deleting a child', () => {
         {kind: 'topup', amountPaise: 30_00},
       ],
     });
-    expect(
-      (await server.operations.get('/operations/reconciliation')).body,
-    ).toMatchObject({isConsistent: true});
+    expect(await getReconciliation(server)).toMatchObject({isConsistent: true});
   });
 
   test("keeps the result of the parent's idempotency keys", async () => {
@@ -191,28 +198,13 @@ describe('deleting a child', () => {
 
   test('ends the allowance, tasks, requests and skipped runs', async () => {
     const {parent, child} = await server.createFamily();
-    const childUserId = child.id;
-    await requireSuccess(
-      parent.put('/allowance', {
-        childUserId,
-        amountPaise: 100_00,
-        weekday: 1,
-        enabled: true,
-      }),
-    );
-    await requireSuccess(
-      parent.post('/tasks', {
-        childUserId,
-        title: 'Dishes',
-        rewardPaise: 10_00,
-        repeat: 'daily',
-      }),
-    );
+    await saveAllowance({parent, child}, {weekday: WEEKDAYS.monday});
+    await createTask({parent, child}, {title: 'Dishes'});
     await requireSuccess(
       child.post('/money-requests', {amountPaise: 10_00, reason: 'Bus'}),
     );
 
-    await requireSuccess(parent.delete(`/children/${childUserId}`));
+    await requireSuccess(parent.delete(`/children/${child.id}`));
     await parent.setBalance(500_00);
     server.clock.advanceTime(7 * DAY_MS);
     await server.runJobs();

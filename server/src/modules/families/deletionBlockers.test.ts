@@ -1,15 +1,23 @@
-import type {DeletionCheck, Task} from '@potli/common';
+import type {DeletionCheck} from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
 import {
   createParent,
   type TestMember,
 } from '../../../../dev/client/testFamilies';
-import {buyMetal, getJarPath} from '../../../../dev/demo/demoFamily';
 import {TEST_CARDS} from '../../../../dev/testCredentials';
 import {countStatuses} from '../../../../dev/testing/concurrentRequests';
+import {CardEventClient} from '../../../../dev/testing/features/cards';
+import {MetalTradeClient} from '../../../../dev/testing/features/metals';
+import {
+  createJar,
+  depositIntoJar,
+} from '../../../../dev/testing/features/savings';
+import {createSubmittedTask} from '../../../../dev/testing/features/tasks';
 import {setUpTestServer} from '../../../../dev/testing/testServer';
 
 const server = setUpTestServer();
+const issuer = new CardEventClient(server);
+const metals = new MetalTradeClient(server);
 
 function buildRefusal(text: string) {
   return {
@@ -21,8 +29,9 @@ function buildRefusal(text: string) {
 /** Leaves the wallet empty and the trade pending. */
 async function buyGold(parent: TestMember, childUserId?: string) {
   await parent.setBalance(103_00);
-  await server.operator.publishPrices();
-  await buyMetal(parent, 'gold', 100_00, childUserId);
+  await requireSuccess(
+    metals.placeOrder(parent, {side: 'buy', amountPaise: 100_00, childUserId}),
+  );
 }
 
 describe('deleting a child is refused', () => {
@@ -38,9 +47,7 @@ describe('deleting a child is refused', () => {
     const {parent, child} = await server.createFamily({
       childBalancePaise: 40_00,
     });
-    await child.post(`${await getJarPath(child, 0)}/deposits`, {
-      amountPaise: 40_00,
-    });
+    await depositIntoJar(child, await createJar(child), 40_00);
 
     expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
       buildRefusal('₹40 out of the savings jars'),
@@ -49,15 +56,7 @@ describe('deleting a child is refused', () => {
 
   test('with a submitted task', async () => {
     const {parent, child} = await server.createFamily();
-    const task = await requireSuccess(
-      parent.post<Task>('/tasks', {
-        childUserId: child.id,
-        title: 'Dishes',
-        rewardPaise: 10_00,
-        repeat: 'daily',
-      }),
-    );
-    await child.post(`/tasks/${task.id}/submit`);
+    await createSubmittedTask({parent, child});
 
     expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
       buildRefusal('tasks waiting'),
@@ -68,18 +67,7 @@ describe('deleting a child is refused', () => {
     const {parent, child} = await server.createFamily({
       childBalancePaise: 40_00,
     });
-    const card = await server.context.database
-      .selectFrom('cards')
-      .select('id')
-      .executeTakeFirstOrThrow();
-    await server.operations.post('/operations/card-events/authorize', {
-      eventId: 'event-1',
-      authorizationId: 'authorization-1',
-      cardId: card.id,
-      amountPaise: 40_00,
-      channel: 'online',
-      merchantName: 'Book Depot',
-    });
+    await issuer.authorizePayment(child, 40_00);
 
     expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
       buildRefusal('pending card payment'),

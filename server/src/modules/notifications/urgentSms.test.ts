@@ -1,7 +1,14 @@
 import {DAY_MS, MINUTE_MS, type MoneyRequest} from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
 import {addChild, type TestMember} from '../../../../dev/client/testFamilies';
-import {setUpTestServer} from '../../../../dev/testing/testServer';
+import {
+  saveAllowance,
+  WEEKDAYS,
+} from '../../../../dev/testing/features/allowances';
+import {
+  runJobsAfter,
+  setUpTestServer,
+} from '../../../../dev/testing/testServer';
 import {GatewayTimeoutError} from '../../gateways/gatewayRequest';
 
 const server = setUpTestServer({logLevel: 'silent'});
@@ -31,27 +38,11 @@ function createRequests(requestCount: number, requester = child) {
   );
 }
 
-function saveAllowance(weekday: number) {
-  return requireSuccess(
-    parent.put('/allowance', {
-      childUserId: child.id,
-      amountPaise: 100_00,
-      weekday,
-      enabled: true,
-    }),
-  );
-}
-
-function runJobsAfter(durationMs: number) {
-  server.clock.advanceTime(durationMs);
-  return server.runJobs();
-}
-
 describe('an SMS is sent', () => {
   test('for a money request that is unread after two minutes', async () => {
     await requestMoney();
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toMatchObject([
       {
@@ -63,10 +54,10 @@ describe('an SMS is sent', () => {
 
   test('for an unread shortfall warning', async () => {
     await parent.setBalance(40_00);
-    await saveAllowance(2);
+    await saveAllowance({parent, child}, {weekday: WEEKDAYS.tuesday});
     await server.runJobs('2027-03-01T18:00:00+05:30');
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toMatchObject([
       {
@@ -77,11 +68,11 @@ describe('an SMS is sent', () => {
   });
 
   test('with the shortfall that remains after a partial top-up', async () => {
-    await saveAllowance(2);
+    await saveAllowance({parent, child}, {weekday: WEEKDAYS.tuesday});
     await server.runJobs('2027-03-01T18:00:00+05:30');
     await parent.setBalance(75_00);
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toMatchObject([
       {text: expect.stringContaining('Rs 25 short')},
@@ -89,9 +80,9 @@ describe('an SMS is sent', () => {
   });
 
   test('for an unread skipped run', async () => {
-    await saveAllowance(1);
+    await saveAllowance({parent, child}, {weekday: WEEKDAYS.monday});
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toMatchObject([
       {
@@ -106,7 +97,7 @@ describe('an SMS is sent', () => {
     server.clock.advanceTime(2 * MINUTE_MS);
 
     await Promise.all([server.runJobs(), server.runJobs()]);
-    await runJobsAfter(10 * MINUTE_MS);
+    await runJobsAfter(server, 10 * MINUTE_MS);
 
     expect(listUrgentMessages()).toHaveLength(1);
   });
@@ -116,7 +107,7 @@ describe('no SMS is sent', () => {
   test('before two minutes', async () => {
     await requestMoney();
 
-    await runJobsAfter(2 * MINUTE_MS - 1);
+    await runJobsAfter(server, 2 * MINUTE_MS - 1);
 
     expect(listUrgentMessages()).toEqual([]);
   });
@@ -125,7 +116,7 @@ describe('no SMS is sent', () => {
     await requestMoney();
     await parent.post('/notifications/read', {});
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toEqual([]);
   });
@@ -138,34 +129,34 @@ describe('no SMS is sent', () => {
       const member = action === 'cancel' ? child : parent;
       await member.post(`/money-requests/${id}/${action}`, {});
 
-      await runJobsAfter(2 * MINUTE_MS);
+      await runJobsAfter(server, 2 * MINUTE_MS);
 
       expect(listUrgentMessages()).toEqual([]);
     },
   );
 
   test('for a shortfall that the wallet has since covered', async () => {
-    await saveAllowance(2);
+    await saveAllowance({parent, child}, {weekday: WEEKDAYS.tuesday});
     await server.runJobs('2027-03-01T18:00:00+05:30');
     await parent.setBalance(100_00);
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toEqual([]);
   });
 
   test('for a shortfall whose run has since moved to a later date', async () => {
-    await saveAllowance(2);
+    await saveAllowance({parent, child}, {weekday: WEEKDAYS.tuesday});
     await server.runJobs('2027-03-01T18:00:00+05:30');
-    await saveAllowance(7);
+    await saveAllowance({parent, child}, {weekday: WEEKDAYS.sunday});
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toEqual([]);
   });
 
   test('for a shortfall warning whose run is already due', async () => {
-    await saveAllowance(2);
+    await saveAllowance({parent, child}, {weekday: WEEKDAYS.tuesday});
     await server.runJobs('2027-03-01T18:00:00+05:30');
 
     await server.runJobs('2027-03-02T06:00:00+05:30');
@@ -179,7 +170,7 @@ describe('the switch', () => {
     await requestMoney();
     await parent.put('/notification-settings', {isSmsEnabled: false});
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toEqual([]);
     expect((await parent.getMe()).parentOverview?.isSmsEnabled).toBe(false);
@@ -188,11 +179,11 @@ describe('the switch', () => {
   test('sends only new items once it is on again', async () => {
     await parent.put('/notification-settings', {isSmsEnabled: false});
     await requestMoney();
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
     await parent.put('/notification-settings', {isSmsEnabled: true});
     await requestMoney();
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toHaveLength(1);
   });
@@ -203,7 +194,7 @@ describe('the limit of five a day', () => {
     await createRequests(5);
     await createRequests(5, await addChild(parent, {name: 'Tara'}));
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toHaveLength(5);
   });
@@ -212,7 +203,7 @@ describe('the limit of five a day', () => {
     await createRequests(5);
     await requestMoney((await server.createFamily()).child);
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toHaveLength(6);
   });
@@ -224,11 +215,11 @@ describe('the limit of five a day', () => {
     'resets at midnight in India: a sixth request at $requestTime makes $messageCount',
     async ({requestTime, messageCount}) => {
       await createRequests(5, await addChild(parent, {name: 'Tara'}));
-      await runJobsAfter(2 * MINUTE_MS);
+      await runJobsAfter(server, 2 * MINUTE_MS);
       server.clock.setTime(`2027-03-01T${requestTime}+05:30`);
       await requestMoney();
 
-      await runJobsAfter(2 * MINUTE_MS);
+      await runJobsAfter(server, 2 * MINUTE_MS);
 
       expect(listUrgentMessages()).toHaveLength(messageCount);
     },
@@ -241,12 +232,12 @@ describe('after a gateway failure', () => {
   beforeEach(async () => {
     requests = await createRequests(5);
     server.smsGateway.isAvailable = false;
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
     server.smsGateway.isAvailable = true;
   });
 
   test('every SMS is retried', async () => {
-    await runJobsAfter(MINUTE_MS);
+    await runJobsAfter(server, MINUTE_MS);
 
     expect(listUrgentMessages()).toHaveLength(5);
   });
@@ -258,7 +249,7 @@ describe('after a gateway failure', () => {
     const attemptMinutes = [];
     for (let minute = 1; minute <= 20; minute++) {
       sendSms.mockClear();
-      await runJobsAfter(MINUTE_MS);
+      await runJobsAfter(server, MINUTE_MS);
       if (sendSms.mock.calls.length > 0) {
         attemptMinutes.push(minute);
       }
@@ -270,13 +261,13 @@ describe('after a gateway failure', () => {
   test('an item that was closed meanwhile is not retried', async () => {
     await child.post(`/money-requests/${requests[0].id}/cancel`);
 
-    await runJobsAfter(MINUTE_MS);
+    await runJobsAfter(server, MINUTE_MS);
 
     expect(listUrgentMessages()).toHaveLength(4);
   });
 
   test('an item that is a day old is not retried', async () => {
-    await runJobsAfter(DAY_MS);
+    await runJobsAfter(server, DAY_MS);
 
     expect(listUrgentMessages()).toEqual([]);
   });
@@ -287,7 +278,7 @@ describe('after a gateway failure', () => {
     }
     await requestMoney();
 
-    await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toHaveLength(1);
   });
@@ -299,8 +290,8 @@ test('does not repeat an SMS whose call timed out', async () => {
     .spyOn(server.smsGateway, 'sendSms')
     .mockRejectedValue(new GatewayTimeoutError('timed out'));
 
-  await runJobsAfter(2 * MINUTE_MS);
-  await runJobsAfter(60 * MINUTE_MS);
+  await runJobsAfter(server, 2 * MINUTE_MS);
+  await runJobsAfter(server, 60 * MINUTE_MS);
 
   expect(sendSms).toHaveBeenCalledTimes(1);
 });

@@ -1,24 +1,15 @@
 import {requireSuccess} from '../../../../dev/client/ApiClient';
+import {addChild, signIn} from '../../../../dev/client/testFamilies';
+import {CardEventClient} from '../../../../dev/testing/features/cards';
 import {
-  addChild,
-  signIn,
-  type TestMember,
-} from '../../../../dev/client/testFamilies';
-import {getJarPath} from '../../../../dev/demo/demoFamily';
+  createJar,
+  depositIntoJar,
+  withdrawFromJar,
+} from '../../../../dev/testing/features/savings';
 import {setUpTestServer} from '../../../../dev/testing/testServer';
 
 const server = setUpTestServer();
-
-function spendByCard(child: TestMember, amountPaise: number) {
-  return requireSuccess(
-    child.post('/dev/card-spends', {
-      childUserId: child.id,
-      amountPaise,
-      channel: 'in_store',
-      merchantName: 'Canteen',
-    }),
-  );
-}
+const issuer = new CardEventClient(server);
 
 test('has no user or account before joining a family', async () => {
   const client = await signIn(server.url, '9876543210');
@@ -35,7 +26,7 @@ test("lists the parent's children in joining order, each with their own figures"
     childBalancePaise: 100_00,
   });
   await addChild(parent, {name: 'Anaya'});
-  await spendByCard(child, 30_00);
+  await issuer.makePayment(child, 30_00);
 
   expect((await parent.getMe()).parentOverview?.children).toMatchObject([
     {
@@ -55,14 +46,14 @@ test('nets returns and withdrawals in the weekly totals', async () => {
   const {parent, child} = await server.createFamily({
     walletBalancePaise: 500_00,
   });
-  const jarPath = await getJarPath(child, 0);
+  const jar = await createJar(child);
   await parent.post('/transfers', {childUserId: child.id, amountPaise: 200_00});
   await parent.post('/return-transfers', {
     childUserId: child.id,
     amountPaise: 50_00,
   });
-  await child.post(`${jarPath}/deposits`, {amountPaise: 40_00});
-  await child.post(`${jarPath}/withdrawals`, {amountPaise: 15_00});
+  await depositIntoJar(child, jar, 40_00);
+  await withdrawFromJar(child, jar, 15_00);
 
   expect((await child.getMe()).childOverview?.weekTotals).toEqual({
     earnedPaise: 150_00,
@@ -73,7 +64,7 @@ test('nets returns and withdrawals in the weekly totals', async () => {
 
 test('omits balance adjustments and declined payments from the weekly totals', async () => {
   const {child} = await server.createFamily({childBalancePaise: 10_00});
-  await spendByCard(child, 30_00);
+  await issuer.makePayment(child, 30_00);
 
   expect((await child.getMe()).childOverview?.weekTotals).toEqual({
     earnedPaise: 0,
@@ -89,7 +80,7 @@ test.each([
   'counts a week from Monday in India: $spentPaise paise at $now',
   async ({now, spentPaise}) => {
     const {child} = await server.createFamily({childBalancePaise: 100_00});
-    await spendByCard(child, 30_00);
+    await issuer.makePayment(child, 30_00);
 
     server.clock.setTime(now);
 

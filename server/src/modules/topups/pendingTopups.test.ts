@@ -5,7 +5,10 @@ import {
   type TestMember,
 } from '../../../../dev/client/testFamilies';
 import {TEST_CARDS} from '../../../../dev/testCredentials';
-import {setUpTestServer} from '../../../../dev/testing/testServer';
+import {
+  runJobsAfter,
+  setUpTestServer,
+} from '../../../../dev/testing/testServer';
 import {GATEWAY_TIMEOUT_MS, GatewayError} from '../../gateways/gatewayRequest';
 
 const IDEMPOTENCY_KEY = randomUUID();
@@ -28,11 +31,6 @@ function sendTopup(card = TEST_CARDS.timesOut) {
 async function resolveKey() {
   return (await parent.post(`/idempotency-keys/${IDEMPOTENCY_KEY}/resolve`))
     .body;
-}
-
-function runJobsAfter(durationMs: number) {
-  server.clock.advanceTime(durationMs);
-  return server.runJobs();
 }
 
 describe('a top-up that times out', () => {
@@ -79,8 +77,11 @@ describe('the resolution job', () => {
   test('credits a charged top-up once and tells the parent', async () => {
     await sendTopup();
 
-    await Promise.all([runJobsAfter(MINUTE_MS), runJobsAfter(MINUTE_MS)]);
-    await runJobsAfter(MINUTE_MS);
+    await Promise.all([
+      runJobsAfter(server, MINUTE_MS),
+      runJobsAfter(server, MINUTE_MS),
+    ]);
+    await runJobsAfter(server, MINUTE_MS);
 
     expect(await parent.getMe()).toMatchObject({
       account: {balancePaise: 500_00},
@@ -94,7 +95,7 @@ describe('the resolution job', () => {
   test('completes the key of a charged top-up', async () => {
     await sendTopup();
 
-    await runJobsAfter(MINUTE_MS);
+    await runJobsAfter(server, MINUTE_MS);
 
     expect(await resolveKey()).toMatchObject({
       status: 'completed',
@@ -108,7 +109,7 @@ describe('the resolution job', () => {
       .mockRejectedValue(new GatewayError('connection refused'));
     await sendTopup(TEST_CARDS.succeeds);
 
-    await runJobsAfter(MINUTE_MS);
+    await runJobsAfter(server, MINUTE_MS);
 
     expect(await resolveKey()).toMatchObject({
       response: {statusCode: 422, body: {code: 'payment_failed'}},
@@ -123,7 +124,7 @@ describe('the resolution job', () => {
     const resolveCharge = jest.spyOn(server.paymentGateway, 'resolveCharge');
     await sendTopup();
 
-    await runJobsAfter(GATEWAY_TIMEOUT_MS);
+    await runJobsAfter(server, GATEWAY_TIMEOUT_MS);
 
     expect(resolveCharge).not.toHaveBeenCalled();
   });
@@ -137,7 +138,7 @@ describe('the resolution job', () => {
 
     const resolutions = [];
     for (let index = 0; index < 3; index++) {
-      await runJobsAfter(MINUTE_MS);
+      await runJobsAfter(server, MINUTE_MS);
       resolutions.push(await resolveKey());
     }
 
@@ -155,7 +156,7 @@ describe('the resolution job', () => {
     jest
       .spyOn(server.paymentGateway, 'createCharge')
       .mockImplementation(async () => {
-        await runJobsAfter(MINUTE_MS);
+        await runJobsAfter(server, MINUTE_MS);
         return {status: 'succeeded'};
       });
 
