@@ -7,7 +7,7 @@ export interface ApiResponse<Body = unknown> {
   headers: Headers;
 }
 
-export interface RequestOptions {
+interface RequestOptions {
   /** A new key by default. */
   idempotencyKey?: string;
 }

@@ -11,7 +11,7 @@ import type {RecordedSms} from '../fakes/FakeSmsGateway';
 import {TEST_CARDS} from '../testCredentials';
 import {ApiClient, requireSuccess} from './ApiClient';
 
-export interface MemberOptions {
+interface MemberOptions {
   name?: string;
   age?: number;
   phone?: string;

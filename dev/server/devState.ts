@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import type {Database} from '../../server/src/database/createDatabase';
 
 /** The fakes' settings. They are kept in the dev database, so they survive a restart. */
-export interface DevState {
+interface DevState {
   clockOffsetMs: number;
   prices: Record<Metal, Prices>;
 }

@@ -7,8 +7,8 @@ import {
   type ParsedDecimal,
 } from './money';
 
-export const MIN_PURCHASE_PAISE = 10_00;
-export const MIN_SALE_PAISE = 1_00;
+const MIN_PURCHASE_PAISE = 10_00;
+const MIN_SALE_PAISE = 1_00;
 export const GST_PERCENT = 3;
 export const QUOTE_LIFETIME_MS = 5 * 60_000;
 

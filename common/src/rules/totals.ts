@@ -2,7 +2,7 @@ import type {LedgerKind} from '../schemas/ledger';
 import type {Totals} from '../schemas/spending';
 import {sumBy} from './arithmetic';
 
-export type TotalGroup = 'earned' | 'saved' | 'spent';
+type TotalGroup = 'earned' | 'saved' | 'spent';
 
 /** The total of a child's that each ledger kind counts toward. */
 export const TOTAL_GROUPS: Record<LedgerKind, TotalGroup | null> = {

@@ -18,7 +18,7 @@ const payableApprovalSchema = z.object({
 });
 export type PayableApproval = z.infer<typeof payableApprovalSchema>;
 
-export const approvalSchema = z.discriminatedUnion('kind', [
+const approvalSchema = z.discriminatedUnion('kind', [
   payableApprovalSchema,
   metalOrderSchema.extend({
     ...approvalFields,

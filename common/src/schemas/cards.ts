@@ -42,7 +42,6 @@ export type CardEvent = z.infer<typeof cardEventSchema>;
 export const cardAmountEventSchema = cardEventSchema.extend({
   amountPaise: amountSchema,
 });
-export type CardAmountEvent = z.infer<typeof cardAmountEventSchema>;
 
 export const cardAuthorizationSchema = cardAmountEventSchema.extend({
   cardId: idSchema,

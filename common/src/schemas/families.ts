@@ -4,7 +4,7 @@ import {dateSchema, idSchema, instantSchema, nameSchema} from './primitives';
 
 export const INVITE_CODE_LENGTH = 8;
 
-export const roleSchema = z.enum(['parent', 'child']);
+const roleSchema = z.enum(['parent', 'child']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const userSchema = z.object({
@@ -19,7 +19,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const accountStatusSchema = z.enum(['active', 'frozen']);
+const accountStatusSchema = z.enum(['active', 'frozen']);
 export type AccountStatus = z.infer<typeof accountStatusSchema>;
 
 export const accountSchema = z.object({

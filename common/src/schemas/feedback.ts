@@ -7,7 +7,7 @@ import {
   instantSchema,
 } from './primitives';
 
-export const MAX_FEEDBACK_LENGTH = 1_000;
+const MAX_FEEDBACK_LENGTH = 1_000;
 
 export const newFeedbackSchema = z.object({
   topic: createLabelSchema('Choose a topic'),
@@ -15,7 +15,7 @@ export const newFeedbackSchema = z.object({
 });
 export type NewFeedback = z.infer<typeof newFeedbackSchema>;
 
-export const feedbackSchema = z.object({
+const feedbackSchema = z.object({
   id: idSchema,
   userId: idSchema,
   /** The sender's number, so that the team can reply. */

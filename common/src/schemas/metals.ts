@@ -18,7 +18,7 @@ export type Metal = z.infer<typeof metalSchema>;
 export const tradeSideSchema = z.enum(['buy', 'sell']);
 export type TradeSide = z.infer<typeof tradeSideSchema>;
 
-export const tradeStatusSchema = z.enum(['pending', 'done', 'failed']);
+const tradeStatusSchema = z.enum(['pending', 'done', 'failed']);
 export type TradeStatus = z.infer<typeof tradeStatusSchema>;
 
 export const newMetalPriceSchema = z

@@ -15,7 +15,7 @@ import {totalsSchema} from './spending';
 import {taskSummarySchema} from './tasks';
 import {moneyRequestSchema} from './transfers';
 
-export const childSummarySchema = z.object({
+const childSummarySchema = z.object({
   user: userSchema,
   account: accountSchema,
   limits: limitsSchema,
@@ -41,7 +41,7 @@ export const childOverviewSchema = childSummarySchema.extend({
 });
 export type ChildOverview = z.infer<typeof childOverviewSchema>;
 
-export const parentOverviewSchema = z.object({
+const parentOverviewSchema = z.object({
   children: z.array(childSummarySchema),
   invites: z.array(inviteSchema),
   approvalCount: z.int(),

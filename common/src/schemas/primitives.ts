@@ -4,9 +4,9 @@ import {formatRupees, MAX_AMOUNT_PAISE} from '../rules/money';
 // A `refine` states a product rule in the user's words: forms show it beside
 // the field, and the server answers 422 with it. Any other failure is a 400.
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 140;
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 100;
 
 // Whitespace, and characters that have no width.
@@ -16,7 +16,6 @@ export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({id: idSchema});
 export const idResponseSchema = idParamsSchema;
 export const emptyResponseSchema = z.object({});
-export type EmptyResponse = z.infer<typeof emptyResponseSchema>;
 
 export const dateSchema = z.iso
   .date()
@@ -59,7 +58,7 @@ function isControlOrLoneSurrogate(character: string): boolean {
 }
 
 /** Text that may be empty. `maxLength` counts code points, so an emoji is one. */
-export function createTextSchema(maxLength: number): z.ZodString {
+function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()

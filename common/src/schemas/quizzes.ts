@@ -11,7 +11,7 @@ import {
 } from './primitives';
 
 export const QUESTION_COUNT = 5;
-export const OPTION_COUNT = 4;
+const OPTION_COUNT = 4;
 
 const optionIndexSchema = z
   .int()

@@ -16,7 +16,7 @@ import {
 export const taskRepeatSchema = z.enum(['once', 'daily']);
 export type TaskRepeat = z.infer<typeof taskRepeatSchema>;
 
-export const taskStatusSchema = z.enum([
+const taskStatusSchema = z.enum([
   'open',
   'submitted',
   'approved',
@@ -42,7 +42,7 @@ export const taskChangeSchema = newTaskSchema
 export type TaskChange = z.infer<typeof taskChangeSchema>;
 
 /** A task definition, with the date and status of its latest occurrence. */
-export const taskDefinitionSchema = z.object({
+const taskDefinitionSchema = z.object({
   id: idSchema,
   childUserId: idSchema,
   title: z.string(),

@@ -31,7 +31,7 @@ export const newMoneyRequestSchema = z.object({
 });
 export type NewMoneyRequest = z.infer<typeof newMoneyRequestSchema>;
 
-export const requestStatusSchema = z.enum([
+const requestStatusSchema = z.enum([
   'open',
   'approved',
   'rejected',

@@ -11,7 +11,7 @@ import type {TestServer} from '../testServer';
 
 export type CardEventType = 'authorize' | 'capture' | 'reverse' | 'refund';
 
-export interface TestPayment extends CardEventResult {
+interface TestPayment extends CardEventResult {
   authorizationId: string;
 }
 

@@ -26,7 +26,7 @@ export interface StubResponse {
   headers?: http.OutgoingHttpHeaders;
 }
 
-export type StubHandler = (request: StubRequest) => Promise<StubResponse>;
+type StubHandler = (request: StubRequest) => Promise<StubResponse>;
 
 /** A loopback HTTP server with switchable faults. */
 export class HttpStub {

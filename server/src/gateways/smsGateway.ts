@@ -4,7 +4,7 @@ export interface SmsGateway {
   sendSms(phone: string, text: string): Promise<void>;
 }
 
-export interface KannelConfig {
+interface KannelConfig {
   /** The full address of the `sendsms` endpoint. */
   url: string;
   username: string;

@@ -9,7 +9,7 @@ const BATCH_SIZE = 100;
 // While PostgreSQL works on one batch, this process prepares the next.
 const CONCURRENT_BATCH_COUNT = 3;
 
-export interface FamilyJob {
+interface FamilyJob {
   listDueFamilies(): Promise<{familyId: string}[]>;
   /** Reads again what is due for the locked `familyIds`, and processes it. */
   processFamilies(

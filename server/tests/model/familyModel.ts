@@ -10,14 +10,14 @@ import type {TestServer} from '../../../dev/testing/testServer';
 // The expected state of one family. The model takes only calendar helpers from
 // the product; it restates every rule about money.
 
-export interface MemberModel {
+interface MemberModel {
   client: TestMember;
   accountId: string;
   balancePaise: number;
   milligrams: Record<Metal, number>;
 }
 
-export interface ChildModel extends MemberModel {
+interface ChildModel extends MemberModel {
   needsTradeApproval: boolean;
   cardId: string;
   isFrozen: boolean;
@@ -35,7 +35,7 @@ export interface ChildModel extends MemberModel {
 }
 
 /** A task, a money request or a quiz reward, which the wallet pays on approval. */
-export interface ApprovalModel {
+interface ApprovalModel {
   path: string;
   child: ChildModel;
   amountPaise: number;

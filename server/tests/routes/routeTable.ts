@@ -23,7 +23,7 @@ function buildIdRequest(id: string, body?: object) {
 }
 
 /** The requests that any caller with the required access may send. */
-export function listGeneralRequests({ids, quizId, cardId}: Fixture) {
+function listGeneralRequests({ids, quizId, cardId}: Fixture) {
   const payment = {authorizationId: 'authorization-1', ...AMOUNT};
   return flattenTable({
     public: [

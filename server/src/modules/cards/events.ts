@@ -17,7 +17,7 @@ export type PaymentState = Pick<
   CardPayment,
   'transactionId' | 'status' | 'declineCode'
 >;
-export type TypedCardEvent = CardEvent & {
+type TypedCardEvent = CardEvent & {
   type: 'authorize' | 'capture' | 'reverse' | 'refund';
 };
 

@@ -27,7 +27,7 @@ export function getMembership({userId, familyId}: Caller): {
   return {userId, familyId};
 }
 
-export async function loadFamilyScope(
+async function loadFamilyScope(
   queryContext: QueryContext,
   caller: Caller,
 ): Promise<FamilyScope> {

@@ -13,7 +13,7 @@ import type {Tables} from '../../database/tables';
 import type {FamilyScope} from '../families/scope';
 import type {CustomerAccount} from './postLedgerTransactions';
 
-export type EntryFilter = Omit<LedgerQuery, 'userId' | 'savingsJarId'> & {
+type EntryFilter = Omit<LedgerQuery, 'userId' | 'savingsJarId'> & {
   id?: string;
 };
 

@@ -9,7 +9,7 @@ import {
   type NewTransaction,
 } from './postLedgerTransactions';
 
-export interface Movement {
+interface Movement {
   kind: LedgerKind;
   child: Member;
   amountPaise: number;

@@ -15,7 +15,7 @@ export interface CustomerAccount {
   type: AccountType;
 }
 
-export type NewEntry =
+type NewEntry =
   | {account: CustomerAccount; systemAccount?: never; amountPaise: number}
   | {account?: never; systemAccount: SystemAccount; amountPaise: number};
 

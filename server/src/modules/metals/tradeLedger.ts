@@ -8,7 +8,7 @@ import type {Member} from '../families/members';
 import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
 import type {TradeRow} from './tradeQueries';
 
-export interface TradeParties {
+interface TradeParties {
   /** The member whose holding changes. */
   holder: Member;
   /** The member whose account pays or is paid. */

@@ -20,7 +20,7 @@ import {createNotifications} from '../notifications/service';
 import {changeHolding, getHeldMilligrams} from './holdings';
 import {postTradeStep} from './tradeLedger';
 
-export interface QuotedOrder extends MetalOrder {
+interface QuotedOrder extends MetalOrder {
   quote: MetalPrice;
   holder: Member;
   /** A child's own order is paid from their account, within their limits. */

@@ -4,7 +4,7 @@ import {buildMovement, requireBalance} from '../ledger/movements';
 import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
 import {createNotifications} from '../notifications/service';
 
-export type TransferDirection = 'to_child' | 'to_wallet';
+type TransferDirection = 'to_child' | 'to_wallet';
 
 export async function createTransfer(
   scope: FamilyScope,
