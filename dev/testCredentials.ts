@@ -14,7 +14,7 @@ function buildTestCard(number: string): PaymentCard {
 export const TEST_CARDS = {
   succeeds: buildTestCard('4111111111111111'),
   fails: buildTestCard('4000000000000002'),
-  /** Charged, but the gateway's answer is lost. */
+  /** Charged, but the gateway's response is lost. */
   timesOut: buildTestCard('4000000000000119'),
 };
 

@@ -64,7 +64,7 @@ export class ApiClient {
     body?: unknown,
     {idempotencyKey = randomUUID()}: RequestOptions = {},
   ): Promise<ApiResponse<Body>> {
-    const response = await this.sendOnce<Body>(
+    const response = await this.fetchJson<Body>(
       method,
       path,
       body,
@@ -77,11 +77,11 @@ export class ApiClient {
       this.pendingRefresh = undefined;
     });
     await this.pendingRefresh;
-    return this.sendOnce(method, path, body, idempotencyKey);
+    return this.fetchJson(method, path, body, idempotencyKey);
   }
 
   private async refreshTokens(): Promise<void> {
-    const response = await this.sendOnce<Tokens>(
+    const response = await this.fetchJson<Tokens>(
       'POST',
       '/auth/refresh',
       {refreshToken: this.tokens.refreshToken},
@@ -92,7 +92,7 @@ export class ApiClient {
     }
   }
 
-  private async sendOnce<Body>(
+  private async fetchJson<Body>(
     method: string,
     path: string,
     body: unknown,

@@ -168,7 +168,7 @@ function listRoutines(
   ];
 }
 
-/** Plans the family's routines from the Monday of `start` until `end`. */
+/** Plans the family's routines from `start`, which is on a Monday, until `end`. */
 export function planFamilyHistory(
   server: DevServer,
   family: DemoFamily,

@@ -16,27 +16,27 @@ export class FakePaymentGateway implements PaymentGateway {
     amountPaise,
     card,
   }: NewCharge): Promise<ChargeResult> {
-    const isAnswerLost = card.number === TEST_CARDS.timesOut.number;
+    const isResponseLost = card.number === TEST_CARDS.timesOut.number;
     const isCharged =
-      isAnswerLost || card.number === TEST_CARDS.succeeds.number;
+      isResponseLost || card.number === TEST_CARDS.succeeds.number;
     if (isCharged && !this.charges.has(reference)) {
       this.totalChargedPaise += amountPaise;
     }
-    const result = this.recordOnce(
+    const result = this.recordFirstOutcome(
       reference,
       isCharged ? 'succeeded' : 'declined',
     );
-    if (isAnswerLost) {
+    if (isResponseLost) {
       throw new GatewayError('payment gateway timed out');
     }
     return result;
   }
 
   async resolveCharge(reference: string): Promise<ChargeResult> {
-    return this.recordOnce(reference, 'cancelled');
+    return this.recordFirstOutcome(reference, 'cancelled');
   }
 
-  private recordOnce(
+  private recordFirstOutcome(
     reference: string,
     status: ChargeResult['status'],
   ): ChargeResult {

@@ -8,7 +8,7 @@ import {
 } from '../../dev/testCredentials';
 import {openEventStream} from '../../dev/testing/eventStreamReader';
 import {startServerProcess} from '../../dev/testing/production/serverProcess';
-import {createClientFor, setUpDeployment} from './support/deployment';
+import {createClientForServer, setUpDeployment} from './support/deployment';
 import {waitUntil} from './support/waitUntil';
 
 const deployment = setUpDeployment();
@@ -46,7 +46,9 @@ test('relays an event to a child connected to a second process', async () => {
   // An issued card would send an event of its own.
   deployment.gateways.issuerStub.setMode('failing');
   const {parent, child} = await deployment.createFamily(firstServer, 500_00);
-  const stream = await openEventStream(createClientFor(secondServer, child));
+  const stream = await openEventStream(
+    createClientForServer(secondServer, child),
+  );
 
   await parent.post('/transfers', {childUserId: child.id, amountPaise: 200_00});
 

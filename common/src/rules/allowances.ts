@@ -7,6 +7,7 @@ import {
   getWeekday,
   getWeekStart,
 } from './dates';
+import {PAISE_PER_RUPEE} from './money';
 
 export const ALLOWANCE_RUN_TIME = '06:00';
 export const ALLOWANCE_WARNING_TIME = '18:00';
@@ -60,8 +61,8 @@ export function getMonthlyCostPaise(amountPaise: number): number {
     multiplyAndDivide(
       amountPaise,
       WEEKS_PER_YEAR,
-      MONTHS_PER_YEAR * 100,
+      MONTHS_PER_YEAR * PAISE_PER_RUPEE,
       'nearest',
-    ) * 100
+    ) * PAISE_PER_RUPEE
   );
 }

@@ -1,5 +1,6 @@
 import type {MetalOrder, MetalPrice, TradeSide} from '../schemas/metals';
 import {multiplyAndDivide, type Rounding} from './arithmetic';
+import {MINUTE_MS} from './dates';
 import {
   formatRupees,
   MAX_AMOUNT_PAISE,
@@ -10,7 +11,7 @@ import {
 const MIN_PURCHASE_PAISE = 10_00;
 const MIN_SALE_PAISE = 1_00;
 export const GST_PERCENT = 3;
-export const QUOTE_LIFETIME_MS = 5 * 60_000;
+export const QUOTE_LIFETIME_MS = 5 * MINUTE_MS;
 
 const MILLIGRAMS_PER_GRAM = 1_000;
 const MAX_ROUNDING_LOSS_PAISE = 1_00;

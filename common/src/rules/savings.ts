@@ -63,7 +63,8 @@ export function forecastGoalDate(
   return dayCount > MAX_FORECAST_DAY_COUNT ? null : addDays(today, dayCount);
 }
 
-function divideIntoSteps(amountPaise: number, divisor: number): number {
+/** Rounds the quotient up to a multiple of `SUGGESTION_STEP_PAISE`. */
+function divideAndRoundUp(amountPaise: number, divisor: number): number {
   return (
     multiplyAndDivide(amountPaise, 1, divisor * SUGGESTION_STEP_PAISE, 'up') *
     SUGGESTION_STEP_PAISE
@@ -72,12 +73,12 @@ function divideIntoSteps(amountPaise: number, divisor: number): number {
 
 /** Returns a round weekly amount that reaches the target in twelve weeks. */
 export function suggestWeeklySavingPaise(jar: SavingsProgress): number {
-  return divideIntoSteps(getRemainingPaise(jar), SUGGESTED_WEEK_COUNT);
+  return divideAndRoundUp(getRemainingPaise(jar), SUGGESTED_WEEK_COUNT);
 }
 
 /** Returns a round increase of about a quarter of the current weekly saving. */
 export function suggestExtraSavingPaise(jar: SavingsProgress): number {
-  return divideIntoSteps(getWeeklySavingPaise(jar), 4);
+  return divideAndRoundUp(getWeeklySavingPaise(jar), 4);
 }
 
 /** Returns the jar after a deposit (positive) or a withdrawal (negative). */

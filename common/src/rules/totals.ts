@@ -4,7 +4,7 @@ import {sumBy} from './arithmetic';
 
 type TotalGroup = 'earned' | 'saved' | 'spent';
 
-/** The total of a child's that each ledger kind counts toward. */
+/** Maps each ledger kind to the child's total that includes it. */
 export const TOTAL_GROUPS: Record<LedgerKind, TotalGroup | null> = {
   topup: null,
   transfer: 'earned',

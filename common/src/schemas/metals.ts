@@ -107,7 +107,7 @@ export const tradeSettlementSchema = z.object({
   status: tradeStatusSchema.exclude(['pending']),
 });
 
-/** An under-13 child's order. `size` is in paise or milligrams, as `sizeUnit` says. */
+/** An order before it is priced. `size` is in paise or milligrams, as `sizeUnit` says. */
 export const metalOrderSchema = z.object({
   metal: metalSchema,
   side: tradeSideSchema,

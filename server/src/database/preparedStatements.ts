@@ -1,7 +1,7 @@
 import type {PostgresPool, PostgresPoolClient} from 'kysely';
 import pg from 'pg';
 
-// A multi-row insert has a different text for each row count, so it is not prepared.
+// A multi-row insert has a different text for each row count, so a long one is not prepared.
 const MAX_PARAMETER_COUNT = 16;
 
 const statementNames = new Map<string, string>();

@@ -1,10 +1,7 @@
 import type {ServerContext} from '../context';
 import {payDueAllowances, warnOfShortfalls} from '../modules/allowances/jobs';
 import {pruneExpiredCredentials} from '../modules/auth/jobs';
-import {
-  releaseOldAuthorizations,
-  syncCardsWithIssuer,
-} from '../modules/cards/jobs';
+import {releaseExpiredHolds, syncCardsWithIssuer} from '../modules/cards/jobs';
 import {failStaleTrades} from '../modules/metals/settlement';
 import {sendUrgentSms} from '../modules/notifications/urgentSms';
 import {
@@ -17,7 +14,7 @@ import {resolvePendingTopups} from '../modules/topups/service';
 const JOBS = [
   resolvePendingTopups,
   failStaleTrades,
-  releaseOldAuthorizations,
+  releaseExpiredHolds,
   payDueAllowances,
   warnOfShortfalls,
   createDailyOccurrences,

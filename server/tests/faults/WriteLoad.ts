@@ -3,7 +3,7 @@ import {requireSuccess} from '../../../dev/client/ApiClient';
 import type {TestFamily} from '../../../dev/client/testFamilies';
 import {TEST_CARDS} from '../../../dev/testCredentials';
 import type {ServerProcess} from '../../../dev/testing/production/serverProcess';
-import {createClientFor} from '../support/deployment';
+import {createClientForServer} from '../support/deployment';
 import {waitUntil} from '../support/waitUntil';
 
 const WORKERS_PER_FAMILY = 3;
@@ -25,7 +25,10 @@ export class WriteLoad {
   constructor(private readonly families: TestFamily[]) {}
 
   /** Keeps `server` under load until `action` ends. */
-  async runDuring(server: ServerProcess, action: () => Promise<unknown>) {
+  async sendWritesDuring(
+    server: ServerProcess,
+    action: () => Promise<unknown>,
+  ) {
     let isRunning = true;
     const runWorker = async (family: TestFamily) => {
       while (isRunning) {
@@ -94,7 +97,7 @@ export class WriteLoad {
     fields: object,
   ) {
     const {family, amountPaise, idempotencyKey} = write;
-    const response = await createClientFor(server, family.parent)
+    const response = await createClientForServer(server, family.parent)
       .post(path, {amountPaise, ...fields}, {idempotencyKey})
       .catch(() => undefined);
     write.status = response?.status;
@@ -104,7 +107,7 @@ export class WriteLoad {
     server: ServerProcess,
     {family, idempotencyKey}: Write,
   ) {
-    const client = createClientFor(server, family.parent);
+    const client = createClientForServer(server, family.parent);
     return waitUntil(async () => {
       const {status, response} = await requireSuccess(
         client.post(`/idempotency-keys/${idempotencyKey}/resolve`),

@@ -25,7 +25,7 @@ test('keeps each acknowledged write exactly once when connections are terminated
     await deployment.createFamily(server),
   ]);
 
-  await load.runDuring(server, async () => {
+  await load.sendWritesDuring(server, async () => {
     for (let index = 0; index < TERMINATION_COUNT; index++) {
       await terminateServerConnections(deployment);
       await load.waitForAcknowledgements(20);

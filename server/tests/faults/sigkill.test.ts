@@ -33,7 +33,7 @@ test(
     ]);
 
     for (let killIndex = 0; killIndex < KILL_COUNT; killIndex++) {
-      await load.runDuring(server, async () => {
+      await load.sendWritesDuring(server, async () => {
         await load.waitForAcknowledgements(40);
         await server.stopProcess('SIGKILL');
       });

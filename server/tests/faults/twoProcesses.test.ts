@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {createClientFor, setUpDeployment} from '../support/deployment';
+import {createClientForServer, setUpDeployment} from '../support/deployment';
 import {waitUntil} from '../support/waitUntil';
 import {createDueAllowances} from './dueWork';
 import {listBalances} from './ledgerChecks';
@@ -13,7 +13,7 @@ function startTwoServers() {
 /** Returns ten clients with the session of `client`, five on each of `servers`. */
 function createClients(servers, client) {
   return Array.from({length: 10}, (_, index) =>
-    createClientFor(servers[index % 2], client),
+    createClientForServer(servers[index % 2], client),
   );
 }
 

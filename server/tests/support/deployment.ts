@@ -101,7 +101,10 @@ export function setUpDeployment() {
 }
 
 /** Returns a client with the session of `client` and the address of `server`. */
-export function createClientFor(server: ServerProcess, client: ApiClient) {
+export function createClientForServer(
+  server: ServerProcess,
+  client: ApiClient,
+) {
   return new ApiClient(server.url, client.tokens);
 }
 

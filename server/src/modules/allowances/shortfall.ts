@@ -2,7 +2,7 @@ import {sumBy, type Allowance, type AllowanceShortfall} from '@potli/common';
 import type {Database} from '../../database/createDatabase';
 import {getParent, listMembers} from '../families/members';
 
-/** Returns what the wallet lacks for the family's earliest coming runs, or null if it covers them. */
+/** Returns the shortfall for the rules with the earliest `nextRunOn`, or null if the wallet covers them. */
 export function findShortfall(
   rules: Pick<Allowance, 'amountPaise' | 'nextRunOn'>[],
   walletBalancePaise: number,

@@ -36,7 +36,7 @@ export function syncCardsWithIssuer(context: ServerContext): Promise<void> {
   );
 }
 
-async function processOldAuthorizations(
+async function processExpiredHolds(
   transaction: LockedTransaction,
   familyIds: string[],
 ): Promise<void> {
@@ -55,9 +55,7 @@ async function processOldAuthorizations(
   }
 }
 
-export function releaseOldAuthorizations(
-  context: ServerContext,
-): Promise<void> {
+export function releaseExpiredHolds(context: ServerContext): Promise<void> {
   const now = context.clock.getTime();
   return runFamilyJob(context, {
     listDueFamilies: () =>
@@ -67,6 +65,6 @@ export function releaseOldAuthorizations(
         .distinct()
         .where('releaseAt', '<=', now)
         .execute(),
-    processFamilies: processOldAuthorizations,
+    processFamilies: processExpiredHolds,
   });
 }

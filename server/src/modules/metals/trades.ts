@@ -63,7 +63,7 @@ export async function validateOrder(
     getTradeSizeError(side, amounts, quote, heldMilligrams),
   );
 
-  const totalPaise = amounts.amountPaise + amounts.gstPaise;
+  const totalPaise = getTradeTotalPaise(amounts);
   const declineCode =
     order.isChildOrder && (await getChildDeclineCode(scope, order, totalPaise));
   if (declineCode) {

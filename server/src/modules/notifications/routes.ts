@@ -8,7 +8,11 @@ import {
 import type {ServerContext} from '../../context';
 import type {App} from '../../http/types';
 import {readFamilyScope, runFamilyWrite} from '../families/scope';
-import {listNotifications, markAsRead, setSmsEnabled} from './service';
+import {
+  listNotifications,
+  markNotificationsRead,
+  setSmsEnabled,
+} from './service';
 
 export function registerNotificationRoutes(
   app: App,
@@ -34,7 +38,7 @@ export function registerNotificationRoutes(
     },
     handler: async ({caller, body}) => {
       await runFamilyWrite(context, caller, scope =>
-        markAsRead(scope, body.ids),
+        markNotificationsRead(scope, body.ids),
       );
       return {};
     },

@@ -54,7 +54,7 @@ export async function markSubjectHandled(
     .execute();
 }
 
-export async function markAsRead(
+export async function markNotificationsRead(
   {database, member, now}: FamilyScope,
   ids: string[] | undefined,
 ): Promise<void> {

@@ -14,7 +14,7 @@ import {createNotifications} from '../notifications/service';
 import {recordReachedGoals} from './goals';
 import {getJar, insertJar, listJars, type OwnedJar} from './queries';
 
-function notifyOfChange(
+function notifyCounterparty(
   scope: FamilyScope,
   {id, goalName, child}: OwnedJar,
   kind: 'jar_created' | 'jar_updated' | 'jar_closed',
@@ -91,7 +91,7 @@ export async function createJar(
     await setPrimaryJar(scope, child, jarId);
   }
   const jar = await getJar(scope, jarId);
-  await notifyOfChange(scope, jar, 'jar_created');
+  await notifyCounterparty(scope, jar, 'jar_created');
   return jar;
 }
 
@@ -115,7 +115,7 @@ export async function updateJar(
     await setPrimaryJar(scope, child, jarId);
   }
   const jar = await getJar(scope, jarId);
-  await notifyOfChange(scope, jar, 'jar_updated');
+  await notifyCounterparty(scope, jar, 'jar_updated');
   await recordReachedGoals(scope, [{parent: scope.parent, child}]);
   return jar;
 }
@@ -168,6 +168,6 @@ export async function closeJar(
     .set({closedAt: scope.now})
     .where('id', '=', jarId)
     .execute();
-  await notifyOfChange(scope, jar, 'jar_closed');
+  await notifyCounterparty(scope, jar, 'jar_closed');
   return {id: jarId};
 }

@@ -160,7 +160,7 @@ export async function removeDefinition(
     .execute();
 }
 
-/** Ends a task. Its rejected occurrences can no longer be resubmitted. */
+/** Ends a task, and expires the occurrences that are currently rejected. */
 export async function deleteDefinition(
   scope: FamilyScope,
   definitionId: string,

@@ -120,7 +120,7 @@ describe('the resolution job', () => {
     });
   });
 
-  test('leaves a charge alone until its gateway call has timed out', async () => {
+  test('does not resolve a charge until its gateway call has timed out', async () => {
     const resolveCharge = jest.spyOn(server.paymentGateway, 'resolveCharge');
     await sendTopup();
 

@@ -30,7 +30,7 @@ import {
 } from '../ledger/postLedgerTransactions';
 import {createNotifications} from '../notifications/service';
 
-// Resolving cancels a charge that has not arrived, so it waits out the first call.
+// Resolving cancels a charge that has not arrived, so it starts after `createCharge` has timed out.
 const RESOLUTION_DELAY_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
 
 function buildResponse(
