@@ -1,5 +1,5 @@
 import {setUpHttpStub} from '../../tests/support/httpStub';
-import {GatewayError} from './gatewayRequest';
+import {GatewayError, GatewayTimeoutError} from './gatewayRequest';
 import {createKannelSmsGateway} from './smsGateway';
 
 const PHONE = '+919876543210';
@@ -82,11 +82,11 @@ test.each([200, 400, 403, 503])(
   },
 );
 
-test('throws a GatewayError at the timeout', async () => {
+test('throws a GatewayTimeoutError at the timeout', async () => {
   setResponse(202, '0: Accepted for delivery');
   stub.setMode('slow');
 
   await expect(
     createGateway({timeoutMs: 50}).sendSms(PHONE, 'Hello'),
-  ).rejects.toThrow(GatewayError);
+  ).rejects.toThrow(GatewayTimeoutError);
 });

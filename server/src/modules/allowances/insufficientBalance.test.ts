@@ -1,4 +1,5 @@
 import {addChild, type TestFamily} from '../../../../dev/client/testFamilies';
+import {countStatuses} from '../../../../dev/testing/concurrentRequests';
 import {
   getChildOverview,
   listNotificationValues,
@@ -20,7 +21,7 @@ import {setUpTestServer} from '../../../../dev/testing/testServer';
 const server = setUpTestServer();
 
 describe('a run that the wallet does not cover', () => {
-  test('is skipped, reported to the parent and rescheduled a week later', async () => {
+  test('is skipped until the next week', async () => {
     const family = await server.createFamily({walletBalancePaise: 50_00});
 
     const allowance = await saveAllowance(family, {
@@ -30,6 +31,16 @@ describe('a run that the wallet does not cover', () => {
 
     expect(allowance.nextRunOn).toBe(NEXT_MONDAY);
     expect(await family.parent.getBalance()).toBe(50_00);
+  });
+
+  test('is reported to the parent with the reason', async () => {
+    const family = await server.createFamily({walletBalancePaise: 50_00});
+
+    await saveAllowance(family, {
+      amountPaise: 100_00,
+      weekday: WEEKDAYS.monday,
+    });
+
     expect(
       await listNotificationValues(family.parent, 'allowance_skipped'),
     ).toEqual([
@@ -110,7 +121,7 @@ describe('a skipped run', () => {
       parent.post(paymentPath),
     ]);
 
-    expect(responses.map(({status}) => status).sort()).toEqual([200, 409]);
+    expect(countStatuses(responses)).toEqual({200: 1, 409: 1});
     expect(await child.getBalance()).toBe(100_00);
   });
 

@@ -116,8 +116,8 @@ describe('a capture', () => {
 });
 
 describe('a hold', () => {
-  test('is returned by a reversal, which notifies parent and child', async () => {
-    const {parent, child} = await server.createFamily({
+  test('is returned by a reversal', async () => {
+    const {child} = await server.createFamily({
       childBalancePaise: 100_00,
     });
     const payment = await issuer.authorizePayment(child, 60_00);
@@ -125,6 +125,16 @@ describe('a hold', () => {
     await issuer.reversePayment(payment);
 
     expect(await child.getBalance()).toBe(100_00);
+  });
+
+  test('that is reversed is reported to parent and child', async () => {
+    const {parent, child} = await server.createFamily({
+      childBalancePaise: 100_00,
+    });
+    const payment = await issuer.authorizePayment(child, 60_00);
+
+    await issuer.reversePayment(payment);
+
     for (const member of [parent, child]) {
       expect(
         await listNotificationValues(member, 'card_reversed'),
@@ -155,8 +165,8 @@ describe('a hold', () => {
 });
 
 describe('a refund', () => {
-  test('credits the child, and notifies parent and child', async () => {
-    const {parent, child} = await server.createFamily({
+  test('credits the child', async () => {
+    const {child} = await server.createFamily({
       childBalancePaise: 100_00,
     });
     const payment = await issuer.makePayment(child, 60_00);
@@ -164,6 +174,16 @@ describe('a refund', () => {
     await issuer.refundPayment(payment, 25_00);
 
     expect(await child.getBalance()).toBe(65_00);
+  });
+
+  test('notifies parent and child', async () => {
+    const {parent, child} = await server.createFamily({
+      childBalancePaise: 100_00,
+    });
+    const payment = await issuer.makePayment(child, 60_00);
+
+    await issuer.refundPayment(payment, 25_00);
+
     for (const member of [parent, child]) {
       expect(
         await listNotificationValues(member, 'card_refunded'),

@@ -123,7 +123,7 @@ describe("a teenager's own trade", () => {
 });
 
 describe("a parent's trade for a child", () => {
-  test("buys from the wallet into the child's holding, and notifies the child", async () => {
+  test("buys from the wallet into the child's holding", async () => {
     const {parent, child} = await server.createFamily({
       walletBalancePaise: 103_00,
       childAge: 10,
@@ -133,6 +133,16 @@ describe("a parent's trade for a child", () => {
 
     expect(await parent.getBalance()).toBe(0);
     expect(await getGoldMilligrams(child)).toBe(14);
+  });
+
+  test('notifies the child', async () => {
+    const {parent, child} = await server.createFamily({
+      walletBalancePaise: 103_00,
+      childAge: 10,
+    });
+
+    await metals.completeTrade(parent, {...PURCHASE, childUserId: child.id});
+
     expect(await listNotificationValues(child, 'metal_traded')).toHaveLength(1);
   });
 

@@ -4,6 +4,7 @@ import {
   type MetalTrade,
 } from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
+import {countStatuses} from '../../../../dev/testing/concurrentRequests';
 import {
   listApprovals,
   listNotificationValues,
@@ -63,10 +64,15 @@ test("adds a request to the parent's approvals without moving money", async () =
   expect(await listApprovals(parent)).toMatchObject([
     {kind: 'metal_request', metal: 'gold', side: 'buy', size: 100_00},
   ]);
+  expect(await child.getBalance()).toBe(500_00);
+});
+
+test('notifies the parent of a request', async () => {
+  const {parent} = await createRequest();
+
   expect(await listNotificationValues(parent, 'metal_requested')).toHaveLength(
     1,
   );
-  expect(await child.getBalance()).toBe(500_00);
 });
 
 test("turns an under-13 child's sale of a gift into a request", async () => {
@@ -109,7 +115,7 @@ test('trades and notifies the child once for two concurrent approvals', async ()
     parent.post(`${requestPath}/approve`, {quoteId}),
   ]);
 
-  expect(responses.map(({status}) => status).sort()).toEqual([200, 409]);
+  expect(countStatuses(responses)).toEqual({200: 1, 409: 1});
   expect(await listNotificationValues(child, 'metal_traded')).toHaveLength(1);
 });
 

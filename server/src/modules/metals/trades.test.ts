@@ -1,5 +1,6 @@
 import {DAY_MS} from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
+import {countStatuses} from '../../../../dev/testing/concurrentRequests';
 import {
   getSystemBalance,
   listItems,
@@ -129,7 +130,7 @@ describe('a sale', () => {
       metals.placeOrder(parent, order),
     ]);
 
-    expect(responses.map(({status}) => status).sort()).toEqual([200, 422]);
+    expect(countStatuses(responses)).toEqual({200: 1, 422: 1});
   });
 });
 

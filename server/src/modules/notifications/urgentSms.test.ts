@@ -165,18 +165,23 @@ describe('no SMS is sent', () => {
   });
 });
 
-describe('the switch', () => {
-  test('stops an SMS that is already scheduled', async () => {
+describe('isSmsEnabled', () => {
+  test('stops a scheduled SMS when set to false', async () => {
     await requestMoney();
     await parent.put('/notification-settings', {isSmsEnabled: false});
 
     await runJobsAfter(server, 2 * MINUTE_MS);
 
     expect(listUrgentMessages()).toEqual([]);
+  });
+
+  test("is reported in the parent's overview", async () => {
+    await parent.put('/notification-settings', {isSmsEnabled: false});
+
     expect((await parent.getMe()).parentOverview?.isSmsEnabled).toBe(false);
   });
 
-  test('sends only new items once it is on again', async () => {
+  test('sends only new items once it is true again', async () => {
     await parent.put('/notification-settings', {isSmsEnabled: false});
     await requestMoney();
     await runJobsAfter(server, 2 * MINUTE_MS);

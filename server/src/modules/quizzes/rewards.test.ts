@@ -118,12 +118,19 @@ describe('a reward that the wallet does not cover', () => {
     ).toMatchObject([{amountPaise: 10_00}]);
   });
 
-  test('can be rejected with a reason that reaches the child', async () => {
-    const {parent, child, attemptPath} = await createPendingReward();
+  test('leaves the approvals when it is rejected', async () => {
+    const {parent, attemptPath} = await createPendingReward();
 
     await parent.post(`${attemptPath}/reject`, {reason: 'Paid in cash'});
 
     expect(await listApprovals(parent)).toEqual([]);
+  });
+
+  test('is reported to the child with the reason for its rejection', async () => {
+    const {parent, child, attemptPath} = await createPendingReward();
+
+    await parent.post(`${attemptPath}/reject`, {reason: 'Paid in cash'});
+
     expect(await listNotificationValues(child, 'quiz_reward_rejected')).toEqual(
       [{amountPaise: 10_00, reason: 'Paid in cash'}],
     );

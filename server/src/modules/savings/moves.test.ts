@@ -1,3 +1,4 @@
+import {countStatuses} from '../../../../dev/testing/concurrentRequests';
 import {
   listLedgerEntries,
   setAccountStatus,
@@ -63,7 +64,7 @@ test('empties a jar once when parent and child withdraw concurrently', async () 
     ),
   );
 
-  expect(responses.map(({status}) => status).sort()).toEqual([200, 422]);
+  expect(countStatuses(responses)).toEqual({200: 1, 422: 1});
   expect(await child.getBalance()).toBe(50_00);
 });
 

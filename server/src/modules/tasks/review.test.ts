@@ -1,4 +1,5 @@
 import {type TestFamily} from '../../../../dev/client/testFamilies';
+import {countStatuses} from '../../../../dev/testing/concurrentRequests';
 import {
   getChildOverview,
   listApprovals,
@@ -80,7 +81,7 @@ describe('submission', () => {
 });
 
 describe('approval', () => {
-  test('pays the reward from the wallet and notifies the child', async () => {
+  test('pays the reward from the wallet', async () => {
     const family = await server.createFamily({walletBalancePaise: 100_00});
     const task = await createSubmittedTask(family, {rewardPaise: 20_00});
 
@@ -90,6 +91,14 @@ describe('approval', () => {
     expect(await listLedgerEntries(family.child)).toMatchObject([
       {kind: 'reward', amountPaise: 20_00, note: task.title},
     ]);
+  });
+
+  test('notifies the child', async () => {
+    const family = await server.createFamily({walletBalancePaise: 100_00});
+    const task = await createSubmittedTask(family, {rewardPaise: 20_00});
+
+    await approveTask(family, task);
+
     expect(await listNotificationValues(family.child, 'task_approved')).toEqual(
       [{title: task.title, amountPaise: 20_00}],
     );
@@ -105,7 +114,7 @@ describe('approval', () => {
       family.parent.post(path),
     ]);
 
-    expect(responses.map(({status}) => status).sort()).toEqual([200, 409]);
+    expect(countStatuses(responses)).toEqual({200: 1, 409: 1});
     expect(await family.child.getBalance()).toBe(20_00);
   });
 
