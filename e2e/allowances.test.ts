@@ -71,3 +71,26 @@ test('"Pay now" pays a skipped run', async ({server, openPhone}) => {
   await expect(parentPhone.getValue('Wallet balance')).toHaveText('₹400');
   await expect(parentPhone.getText(SKIPPED_MESSAGE)).toBeHidden();
 });
+
+test('several skipped runs share one notice with their combined shortfall', async ({
+  server,
+  openPhone,
+}) => {
+  const {parent, child} = await server.createFamily({
+    walletBalancePaise: 50_00,
+  });
+  await parent.put('/allowance', {
+    childUserId: child.id,
+    amountPaise: 100_00,
+    weekday: 1,
+    enabled: true,
+  });
+  await server.runJobs('2027-03-08T06:00:00+05:30');
+
+  const phone = await openPhone(parent);
+
+  await expect(
+    phone.getText('2 paydays were skipped, ₹200 in all'),
+  ).toBeVisible();
+  await expect(phone.getButton('Add ₹150')).toBeVisible();
+});

@@ -118,6 +118,7 @@ test('correcting an amount removes the refusal of the previous one', async ({
   await phone.tapText('24k gold');
   await phone.tapButton('Buy gold');
   await phone.getField('Amount').fill('100');
+  await phone.tapButton('Continue');
   await phone.tapButton('Confirm purchase');
   await expect(phone.getText('Not enough balance')).toBeVisible();
 

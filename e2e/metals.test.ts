@@ -13,6 +13,7 @@ test('check 9: ₹10 buys 1 mg of gold at ₹7,000 a gram, plus GST', async ({
   await expect(phone.getText('₹7,000 per gram')).toBeVisible();
 
   await phone.getField('Amount').fill('10');
+  await phone.tapButton('Continue');
   await phone.tapButton('Confirm purchase');
 
   await expect(phone.getButton('Done')).toBeVisible();
@@ -38,6 +39,7 @@ test('check 10: confirming an expired quote prompts for a refresh and makes no t
   await phone.getField('Amount').fill('70');
 
   await server.runJobs('2027-03-01T10:05:01+05:30');
+  await phone.tapButton('Continue');
   await phone.tapButton('Confirm purchase');
 
   await expect(
@@ -61,12 +63,14 @@ test("an under-13's purchase is confirmed by the parent and paid from the child'
   await childPhone.tapText('24k gold');
   await childPhone.tapButton('Buy gold');
   await childPhone.getField('Amount').fill('70');
+  await childPhone.tapButton('Continue');
   await childPhone.tapButton('Ask my parent');
   await expect(childPhone.getText('Sent to your parent')).toBeVisible();
   await childPhone.tapButton('Done');
 
   await parentPhone.openTab('Approvals');
   await parentPhone.tapButton('See price');
+  await parentPhone.tapButton('Continue');
   await parentPhone.tapButton('Confirm purchase');
   await parentPhone.tapButton('Done');
   await server.operator.settleTrades();
@@ -91,6 +95,7 @@ test('selling a whole holding pays the wallet at the sell price', async ({
 
   await phone.tapButton('Sell gold');
   await phone.tapButton('Use all 0.100 g');
+  await phone.tapButton('Continue');
   await phone.tapButton('Confirm sale');
   await phone.tapButton('Done');
   await server.operator.settleTrades();

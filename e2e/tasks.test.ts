@@ -89,9 +89,9 @@ test('a swipe to the left sends a submitted task back with a reason', async ({
   await parentPhone.tapButton('Reject and tell them');
 
   await expect(
-    childPhone.getText('Not yet: Once more round the park'),
+    childPhone.getText('Sent back: Once more round the park'),
   ).toBeVisible();
-  await expect(childPhone.getButton(`Redone: ${TITLE}`)).toBeEnabled();
+  await expect(childPhone.getButton(`Resend: ${TITLE}`)).toBeEnabled();
 });
 
 test('a swipe to the left deletes a task from both phones', async ({

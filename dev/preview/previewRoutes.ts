@@ -29,6 +29,7 @@ export function registerPreviewRoutes(
       .enum(Object.keys(CONTENT_TYPES) as FileName[])
       .default('index.html'),
   });
+  let currentBuild: Promise<void> | undefined;
   for (const url of ['/', '/dev/preview/:fileName']) {
     app.get(url, {
       config: {access: 'public'},
@@ -37,8 +38,12 @@ export function registerPreviewRoutes(
       handler: async (request, reply) => {
         const {fileName} = request.params;
         if (request.headers['sec-fetch-dest'] === 'document') {
-          await rebuildPreview?.();
+          currentBuild ??= rebuildPreview?.().finally(() => {
+            currentBuild = undefined;
+          });
         }
+        // A file is incomplete while a build writes it.
+        await currentBuild;
         return reply
           .type(CONTENT_TYPES[fileName])
           .send(await readFile(path.join(outputDirectory, fileName)));

@@ -21,7 +21,11 @@ export const ChipGroup = <Value,>({
   value,
   onChange,
   isScrollable = false,
-}: Props<Value> & {isScrollable?: boolean}): ReactElement => {
+  chipClassName = '',
+}: Props<Value> & {
+  isScrollable?: boolean;
+  chipClassName?: string;
+}): ReactElement => {
   const chips = (
     <View
       role="radiogroup"
@@ -35,7 +39,7 @@ export const ChipGroup = <Value,>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-14 items-center justify-center rounded-full border px-3 active:opacity-60 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}>
+            className={`min-h-11 min-w-14 items-center justify-center rounded-full border px-3 active:opacity-60 ${chipClassName} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}>
             <AppText
               variant="label"
               color={isSelected ? 'inverse' : 'foreground'}>

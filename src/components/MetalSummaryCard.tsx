@@ -51,8 +51,11 @@ export const MetalSummaryCard = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const openHoldings = (): void =>
-    navigation.navigate('MetalHoldings', {childUserId: overview.user.id});
+  const openHoldings = (metal?: Metal): void =>
+    navigation.navigate('MetalHoldings', {
+      childUserId: overview.user.id,
+      metal,
+    });
   return (
     <SectionCard
       title={t('metal.summary')}
@@ -61,7 +64,7 @@ export const MetalSummaryCard = ({
         <HoldingRow
           key={holding.metal}
           holding={holding}
-          onPress={openHoldings}
+          onPress={() => openHoldings(holding.metal)}
         />
       ))}
     </SectionCard>

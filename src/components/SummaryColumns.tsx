@@ -28,7 +28,7 @@ export const SummaryColumns = ({
         </AppText>
         <AppText
           variant="heading"
-          color={amountPaise === 0 ? 'foreground' : color}>
+          color={amountPaise <= 0 ? 'foreground' : color}>
           {formatRupees(amountPaise)}
         </AppText>
       </View>

@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import uuid from 'react-native-uuid';
 import {useSession} from '../context/SessionContext';
+import {i18n} from '../i18n/i18n';
 import {
   attemptMoneyWrite,
   resolveMoneyWrite,
@@ -15,10 +16,11 @@ import {
 } from '../state/pendingWrites';
 import {useInvalidateQueries} from '../state/queries';
 import {useUser} from '../state/session';
+import {useSetToast} from '../state/toast';
 import {useIsMounted} from './useIsMounted';
 import {useAsyncAction, type WriteStatus} from './useWrite';
 
-// A list row unmounts when its write succeeds, and that is confirmation enough.
+// A list row can unmount before the response to its write arrives. Its success needs no screen.
 const ROW_KINDS: MoneyAction['kind'][] = [
   'approval',
   'allowance_run',
@@ -47,6 +49,7 @@ export function useMoneyWrite(
   const userId = useUser().id;
   const isOffline = useIsOffline();
   const invalidateQueries = useInvalidateQueries();
+  const setToast = useSetToast();
   const isMounted = useIsMounted();
   const {addWrite, updateWrite, removeWrite} = usePendingWriteControls();
   const {runAction, ...status} = useAsyncAction();
@@ -93,6 +96,18 @@ export function useMoneyWrite(
     if (!canCallerShowOutcome && !isSelfEvident) {
       updateWrite(write, {outcome});
       return null;
+    }
+    // These kinds have no receipt.
+    if (
+      outcome.isSuccess &&
+      (kind === 'topup' || kind === 'approval' || kind === 'allowance_run')
+    ) {
+      setToast({
+        id: write.key,
+        title: i18n.t(`confirmations.${kind}`, {
+          amountPaise: write.amountPaise,
+        }),
+      });
     }
     // Not awaited: the screen could close meanwhile, and the outcome would be lost.
     void removeWrite(write);

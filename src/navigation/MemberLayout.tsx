@@ -1,14 +1,13 @@
-import type {Notification, NotificationKind} from '@potli/common';
+import type {NotificationKind} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import {
   useEffect,
   useEffectEvent,
-  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import {View} from 'react-native';
-import {Celebration} from '../components/Celebration';
+import {Toast} from '../components/Toast';
 import {useServices} from '../context/ServicesContext';
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useOpenNotification} from '../hooks/useOpenNotification';
@@ -20,6 +19,7 @@ import {
 } from '../state/pendingWrites';
 import {usePreferences} from '../state/preferences';
 import {useMe, useUser} from '../state/session';
+import {useSetToast} from '../state/toast';
 import {
   describeNotification,
   NOTIFICATION_STYLES,
@@ -72,7 +72,7 @@ export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
   const {role} = useUser();
   const {notifications, reportError} = useServices();
   const [{mutedAlertGroups}] = usePreferences();
-  const [celebrated, setCelebrated] = useState<Notification>();
+  const setToast = useSetToast();
   useLiveUpdates();
   useStoredWriteResolution();
   useLateOutcomes();
@@ -91,20 +91,18 @@ export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
       arrivals.filter(arrival => arrival.kind === kind),
     );
     if (mostNotable && role === 'child') {
-      setCelebrated(mostNotable);
+      setToast({
+        id: mostNotable.id,
+        ...describeNotification(mostNotable, role),
+        isCelebration: true,
+      });
     }
   });
 
   return (
     <View className="flex-1">
       {children}
-      {celebrated && (
-        <Celebration
-          key={celebrated.id}
-          {...describeNotification(celebrated, role)}
-          onClose={() => setCelebrated(undefined)}
-        />
-      )}
+      <Toast />
     </View>
   );
 };

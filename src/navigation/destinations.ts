@@ -4,7 +4,11 @@ import type {
   NotificationKind,
   Role,
 } from '@potli/common';
-import {NOTIFICATION_STYLES} from '../utils/notificationText';
+import {joinDetails} from '../utils/formatters';
+import {
+  describeNotification,
+  NOTIFICATION_STYLES,
+} from '../utils/notificationText';
 import type {ChildTabParamList, Destination} from './types';
 
 const APPROVALS: Destination = {
@@ -20,6 +24,7 @@ const WALLET_ACTIVITY: Destination = {
 export function getDeclineDestination(
   declineCode: DeclineCode,
   childUserId: string,
+  declineSummary?: string,
 ): Destination {
   const params = {childUserId};
   switch (declineCode) {
@@ -29,7 +34,7 @@ export function getDeclineDestination(
     case 'card_closed':
       return {name: 'ChildDetail', params};
     default:
-      return {name: 'LimitsForm', params};
+      return {name: 'LimitsForm', params: {childUserId, declineSummary}};
   }
 }
 
@@ -47,8 +52,8 @@ function findSubjectDestination(
   if ('savingsJarId' in values && kind !== 'jar_closed') {
     return {name: 'Jar', params: {childUserId, jarId: values.savingsJarId}};
   }
-  return kind.startsWith('metal_')
-    ? {name: 'MetalHoldings', params: {childUserId}}
+  return 'metal' in values
+    ? {name: 'MetalHoldings', params: {childUserId, metal: values.metal}}
     : undefined;
 }
 
@@ -76,6 +81,10 @@ function getParentDestination(
       return getDeclineDestination(
         notification.values.declineCode,
         childUserId,
+        joinDetails(
+          describeNotification(notification, 'parent').title,
+          notification.values.declineReason,
+        ),
       );
     default:
       return (

@@ -54,7 +54,8 @@ export type RootStackParamList = {
   ReturnTransfer: ChildParams;
   AllowanceForm: ChildParams;
   AllowanceRuns: ChildParams;
-  LimitsForm: ChildParams;
+  /** `declineSummary` describes the declined payment that led here. */
+  LimitsForm: ChildParams & {declineSummary?: string};
   TaskList: ChildParams;
   TaskForm: ChildParams & {definition?: TaskDefinition};
   ChildSavings: ChildParams;
@@ -81,7 +82,7 @@ export type RootStackParamList = {
   Jar: JarParams;
   JarForm: ChildParams & {jar?: SavingsJar};
   JarMove: JarParams & {direction: JarDirection};
-  MetalHoldings: Partial<ChildParams>;
+  MetalHoldings: Partial<ChildParams> & {metal?: Metal};
   MetalTrade: Partial<ChildParams> & {
     metal: Metal;
     side: TradeSide;

@@ -2,6 +2,7 @@ import type {Tokens} from '@potli/common';
 import type {Session} from '../context/SessionContext';
 import {ApiClient} from './api/ApiClient';
 import {authRequests} from './api/auth';
+import {restoreServerOffset} from './api/serverTime';
 import type {DeviceServices} from './deviceServices';
 import {LocalStore, type StoredState} from './LocalStore';
 
@@ -31,6 +32,8 @@ export async function openSession(
 ): Promise<OpenedSession> {
   const store = new LocalStore(services.storage, services.keychain);
   const storedState = await store.loadState();
+  const [, newestEntry] = storedState.cacheEntries[0] ?? [];
+  restoreServerOffset(newestEntry?.serverOffsetMs ?? 0);
   // Clearing here covers every end of a session, also an interrupted sign-out.
   if (!storedState.tokens) {
     services.notifications.clearAll().catch(services.reportError);

@@ -18,9 +18,13 @@ export const preferencesSchema = z.object({
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+const MAX_TIME_MS = Date.UTC(2100, 0);
+
 export const cacheEntrySchema = z.object({
   json: z.unknown(),
-  fetchedAtMs: z.int().min(0).max(Date.UTC(2100, 0)),
+  /** The server's time less the phone's, when the entry was fetched. */
+  serverOffsetMs: z.int().min(-MAX_TIME_MS).max(MAX_TIME_MS).optional(),
+  fetchedAtMs: z.int().min(0).max(MAX_TIME_MS),
 });
 export type CacheEntry = z.infer<typeof cacheEntrySchema>;
 

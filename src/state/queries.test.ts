@@ -82,3 +82,12 @@ test('loads the account by itself after a short outage at the first launch', asy
 
   await expectText('Hi, Priya');
 });
+
+test('keeps the server’s date after an offline restart', async () => {
+  await launchWithWallet();
+  app.network.setReachable(false);
+
+  await app.restartApp();
+
+  await expectText(/^You're offline · Last updated: Today, 10/);
+});

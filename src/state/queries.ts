@@ -6,7 +6,7 @@ import {useSession} from '../context/SessionContext';
 import {ApiClient} from '../services/api/ApiClient';
 import {ReadLimiter} from '../services/api/ReadLimiter';
 import {buildQuery, type ApiRequest} from '../services/api/requests';
-import {getServerTime} from '../services/api/serverTime';
+import {getServerOffsetMs, getServerTime} from '../services/api/serverTime';
 import {queryStateAtoms, revisionAtom} from './atoms';
 
 // A screen that opens within this time of a request for its URL shares that request.
@@ -71,7 +71,12 @@ function useFetchIntoCache(): (url: string) => Promise<void> {
           ...result,
         }));
         if ('json' in result) {
-          store.saveCacheEntry(url, result).catch(reportError);
+          store
+            .saveCacheEntry(url, {
+              ...result,
+              serverOffsetMs: getServerOffsetMs(),
+            })
+            .catch(reportError);
         } else {
           // A failed request is not shared.
           record.startedAtMs = 0;

@@ -35,15 +35,15 @@ export function getEntryStyle(entry: LedgerEntry): {
     : KIND_STYLES[entry.kind];
 }
 
-/** Saving is not spending, so a move to a jar or into metal is not red. */
+/** Saving is neither income nor spending, so jar moves and metal trades are neither green nor red. */
 export function getAmountColor(entry: LedgerEntry): TextColor {
   if (isVoidEntry(entry)) {
     return 'secondary';
   }
-  if (entry.amountPaise > 0) {
-    return 'positive';
+  if (TOTAL_GROUPS[entry.kind] === 'saved') {
+    return 'foreground';
   }
-  return TOTAL_GROUPS[entry.kind] === 'saved' ? 'foreground' : 'negative';
+  return entry.amountPaise > 0 ? 'positive' : 'negative';
 }
 
 export function getEntryTitle(entry: LedgerEntry): string {

@@ -20,7 +20,11 @@ export const AllowanceCard = (): ReactElement | null => {
       <RowCard>
         <ListRow
           leading={<IconCircle icon="party-popper" color="positive" />}
-          title={t('allowance.payday', run)}
+          title={
+            run.dueOn === today
+              ? t('allowance.payday', run)
+              : t('allowance.arrivedLate', run)
+          }
           subtitle={
             run.savingsPaise > 0
               ? describeAllowanceSplit(run)

@@ -1,3 +1,4 @@
+import type {ChildSummary} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +14,7 @@ import {Screen} from '../../components/Screen';
 import {TotalsColumns} from '../../components/SummaryColumns';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {useQuery} from '../../hooks/useQuery';
+import {i18n} from '../../i18n/i18n';
 import {familyRequests} from '../../services/api/families';
 import {getServerDate} from '../../services/api/serverTime';
 import {useOwnOverview} from '../../state/session';
@@ -23,6 +25,19 @@ import {SaveRewardPrompt} from './SaveRewardPrompt';
 import {TaskRow} from './TaskRow';
 
 const VISIBLE_TASK_COUNT = 3;
+
+function describeSpendable({
+  account,
+  limits,
+  spendableTodayPaise,
+}: ChildSummary): string {
+  if (account.status === 'frozen') {
+    return i18n.t('child.frozen');
+  }
+  return limits.onlineEnabled || limits.inStoreEnabled
+    ? i18n.t('child.youCanSpend', {spendableTodayPaise})
+    : i18n.t('child.channelsOff');
+}
 
 const TodayTasksCard = (): ReactElement => {
   const {t} = useTranslation();
@@ -79,18 +94,14 @@ const ChildHomeScreen = (): ReactElement => {
   const navigation = useNavigation();
   const result = useQuery(familyRequests.getMe());
   const overview = useOwnOverview();
-  const {user, account, spendableTodayPaise} = overview;
+  const {user, account} = overview;
   const primaryJar = overview.savingsJars.find(jar => jar.isPrimary);
   return (
     <Screen result={result}>
       <BalanceCard
         label={t('child.ownBalance')}
         balancePaise={account.balancePaise}
-        caption={
-          account.status === 'frozen'
-            ? t('child.frozen')
-            : t('child.youCanSpend', {spendableTodayPaise})
-        }>
+        caption={describeSpendable(overview)}>
         <MoneyActionButton
           variant="inverse"
           icon="hand-coin"

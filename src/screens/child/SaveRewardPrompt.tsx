@@ -3,7 +3,7 @@ import {
   PAISE_PER_RUPEE,
   type SavingsJar,
 } from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
@@ -12,35 +12,33 @@ import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {isInProgress, useWrite} from '../../hooks/useWrite';
 import {notificationRequests} from '../../services/api/notifications';
 import {savingsRequests} from '../../services/api/savings';
-import {useAccount, useMe, useOwnOverview} from '../../state/session';
-
-interface Reward {
-  notificationId: string;
-  amountPaise: number;
-}
+import {useRewardOffer, type Reward} from '../../state/rewardOffer';
+import {useAccount, useOwnOverview} from '../../state/session';
 
 const RewardOffer = ({
   reward,
   jar,
+  onDismiss,
 }: {
   reward: Reward;
   jar: SavingsJar;
+  onDismiss(): void;
 }): ReactElement | null => {
   const {t} = useTranslation();
   const {balancePaise} = useAccount();
   const deposit = useMoneyWrite('jar_move', jar.id);
   const dismissal = useWrite();
-  const [isDismissed, setIsDismissed] = useState(false);
+
   // Half of the reward, rounded up to a rupee.
   const sharePaise =
     multiplyAndDivide(reward.amountPaise, 1, 2 * PAISE_PER_RUPEE, 'up') *
     PAISE_PER_RUPEE;
-  if (isDismissed || (sharePaise > balancePaise && !isInProgress(deposit))) {
+  if (sharePaise > balancePaise && !isInProgress(deposit)) {
     return null;
   }
 
   function dismissOffer(): void {
-    setIsDismissed(true);
+    onDismiss();
     void dismissal.sendWrite(
       notificationRequests.markAsRead([reward.notificationId]),
     );
@@ -76,15 +74,16 @@ const RewardOffer = ({
   );
 };
 
-/** Offers to put part of the newest unread reward into the primary jar. */
+/** Offers to put part of the newest reward into the primary jar. */
 export const SaveRewardPrompt = (): ReactElement | null => {
   const jar = useOwnOverview().savingsJars.find(({isPrimary}) => isPrimary);
-  const [reward] = useMe().unreadNotifications.flatMap(({id, kind, values}) =>
-    kind === 'task_approved' || kind === 'quiz_reward_paid'
-      ? {notificationId: id, amountPaise: values.amountPaise}
-      : [],
-  );
+  const {reward, dismissOffer} = useRewardOffer();
   return reward && jar ? (
-    <RewardOffer key={reward.notificationId} reward={reward} jar={jar} />
+    <RewardOffer
+      key={reward.notificationId}
+      reward={reward}
+      jar={jar}
+      onDismiss={dismissOffer}
+    />
   ) : null;
 };

@@ -1,6 +1,7 @@
 import {
   formatRupees,
   formatSignedRupees,
+  getIndiaDate,
   MINUTE_MS,
   type Task,
   type TaskStatus,
@@ -63,6 +64,9 @@ export const TaskRow = ({task}: {task: Task}): ReactElement => {
         leading={<IconCircle {...STATUS_STYLES[status]} />}
         title={title}
         subtitle={joinLines(
+          canSubmit &&
+            task.occurrenceDate < getIndiaDate(now) &&
+            t('tasks.fromDay', task),
           joinDetails(
             canSubmit && formatRupees(task.rewardPaise),
             describeTaskState(task, now),

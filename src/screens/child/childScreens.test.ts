@@ -70,7 +70,7 @@ describe('tasks', () => {
   test('a rejected task shows its reason and can be submitted again', async () => {
     await rejectTask(family, await createSubmittedTask(family), 'Still dry');
     await app.launchAs(family.child);
-    await expectText('Not yet: Still dry');
+    await expectText('Sent back: Still dry');
 
     await pressButton(/: Water the plants$/);
 
@@ -120,4 +120,44 @@ describe('the quiz', () => {
     await expectText('Explanation 4');
     expect(screen.getAllByText(/^Answered:/)).toHaveLength(2);
   });
+});
+
+test('opening a reward from the inbox keeps the offer to save some of it', async () => {
+  await approveTask(family, await createSubmittedTask(family));
+  await app.launchAs(family.child);
+  await pressButton(/^Inbox/);
+
+  await pressButton(/^You earned/);
+
+  await screen.findByRole('button', {name: 'Inbox, 1 unread'});
+  await expectText(/Save some of it\?$/);
+});
+
+test('pressing silver opens the locker on silver', async () => {
+  await app.launchAs(family.child);
+  await openTab('Save');
+
+  await pressButton(/^99.9% silver/);
+
+  expect(await screen.findByRole('radio', {name: 'Silver'})).toBeChecked();
+});
+
+test('emptying a jar that reached its goal opens the form for a new goal', async () => {
+  await family.child.setBalance(200_00);
+  const [jar] = await listJars(family);
+  await family.child.put(`/savings-jars/${jar.id}`, {
+    goalName: 'Bat',
+    targetPaise: 200_00,
+  });
+  await family.child.post(`/savings-jars/${jar.id}/deposits`, {
+    amountPaise: 200_00,
+  });
+  await app.launchAs(family.child);
+  await pressButton(/Bat/);
+  await pressButton('Take out');
+
+  await selectOption('₹200');
+  await pressButton('Take it out');
+
+  await expectText('Target (optional)');
 });

@@ -23,11 +23,12 @@ import {SummaryColumns} from '../../components/SummaryColumns';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useQuery} from '../../hooks/useQuery';
-import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
+import type {RootStackParamList} from '../../navigation/types';
 import {metalRequests} from '../../services/api/metals';
 import {useChildren, useUser} from '../../state/session';
-import {formatInstant, getFirstName, joinDetails} from '../../utils/formatters';
+import {formatInstant, joinDetails} from '../../utils/formatters';
 import {PriceChartCard} from './PriceChart';
 
 const HoldingCard = ({holding}: {holding: MetalHolding}): ReactElement => {
@@ -79,22 +80,23 @@ const TradeRow = ({trade}: {trade: MetalTrade}): ReactElement => {
 };
 
 /** The user's own holdings, or a child's. */
-const MetalHoldingsScreen = (): ReactElement => {
+const MetalHoldingsScreen = ({
+  route,
+}: {
+  route: {params?: RootStackParamList['MetalHoldings']};
+}): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const userId = useSubjectUserId();
   const isParent = useUser().role === 'parent';
   const child = useChildren().find(({user}) => user.id === userId);
-  const [metal, setMetal] = useState<Metal>('gold');
+  const [metal, setMetal] = useState<Metal>(route.params?.metal ?? 'gold');
   const holdings = useQuery(metalRequests.listHoldings(userId));
   const trades = usePagedQuery(metalRequests.listTrades(userId));
-  useScreenTitle(
-    isParent && child
-      ? t('metal.childTitle', {name: getFirstName(child.user.name)})
-      : undefined,
-  );
+  useChildTitle('holdings');
 
   const holding = holdings.data?.items.find(item => item.metal === metal);
+  const isFrozen = !isParent && child?.account.status === 'frozen';
   const openTrade = (side: TradeSide): void =>
     navigation.navigate('MetalTrade', {
       metal,
@@ -117,18 +119,21 @@ const MetalHoldingsScreen = (): ReactElement => {
       ) : (
         <QueryPlaceholder result={holdings} />
       )}
+      {isFrozen && (
+        <Notice tone="warning" icon="snowflake" message={t('child.frozen')} />
+      )}
       <View className="flex-row gap-2">
         <MoneyActionButton
           variant="secondary"
           className="flex-1"
           label={t('tradeSides.sell.action', {metal})}
-          isDisabled={!holding?.price || holding.milligrams === 0}
+          isDisabled={isFrozen || !holding?.price || holding.milligrams === 0}
           onPress={() => openTrade('sell')}
         />
         <MoneyActionButton
           className="flex-1"
           label={t('tradeSides.buy.action', {metal})}
-          isDisabled={!holding?.price}
+          isDisabled={isFrozen || !holding?.price}
           onPress={() => openTrade('buy')}
         />
       </View>

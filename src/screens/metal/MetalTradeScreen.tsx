@@ -1,59 +1,41 @@
 import {
   calculateTrade,
-  formatRupees,
   getTradeTotalPaise,
+  type MetalOrder,
   type MetalPrice,
 } from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ShortfallFooter} from '../../components/AddShortfallButton';
 import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {FieldError} from '../../components/TextField';
-import {WriteButton, WriteNotice} from '../../components/WriteButton';
+import {
+  SubmitButton,
+  WriteButton,
+  WriteNotice,
+} from '../../components/WriteButton';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useQuery} from '../../hooks/useQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
+import {useWalletShortfall} from '../../hooks/useWalletShortfall';
 import type {RootStackParamList, ScreenProps} from '../../navigation/types';
 import {hasErrorCode} from '../../services/api/errors';
 import {metalRequests, type OrderResult} from '../../services/api/metals';
 import {getServerTime} from '../../services/api/serverTime';
-import {useAccount, useChild, useUser} from '../../state/session';
-import {describeMetalOrder} from '../../utils/descriptions';
-import {getFirstName} from '../../utils/formatters';
+import {useUser} from '../../state/session';
 import {OrderFields} from './OrderFields';
+import {OrderSheet} from './OrderSheet';
 import {QuoteCard} from './QuoteCard';
-import {OrderPreview, OrderReceipt} from './TradeBreakdown';
-import {TradeFooter} from './TradeFooter';
+import {OrderPreview, OrderReceipt, PayerCard} from './TradeBreakdown';
 import {useOrderForm} from './useOrderForm';
 import {useQuote, type QuoteState} from './useQuote';
 
-type TradeParams = RootStackParamList['MetalTrade'];
-
-/** Says whose money a parent's trade for a child uses. */
-const ChildTradeNotice = ({
-  childUserId,
-  side,
-  request,
-}: TradeParams & {childUserId: string}): ReactElement => {
-  const {t} = useTranslation();
-  const name = getFirstName(useChild(childUserId).user.name);
-  return (
-    <Notice
-      message={
-        request
-          ? t('metal.requestNotice', {name, order: describeMetalOrder(request)})
-          : t(`tradeSides.${side}.childNotice`, {name})
-      }
-    />
-  );
-};
-
 interface FormProps {
-  params: TradeParams;
+  params: RootStackParamList['MetalTrade'];
   quote: MetalPrice;
   quoteState: QuoteState;
   heldMilligrams: number;
@@ -74,14 +56,23 @@ const TradeForm = ({
     request,
     write.clearError,
   );
-  const {balancePaise} = useAccount();
+
   const [result, setResult] = useState<OrderResult>();
   const [expiredQuoteId, setExpiredQuoteId] = useState<string>();
+  const [unconfirmedOrder, setUnconfirmedOrder] = useState<MetalOrder>();
+  const isUserPaying = side === 'buy' && !request;
+  const shortfallPaise = useWalletShortfall(
+    isUserPaying && user.role === 'parent' && form.order
+      ? getTradeTotalPaise(calculateTrade(form.order, quote))
+      : 0,
+    write,
+  );
   if (result) {
     return <OrderReceipt result={result} />;
   }
 
-  const submitForm = form.handleSubmit(async order => {
+  async function confirmOrder(order: MetalOrder): Promise<void> {
+    setUnconfirmedOrder(undefined);
     const {quoteId} = quote;
     if (quote.validUntil <= getServerTime()) {
       setExpiredQuoteId(quoteId);
@@ -99,7 +90,8 @@ const TradeForm = ({
       getTradeTotalPaise(calculateTrade(order, quote)),
       setResult,
     );
-  });
+  }
+
   function refreshQuote(): void {
     write.clearError();
     void quoteState.refreshQuote();
@@ -108,11 +100,7 @@ const TradeForm = ({
   const needsRefresh =
     expiredQuoteId === quote.quoteId ||
     hasErrorCode(write.error, 'quote_expired');
-  const isUserPaying = side === 'buy' && !request;
-  const walletChargePaise =
-    isUserPaying && user.role === 'parent' && form.order
-      ? getTradeTotalPaise(calculateTrade(form.order, quote))
-      : 0;
+
   const footer = needsRefresh ? (
     <>
       <Notice tone="warning" message={t('errors.quoteExpired')} />
@@ -124,20 +112,24 @@ const TradeForm = ({
       />
     </>
   ) : (
-    <TradeFooter
+    <SubmitButton
       write={write}
-      side={side}
-      walletChargePaise={walletChargePaise}
-      onSubmit={submitForm}
+      label={t('actions.continue')}
+      onPress={form.handleSubmit(order => setUnconfirmedOrder(order))}
     />
   );
   return (
-    <Screen footer={footer}>
+    <Screen
+      footer={
+        shortfallPaise > 0 ? (
+          <ShortfallFooter shortfallPaise={shortfallPaise} />
+        ) : (
+          footer
+        )
+      }>
       <QuoteCard quote={quote} side={side} onRefresh={refreshQuote} />
       <WriteNotice write={quoteState} />
-      {user.role === 'parent' && childUserId ? (
-        <ChildTradeNotice {...params} childUserId={childUserId} />
-      ) : null}
+
       {request ? (
         <FieldError message={form.formState.errors.sizeText?.message} />
       ) : (
@@ -148,15 +140,21 @@ const TradeForm = ({
           heldMilligrams={heldMilligrams}
         />
       )}
-      {form.order && <OrderPreview order={form.order} quote={quote} />}
-      {isUserPaying && (
+      {form.order && (
         <Card>
-          <DetailRow
-            label={t('child.ownBalance')}
-            value={formatRupees(balancePaise)}
-            isBold
-          />
+          <OrderPreview order={form.order} quote={quote} />
         </Card>
+      )}
+      {isUserPaying && <PayerCard />}
+      {unconfirmedOrder && (
+        <OrderSheet
+          order={unconfirmedOrder}
+          quote={quote}
+          childUserId={childUserId}
+          isRequest={request !== undefined}
+          onConfirm={() => confirmOrder(unconfirmedOrder)}
+          onClose={() => setUnconfirmedOrder(undefined)}
+        />
       )}
     </Screen>
   );

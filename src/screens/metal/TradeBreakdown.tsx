@@ -15,6 +15,7 @@ import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/ListRow';
 import {ResultView} from '../../components/ResultView';
 import type {OrderResult} from '../../services/api/metals';
+import {useAccount, useMe} from '../../state/session';
 
 interface Props extends PropsWithChildren {
   side: TradeSide;
@@ -28,7 +29,7 @@ export const TradeBreakdown = ({
 }: Props): ReactElement => {
   const {t} = useTranslation();
   return (
-    <Card>
+    <>
       <DetailRow label={t('metal.quantity')} value={formatGrams(milligrams)} />
       {side === 'buy' && (
         <DetailRow label={t('metal.price')} value={formatRupees(amountPaise)} />
@@ -45,7 +46,7 @@ export const TradeBreakdown = ({
         isBold
       />
       {children}
-    </Card>
+    </>
   );
 };
 
@@ -87,7 +88,31 @@ export const OrderReceipt = ({result}: {result: OrderResult}): ReactElement => {
     <ResultView
       title={t(`tradeSides.${result.side}.summary`, result)}
       message={t(`tradeSides.${result.side}.settlement`)}>
-      <TradeBreakdown side={result.side} amounts={result} />
+      <Card>
+        <TradeBreakdown side={result.side} amounts={result} />
+      </Card>
     </ResultView>
+  );
+};
+
+/** What the user can spend on a purchase. */
+export const PayerCard = (): ReactElement => {
+  const {t} = useTranslation();
+  const {balancePaise} = useAccount();
+  const limits = useMe().childOverview?.limits;
+  return (
+    <Card>
+      <DetailRow
+        label={t('child.ownBalance')}
+        value={formatRupees(balancePaise)}
+        isBold
+      />
+      {limits && (
+        <DetailRow
+          label={t('limits.own')}
+          value={t('limits.summary', limits)}
+        />
+      )}
+    </Card>
   );
 };

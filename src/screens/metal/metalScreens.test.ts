@@ -50,6 +50,7 @@ test('the whole holding can be sold', async () => {
   await pressButton('Sell gold');
 
   await pressButton('Use all 0.123 g');
+  await pressButton('Continue');
   await pressButton('Confirm sale');
 
   await expectText('Sold 0.123 g of gold');
@@ -63,6 +64,7 @@ test('a child under 13 sends a trade to the parent', async () => {
   await pressButton('Buy gold');
 
   await selectOption('₹50');
+  await pressButton('Continue');
   await pressButton('Ask my parent');
 
   await expectText('Sent to your parent');
@@ -78,6 +80,7 @@ test('a parent confirms a child’s request from the child’s balance', async (
   await openTab('Approvals');
 
   await pressButton('See price');
+  await pressButton('Continue');
   await pressButton('Confirm purchase');
 
   await expectText('Bought 0.014 g of gold');

@@ -6,6 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {getEntryDay, TransactionRow} from '../../components/TransactionRow';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {ledgerRequests} from '../../services/api/ledger';
 import {useChildren} from '../../state/session';
@@ -35,6 +36,7 @@ const HistoryScreen = (): ReactElement => {
   const {t} = useTranslation();
   const userId = useSubjectUserId();
   const children = useChildren();
+  useChildTitle('history');
   const [kind, setKind] = useState<LedgerKind>();
   const [childUserId, setChildUserId] = useState<string>();
   const result = usePagedQuery(

@@ -26,7 +26,7 @@ import {useWrite} from '../../hooks/useWrite';
 import {getDeclineDestination} from '../../navigation/destinations';
 import type {ScreenProps} from '../../navigation/types';
 import {ledgerRequests} from '../../services/api/ledger';
-import {useUser} from '../../state/session';
+import {useChild, useUser} from '../../state/session';
 import {formatInstant} from '../../utils/formatters';
 import {
   getEntryStyle,
@@ -45,6 +45,7 @@ const DeclineAdvice = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {role} = useUser();
+  const {limits} = useChild(childUserId);
   if (role === 'parent') {
     const {name, params} = getDeclineDestination(declineCode, childUserId);
     return (
@@ -57,7 +58,7 @@ const DeclineAdvice = ({
     );
   }
   return (
-    <Notice message={t(`declineAdvice.${declineCode}`)}>
+    <Notice message={t(`declineAdvice.${declineCode}`, limits)}>
       {declineCode === 'insufficient_balance' && (
         <MoneyActionButton
           isCompact

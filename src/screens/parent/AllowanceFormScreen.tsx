@@ -24,6 +24,7 @@ import {DiscardGuard} from '../../components/DiscardGuard';
 import {ListRow, SwitchRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
@@ -86,6 +87,7 @@ const AllowanceFormScreen = ({
   const now = useServerTime(10 * SECOND_MS);
   const write = useWrite({isMoneyAction: true});
   const today = getIndiaDate(now);
+  useChildTitle('allowance');
   const {control, handleSubmit, watch, formState} = useZodForm(
     formSchema,
     {

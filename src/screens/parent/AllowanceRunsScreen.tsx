@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import type {ScreenProps} from '../../navigation/types';
 import {allowanceRequests} from '../../services/api/allowances';
 import {AllowanceRunRow} from './AllowanceRunRow';
@@ -12,6 +13,7 @@ const AllowanceRunsScreen = ({
   route,
 }: ScreenProps<'AllowanceRuns'>): ReactElement => {
   const {t} = useTranslation();
+  useChildTitle('runs');
   const result = usePagedQuery(
     allowanceRequests.listRuns(route.params.childUserId),
   );

@@ -12,12 +12,13 @@ import {formatDay} from '../../utils/formatters';
 const FIRST_HOUR = 6;
 const HOUR_COUNT = 17;
 
-// Every half hour from 06:00 to 22:30, then the end of the day.
-const DUE_TIMES = Array.from({length: HOUR_COUNT}, (_, index) =>
-  String(FIRST_HOUR + index).padStart(2, '0'),
-)
-  .flatMap(hour => [`${hour}:00`, `${hour}:30`])
-  .concat(DEFAULT_DUE_TIME);
+// The end of the day, then every half hour from 06:00 to 22:30.
+const DUE_TIMES = [
+  DEFAULT_DUE_TIME,
+  ...Array.from({length: HOUR_COUNT}, (_, index) =>
+    String(FIRST_HOUR + index).padStart(2, '0'),
+  ).flatMap(hour => [`${hour}:00`, `${hour}:30`]),
+];
 
 interface PickerProps {
   value: string;
@@ -93,10 +94,14 @@ export const DueTimePicker = ({value, onChange}: PickerProps): ReactElement => {
       onChange={onChange}
       renderPicker={onSelect => (
         <ChipGroup
+          chipClassName="w-[30%] grow"
           label={t('tasks.dueTime')}
           choices={DUE_TIMES.map(time => ({
             value: time,
-            label: formatTime(time),
+            label:
+              time === DEFAULT_DUE_TIME
+                ? t('tasks.endOfDay')
+                : formatTime(time),
           }))}
           value={value}
           onChange={onSelect}

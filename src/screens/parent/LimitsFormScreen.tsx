@@ -8,6 +8,7 @@ import {Card, RowCard} from '../../components/Card';
 import {FormScreen} from '../../components/FormScreen';
 import {IconCircle} from '../../components/Icon';
 import {ListRow, SwitchRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../navigation/types';
@@ -26,7 +27,7 @@ const LimitsFormScreen = ({
   navigation,
   route,
 }: ScreenProps<'LimitsForm'>): ReactElement => {
-  const {childUserId} = route.params;
+  const {childUserId, declineSummary} = route.params;
   const {t} = useTranslation();
   const {user, limits} = useChild(childUserId);
   const write = useWrite();
@@ -57,6 +58,9 @@ const LimitsFormScreen = ({
       submitLabel={t('actions.save')}
       hasUnsavedChanges={formState.isDirty}
       onSubmit={submitForm}>
+      {declineSummary ? (
+        <Notice tone="warning" message={declineSummary} />
+      ) : null}
       <RowCard>
         <ListRow
           leading={<Avatar user={user} />}

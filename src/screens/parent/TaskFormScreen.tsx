@@ -15,7 +15,7 @@ import {ChipGroup, SegmentedControl} from '../../components/ChoiceControls';
 import {FormScreen} from '../../components/FormScreen';
 import {Notice} from '../../components/Notice';
 import {TextField} from '../../components/TextField';
-import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../navigation/types';
@@ -62,7 +62,7 @@ const TaskFormScreen = ({
   const repeat = useController({control, name: 'repeat'}).field;
   const dueDate = useController({control, name: 'occurrenceDate'}).field;
   const dueTime = useController({control, name: 'dueTime'}).field;
-  useScreenTitle(definition && t('tasks.editTitle'));
+  useChildTitle(definition ? 'editTask' : 'newTask');
 
   const suggestionChoices = SUGGESTIONS.map(value => ({
     value,

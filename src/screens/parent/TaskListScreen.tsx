@@ -8,11 +8,10 @@ import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {SwipeCard, SwipeList} from '../../components/SwipeList';
 import {useQuery} from '../../hooks/useQuery';
-import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import type {ScreenProps} from '../../navigation/types';
 import {taskRequests} from '../../services/api/tasks';
-import {useChild} from '../../state/session';
-import {getFirstName, joinDetails} from '../../utils/formatters';
+import {joinDetails} from '../../utils/formatters';
 import {DeleteTaskSheet} from './DeleteTaskSheet';
 
 const DefinitionCard = ({
@@ -71,9 +70,7 @@ const TaskListScreen = ({
   const [definitionToDelete, setDefinitionToDelete] =
     useState<TaskDefinition>();
   const closeSheet = (): void => setDefinitionToDelete(undefined);
-  useScreenTitle(
-    t('tasks.listTitle', {name: getFirstName(useChild(childUserId).user.name)}),
-  );
+  useChildTitle('tasks');
   return (
     <>
       <SwipeList

@@ -7,6 +7,7 @@ import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {quizRequests} from '../../services/api/quizzes';
 import {formatDay} from '../../utils/formatters';
 
@@ -20,6 +21,7 @@ export const QuizResultList = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  useChildTitle('quiz');
   const result = usePagedQuery(quizRequests.listAttempts(childUserId));
   return (
     <PagedList

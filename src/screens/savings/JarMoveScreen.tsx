@@ -1,10 +1,11 @@
 import {
   amountSchema,
+  getProgressPercent,
   getRemainingPaise,
   rupeesTextSchema,
   type SavingsJar,
 } from '@potli/common';
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
@@ -55,6 +56,17 @@ const JarMoveForm = ({
     isDeposit ? getRemainingPaise(jar) : jar.balancePaise,
   ].filter(preset => preset <= availablePaise);
   const typedPaise = getTypedPaise(watch('amountPaise'));
+  const isSpendingGoal = !isDeposit && getProgressPercent(jar) === 100;
+
+  function leaveScreen(changedJar: SavingsJar): void {
+    if (isSpendingGoal && getRemainingPaise(changedJar) > 0) {
+      navigation.dispatch(
+        StackActions.replace('JarForm', {childUserId, jar: changedJar}),
+      );
+    } else {
+      navigation.goBack();
+    }
+  }
   const submitForm = handleSubmit(async ({amountPaise}) => {
     if (amountPaise > availablePaise) {
       setError('amountPaise', {
@@ -64,7 +76,7 @@ const JarMoveForm = ({
       await write.sendWrite(
         savingsRequests.moveMoney(jar.id, direction, amountPaise),
         amountPaise,
-        () => navigation.goBack(),
+        leaveScreen,
       );
     }
   });
@@ -76,7 +88,7 @@ const JarMoveForm = ({
         typedPaise <= availablePaise &&
         !isInProgress(write) && (
           <Notice
-            tone={isDeposit ? 'positive' : 'warning'}
+            tone={isDeposit || isSpendingGoal ? 'positive' : 'warning'}
             icon="calendar-clock"
             message={describeMoveEffect(
               jar,

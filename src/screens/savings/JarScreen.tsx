@@ -95,7 +95,11 @@ const JarEntryRow = ({entry}: {entry: LedgerEntry}): ReactElement => {
           color={isDeposit ? 'positive' : 'warning'}
         />
       }
-      title={isDeposit ? t('savings.deposited') : t('savings.withdrawn')}
+      title={
+        isDeposit
+          ? (entry.note ?? t('savings.deposited'))
+          : t('savings.withdrawn')
+      }
       subtitle={formatInstant(entry.createdAt)}
       trailing={<EntryAmount entry={entry} />}
     />

@@ -13,6 +13,7 @@ import {Screen} from '../../components/Screen';
 import {SummaryColumns} from '../../components/SummaryColumns';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {useChildOverview} from '../../hooks/useQuery';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {describeSavingAdvice} from './savingAdvice';
 
@@ -22,6 +23,7 @@ const SavingsScreen = (): ReactElement => {
   const navigation = useNavigation();
   const childUserId = useSubjectUserId();
   const result = useChildOverview(childUserId);
+  useChildTitle('savings');
   if (!result.data) {
     return <PlaceholderScreen result={result} />;
   }

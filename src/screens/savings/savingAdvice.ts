@@ -54,6 +54,9 @@ export function describeMoveEffect(
   if (remainingPaise === 0) {
     return i18n.t('savings.effectReached');
   }
+  if (getRemainingPaise(jar) === 0) {
+    return i18n.t('savings.effectSpent');
+  }
   const today = getServerDate();
   const currentDate = forecastGoalDate(jar, today);
   const goalDate = forecastGoalDate(changedJar, today);

@@ -62,6 +62,13 @@ const DeleteAccountScreen = ({
           }
         />
       )}
+      {!child && blockers.length > 0 && (
+        <Button
+          variant="secondary"
+          label={t('deletion.help')}
+          onPress={() => navigation.navigate('Feedback')}
+        />
+      )}
       {isConfirming && (
         <ConfirmSheet
           title={`${label}?`}

@@ -1,4 +1,4 @@
-import {PAISE_PER_RUPEE, type CalendarDay} from '@potli/common';
+import {formatDate, PAISE_PER_RUPEE, type CalendarDay} from '@potli/common';
 import {createContext, useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -102,7 +102,10 @@ export const ActivityCalendar = ({
           onMonthChange={month => onSelectDate(month.dateString)}
         />
       </DayContext>
-      <View className="mx-3 mt-1 border-t border-border pt-3">
+      <View className="mx-3 mt-1 gap-2 border-t border-border pt-3">
+        <AppText isBold className="text-center">
+          {formatDate(selectedDate, 'dddd, D MMMM')}
+        </AppText>
         {result.data ? (
           <SummaryColumns
             columns={[

@@ -66,5 +66,5 @@ test('a declined payment says what to do next', async () => {
 
   await pressButton('Game Store');
 
-  await expectText(/ask your parent to raise the limit/);
+  await expectText(/Your limit is ₹200 a payment.*ask your parent to raise it/);
 });

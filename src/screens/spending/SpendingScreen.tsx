@@ -10,10 +10,10 @@ import {Icon} from '../../components/Icon';
 import {DetailRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
 import {CapProgressBar} from '../../components/ProgressBar';
-import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {useChild, useOwnOverview, useUser} from '../../state/session';
-import {getFirstName, joinDetails} from '../../utils/formatters';
+import {joinDetails} from '../../utils/formatters';
 import {ActivityView} from './ActivityView';
 import {BudgetView} from './BudgetView';
 import {SummaryView} from './SummaryView';
@@ -84,11 +84,7 @@ const SpendingScreen = (): ReactElement => {
   const child = useChild(childUserId);
   const isChild = useUser().role === 'child';
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('activity');
-  useScreenTitle(
-    isChild
-      ? undefined
-      : t('spending.title', {name: getFirstName(child.user.name)}),
-  );
+  useChildTitle('spending');
 
   const SegmentView = SEGMENT_VIEWS[segment];
   const header = (

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
 import {SectionCard} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {TotalsColumns} from '../../components/SummaryColumns';
@@ -20,8 +21,23 @@ const SummaryCards = ({weeks}: SpendingSummary): ReactElement => {
   const lastIndex = weeks.length - 1;
   const [weekIndex, setWeekIndex] = useState(lastIndex);
   const week = requireValue(weeks[weekIndex], 'week');
+  if (
+    weeks.every(
+      totals => !totals.earnedPaise && !totals.savedPaise && !totals.spentPaise,
+    )
+  ) {
+    return (
+      <EmptyState
+        isIllustrated
+        icon="chart-bar"
+        title={t('summary.empty')}
+        message={t('summary.emptyMessage')}
+      />
+    );
+  }
   return (
     <>
+      {' '}
       <SectionCard title={t('summary.weeks')}>
         <WeeklyBarChart
           weeks={weeks}

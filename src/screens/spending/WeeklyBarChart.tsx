@@ -57,7 +57,7 @@ export const WeeklyBarChart = ({
                 width={BAR_WIDTH}
                 height={Math.abs(getY(week[total]) - getY(0)) + 1}
                 rx={2}
-                fill={colors[color]}
+                fill={week[total] === 0 ? colors.border : colors[color]}
               />
             ))}
           </Svg>

@@ -15,3 +15,12 @@ export function getServerTime(): Date {
 export function getServerDate(): string {
   return getIndiaDate(getServerTime());
 }
+
+export function getServerOffsetMs(): number {
+  return serverOffsetMs;
+}
+
+/** Restores the offset of an earlier run, for use until the next response. */
+export function restoreServerOffset(offsetMs: number): void {
+  serverOffsetMs = offsetMs;
+}

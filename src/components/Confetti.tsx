@@ -1,17 +1,13 @@
-import {useEffect, useEffectEvent, type ReactElement} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useEffect, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors, type ColorRole} from '../theme/theme';
-import {AppText, HintText} from './AppText';
-import {Logo} from './Logo';
 
-const VISIBLE_MS = 5_000;
 const BURST_MS = 1_600;
 const CONFETTI_COLORS: ColorRole[] = [
   'accent',
@@ -34,7 +30,7 @@ const styles = StyleSheet.create({
   },
 });
 
-const Confetti = ({
+const ConfettiPiece = ({
   index,
   progress,
 }: {
@@ -67,41 +63,17 @@ const Confetti = ({
   );
 };
 
-interface Props {
-  title: string;
-  body?: string;
-  onClose(): void;
-}
-
-/** A short banner with confetti, over the header. Touches pass through it. */
-export const Celebration = ({title, body, onClose}: Props): ReactElement => {
-  const {top} = useSafeAreaInsets();
+/** One burst, which plays when it mounts. */
+export const Confetti = (): ReactElement => {
   const progress = useSharedValue(0);
-  const closeBanner = useEffectEvent(onClose);
-
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
     progress.value = withTiming(1, {duration: BURST_MS});
-    const timer = setTimeout(() => closeBanner(), VISIBLE_MS);
-    return () => clearTimeout(timer);
-  }, [progress, title]);
-
+  }, [progress]);
   return (
-    <View
-      className="pointer-events-none absolute left-2 right-2"
-      style={{top: top + 4}}>
+    <>
       {Array.from({length: CONFETTI_COUNT}, (_, index) => (
-        <Confetti key={index} index={index} progress={progress} />
+        <ConfettiPiece key={index} index={index} progress={progress} />
       ))}
-      <View
-        role="status"
-        className="flex-row items-center gap-3 rounded-2xl border-2 border-accent bg-card px-3 py-2">
-        <Logo size={44} />
-        <View className="flex-1">
-          <AppText isBold>{title}</AppText>
-          {body ? <HintText>{body}</HintText> : null}
-        </View>
-      </View>
-    </View>
+    </>
   );
 };
