@@ -19,7 +19,10 @@ function convertToApiError(error: FastifyError): ApiError {
     return error;
   }
   if (error instanceof GatewayError) {
-    return new ApiError('service_unavailable', error.message);
+    return new ApiError(
+      'service_unavailable',
+      'a gateway gave no usable answer',
+    );
   }
   const issue = error.validation?.[0];
   if (issue) {

@@ -46,6 +46,7 @@ export async function payRuns(
           kind: 'jar_move',
           child,
           amountPaise: savingsPaise,
+          note: 'From pocket money',
         }),
       );
     }

@@ -57,6 +57,22 @@ export function readFamilyScope(
   return loadFamilyScope(createQueryContext(context), caller);
 }
 
+/** Runs `read` on one snapshot, so that money in motion is counted in exactly one account. */
+export function readFamilySnapshot<Result>(
+  context: ServerContext,
+  caller: Caller,
+  read: (scope: FamilyScope) => Promise<Result>,
+): Promise<Result> {
+  return context.database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async database =>
+      read(
+        await loadFamilyScope({database, now: context.clock.getTime()}, caller),
+      ),
+    );
+}
+
 /** Locks the caller's family, then runs `write` with its current members and balances. */
 export function runFamilyWrite<Result>(
   context: ServerContext,

@@ -1,7 +1,7 @@
 import {childOverviewSchema, idParamsSchema, meSchema} from '@potli/common';
 import type {ServerContext} from '../../context';
 import type {App} from '../../http/types';
-import {getChild, readFamilyScope} from '../families/scope';
+import {getChild, readFamilySnapshot} from '../families/scope';
 import {getChildOverview, getMe} from './service';
 
 export function registerOverviewRoutes(app: App, context: ServerContext): void {
@@ -21,9 +21,9 @@ export function registerOverviewRoutes(app: App, context: ServerContext): void {
       params: idParamsSchema,
       response: {200: childOverviewSchema},
     },
-    handler: async ({caller, params}) => {
-      const scope = await readFamilyScope(context, caller);
-      return getChildOverview(scope, getChild(scope, params.id));
-    },
+    handler: ({caller, params}) =>
+      readFamilySnapshot(context, caller, scope =>
+        getChildOverview(scope, getChild(scope, params.id)),
+      ),
   });
 }

@@ -19,7 +19,7 @@ import type {Caller} from '../auth/sessions';
 import {findOpenCard} from '../cards/cards';
 import {getLimits, sumDailyCapUsage} from '../cards/limits';
 import type {Member} from '../families/members';
-import {readFamilyScope, type FamilyScope} from '../families/scope';
+import {readFamilySnapshot, type FamilyScope} from '../families/scope';
 import {listUnusedInvites} from '../invites/service';
 import {listLedgerEntries} from '../ledger/history';
 import {listHoldings} from '../metals/holdings';
@@ -149,7 +149,12 @@ export async function getMe(
       unreadNotifications: [],
     };
   }
-  const scope = await readFamilyScope(context, caller);
+  return readFamilySnapshot(context, caller, scope =>
+    getMemberHome(scope, phone),
+  );
+}
+
+async function getMemberHome(scope: FamilyScope, phone: string): Promise<Me> {
   const {member} = scope;
   const [parentOverview, childOverview, unreadNotificationCount, unreadPage] =
     await Promise.all([
