@@ -33,7 +33,7 @@ export const Sheet = ({
   children,
 }: Props): ReactElement => {
   const {t} = useTranslation();
-  const {top, bottom} = useSafeAreaInsets();
+  const {top} = useSafeAreaInsets();
   // A modal is a window of its own, which would cover the lock screen or a newer screen.
   const isLocked = useIsLocked();
   const isFocused = useIsFocused();

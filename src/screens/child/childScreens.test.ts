@@ -153,7 +153,7 @@ test('emptying a jar that reached its goal opens the form for a new goal', async
     amountPaise: 200_00,
   });
   await app.launchAs(family.child);
-  await pressButton(/Bat/);
+  await pressButton(/Goal reached/);
   await pressButton('Take out');
 
   await selectOption('₹200');

@@ -18,7 +18,7 @@ import {ListRow} from '../../components/ListRow';
 import {HoldingRow, MetalIcon} from '../../components/MetalSummaryCard';
 import {Notice} from '../../components/Notice';
 import {PagedList} from '../../components/PagedList';
-import {QueryPlaceholder} from '../../components/QueryPlaceholder';
+import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {SummaryColumns} from '../../components/SummaryColumns';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
@@ -96,6 +96,9 @@ const MetalHoldingsScreen = ({
   useChildTitle('holdings');
 
   const holding = holdings.data?.items.find(item => item.metal === metal);
+  if (!holding) {
+    return <PlaceholderScreen result={holdings} />;
+  }
   const isFrozen = !isParent && child?.account.status === 'frozen';
   const openTrade = (side: TradeSide): void =>
     navigation.navigate('MetalTrade', {
@@ -114,11 +117,7 @@ const MetalHoldingsScreen = ({
         value={metal}
         onChange={setMetal}
       />
-      {holding ? (
-        <HoldingCard holding={holding} />
-      ) : (
-        <QueryPlaceholder result={holdings} />
-      )}
+      <HoldingCard holding={holding} />
       {isFrozen && (
         <Notice tone="warning" icon="snowflake" message={t('child.frozen')} />
       )}
@@ -127,13 +126,13 @@ const MetalHoldingsScreen = ({
           variant="secondary"
           className="flex-1"
           label={t('tradeSides.sell.action', {metal})}
-          isDisabled={isFrozen || !holding?.price || holding.milligrams === 0}
+          isDisabled={isFrozen || !holding.price || holding.milligrams === 0}
           onPress={() => openTrade('sell')}
         />
         <MoneyActionButton
           className="flex-1"
           label={t('tradeSides.buy.action', {metal})}
-          isDisabled={isFrozen || !holding?.price}
+          isDisabled={isFrozen || !holding.price}
           onPress={() => openTrade('buy')}
         />
       </View>

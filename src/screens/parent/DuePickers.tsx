@@ -98,10 +98,7 @@ export const DueTimePicker = ({value, onChange}: PickerProps): ReactElement => {
           label={t('tasks.dueTime')}
           choices={DUE_TIMES.map(time => ({
             value: time,
-            label:
-              time === DEFAULT_DUE_TIME
-                ? t('tasks.endOfDay')
-                : formatTime(time),
+            label: formatTime(time),
           }))}
           value={value}
           onChange={onSelect}
