@@ -20,6 +20,35 @@ export interface TestServer extends DevServer {
   runJobs(instant?: Date | string): Promise<void>;
 }
 
+/** Starts a server on a temporary database, with its clock stopped at `TEST_START_TIME`. */
+export async function startTestServer(
+  config?: Partial<ServerConfig>,
+): Promise<TestServer> {
+  const clock = new FakeClock('stopped');
+  clock.setTime(TEST_START_TIME);
+  const server = await createDevServer(
+    await createTemporaryDatabase(),
+    clock,
+    config,
+  );
+  const url = await server.startListening();
+  return {
+    ...server,
+    url,
+    createFamily: options => createFamily(url, options),
+    runJobs(instant = clock.getTime()) {
+      clock.setTime(instant);
+      return runDueJobs(server.context);
+    },
+  };
+}
+
+/** Stops `server` and drops its database. */
+export async function destroyTestServer(server: TestServer): Promise<void> {
+  await server.stopServer();
+  await dropDatabase(server.context.config.databaseUrl);
+}
+
 /**
  * Gives each test of the file its own server and database. The clock is stopped
  * at `TEST_START_TIME`, and jobs run only when the test runs them. The returned
@@ -29,30 +58,9 @@ export function setUpTestServer(config?: Partial<ServerConfig>): TestServer {
   const testServer = {} as TestServer;
 
   beforeEach(async () => {
-    const clock = new FakeClock('stopped');
-    clock.setTime(TEST_START_TIME);
-    const server = await createDevServer(
-      await createTemporaryDatabase(),
-      clock,
-      config,
-    );
-    const url = await server.startListening();
-    Object.assign(testServer, {
-      ...server,
-      url,
-      createFamily: options => createFamily(url, options),
-      runJobs(instant = clock.getTime()) {
-        clock.setTime(instant);
-        return runDueJobs(server.context);
-      },
-    } satisfies TestServer);
+    Object.assign(testServer, await startTestServer(config));
   });
-
-  afterEach(async () => {
-    await testServer.stopServer();
-    await dropDatabase(testServer.context.config.databaseUrl);
-  });
-
+  afterEach(() => destroyTestServer(testServer));
   return testServer;
 }
 
