@@ -43,11 +43,9 @@ async function getChildSummary(
   child: Member,
 ): Promise<ChildSummary> {
   const {account} = child;
-  const [limits, allowance, activity] = await Promise.all([
-    getLimits(scope.database, child),
-    findAllowance(scope.database, child),
-    listWeekActivity(scope, child),
-  ]);
+  const limits = await getLimits(scope.database, child);
+  const allowance = await findAllowance(scope.database, child);
+  const activity = await listWeekActivity(scope, child);
   const dailyCapUsedPaise = sumDailyCapUsage(activity, getIndiaDate(scope.now));
   return {
     user: child,
@@ -68,67 +66,40 @@ export async function getChildOverview(
   child: Member,
 ): Promise<ChildOverview> {
   const {database} = scope;
-  const [
-    summary,
-    card,
-    runs,
-    savingsJars,
-    taskSummary,
-    moneyRequests,
-    metalHoldings,
-    metalRequests,
-    quiz,
-    entries,
-  ] = await Promise.all([
-    getChildSummary(scope, child),
-    findOpenCard(database, child.account.id),
-    listRuns(database, child.id, {limit: 1}),
-    listJars(scope, child),
-    getTaskSummary(scope, child),
-    listOpenMoneyRequests(database, child.id),
-    listHoldings(scope, child.id),
-    listOpenMetalRequests(database, child.id),
-    getCurrentQuiz(scope, child),
-    listLedgerEntries(scope, child.account, {limit: RECENT_ENTRY_COUNT}),
-  ]);
+  const card = await findOpenCard(database, child.account.id);
+  const runs = await listRuns(database, child.id, {limit: 1});
+  const entries = await listLedgerEntries(scope, child.account, {
+    limit: RECENT_ENTRY_COUNT,
+  });
   return {
-    ...summary,
+    ...(await getChildSummary(scope, child)),
     parentName: scope.parent.name,
     cardLastFour: card?.lastFour ?? null,
     latestAllowanceRun: runs.items[0] ?? null,
-    savingsJars,
-    taskSummary,
-    moneyRequests,
-    metalHoldings,
-    metalRequests,
-    quiz,
+    savingsJars: await listJars(scope, child),
+    taskSummary: await getTaskSummary(scope, child),
+    moneyRequests: await listOpenMoneyRequests(database, child.id),
+    metalHoldings: await listHoldings(scope, child.id),
+    metalRequests: await listOpenMetalRequests(database, child.id),
+    quiz: await getCurrentQuiz(scope, child),
     recentEntries: entries.items,
   };
 }
 
 async function getParentOverview(scope: FamilyScope): Promise<ParentOverview> {
   const {parent} = scope;
-  const [
-    children,
-    invites,
-    approvalCount,
-    skippedAllowanceRuns,
-    pendingTopupPaise,
-  ] = await Promise.all([
-    Promise.all(scope.children.map(child => getChildSummary(scope, child))),
-    listUnusedInvites(scope),
-    countApprovals(scope),
-    listRecentSkippedRuns(scope),
-    sumPendingTopups(scope.database, parent.familyId),
-  ]);
+  const children: ChildSummary[] = [];
+  for (const child of scope.children) {
+    children.push(await getChildSummary(scope, child));
+  }
   const allowances = children.flatMap(child => child.allowance ?? []);
   return {
     children,
-    invites,
-    approvalCount,
+    invites: await listUnusedInvites(scope),
+    approvalCount: await countApprovals(scope),
     allowanceShortfall: findShortfall(allowances, parent.account.balancePaise),
-    skippedAllowanceRuns,
-    pendingTopupPaise,
+    skippedAllowanceRuns: await listRecentSkippedRuns(scope),
+    pendingTopupPaise: await sumPendingTopups(scope.database, parent.familyId),
     isSmsEnabled: parent.isSmsEnabled,
   };
 }
@@ -156,23 +127,19 @@ export async function getMe(
 
 async function getMemberHome(scope: FamilyScope, phone: string): Promise<Me> {
   const {member} = scope;
-  const [parentOverview, childOverview, unreadNotificationCount, unreadPage] =
-    await Promise.all([
-      member.role === 'parent' ? getParentOverview(scope) : null,
-      member.role === 'child' ? getChildOverview(scope, member) : null,
-      countUnreadNotifications(scope),
-      listNotifications(scope, {
-        isUnreadOnly: true,
-        limit: ALERT_NOTIFICATION_COUNT,
-      }),
-    ]);
+  const unreadPage = await listNotifications(scope, {
+    isUnreadOnly: true,
+    limit: ALERT_NOTIFICATION_COUNT,
+  });
   return {
     phone,
     user: member,
     account: member.account,
-    parentOverview,
-    childOverview,
-    unreadNotificationCount,
+    parentOverview:
+      member.role === 'parent' ? await getParentOverview(scope) : null,
+    childOverview:
+      member.role === 'child' ? await getChildOverview(scope, member) : null,
+    unreadNotificationCount: await countUnreadNotifications(scope),
     unreadNotifications: unreadPage.items,
   };
 }
