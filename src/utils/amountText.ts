@@ -1,9 +1,12 @@
 import {amountSchema, formatRupeeDigits, rupeesTextSchema} from '@potli/common';
 import * as z from 'zod';
 
+/** Typed rupees within the bounds of any amount. */
+export const amountTextSchema = rupeesTextSchema.pipe(amountSchema);
+
 /** Returns typed rupees as paise for a live preview, or 0 while the text is not a valid amount. */
 export function getTypedPaise(text: string): number {
-  return rupeesTextSchema.pipe(amountSchema).safeParse(text).data ?? 0;
+  return amountTextSchema.safeParse(text).data ?? 0;
 }
 
 /** Returns the initial text of an amount field. */

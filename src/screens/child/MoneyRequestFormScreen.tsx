@@ -1,8 +1,4 @@
-import {
-  amountSchema,
-  newMoneyRequestSchema,
-  rupeesTextSchema,
-} from '@potli/common';
+import {newMoneyRequestSchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '../../components/AmountField';
@@ -14,11 +10,12 @@ import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../navigation/types';
 import {transferRequests} from '../../services/api/transfers';
 import {useOwnOverview} from '../../state/session';
+import {amountTextSchema} from '../../utils/amountText';
 import {getFirstName} from '../../utils/formatters';
 
 const PRESETS_PAISE = [20_00, 50_00, 100_00, 200_00];
 const formSchema = newMoneyRequestSchema.extend({
-  amountPaise: rupeesTextSchema.pipe(amountSchema),
+  amountPaise: amountTextSchema,
 });
 
 const MoneyRequestFormScreen = ({

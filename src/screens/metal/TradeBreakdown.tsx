@@ -3,6 +3,7 @@ import {
   formatGrams,
   formatRupees,
   getMetalValuePaise,
+  getTradeTotalPaise,
   GST_PERCENT,
   type MetalOrder,
   type MetalPrice,
@@ -24,10 +25,11 @@ interface Props extends PropsWithChildren {
 
 export const TradeBreakdown = ({
   side,
-  amounts: {milligrams, amountPaise, gstPaise},
+  amounts,
   children,
 }: Props): ReactElement => {
   const {t} = useTranslation();
+  const {milligrams, amountPaise, gstPaise} = amounts;
   return (
     <>
       <DetailRow label={t('metal.quantity')} value={formatGrams(milligrams)} />
@@ -42,7 +44,7 @@ export const TradeBreakdown = ({
       )}
       <DetailRow
         label={t(`tradeSides.${side}.total`)}
-        value={formatRupees(amountPaise + gstPaise)}
+        value={formatRupees(getTradeTotalPaise(amounts))}
         isBold
       />
       {children}

@@ -1,11 +1,9 @@
 import {
-  amountSchema,
   calculateTrade,
   formatGramDigits,
   getTradeSizeError,
   gramsTextSchema,
   metalOrderSchema,
-  rupeesTextSchema,
   type Metal,
   type MetalOrder,
   type MetalPrice,
@@ -15,10 +13,10 @@ import {useController, type UseFormReturn} from 'react-hook-form';
 import * as z from 'zod';
 import {useZodForm} from '../../hooks/useZodForm';
 import {i18n} from '../../i18n/i18n';
-import {getAmountText} from '../../utils/amountText';
+import {amountTextSchema, getAmountText} from '../../utils/amountText';
 
 const SIZE_SCHEMAS = {
-  paise: rupeesTextSchema.pipe(amountSchema),
+  paise: amountTextSchema,
   milligrams: gramsTextSchema,
 };
 

@@ -1,9 +1,4 @@
-import {
-  amountSchema,
-  noteSchema,
-  rupeesTextSchema,
-  type ChildSummary,
-} from '@potli/common';
+import {noteSchema, type ChildSummary} from '@potli/common';
 import type {ReactElement} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -15,9 +10,10 @@ import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {TextField} from '../../components/TextField';
 import {useZodForm} from '../../hooks/useZodForm';
+import {amountTextSchema} from '../../utils/amountText';
 
 const formSchema = z.object({
-  amountPaise: rupeesTextSchema.pipe(amountSchema),
+  amountPaise: amountTextSchema,
   note: noteSchema,
 });
 

@@ -1,8 +1,6 @@
 import {
-  amountSchema,
   getProgressPercent,
   getRemainingPaise,
-  rupeesTextSchema,
   type SavingsJar,
 } from '@potli/common';
 import {StackActions, useNavigation} from '@react-navigation/native';
@@ -23,13 +21,13 @@ import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../navigation/types';
 import {savingsRequests, type JarDirection} from '../../services/api/savings';
 import {useChild} from '../../state/session';
-import {getTypedPaise} from '../../utils/amountText';
+import {amountTextSchema, getTypedPaise} from '../../utils/amountText';
 import {describeForecast} from '../../utils/descriptions';
 import {JarLoader} from './JarLoader';
 import {describeMoveEffect} from './savingAdvice';
 
 const PRESETS_PAISE = [10_00, 50_00, 100_00];
-const formSchema = z.object({amountPaise: rupeesTextSchema.pipe(amountSchema)});
+const formSchema = z.object({amountPaise: amountTextSchema});
 
 const JarMoveForm = ({
   jar,
