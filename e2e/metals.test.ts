@@ -1,3 +1,4 @@
+import {QUOTE_LIFETIME_MS} from '@potli/common';
 import {listItems} from '../dev/testing/features/accounts';
 import {MetalTradeClient} from '../dev/testing/features/metals';
 import {expect, test} from './support/fixtures';
@@ -103,4 +104,19 @@ test('selling a whole holding pays the wallet at the sell price', async ({
   await expect(phone.getValue('24k gold')).toHaveText('0.000 g');
   await phone.openTab('Home');
   await expect(phone.getValue('Wallet balance')).toHaveText('₹680');
+});
+
+test('with no fresh price the locker shows grams and pauses trading', async ({
+  server,
+  openPhone,
+}) => {
+  const {parent} = await server.createFamily({walletBalancePaise: 500_00});
+  server.clock.advanceTime(QUOTE_LIFETIME_MS);
+  const phone = await openPhone(parent);
+
+  await phone.openTab('Locker');
+
+  await expect(phone.getText(/trading is paused$/)).toBeVisible();
+  await expect(phone.getValue('24k gold')).toHaveText('0.000 g');
+  await expect(phone.getButton('Buy gold')).toBeDisabled();
 });
