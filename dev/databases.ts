@@ -25,7 +25,7 @@ function getQuotedName(databaseUrl: string): string {
   );
 }
 
-async function executeStatement(
+export async function executeStatement(
   databaseUrl: string,
   statement: string,
 ): Promise<void> {
@@ -41,6 +41,16 @@ async function executeStatement(
   }
 }
 
+function createDatabaseFromTemplate(
+  databaseUrl: string,
+  quotedTemplateName = 'template0',
+): Promise<void> {
+  return executeStatement(
+    replaceDatabaseName(databaseUrl, 'postgres'),
+    `create database ${getQuotedName(databaseUrl)} template ${quotedTemplateName} encoding 'UTF8'`,
+  );
+}
+
 export async function createDatabaseIfMissing(
   databaseUrl: string,
 ): Promise<void> {
@@ -50,20 +60,22 @@ export async function createDatabaseIfMissing(
     if ((error as pg.DatabaseError).code !== UNDEFINED_DATABASE_CODE) {
       throw error;
     }
-    await executeStatement(
-      replaceDatabaseName(databaseUrl, 'postgres'),
-      `create database ${getQuotedName(databaseUrl)} template template0 encoding 'UTF8'`,
-    );
+    await createDatabaseFromTemplate(databaseUrl);
   }
 }
 
-/** Creates an empty database beside the dev database, and returns its address. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database beside the dev database, empty or as a copy of `templateUrl`. Returns its address. */
+export async function createTemporaryDatabase(
+  templateUrl?: string,
+): Promise<string> {
   const databaseUrl = replaceDatabaseName(
     getDevDatabaseUrl(),
     `potli_test_${randomBytes(6).toString('hex')}`,
   );
-  await createDatabaseIfMissing(databaseUrl);
+  await createDatabaseFromTemplate(
+    databaseUrl,
+    templateUrl && getQuotedName(templateUrl),
+  );
   return databaseUrl;
 }
 

@@ -1,5 +1,7 @@
-import {afterEach, beforeEach} from '@jest/globals';
+import {afterAll, afterEach, beforeAll, beforeEach} from '@jest/globals';
 import type {ServerConfig} from '../../server/src/context';
+import {createDatabase} from '../../server/src/database/createDatabase';
+import {migrateDatabase} from '../../server/src/database/migrateDatabase';
 import {runDueJobs} from '../../server/src/jobs/runDueJobs';
 import {
   createFamily,
@@ -23,11 +25,12 @@ export interface TestServer extends DevServer {
 /** Starts a server on a temporary database, with its clock stopped at `TEST_START_TIME`. */
 export async function startTestServer(
   config?: Partial<ServerConfig>,
+  templateUrl?: string,
 ): Promise<TestServer> {
   const clock = new FakeClock('stopped');
   clock.setTime(TEST_START_TIME);
   const server = await createDevServer(
-    await createTemporaryDatabase(),
+    await createTemporaryDatabase(templateUrl),
     clock,
     config,
   );
@@ -49,18 +52,32 @@ export async function destroyTestServer(server: TestServer): Promise<void> {
   await dropDatabase(server.context.config.databaseUrl);
 }
 
-/**
- * Gives each test of the file its own server and database. The clock is stopped
- * at `TEST_START_TIME`, and jobs run only when the test runs them. The returned
- * object is filled in before each test.
- */
-export function setUpTestServer(config?: Partial<ServerConfig>): TestServer {
-  const testServer = {} as TestServer;
+async function createSchema(databaseUrl: string): Promise<void> {
+  const database = createDatabase(databaseUrl);
+  await migrateDatabase(database);
+  await database.destroy();
+}
 
+/**
+ * Gives each test of the file its own server, on a copy of the database that
+ * `fillTemplate` writes. The clock is stopped at `TEST_START_TIME`, and jobs run
+ * only when the test runs them. The returned object is filled in before each test.
+ */
+export function setUpTestServer(
+  config?: Partial<ServerConfig>,
+  fillTemplate = createSchema,
+): TestServer {
+  const testServer = {} as TestServer;
+  let templateUrl: string;
+  beforeAll(async () => {
+    templateUrl = await createTemporaryDatabase();
+    await fillTemplate(templateUrl);
+  });
   beforeEach(async () => {
-    Object.assign(testServer, await startTestServer(config));
+    Object.assign(testServer, await startTestServer(config, templateUrl));
   });
   afterEach(() => destroyTestServer(testServer));
+  afterAll(() => dropDatabase(templateUrl));
   return testServer;
 }
 

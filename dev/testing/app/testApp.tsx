@@ -11,9 +11,9 @@ import {LocalStore} from '../../../src/services/LocalStore';
 import {signIn, type TestMember} from '../../client/testFamilies';
 import {FakeDevice} from '../../device/FakeDevice';
 import type {TestServer} from '../testServer';
+import {NetworkProxy} from './NetworkProxy';
 import {fakeAppState} from './fakeAppState';
 import {fakeBackHandler} from './fakeBackHandler';
-import {NetworkProxy} from './NetworkProxy';
 import {setUpSharedServer} from './sharedServer';
 
 /** The whole app on a fake device, connected through a proxy to a real server. */
@@ -87,8 +87,8 @@ export class TestApp {
 }
 
 /** Gives each test its own device and proxy. A crash report fails the test. */
-export function setUpTestApp(): TestApp {
-  const app = new TestApp(setUpSharedServer());
+export function setUpTestApp(server = setUpSharedServer()): TestApp {
+  const app = new TestApp(server);
 
   beforeEach(async () => {
     app.device = new FakeDevice();

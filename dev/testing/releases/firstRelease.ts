@@ -1,0 +1,38 @@
+import {readFile} from 'node:fs/promises';
+import {beforeEach} from '@jest/globals';
+import {ApiClient} from '../../client/ApiClient';
+import {TestMember} from '../../client/testFamilies';
+import {executeStatement} from '../../databases';
+import {setUpTestServer, type TestServer} from '../testServer';
+import manifest from './1.0.0/manifest.json';
+
+// Release 1.0.0 wrote the files in ./1.0.0. They must never be edited.
+
+export type ReleaseMemberName = keyof typeof manifest.members;
+
+/** Gives each test the database of release 1.0.0, with the clock at the instant of its dump. */
+export function setUpReleaseServer(): TestServer {
+  const server = setUpTestServer({}, async databaseUrl =>
+    executeStatement(
+      databaseUrl,
+      await readFile('dev/testing/releases/1.0.0/database.sql', 'utf8'),
+    ),
+  );
+  beforeEach(() => {
+    server.clock.setTime(manifest.now);
+    // The gateway charged this top-up, and its response was lost.
+    server.paymentGateway.charges.set(manifest.pendingTopup.id, {
+      status: 'succeeded',
+    });
+  });
+  return server;
+}
+
+/** Returns a client with the tokens that release 1.0.0 issued. */
+export function createReleaseMember(
+  server: TestServer,
+  name: ReleaseMemberName,
+): TestMember {
+  const {id, phone, tokens} = manifest.members[name];
+  return new TestMember(new ApiClient(server.url, tokens), id, phone);
+}
