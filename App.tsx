@@ -4,6 +4,7 @@ import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
+import {LaunchView} from './src/components/LaunchView';
 import {ServicesContext} from './src/context/ServicesContext';
 import {i18n} from './src/i18n/i18n';
 import {RootNavigator} from './src/navigation/RootNavigator';
@@ -17,7 +18,7 @@ const App = ({services}: {services: DeviceServices}): ReactElement => (
       <I18nextProvider i18n={i18n}>
         <ServicesContext value={services}>
           <ErrorBoundary onError={services.reportError}>
-            <StateProvider>
+            <StateProvider fallback={<LaunchView />}>
               <RootNavigator />
             </StateProvider>
           </ErrorBoundary>

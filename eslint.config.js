@@ -39,10 +39,6 @@ const IMPORT_RESTRICTIONS = {
     message: 'Only index.js imports device services; call useServices().',
   },
   routes: {group: ['**/routes'], message: 'Only createServer imports routes.'},
-  screens: {
-    group: ['**/screens/**'],
-    message: 'Only navigation imports screens.',
-  },
 };
 
 function restrictImports(files, restrictionNames) {
@@ -90,11 +86,7 @@ module.exports = [
   restrictImports(['server/src/**'], ['dev', 'app']),
   restrictImports(['server/src/*/**'], ['dev', 'app', 'routes']),
   restrictImports(APP_FILES, ['dev', 'server', 'recoil', 'device']),
-  restrictImports(
-    ['src/{components,hooks,services,utils}/**'],
-    ['dev', 'server', 'recoil', 'device', 'screens'],
-  ),
-  restrictImports(['src/state/**'], ['dev', 'server', 'device', 'screens']),
+  restrictImports(['src/state/**'], ['dev', 'server', 'device']),
   {
     files: APP_FILES,
     rules: {

@@ -1,6 +1,6 @@
 import {buildPreview} from './preview/buildPreview';
 import {registerPreviewRoutes} from './preview/previewRoutes';
-import {runDevServer} from './server/runDevServer';
+import {runDevServer} from './runDevServer';
 import {exitWithStartupError} from './startupErrors';
 
 const OUTPUT_DIRECTORY = 'build/preview';

@@ -1,4 +1,4 @@
-import {runDevServer} from './server/runDevServer';
+import {runDevServer} from './runDevServer';
 import {exitWithStartupError} from './startupErrors';
 
 runDevServer().catch(exitWithStartupError);

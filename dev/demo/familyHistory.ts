@@ -5,7 +5,7 @@ import {
   type Channel,
   type Task,
 } from '@potli/common';
-import {runDueJobs} from '../../server/src/jobs/runDueJobs';
+import {runDueJobs} from '../../server/src/jobSchedule';
 import {requireSuccess} from '../client/ApiClient';
 import {topUpWallet, type TestMember} from '../client/testFamilies';
 import type {DevServer} from '../server/createDevServer';

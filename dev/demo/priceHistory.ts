@@ -7,7 +7,7 @@ import {
   type Metal,
   type NewMetalPrice,
 } from '@potli/common';
-import {INITIAL_PRICES, type FakeOperator} from '../fakes/FakeOperator';
+import {INITIAL_PRICES, type FakeOperator} from '../server/FakeOperator';
 import type {DemoStep} from './demoSteps';
 
 /** A rising price with waves of several lengths. It equals the initial price at `ageMs` 0. */

@@ -1,5 +1,5 @@
 import {loadMember, signIn} from '../client/testFamilies';
-import {FakeOperator} from '../fakes/FakeOperator';
+import {FakeOperator} from '../server/FakeOperator';
 import {TEST_LOGINS} from '../testCredentials';
 import {getReconciliation} from '../testing/features/accounts';
 import {setUpTestServer} from '../testing/testServer';

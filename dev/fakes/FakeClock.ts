@@ -1,4 +1,4 @@
-import type {Clock} from '../../server/src/context';
+import type {Clock} from '../../server/src/gateways/clock';
 
 /** A settable clock. A running one advances in real time; a stopped one moves only when set. */
 export class FakeClock implements Clock {

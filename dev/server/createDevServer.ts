@@ -1,14 +1,14 @@
-import type {ServerConfig} from '../../server/src/context';
+import type {ServerConfig} from '../../server/src/core/context';
 import {createServer, type Server} from '../../server/src/createServer';
 import {createDatabase} from '../../server/src/database/createDatabase';
 import {migrateDatabase} from '../../server/src/database/migrateDatabase';
 import {ApiClient} from '../client/ApiClient';
 import {FakeCardIssuer} from '../fakes/FakeCardIssuer';
 import type {FakeClock} from '../fakes/FakeClock';
-import {FakeOperator} from '../fakes/FakeOperator';
 import {FakePaymentGateway} from '../fakes/FakePaymentGateway';
 import {FakeSmsGateway} from '../fakes/FakeSmsGateway';
 import {DEV_HASH_SECRET, DEV_OPERATIONS_TOKEN} from '../testCredentials';
+import {FakeOperator} from './FakeOperator';
 import {registerDevRoutes} from './devRoutes';
 import {loadDevState} from './devState';
 

@@ -9,7 +9,7 @@ import {
 import * as z from 'zod';
 import {createSinglePage} from '../../server/src/database/pagination';
 import {ApiError} from '../../server/src/http/ApiError';
-import {runDueJobs} from '../../server/src/jobs/runDueJobs';
+import {runDueJobs} from '../../server/src/jobSchedule';
 import {TEST_CARDS, TEST_LOGINS} from '../testCredentials';
 import type {DevServer} from './createDevServer';
 import {saveDevState} from './devState';

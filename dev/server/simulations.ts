@@ -5,16 +5,13 @@ import {
   type CardEventResult,
 } from '@potli/common';
 import type * as z from 'zod';
-import type {ServerContext} from '../../server/src/context';
+import type {ServerContext} from '../../server/src/core/context';
+import {runInLockedFamily} from '../../server/src/core/family/locking';
+import {listMembers, type Member} from '../../server/src/core/family/members';
+import {createLedgerTransactions} from '../../server/src/core/ledger/posting';
 import type {Database} from '../../server/src/database/createDatabase';
 import {requireFound} from '../../server/src/http/ApiError';
-import {findOpenCard} from '../../server/src/modules/cards/cards';
-import {runInLockedFamily} from '../../server/src/modules/families/locking';
-import {
-  listMembers,
-  type Member,
-} from '../../server/src/modules/families/members';
-import {postLedgerTransactions} from '../../server/src/modules/ledger/postLedgerTransactions';
+import {findOpenCard} from '../../server/src/modules/cards/issuing';
 import {buildTopupTransaction} from '../../server/src/modules/topups/service';
 import {requireSuccess, type ApiClient} from '../client/ApiClient';
 
@@ -48,7 +45,7 @@ export async function setBalance(
     const member = await getMember(transaction.database, userId);
     const differencePaise = balancePaise - member.account.balancePaise;
     if (differencePaise !== 0) {
-      await postLedgerTransactions(transaction, [
+      await createLedgerTransactions(transaction, [
         buildTopupTransaction(randomUUID(), member, differencePaise),
       ]);
     }

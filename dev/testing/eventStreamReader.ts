@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import http from 'node:http';
 import {createInterface} from 'node:readline';
-import type {ServerContext} from '../../server/src/context';
+import type {ServerContext} from '../../server/src/core/context';
 import type {ApiClient} from '../client/ApiClient';
 
 const EVENT_PREFIX = 'event: ';

@@ -1,8 +1,8 @@
 import {afterAll, afterEach, beforeAll, beforeEach} from '@jest/globals';
-import type {ServerConfig} from '../../server/src/context';
+import type {ServerConfig} from '../../server/src/core/context';
 import {createDatabase} from '../../server/src/database/createDatabase';
 import {migrateDatabase} from '../../server/src/database/migrateDatabase';
-import {runDueJobs} from '../../server/src/jobs/runDueJobs';
+import {runDueJobs} from '../../server/src/jobSchedule';
 import {
   createFamily,
   type FamilyOptions,

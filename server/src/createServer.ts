@@ -8,15 +8,17 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import type {ServerContext, ServerDependencies} from './context';
-import {registerAccessControl} from './http/access';
+import type {ServerContext, ServerDependencies} from './core/context';
+import {EventBus} from './core/events/eventBus';
+import {registerIdempotencyRoutes} from './core/idempotency/routes';
+import {registerNotificationRoutes} from './core/notifications/routes';
+import {registerAccessControl} from './core/sessions/accessControl';
 import {registerConnectionDraining} from './http/connectionDraining';
 import {
   MAX_BODY_BYTES,
   registerErrorHandlers,
   sendError,
 } from './http/errorHandlers';
-import {registerHealthRoute} from './http/healthRoute';
 import {createLoggerOptions, registerRequestLogging} from './http/logging';
 import {registerOpenApi} from './http/openApi';
 import type {App} from './http/types';
@@ -24,20 +26,20 @@ import {registerAllowanceRoutes} from './modules/allowances/routes';
 import {registerApprovalRoutes} from './modules/approvals/routes';
 import {registerAuthRoutes} from './modules/auth/routes';
 import {registerCardRoutes} from './modules/cards/routes';
-import {EventBus} from './modules/events/eventBus';
-import {registerEventRoutes} from './modules/events/routes';
+import {registerDeletionRoutes} from './modules/deletion/routes';
 import {registerFamilyRoutes} from './modules/families/routes';
 import {registerFeedbackRoutes} from './modules/feedback/routes';
-import {registerIdempotencyRoutes} from './modules/idempotency/routes';
+import {registerHealthRoute} from './modules/health/routes';
+import {registerHistoryRoutes} from './modules/history/routes';
 import {registerInviteRoutes} from './modules/invites/routes';
-import {registerLedgerRoutes} from './modules/ledger/routes';
+import {registerLiveUpdateRoutes} from './modules/liveUpdates/routes';
 import {registerMetalRoutes} from './modules/metals/routes';
 import {registerMoneyRequestRoutes} from './modules/moneyRequests/routes';
-import {registerNotificationRoutes} from './modules/notifications/routes';
 import {registerOverviewRoutes} from './modules/overviews/routes';
 import {registerQuizRoutes} from './modules/quizzes/routes';
 import {registerSavingsRoutes} from './modules/savings/routes';
 import {registerSpendingRoutes} from './modules/spending/routes';
+import {registerSupportRoutes} from './modules/support/routes';
 import {registerTaskRoutes} from './modules/tasks/routes';
 import {registerTopupRoutes} from './modules/topups/routes';
 import {registerTransferRoutes} from './modules/transfers/routes';
@@ -51,7 +53,7 @@ const ROUTE_REGISTRARS = [
   registerTopupRoutes,
   registerTransferRoutes,
   registerIdempotencyRoutes,
-  registerLedgerRoutes,
+  registerHistoryRoutes,
   registerMoneyRequestRoutes,
   registerApprovalRoutes,
   registerAllowanceRoutes,
@@ -62,8 +64,10 @@ const ROUTE_REGISTRARS = [
   registerMetalRoutes,
   registerQuizRoutes,
   registerNotificationRoutes,
-  registerEventRoutes,
+  registerLiveUpdateRoutes,
   registerFeedbackRoutes,
+  registerDeletionRoutes,
+  registerSupportRoutes,
 ];
 
 export interface Server {

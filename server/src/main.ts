@@ -1,10 +1,10 @@
 import {SECOND_MS} from '@potli/common';
+import {createGateways} from './createGateways';
 import {createServer} from './createServer';
 import {createDatabase} from './database/createDatabase';
 import {migrateDatabase} from './database/migrateDatabase';
 import {parseEnvironment} from './environment';
-import {createGateways} from './gateways/createGateways';
-import {scheduleJobs} from './jobs/scheduleJobs';
+import {scheduleJobs} from './jobSchedule';
 
 async function startServer(): Promise<void> {
   const environment = parseEnvironment(process.env);

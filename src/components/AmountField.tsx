@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {getAmountText, getTypedPaise} from '../utils/amountText';
+import {getAmountText, getTypedPaise} from '../forms/amountText';
 import {ChipGroup} from './ChoiceControls';
 import {TextField, type FieldProps} from './TextField';
 

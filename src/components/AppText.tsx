@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text, type TextProps} from 'react-native';
+import type {TextColor} from '../theme/theme';
 
 const VARIANT_CLASSES = {
   balance: 'text-balance',
@@ -11,7 +12,7 @@ const VARIANT_CLASSES = {
   caption: 'text-xs',
 };
 
-const COLOR_CLASSES = {
+const COLOR_CLASSES: Record<TextColor, string> = {
   foreground: 'text-foreground',
   secondary: 'text-secondary',
   inverse: 'text-inverse',
@@ -22,8 +23,6 @@ const COLOR_CLASSES = {
   'primary-dark': 'text-primary-dark',
   'accent-foreground': 'text-accent-foreground',
 };
-
-export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;

@@ -1,9 +1,9 @@
 import type {User} from '@potli/common';
 import type {ReactElement} from 'react';
 import {Text} from 'react-native';
+import {getFirstName} from '../presentation/formatters';
 import {useChildren} from '../state/session';
 import {useColors, type ColorRole} from '../theme/theme';
-import {getFirstName} from '../utils/formatters';
 import {TintedCircle} from './Icon';
 
 const CHILD_COLORS: ColorRole[] = [

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, Pressable} from 'react-native';
 import {usePressCooldown} from '../context/PressCooldownContext';
-import {useColors, type ColorRole} from '../theme/theme';
+import {useColors, type ColorRole, type IconName} from '../theme/theme';
 import {AppText} from './AppText';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 
 const VARIANT_CLASSES = {
   primary: 'bg-primary',

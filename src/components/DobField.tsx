@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {maskDate} from '../utils/inputMasks';
+import {maskDate} from '../forms/inputMasks';
 import {TextField, type FieldProps} from './TextField';
 
 export const DobField = <Values extends FieldValues, Output>(

@@ -1,8 +1,8 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
-import type {ColorRole} from '../theme/theme';
+import type {ColorRole, IconName} from '../theme/theme';
 import {AppText, HintText} from './AppText';
-import {IconCircle, type IconName} from './Icon';
+import {IconCircle} from './Icon';
 import {Illustration} from './Illustration';
 
 interface Props extends PropsWithChildren {

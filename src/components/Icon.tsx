@@ -1,9 +1,7 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import type {ComponentProps, PropsWithChildren, ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {View} from 'react-native';
-import {useColors, type ColorRole} from '../theme/theme';
-
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+import {useColors, type ColorRole, type IconName} from '../theme/theme';
 
 // Appended to a hex colour, this makes it 14% opaque.
 const TINT_ALPHA = '24';

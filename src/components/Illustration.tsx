@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Circle, Path, Rect, Svg} from 'react-native-svg';
-import {useColors, type ColorRole} from '../theme/theme';
-import {IconCircle, type IconName} from './Icon';
+import {useColors, type ColorRole, type IconName} from '../theme/theme';
+import {IconCircle} from './Icon';
 
 const WIDTH = 148;
 const HEIGHT = 92;

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, Switch, View} from 'react-native';
-import {useColors} from '../theme/theme';
-import {AppText, HintText, type TextColor} from './AppText';
+import {useColors, type TextColor} from '../theme/theme';
+import {AppText, HintText} from './AppText';
 import {Icon} from './Icon';
 
 interface Props {

@@ -1,8 +1,8 @@
 import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
-import type {Tone} from '../theme/theme';
+import type {IconName, Tone} from '../theme/theme';
 import {AppText} from './AppText';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 
 const TONE_CLASSES = {
   link: 'bg-link-tint',

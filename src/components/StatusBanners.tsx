@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {formatInstant, joinDetails} from '../presentation/formatters';
 import {useIsOffline} from '../state/connection';
 import {useTrackedWrites} from '../state/pendingWrites';
 import {useMeFetchedAtMs} from '../state/session';
-import {formatInstant, joinDetails} from '../utils/formatters';
+import type {IconName} from '../theme/theme';
 import {AppText} from './AppText';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 
 const Banner = ({
   icon,

@@ -2,7 +2,8 @@ import {formatRupees, type Totals} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText, type TextColor} from './AppText';
+import type {TextColor} from '../theme/theme';
+import {AppText} from './AppText';
 
 interface Column {
   label: string;

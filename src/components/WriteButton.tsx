@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePressCooldown} from '../context/PressCooldownContext';
 import {isInProgress, type WriteStatus} from '../hooks/useWrite';
+import {getErrorMessage} from '../presentation/errorMessages';
 import {useIsOffline} from '../state/connection';
-import {getErrorMessage} from '../utils/errorMessages';
 import {Button, type ButtonProps} from './Button';
 import {Notice} from './Notice';
 

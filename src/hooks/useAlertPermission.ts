@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useServices} from '../context/ServicesContext';
-import {useAppState} from './useAppState';
+import {useAppState} from '../state/appState';
 
 export interface AlertPermission {
   /** Undefined until the device has answered. */

@@ -1,12 +1,12 @@
 import {useEffect, useRef, type RefObject} from 'react';
 
 export function useIsMounted(): RefObject<boolean> {
-  const isMounted = useRef(false);
+  const isMountedRef = useRef(false);
   useEffect(() => {
-    isMounted.current = true;
+    isMountedRef.current = true;
     return () => {
-      isMounted.current = false;
+      isMountedRef.current = false;
     };
   }, []);
-  return isMounted;
+  return isMountedRef;
 }

@@ -2,9 +2,9 @@ import {useEffect} from 'react';
 import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
 import {openEventStream} from '../services/api/eventStream';
+import {useIsForeground} from '../state/appState';
 import {useIsOffline} from '../state/connection';
 import {useInvalidateQueries} from '../state/queries';
-import {useIsForeground} from './useAppState';
 
 /** Refetches on each server event, on reconnecting and on returning to the foreground. */
 export function useLiveUpdates(): void {

@@ -10,7 +10,7 @@ import {
   signOut,
 } from '../../dev/testing/app/userActions';
 import * as z from 'zod';
-import {transferRequests} from '../services/api/transfers';
+import {transferApi} from '../services/api/transfers';
 
 const TRANSFER_ROUTE = 'POST /transfers';
 const RESOLVE_ROUTE = 'POST /idempotency-keys/:id/resolve';
@@ -185,9 +185,9 @@ test('shows a failure without waiting for storage to remove the key', async () =
 });
 
 test('reports a success whose response the app cannot parse as a success', async () => {
-  const {createTransfer} = transferRequests;
+  const {createTransfer} = transferApi;
   jest
-    .spyOn(transferRequests, 'createTransfer')
+    .spyOn(transferApi, 'createTransfer')
     .mockImplementationOnce(transfer => ({
       ...createTransfer(transfer),
       schema: z.never(),

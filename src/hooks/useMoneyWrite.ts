@@ -50,7 +50,7 @@ export function useMoneyWrite(
   const isOffline = useIsOffline();
   const invalidateQueries = useInvalidateQueries();
   const setToast = useSetToast();
-  const isMounted = useIsMounted();
+  const isMountedRef = useIsMounted();
   const {addWrite, updateWrite, removeWrite} = usePendingWriteControls();
   const {runAction, ...status} = useAsyncAction();
 
@@ -90,7 +90,7 @@ export function useMoneyWrite(
     invalidateQueries();
     // A success that does not match the schema must not look like a failure, or the user would repeat it.
     const canCallerShowOutcome =
-      isMounted.current &&
+      isMountedRef.current &&
       (!outcome.isSuccess || request.schema.safeParse(outcome.json).success);
     const isSelfEvident = directOutcome?.isSuccess && ROW_KINDS.includes(kind);
     if (!canCallerShowOutcome && !isSelfEvident) {
@@ -129,7 +129,7 @@ export function useMoneyWrite(
           subjectId,
           amountPaise,
         });
-        if (!outcome || !isMounted.current) {
+        if (!outcome || !isMountedRef.current) {
           return;
         }
         if (!outcome.isSuccess) {

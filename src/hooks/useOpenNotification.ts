@@ -1,8 +1,8 @@
 import type {Notification} from '@potli/common';
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useSession} from '../context/SessionContext';
-import {getNotificationDestination} from '../navigation/destinations';
-import {notificationRequests} from '../services/api/notifications';
+import {getNotificationDestination} from '../routes/destinations';
+import {notificationApi} from '../services/api/notifications';
 import {useInvalidateQueries} from '../state/queries';
 import {useUser} from '../state/session';
 
@@ -16,7 +16,7 @@ export function useOpenNotification(): (notification: Notification) => void {
     if (notification.readAt === null) {
       // If this fails, the item stays unread.
       api
-        .sendRequest(notificationRequests.markAsRead([notification.id]))
+        .sendRequest(notificationApi.markAsRead([notification.id]))
         .then(invalidateQueries, () => null);
     }
     const {name, params} = getNotificationDestination(notification, role);

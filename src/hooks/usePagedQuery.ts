@@ -11,7 +11,7 @@ export interface PagedResult<Item> extends QueryResult<Item[]> {
   loadNextPage(): void;
 }
 
-interface LaterPages<Item> {
+interface PaginationState<Item> {
   url: string;
   /** The first page from whose cursor `pages` were fetched. */
   firstPage?: Page<Item>;
@@ -40,26 +40,39 @@ export function usePagedQuery<Item extends {id: string}>(
   const {api} = useSession();
   const firstResult = useQuery(request);
   const firstPage = firstResult.data;
-  const [later, setLater] = useState<LaterPages<Item>>({
-    url,
-    pages: [],
-    requestedCount: 0,
-  });
-  if (later.url !== url) {
-    setLater({url, pages: [], requestedCount: 0});
+  const [paginationState, setPaginationState] = useState<PaginationState<Item>>(
+    {
+      url,
+      pages: [],
+      requestedCount: 0,
+    },
+  );
+  if (paginationState.url !== url) {
+    setPaginationState({url, pages: [], requestedCount: 0});
   }
   const nextPageError =
-    later.failure?.firstPage === firstPage ? later.failure?.error : undefined;
+    paginationState.failure?.firstPage === firstPage
+      ? paginationState.failure?.error
+      : undefined;
 
   useEffect(() => {
-    const pages = later.firstPage === firstPage ? [...later.pages] : [];
-    if (!firstPage || nextPageError || pages.length >= later.requestedCount) {
+    const pages =
+      paginationState.firstPage === firstPage ? [...paginationState.pages] : [];
+    if (
+      !firstPage ||
+      nextPageError ||
+      pages.length >= paginationState.requestedCount
+    ) {
       return;
     }
     let isCurrent = true;
-    async function fetchMissingPages(): Promise<LaterPages<Item>> {
+    async function fetchMissingPages(): Promise<PaginationState<Item>> {
       let cursor = (pages.at(-1) ?? firstPage)?.nextCursor;
-      while (cursor && isCurrent && pages.length < later.requestedCount) {
+      while (
+        cursor &&
+        isCurrent &&
+        pages.length < paginationState.requestedCount
+      ) {
         const page = await api.sendRequest(buildQuery(url, schema, {cursor}));
         pages.push(page);
         cursor = page.nextCursor;
@@ -67,30 +80,36 @@ export function usePagedQuery<Item extends {id: string}>(
       return {url, firstPage, pages, requestedCount: pages.length};
     }
     void fetchMissingPages()
-      .catch((error: unknown) => ({...later, failure: {error, firstPage}}))
-      .then(updated => isCurrent && setLater(updated));
+      .catch((error: unknown) => ({
+        ...paginationState,
+        failure: {error, firstPage},
+      }))
+      .then(updated => isCurrent && setPaginationState(updated));
     return () => {
       isCurrent = false;
     };
-  }, [api, firstPage, later, nextPageError, schema, url]);
+  }, [api, firstPage, paginationState, nextPageError, schema, url]);
 
   const data = useMemo(() => {
     // Until the later pages are fetched again, only the previous first page
     // holds the items that newer ones pushed out of it.
     const olderPages =
-      later.firstPage && later.pages.length > 0
-        ? [later.firstPage, ...later.pages]
+      paginationState.firstPage && paginationState.pages.length > 0
+        ? [paginationState.firstPage, ...paginationState.pages]
         : [];
     return firstPage && mergePages([firstPage, ...olderPages]);
-  }, [firstPage, later.firstPage, later.pages]);
+  }, [firstPage, paginationState.firstPage, paginationState.pages]);
 
-  const hasNextPage = Boolean((later.pages.at(-1) ?? firstPage)?.nextCursor);
+  const hasNextPage = Boolean(
+    (paginationState.pages.at(-1) ?? firstPage)?.nextCursor,
+  );
   function loadNextPage(): void {
-    const isIdle = later.requestedCount === later.pages.length;
+    const isIdle =
+      paginationState.requestedCount === paginationState.pages.length;
     if ((hasNextPage && isIdle) || nextPageError) {
-      setLater({
-        ...later,
-        requestedCount: later.pages.length + 1,
+      setPaginationState({
+        ...paginationState,
+        requestedCount: paginationState.pages.length + 1,
         failure: undefined,
       });
     }

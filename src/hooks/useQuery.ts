@@ -1,6 +1,6 @@
 import type {ChildOverview} from '@potli/common';
 import {useIsFocused} from '@react-navigation/native';
-import {familyRequests} from '../services/api/families';
+import {familyApi} from '../services/api/families';
 import type {ApiRequest} from '../services/api/requests';
 import {useCachedQuery, type QueryResult} from '../state/queries';
 import {useUser} from '../state/session';
@@ -17,7 +17,7 @@ export function useChildOverview(
   const isSelf = useUser().id === childUserId;
   return useQuery(
     isSelf
-      ? familyRequests.getOwnOverview()
-      : familyRequests.getChildOverview(childUserId),
+      ? familyApi.getOwnOverview()
+      : familyApi.getChildOverview(childUserId),
   );
 }

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import english from '../i18n/en.json';
+import {getFirstName} from '../presentation/formatters';
 import {useMe} from '../state/session';
-import {getFirstName} from '../utils/formatters';
 import {useSubjectUserId} from './useSubjectUserId';
 
 /** Replaces the header's title, unless `title` is undefined. */

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {useServices} from '../context/ServicesContext';
+import {buildTaskReminders} from '../presentation/taskReminders';
 import {getServerTime} from '../services/api/serverTime';
+import {useAppState} from '../state/appState';
 import {usePreferences} from '../state/preferences';
 import {useMe} from '../state/session';
-import {buildTaskReminders} from '../utils/taskReminders';
-import {useAppState} from './useAppState';
 
 /** Keeps one local reminder for each task that the child can still submit. */
 export function useTaskReminders(): void {

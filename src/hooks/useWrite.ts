@@ -29,21 +29,21 @@ export interface Write extends WriteStatus {
 }
 
 export function useAsyncAction(): AsyncAction {
-  const isRunning = useRef(false);
+  const isRunningRef = useRef(false);
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<unknown>();
   const [hasSucceeded, setHasSucceeded] = useState(false);
 
   async function runAction(action: () => Promise<void>): Promise<void> {
-    if (isRunning.current) {
+    if (isRunningRef.current) {
       return;
     }
-    isRunning.current = true;
+    isRunningRef.current = true;
     setIsBusy(true);
     setError(undefined);
     setHasSucceeded(false);
     await action().then(() => setHasSucceeded(true), setError);
-    isRunning.current = false;
+    isRunningRef.current = false;
     setIsBusy(false);
   }
   return {
@@ -63,22 +63,22 @@ export function useWrite({isMoneyAction = false} = {}): Write {
   const isOffline = useIsOffline();
   const {api} = useSession();
   const invalidateQueries = useInvalidateQueries();
-  const isMounted = useIsMounted();
+  const isMountedRef = useIsMounted();
   const {runAction, ...status} = useAsyncAction();
-  const unconfirmed = useRef<{content: string; key: string}>(null);
+  const unconfirmedRequestRef = useRef<{content: string; key: string}>(null);
 
   /** Repeating an unconfirmed request reuses its idempotency key, so it creates nothing twice. */
   async function sendWithKey<Result>(
     request: ApiRequest<Result>,
   ): Promise<Result> {
     const content = JSON.stringify([request.url, request.body]);
-    if (unconfirmed.current?.content !== content) {
-      unconfirmed.current = {content, key: uuid.v4()};
+    if (unconfirmedRequestRef.current?.content !== content) {
+      unconfirmedRequestRef.current = {content, key: uuid.v4()};
     }
     const result = request.schema.parse(
-      await api.fetchJson(request, unconfirmed.current.key),
+      await api.fetchJson(request, unconfirmedRequestRef.current.key),
     );
-    unconfirmed.current = null;
+    unconfirmedRequestRef.current = null;
     return result;
   }
 
@@ -88,7 +88,7 @@ export function useWrite({isMoneyAction = false} = {}): Write {
     sendWrite: (request, onSuccess) =>
       runAction(async () => {
         const result = await sendWithKey(request).finally(invalidateQueries);
-        if (isMounted.current) {
+        if (isMountedRef.current) {
           await onSuccess?.(result);
         }
       }),

@@ -12,6 +12,11 @@ import {useServices} from '../context/ServicesContext';
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useOpenNotification} from '../hooks/useOpenNotification';
 import {useTaskReminders} from '../hooks/useTaskReminders';
+import {
+  describeNotification,
+  NOTIFICATION_STYLES,
+} from '../presentation/notificationText';
+import {REMINDER_ID_PREFIX} from '../presentation/taskReminders';
 import {useNewNotifications} from '../state/announcements';
 import {
   useStoredWriteResolution,
@@ -20,11 +25,6 @@ import {
 import {usePreferences} from '../state/preferences';
 import {useMe, useUser} from '../state/session';
 import {useSetToast} from '../state/toast';
-import {
-  describeNotification,
-  NOTIFICATION_STYLES,
-} from '../utils/notificationText';
-import {REMINDER_ID_PREFIX} from '../utils/taskReminders';
 
 const CELEBRATED_KINDS: NotificationKind[] = [
   'jar_goal_reached',
@@ -79,21 +79,24 @@ export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
   useTaskReminders();
   useAlertPresses();
 
-  useNewNotifications(arrivals => {
-    for (const arrival of arrivals.filter(
+  useNewNotifications(newNotifications => {
+    for (const notification of newNotifications.filter(
       ({kind}) => !mutedAlertGroups.includes(NOTIFICATION_STYLES[kind].group),
     )) {
       notifications
-        .showAlert({id: arrival.id, ...describeNotification(arrival, role)})
+        .showAlert({
+          id: notification.id,
+          ...describeNotification(notification, role),
+        })
         .catch(reportError);
     }
-    const [mostNotable] = CELEBRATED_KINDS.flatMap(kind =>
-      arrivals.filter(arrival => arrival.kind === kind),
+    const [highestPriorityNotification] = CELEBRATED_KINDS.flatMap(kind =>
+      newNotifications.filter(notification => notification.kind === kind),
     );
-    if (mostNotable && role === 'child') {
+    if (highestPriorityNotification && role === 'child') {
       setToast({
-        id: mostNotable.id,
-        ...describeNotification(mostNotable, role),
+        id: highestPriorityNotification.id,
+        ...describeNotification(highestPriorityNotification, role),
         isCelebration: true,
       });
     }

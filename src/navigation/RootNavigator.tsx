@@ -10,7 +10,7 @@ import {PressCooldownProvider} from '../context/PressCooldownContext';
 import {useServices} from '../context/ServicesContext';
 import AccountLoadingScreen from '../screens/auth/AccountLoadingScreen';
 import LockScreen from '../screens/auth/LockScreen';
-import {familyRequests} from '../services/api/families';
+import {familyApi} from '../services/api/families';
 import {useBackgroundLock, useIsLocked} from '../state/appLock';
 import {useConnectionMonitor, useIsOffline} from '../state/connection';
 import {usePreferences} from '../state/preferences';
@@ -23,7 +23,7 @@ import {MemberNavigator} from './MemberNavigator';
 
 /** Keeps `/me` fresh, and chooses the screens by it. */
 const SignedInNavigator = (): ReactElement => {
-  const result = useCachedQuery(familyRequests.getMe(), !useIsOffline());
+  const result = useCachedQuery(familyApi.getMe(), !useIsOffline());
   if (!result.data) {
     return <AccountLoadingScreen result={result} />;
   }

@@ -2,8 +2,8 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import type {RootStackParamList} from '../routes/types';
 import {useColors} from '../theme/theme';
-import type {RootStackParamList} from './types';
 
 export const RootStack = createNativeStackNavigator<RootStackParamList>();
 

@@ -5,23 +5,23 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, type IconName} from '../components/Icon';
-import ChildHomeScreen from '../screens/child/ChildHomeScreen';
-import TasksScreen from '../screens/child/TasksScreen';
+import {Icon} from '../components/Icon';
+import {getFirstName} from '../presentation/formatters';
+import type {ChildTabParamList, ParentTabParamList} from '../routes/types';
+import HistoryScreen from '../screens/activity/HistoryScreen';
+import ApprovalsScreen from '../screens/approvals/ApprovalsScreen';
+import ChildHomeScreen from '../screens/home/ChildHomeScreen';
+import ParentHomeScreen from '../screens/home/ParentHomeScreen';
 import MetalHoldingsScreen from '../screens/metal/MetalHoldingsScreen';
-import HistoryScreen from '../screens/money/HistoryScreen';
-import ApprovalsScreen from '../screens/parent/ApprovalsScreen';
-import ParentHomeScreen from '../screens/parent/ParentHomeScreen';
 import LearnScreen from '../screens/quiz/LearnScreen';
 import SavingsScreen from '../screens/savings/SavingsScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import SpendingScreen from '../screens/spending/SpendingScreen';
+import TasksScreen from '../screens/tasks/TasksScreen';
 import {useParentOverview, useUser} from '../state/session';
-import {useColors} from '../theme/theme';
-import {getFirstName} from '../utils/formatters';
+import {useColors, type IconName} from '../theme/theme';
 import {HeaderActions} from './HeaderActions';
 import {useHeaderOptions} from './RootStack';
-import type {ChildTabParamList, ParentTabParamList} from './types';
 
 const TAB_BAR_HEIGHT = 58;
 

@@ -1,7 +1,7 @@
 import {tokensSchema, type Tokens} from '@potli/common';
 import uuid from 'react-native-uuid';
 import * as z from 'zod';
-import {familyRequests} from './api/families';
+import {familyApi} from './api/families';
 import type {Keychain, KeyValueStorage} from './deviceServices';
 import {
   appPinSchema,
@@ -167,7 +167,7 @@ export class LocalStore {
       .sort(([, first], [, second]) => second.fetchedAtMs - first.fetchedAtMs)
       .filter(
         ([url], index) =>
-          index < MAX_CACHE_ENTRY_COUNT || url === familyRequests.getMe().url,
+          index < MAX_CACHE_ENTRY_COUNT || url === familyApi.getMe().url,
       );
     const retainedKeys = new Set([
       this.announcedIdsKey,

@@ -1,10 +1,16 @@
 import type {Tokens} from '@potli/common';
-import type {Session} from '../context/SessionContext';
+import {LocalStore, type StoredState} from './LocalStore';
 import {ApiClient} from './api/ApiClient';
-import {authRequests} from './api/auth';
+import {authApi} from './api/auth';
 import {restoreServerOffset} from './api/serverTime';
 import type {DeviceServices} from './deviceServices';
-import {LocalStore, type StoredState} from './LocalStore';
+
+/** The objects that live from launch, or from a sign-out, until the next sign-out. */
+export interface Session {
+  api: ApiClient;
+  store: LocalStore;
+  signOut(): Promise<void>;
+}
 
 export interface OpenedSession extends Session {
   storedState: StoredState;
@@ -22,7 +28,7 @@ async function revokeOnServer(
     onSessionExpired: () => {},
   });
   // Offline, the tokens are gone from the phone and the session expires unused.
-  await api.fetchJson(authRequests.revokeSession()).catch(() => null);
+  await api.fetchJson(authApi.revokeSession()).catch(() => null);
 }
 
 /** Loads what the phone stored and creates the API client. `onClose` runs after a sign-out. */

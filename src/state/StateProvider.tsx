@@ -5,7 +5,6 @@ import {
   type ReactElement,
 } from 'react';
 import {RecoilRoot, type MutableSnapshot} from 'recoil';
-import {LaunchView} from '../components/LaunchView';
 import {useServices} from '../context/ServicesContext';
 import {SessionContext} from '../context/SessionContext';
 import type {StoredState} from '../services/LocalStore';
@@ -41,7 +40,10 @@ function initializeAtoms({set}: MutableSnapshot, state: StoredState): void {
 }
 
 /** Loads the stored state. A sign-out replaces the whole Recoil store, so nothing of that user remains. */
-export const StateProvider = ({children}: PropsWithChildren): ReactElement => {
+export const StateProvider = ({
+  fallback,
+  children,
+}: PropsWithChildren<{fallback: ReactElement}>): ReactElement => {
   const services = useServices();
   const [session, setSession] = useState<OpenedSession>();
   const [wasSessionRevoked, setWasSessionRevoked] = useState(false);
@@ -60,7 +62,7 @@ export const StateProvider = ({children}: PropsWithChildren): ReactElement => {
     throw loadError;
   }
   if (!session) {
-    return <LaunchView />;
+    return fallback;
   }
   return (
     <RecoilRoot

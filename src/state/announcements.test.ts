@@ -10,8 +10,8 @@ import {
   createSubmittedTask,
   createTask,
 } from '../../dev/testing/features/tasks';
-import {familyRequests} from '../services/api/families';
-import {notificationRequests} from '../services/api/notifications';
+import {familyApi} from '../services/api/families';
+import {notificationApi} from '../services/api/notifications';
 
 const app = setUpTestApp();
 let family;
@@ -103,10 +103,10 @@ test('skips a notification whose kind is newer than the app', async () => {
   const [known] = me.unreadNotifications;
   const items = [{...known, kind: 'birthday_gift'}, known];
 
-  const parsedMe = familyRequests
+  const parsedMe = familyApi
     .getMe()
     .schema.parse({...me, unreadNotifications: items});
-  const page = notificationRequests
+  const page = notificationApi
     .listNotifications()
     .schema.parse({items, nextCursor: null});
 

@@ -1,9 +1,9 @@
 import {useLayoutEffect, useRef} from 'react';
 import {useRecoilState, useRecoilValue, useSetRecoilState} from 'recoil';
 import {useSession} from '../context/SessionContext';
-import {useIsForeground} from '../hooks/useAppState';
 import type {AppPin} from '../services/storedFormats';
 import {requireValue} from '../utils/requireValue';
+import {useIsForeground} from './appState';
 import {appPinAtom, isLockedAtom} from './atoms';
 
 export const PIN_LENGTH = 4;
@@ -65,16 +65,16 @@ export function useBackgroundLock(): void {
   const hasPin = useRecoilValue(appPinAtom) !== null;
   const setIsLocked = useSetRecoilState(isLockedAtom);
   const isForeground = useIsForeground();
-  const leftAtMs = useRef<number | null>(null);
+  const backgroundedAtMsRef = useRef<number | null>(null);
 
   useLayoutEffect(() => {
-    if (isForeground && hasPin && leftAtMs.current !== null) {
-      const elapsedMs = Date.now() - leftAtMs.current;
+    if (isForeground && hasPin && backgroundedAtMsRef.current !== null) {
+      const elapsedMs = Date.now() - backgroundedAtMsRef.current;
       // A negative duration means that the phone's clock was set back.
       if (elapsedMs >= BACKGROUND_LOCK_DELAY_MS || elapsedMs < 0) {
         setIsLocked(true);
       }
     }
-    leftAtMs.current = isForeground ? null : Date.now();
+    backgroundedAtMsRef.current = isForeground ? null : Date.now();
   }, [hasPin, isForeground, setIsLocked]);
 }

@@ -3,9 +3,9 @@ import {useEffect} from 'react';
 import {useRecoilState, useRecoilValue} from 'recoil';
 import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
-import {useIsForeground} from '../hooks/useAppState';
 import {buildQuery} from '../services/api/requests';
 import {waitForDelay} from '../utils/waitForDelay';
+import {useIsForeground} from './appState';
 import {hasNetworkAtom, isServerReachableAtom} from './atoms';
 
 const PROBE_INTERVAL_MS = 3_000;

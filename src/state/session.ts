@@ -9,11 +9,11 @@ import type {
 } from '@potli/common';
 import {selector, useRecoilValue, useSetRecoilState} from 'recoil';
 import {useSession} from '../context/SessionContext';
-import {familyRequests} from '../services/api/families';
+import {familyApi} from '../services/api/families';
 import {requireValue} from '../utils/requireValue';
 import {isSignedInAtom, queryStateAtoms, wasSessionRevokedAtom} from './atoms';
 
-const meRequest = familyRequests.getMe();
+const meRequest = familyApi.getMe();
 const meStateAtom = queryStateAtoms(meRequest.url);
 
 export const meSelector = selector<Me | undefined>({

@@ -1,5 +1,5 @@
 import type {Role} from '../schemas/families';
-import {getAge} from './dates';
+import {getAge} from '../values/dates';
 
 const MIN_CHILD_AGE = 10;
 const MIN_ADULT_AGE = 18;

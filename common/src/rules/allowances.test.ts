@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {addDays, getWeekday, getWeekStart} from '../values/dates';
 import {
   getLatestDueDate,
   getMonthlyCostPaise,
@@ -6,7 +7,6 @@ import {
   getSavingsSharePaise,
   listRunDates,
 } from './allowances';
-import {addDays, getWeekday, getWeekStart} from './dates';
 
 fc.configureGlobal({seed: 20270301, numRuns: 500});
 

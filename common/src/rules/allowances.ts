@@ -1,4 +1,4 @@
-import {multiplyAndDivide} from './arithmetic';
+import {multiplyAndDivide} from '../values/arithmetic';
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -6,8 +6,8 @@ import {
   getIndiaTime,
   getWeekday,
   getWeekStart,
-} from './dates';
-import {PAISE_PER_RUPEE} from './money';
+} from '../values/dates';
+import {PAISE_PER_RUPEE} from '../values/money';
 
 export const ALLOWANCE_RUN_TIME = '06:00';
 export const ALLOWANCE_WARNING_TIME = '18:00';

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 import type {MetalOrder, TradeSide} from '../schemas/metals';
+import {MAX_AMOUNT_PAISE} from '../values/money';
+import {formatGrams, parseGrams} from '../values/weights';
 import {
   calculateTrade,
-  formatGrams,
   getTradeSizeError,
-  parseGrams,
   suggestPurchasePaise,
 } from './metals';
-import {MAX_AMOUNT_PAISE} from './money';
 
 fc.configureGlobal({seed: 20270301, numRuns: 1_000});
 

@@ -1,12 +1,7 @@
 import type {MetalOrder, MetalPrice, TradeSide} from '../schemas/metals';
-import {multiplyAndDivide, type Rounding} from './arithmetic';
-import {MINUTE_MS} from './dates';
-import {
-  formatRupees,
-  MAX_AMOUNT_PAISE,
-  parseDecimal,
-  type ParsedDecimal,
-} from './money';
+import {multiplyAndDivide, type Rounding} from '../values/arithmetic';
+import {MINUTE_MS} from '../values/dates';
+import {formatRupees, MAX_AMOUNT_PAISE} from '../values/money';
 
 const MIN_PURCHASE_PAISE = 10_00;
 const MIN_SALE_PAISE = 1_00;
@@ -135,18 +130,4 @@ export function suggestPurchasePaise(
   return getCostPaise(
     Math.min(Math.max(nearestMilligrams, minimumMilligrams), maximumMilligrams),
   );
-}
-
-/** Parses typed grams into milligrams. */
-export function parseGrams(text: string): ParsedDecimal {
-  return parseDecimal(text.trim().replace(/\s*(?:g|gms?|grams?)$/i, ''), 3);
-}
-
-export function formatGramDigits(milligrams: number): string {
-  const digits = String(milligrams).padStart(4, '0');
-  return `${digits.slice(0, -3)}.${digits.slice(-3)}`;
-}
-
-export function formatGrams(milligrams: number): string {
-  return `${formatGramDigits(milligrams)} g`;
 }

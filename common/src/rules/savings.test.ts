@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {addDays} from './dates';
+import {addDays} from '../values/dates';
 import {
   applyJarMove,
   forecastGoalDate,

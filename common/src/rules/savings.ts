@@ -1,6 +1,6 @@
 import type {SavingsJar} from '../schemas/savings';
-import {multiplyAndDivide} from './arithmetic';
-import {addDays, DAYS_PER_WEEK} from './dates';
+import {multiplyAndDivide} from '../values/arithmetic';
+import {addDays, DAYS_PER_WEEK} from '../values/dates';
 
 export const SAVINGS_AVERAGE_WEEK_COUNT = 4;
 

@@ -1,7 +1,7 @@
 import type {Limits} from '../schemas/cards';
 import type {Account} from '../schemas/families';
 import type {Channel, DeclineCode} from '../schemas/ledger';
-import {DAYS_PER_WEEK} from './dates';
+import {DAYS_PER_WEEK} from '../values/dates';
 
 export const DEFAULT_LIMITS = {
   dailyCapPaise: 500_00,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {DAY_MS, getIndiaTime} from './dates';
+import {DAY_MS, getIndiaTime} from '../values/dates';
 import {
   getFirstOccurrenceDate,
   getResubmissionDeadline,

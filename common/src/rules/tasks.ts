@@ -4,7 +4,7 @@ import {
   getIndiaDate,
   getIndiaInstant,
   MINUTE_MS,
-} from './dates';
+} from '../values/dates';
 
 export const DEFAULT_DUE_TIME = '23:59';
 

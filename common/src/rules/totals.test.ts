@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {ledgerKindSchema} from '../schemas/ledger';
-import {sumBy} from './arithmetic';
+import {sumBy} from '../values/arithmetic';
 import {calculateTotals} from './totals';
 
 fc.configureGlobal({seed: 20270301, numRuns: 500});

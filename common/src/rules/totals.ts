@@ -1,6 +1,6 @@
 import type {LedgerKind} from '../schemas/ledger';
 import type {Totals} from '../schemas/spending';
-import {sumBy} from './arithmetic';
+import {sumBy} from '../values/arithmetic';
 
 type TotalGroup = 'earned' | 'saved' | 'spent';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import {removeSeparators} from '../rules/digits';
-import {normalizePhone} from '../rules/phone';
+import {removeSeparators} from '../values/digits';
+import {normalizePhone} from '../values/phone';
 
 export const OTP_LENGTH = 6;
 

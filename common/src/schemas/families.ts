@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {removeSeparators} from '../rules/digits';
+import {removeSeparators} from '../values/digits';
 import {dateSchema, idSchema, instantSchema, nameSchema} from './primitives';
 
 export const INVITE_CODE_LENGTH = 8;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {formatRupees, MAX_AMOUNT_PAISE} from '../rules/money';
+import {formatRupees, MAX_AMOUNT_PAISE} from '../values/money';
 
 // A `refine` states a product rule in the user's words: forms show it beside
 // the field, and the server answers 422 with it. Any other failure is a 400.

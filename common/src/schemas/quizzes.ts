@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {getWeekday} from '../rules/dates';
+import {getWeekday} from '../values/dates';
 import {
   createAmountSchema,
   createLabelSchema,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import {sumBy} from '../rules/arithmetic';
-import {removeSeparators} from '../rules/digits';
+import {sumBy} from '../values/arithmetic';
+import {removeSeparators} from '../values/digits';
 import {createAmountSchema, idSchema} from './primitives';
 
 export const MIN_TOPUP_PAISE = 10_00;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import {parseTypedDate} from '../rules/dates';
-import {parseGrams} from '../rules/metals';
-import {parseRupees, type ParsedDecimal} from '../rules/money';
+import {parseTypedDate} from '../values/dates';
+import {parseRupees, type ParsedDecimal} from '../values/money';
+import {parseGrams} from '../values/weights';
 
 // Forms pipe these into the request schemas, so each rule is declared once.
 

@@ -1,9 +1,13 @@
 import type {FastifyServerOptions} from 'fastify';
 import pg from 'pg';
-import type {ServerConfig} from '../context';
 import type {App} from './types';
 
 const DATA_EXCEPTION_CLASS = '22';
+
+export interface LogConfig {
+  logLevel: string;
+  logStream?: {write(line: string): void};
+}
 
 /** The message of a PostgreSQL data exception quotes the rejected value. */
 function getLoggableMessage(error: Error): string {
@@ -18,7 +22,7 @@ function getLoggableMessage(error: Error): string {
  * `detail` of a PostgreSQL error holds row values, so neither is logged.
  */
 export function createLoggerOptions(
-  config: ServerConfig,
+  config: LogConfig,
 ): FastifyServerOptions['logger'] {
   return {
     level: config.logLevel,

@@ -1,3 +1,4 @@
+import type {Role} from '@potli/common';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -15,3 +16,12 @@ export type App = FastifyInstance<
   FastifyBaseLogger,
   ZodTypeProvider
 >;
+
+/** `session` is any signed-in phone; `member` is a parent or a child. */
+export type Access = 'public' | 'session' | 'member' | Role | 'operations';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+}

@@ -1,17 +1,29 @@
 import {addMilliseconds, SECOND_MS} from '@potli/common';
 import {sql} from 'kysely';
-import type {ServerContext} from '../context';
+import type {Database} from '../database/createDatabase';
+import type {Tables} from '../database/tables';
+import type {Clock} from '../gateways/clock';
 
 export const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 const CONCURRENT_ATTEMPT_COUNT = 8;
 const MAX_ROUND_COUNT = 50;
 
-type RetriedTable = 'topups' | 'cards' | 'notifications';
+interface AttemptContext {
+  database: Database;
+  clock: Clock;
+}
+
+/** Any table that has a `nextAttemptAt` column. */
+type RetriedTable = {
+  [Name in keyof Tables]: Tables[Name] extends {nextAttemptAt: unknown}
+    ? Name
+    : never;
+}[keyof Tables];
 
 /** Moving `nextAttemptAt` forward claims a row and schedules its retry. */
 function claimDueRows(
-  {database, clock}: ServerContext,
+  {database, clock}: AttemptContext,
   table: RetriedTable,
 ): Promise<{id: string}[]> {
   const now = clock.getTime();
@@ -38,7 +50,7 @@ function claimDueRows(
  * A failure ends the run, so an unresponsive gateway costs one timeout.
  */
 export async function runGatewayAttempts(
-  context: ServerContext,
+  context: AttemptContext,
   table: RetriedTable,
   attemptRow: (id: string) => Promise<void>,
 ): Promise<void> {

@@ -10,8 +10,8 @@ import {
 } from '../../../dev/testing/production/HttpStub';
 import {buildServerEnvironment} from '../../../dev/testing/production/serverProcess';
 import {runJobsAfter, setUpTestServer} from '../../../dev/testing/testServer';
+import {createGateways} from '../../src/createGateways';
 import {parseEnvironment} from '../../src/environment';
-import {createGateways} from '../../src/gateways/createGateways';
 
 const SLOW_MODE_TIMEOUT_MS = 200;
 const UNAVAILABLE_RESPONSE = {status: 503, body: {code: 'service_unavailable'}};

@@ -10,7 +10,7 @@ import fc from 'fast-check';
 import {MetalTradeClient} from '../../../dev/testing/features/metals';
 import {publishQuiz} from '../../../dev/testing/features/quizzes';
 import type {TestServer} from '../../../dev/testing/testServer';
-import {resolvePendingTopups} from '../../src/modules/topups/service';
+import {resolvePendingTopups} from '../../src/modules/topups/jobs';
 import {ALLOWANCE_OPERATIONS, applyAllowanceJob} from './allowanceOperations';
 import {applyDailyTaskJob, APPROVAL_OPERATIONS} from './approvalOperations';
 import {getExpectedBalances, readStoredBalances} from './balances';

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import querystring from 'node:querystring';
 import type {ApiClient} from '../../../dev/client/ApiClient';
 import type {TestServer} from '../../../dev/testing/testServer';
-import type {Access} from '../../src/http/access';
+import type {Access} from '../../src/http/types';
 
 export interface RouteRequest {
   /** The method and the OpenAPI path, such as `POST /tasks/{id}/submit`. */

@@ -6,10 +6,10 @@ import {Card} from '../../components/Card';
 import {DobField} from '../../components/DobField';
 import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
+import {createDobSchema} from '../../forms/dobSchema';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import {familyRequests} from '../../services/api/families';
-import {createDobSchema} from '../../utils/dobSchema';
+import {familyApi} from '../../services/api/families';
 import {FormIntro} from './FormIntro';
 
 const formSchema = z.object({name: nameSchema, dob: createDobSchema('parent')});
@@ -23,7 +23,7 @@ const CreateFamilyScreen = (): ReactElement => {
       write={write}
       submitLabel={t('family.create')}
       onSubmit={handleSubmit(profile =>
-        write.sendWrite(familyRequests.createFamily(profile)),
+        write.sendWrite(familyApi.createFamily(profile)),
       )}>
       <FormIntro
         title={t('family.createTitle')}

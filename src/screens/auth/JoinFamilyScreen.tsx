@@ -6,7 +6,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import {inviteRequests} from '../../services/api/invites';
+import {inviteApi} from '../../services/api/invites';
 import {FormIntro} from './FormIntro';
 
 const JoinFamilyScreen = (): ReactElement => {
@@ -20,7 +20,7 @@ const JoinFamilyScreen = (): ReactElement => {
     {onEdit: write.clearError},
   );
   const submitForm = handleSubmit(({code}) =>
-    write.sendWrite(inviteRequests.redeemInvite(code)),
+    write.sendWrite(inviteApi.redeemInvite(code)),
   );
   return (
     <FormScreen

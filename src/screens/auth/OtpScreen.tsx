@@ -9,8 +9,8 @@ import {TextField} from '../../components/TextField';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import type {ScreenProps} from '../../navigation/types';
-import {authRequests} from '../../services/api/auth';
+import type {ScreenProps} from '../../routes/types';
+import {authApi} from '../../services/api/auth';
 import {getServerTime} from '../../services/api/serverTime';
 import {useSignIn} from '../../state/session';
 import {FormIntro} from './FormIntro';
@@ -58,7 +58,7 @@ const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
     {onEdit: write.clearError},
   );
   const submitForm = handleSubmit(verification =>
-    write.sendWrite(authRequests.verifyOtp(verification), signIn),
+    write.sendWrite(authApi.verifyOtp(verification), signIn),
   );
   return (
     <FormScreen
@@ -84,7 +84,7 @@ const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
       </Card>
       <ResendButton
         onResend={onSent =>
-          write.sendWrite(authRequests.requestOtp(phone), onSent)
+          write.sendWrite(authApi.requestOtp(phone), onSent)
         }
       />
     </FormScreen>

@@ -6,8 +6,8 @@ import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import type {ScreenProps} from '../../navigation/types';
-import {authRequests} from '../../services/api/auth';
+import type {ScreenProps} from '../../routes/types';
+import {authApi} from '../../services/api/auth';
 import {FormIntro} from './FormIntro';
 
 const PhoneScreen = ({navigation}: ScreenProps<'Phone'>): ReactElement => {
@@ -15,7 +15,7 @@ const PhoneScreen = ({navigation}: ScreenProps<'Phone'>): ReactElement => {
   const write = useWrite();
   const {control, handleSubmit} = useZodForm(otpRequestSchema, {phone: ''});
   const submitForm = handleSubmit(({phone}) =>
-    write.sendWrite(authRequests.requestOtp(phone), () =>
+    write.sendWrite(authApi.requestOtp(phone), () =>
       navigation.navigate('Otp', {phone}),
     ),
   );

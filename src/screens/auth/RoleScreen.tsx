@@ -6,7 +6,7 @@ import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {useSession} from '../../context/SessionContext';
-import type {ScreenProps} from '../../navigation/types';
+import type {ScreenProps} from '../../routes/types';
 import {useMe} from '../../state/session';
 import {FormIntro} from './FormIntro';
 

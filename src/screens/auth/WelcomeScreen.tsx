@@ -8,7 +8,7 @@ import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
 import {Notice} from '../../components/Notice';
-import type {ScreenProps} from '../../navigation/types';
+import type {ScreenProps} from '../../routes/types';
 import {useWasSessionRevoked} from '../../state/session';
 
 const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {

@@ -15,7 +15,6 @@ import {AppText, HintText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {SegmentedControl} from '../../components/ChoiceControls';
 import {ListRow} from '../../components/ListRow';
-import {HoldingRow, MetalIcon} from '../../components/MetalSummaryCard';
 import {Notice} from '../../components/Notice';
 import {PagedList} from '../../components/PagedList';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
@@ -25,10 +24,11 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useQuery} from '../../hooks/useQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
-import type {RootStackParamList} from '../../navigation/types';
-import {metalRequests} from '../../services/api/metals';
+import {formatInstant, joinDetails} from '../../presentation/formatters';
+import type {RootStackParamList} from '../../routes/types';
+import {metalApi} from '../../services/api/metals';
 import {useChildren, useUser} from '../../state/session';
-import {formatInstant, joinDetails} from '../../utils/formatters';
+import {HoldingRow, MetalIcon} from './MetalSummaryCard';
 import {PriceChartCard} from './PriceChart';
 
 const HoldingCard = ({holding}: {holding: MetalHolding}): ReactElement => {
@@ -91,8 +91,8 @@ const MetalHoldingsScreen = ({
   const isParent = useUser().role === 'parent';
   const child = useChildren().find(({user}) => user.id === userId);
   const [metal, setMetal] = useState<Metal>(route.params?.metal ?? 'gold');
-  const holdings = useQuery(metalRequests.listHoldings(userId));
-  const trades = usePagedQuery(metalRequests.listTrades(userId));
+  const holdings = useQuery(metalApi.listHoldings(userId));
+  const trades = usePagedQuery(metalApi.listTrades(userId));
   useChildTitle('holdings');
 
   const holding = holdings.data?.items.find(item => item.metal === metal);

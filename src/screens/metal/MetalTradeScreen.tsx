@@ -6,7 +6,6 @@ import {
 } from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ShortfallFooter} from '../../components/AddShortfallButton';
 import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
@@ -21,12 +20,13 @@ import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useQuery} from '../../hooks/useQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
-import {useWalletShortfall} from '../../hooks/useWalletShortfall';
-import type {RootStackParamList, ScreenProps} from '../../navigation/types';
+import type {RootStackParamList, ScreenProps} from '../../routes/types';
 import {hasErrorCode} from '../../services/api/errors';
-import {metalRequests, type OrderResult} from '../../services/api/metals';
+import {metalApi, type OrderResult} from '../../services/api/metals';
 import {getServerTime} from '../../services/api/serverTime';
 import {useUser} from '../../state/session';
+import {ShortfallFooter} from '../wallet/AddShortfallButton';
+import {useWalletShortfall} from '../wallet/useWalletShortfall';
 import {OrderFields} from './OrderFields';
 import {OrderSheet} from './OrderSheet';
 import {QuoteCard} from './QuoteCard';
@@ -85,8 +85,8 @@ const TradeForm = ({
         : {milligrams: order.size};
     await write.sendWrite(
       request
-        ? metalRequests.approveRequest(request.id, quoteId)
-        : metalRequests.placeOrder({quoteId, side, childUserId, ...size}),
+        ? metalApi.approveRequest(request.id, quoteId)
+        : metalApi.placeOrder({quoteId, side, childUserId, ...size}),
       getTradeTotalPaise(calculateTrade(order, quote)),
       setResult,
     );
@@ -165,7 +165,7 @@ const MetalTradeScreen = ({
 }: ScreenProps<'MetalTrade'>): ReactElement => {
   const {t} = useTranslation();
   const quoteState = useQuote(params.metal);
-  const holdings = useQuery(metalRequests.listHoldings(useSubjectUserId()));
+  const holdings = useQuery(metalApi.listHoldings(useSubjectUserId()));
   useScreenTitle(
     t(`tradeSides.${params.side}.action`, {metal: t(`metals.${params.metal}`)}),
   );

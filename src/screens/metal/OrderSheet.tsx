@@ -9,10 +9,10 @@ import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {usePressCooldown} from '../../context/PressCooldownContext';
+import {describeMetalOrder} from '../../presentation/descriptions';
+import {getFirstName} from '../../presentation/formatters';
 import {getServerDate} from '../../services/api/serverTime';
 import {useChild, useUser} from '../../state/session';
-import {describeMetalOrder} from '../../utils/descriptions';
-import {getFirstName} from '../../utils/formatters';
 import {OrderPreview} from './TradeBreakdown';
 
 interface Props {

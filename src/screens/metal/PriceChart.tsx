@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {SegmentedControl} from '../../components/ChoiceControls';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {useQuery} from '../../hooks/useQuery';
-import {metalRequests} from '../../services/api/metals';
+import {metalApi} from '../../services/api/metals';
 import {useColors} from '../../theme/theme';
 
 const VIEW_WIDTH = 320;
@@ -33,12 +33,13 @@ export const PriceChart = ({
   const lowPaise = Math.min(...series);
   const highPaise = Math.max(...series);
   const points = series.map((pricePaise, index) => {
-    const depth =
+    const normalizedY =
       highPaise === lowPaise
         ? 0.5
         : (highPaise - pricePaise) / (highPaise - lowPaise);
     const x = (index / (series.length - 1)) * VIEW_WIDTH;
-    const y = VERTICAL_PADDING + depth * (CHART_HEIGHT - 2 * VERTICAL_PADDING);
+    const y =
+      VERTICAL_PADDING + normalizedY * (CHART_HEIGHT - 2 * VERTICAL_PADDING);
     return `${x.toFixed(1)} ${y.toFixed(1)}`;
   });
   const line = `M${points.join('L')}`;
@@ -77,7 +78,7 @@ export const PriceChart = ({
 export const PriceChartCard = ({metal}: {metal: Metal}): ReactElement => {
   const {t} = useTranslation();
   const [days, setDays] = useState<ChartRange>('30');
-  const result = useQuery(metalRequests.listPrices({metal, days}));
+  const result = useQuery(metalApi.listPrices({metal, days}));
   return (
     <Card>
       <SegmentedControl

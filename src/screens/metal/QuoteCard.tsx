@@ -15,9 +15,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import {IconButton} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
-import {MetalIcon} from '../../components/MetalSummaryCard';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useColors} from '../../theme/theme';
+import {MetalIcon} from './MetalSummaryCard';
 
 const styles = StyleSheet.create({bar: {height: 6, transformOrigin: 'left'}});
 

@@ -11,9 +11,9 @@ import {
 } from '@potli/common';
 import {useController, type UseFormReturn} from 'react-hook-form';
 import * as z from 'zod';
+import {amountTextSchema, getAmountText} from '../../forms/amountText';
 import {useZodForm} from '../../hooks/useZodForm';
 import {i18n} from '../../i18n/i18n';
-import {amountTextSchema, getAmountText} from '../../utils/amountText';
 
 const SIZE_SCHEMAS = {
   paise: amountTextSchema,

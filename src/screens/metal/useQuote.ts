@@ -2,7 +2,7 @@ import type {Metal, MetalPrice} from '@potli/common';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useSession} from '../../context/SessionContext';
 import {useAsyncAction, type WriteStatus} from '../../hooks/useWrite';
-import {metalRequests} from '../../services/api/metals';
+import {metalApi} from '../../services/api/metals';
 
 export interface QuoteState extends WriteStatus {
   quote: MetalPrice | undefined;
@@ -16,7 +16,7 @@ export function useQuote(metal: Metal): QuoteState {
   const [quote, setQuote] = useState<MetalPrice>();
   const refreshQuote = (): Promise<void> =>
     runAction(async () =>
-      setQuote(await api.sendRequest(metalRequests.getQuote(metal))),
+      setQuote(await api.sendRequest(metalApi.getQuote(metal))),
     );
 
   const fetchFirstQuote = useEffectEvent(refreshQuote);

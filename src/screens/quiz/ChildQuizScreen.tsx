@@ -8,8 +8,8 @@ import {FieldGroup} from '../../components/TextField';
 import {WriteNotice} from '../../components/WriteButton';
 import {useChildOverview} from '../../hooks/useQuery';
 import {useWrite} from '../../hooks/useWrite';
-import type {ScreenProps} from '../../navigation/types';
-import {quizRequests} from '../../services/api/quizzes';
+import type {ScreenProps} from '../../routes/types';
+import {quizApi} from '../../services/api/quizzes';
 import {QuizResultList} from './QuizResultList';
 
 const REWARDS_PAISE = [0, 1_00, 2_00, 5_00, 10_00];
@@ -31,7 +31,7 @@ const QuizRewardCard = ({childUserId}: {childUserId: string}): ReactElement => {
           }))}
           value={rewardPaise}
           onChange={value =>
-            write.sendWrite(quizRequests.setReward(childUserId, value))
+            write.sendWrite(quizApi.setReward(childUserId, value))
           }
         />
       </FieldGroup>

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {RowCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {joinDetails} from '../../utils/formatters';
+import {joinDetails} from '../../presentation/formatters';
 
 export const CurrentQuizCard = ({
   quiz,

@@ -8,8 +8,8 @@ import {ListRow} from '../../components/ListRow';
 import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
-import {quizRequests} from '../../services/api/quizzes';
-import {formatDay} from '../../utils/formatters';
+import {formatDay} from '../../presentation/formatters';
+import {quizApi} from '../../services/api/quizzes';
 
 /** A screen that lists a child's past results under `header`. */
 export const QuizResultList = ({
@@ -22,7 +22,7 @@ export const QuizResultList = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   useChildTitle('quiz');
-  const result = usePagedQuery(quizRequests.listAttempts(childUserId));
+  const result = usePagedQuery(quizApi.listAttempts(childUserId));
   return (
     <PagedList
       result={result}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {ScreenProps} from '../../navigation/types';
+import type {ScreenProps} from '../../routes/types';
 import {QuizReviewView} from './QuizReviewView';
 
 const QuizReviewScreen = ({route}: ScreenProps<'QuizReview'>): ReactElement => (

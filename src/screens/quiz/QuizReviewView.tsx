@@ -11,8 +11,8 @@ import {Icon} from '../../components/Icon';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {useQuery} from '../../hooks/useQuery';
-import {quizRequests} from '../../services/api/quizzes';
-import {joinDetails} from '../../utils/formatters';
+import {joinDetails} from '../../presentation/formatters';
+import {quizApi} from '../../services/api/quizzes';
 
 const AnswerLine = ({
   text,
@@ -46,7 +46,7 @@ export const QuizReviewView = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const result = useQuery(quizRequests.getReview(attemptId));
+  const result = useQuery(quizApi.getReview(attemptId));
   const review = result.data ?? knownReview;
   if (!review) {
     return <PlaceholderScreen result={result} />;

@@ -13,7 +13,7 @@ import {Screen} from '../../components/Screen';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
 import {useQuery} from '../../hooks/useQuery';
 import {useWrite} from '../../hooks/useWrite';
-import {quizRequests} from '../../services/api/quizzes';
+import {quizApi} from '../../services/api/quizzes';
 import {requireValue} from '../../utils/requireValue';
 import {CurrentQuizCard} from './CurrentQuizCard';
 import {QuizReviewView} from './QuizReviewView';
@@ -80,7 +80,7 @@ const QuizQuestions = ({
           onPress={() =>
             isLast
               ? write.sendWrite(
-                  quizRequests.submitAttempt({quizId, answers}),
+                  quizApi.submitAttempt({quizId, answers}),
                   onSubmitted,
                 )
               : setQuestionIndex(questionIndex + 1)
@@ -120,7 +120,7 @@ const QuizQuestions = ({
 };
 
 const QuizScreen = (): ReactElement => {
-  const result = useQuery(quizRequests.getCurrentQuiz());
+  const result = useQuery(quizApi.getCurrentQuiz());
   const [review, setReview] = useState<QuizReview>();
   const quiz = result.data;
   const attemptId = review?.id ?? quiz?.attempt?.id;

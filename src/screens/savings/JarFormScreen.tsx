@@ -16,13 +16,13 @@ import {SwitchRow} from '../../components/ListRow';
 import {ConfirmSheet} from '../../components/Sheet';
 import {FieldGroup, TextField} from '../../components/TextField';
 import {MoneyActionButton} from '../../components/WriteButton';
+import {getAmountText, optionalRupeesTextSchema} from '../../forms/amountText';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import type {ScreenProps} from '../../navigation/types';
-import {savingsRequests} from '../../services/api/savings';
-import {getAmountText, optionalRupeesTextSchema} from '../../utils/amountText';
+import type {ScreenProps} from '../../routes/types';
+import {savingsApi} from '../../services/api/savings';
 
 const formSchema = jarChangeSchema.required().extend({
   targetPaise: optionalRupeesTextSchema.pipe(
@@ -85,7 +85,7 @@ const CloseJarSheet = ({
       write={write}
       onConfirm={() =>
         write.sendWrite(
-          savingsRequests.closeJar(jar.id),
+          savingsApi.closeJar(jar.id),
           jar.balancePaise,
           onClosed,
         )
@@ -115,8 +115,8 @@ const JarFormScreen = ({
   const submitForm = handleSubmit(values =>
     write.sendWrite(
       jar
-        ? savingsRequests.updateJar(jar.id, values)
-        : savingsRequests.createJar({childUserId, ...values}),
+        ? savingsApi.updateJar(jar.id, values)
+        : savingsApi.createJar({childUserId, ...values}),
       () => navigation.goBack(),
     ),
   );

@@ -9,21 +9,21 @@ import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {AmountField} from '../../components/AmountField';
 import {Card, RowCard} from '../../components/Card';
-import {JarRing} from '../../components/JarRow';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
+import {amountTextSchema, getTypedPaise} from '../../forms/amountText';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {isInProgress} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import type {ScreenProps} from '../../navigation/types';
-import {savingsRequests, type JarDirection} from '../../services/api/savings';
+import {describeForecast} from '../../presentation/descriptions';
+import type {ScreenProps} from '../../routes/types';
+import {savingsApi, type JarDirection} from '../../services/api/savings';
 import {useChild} from '../../state/session';
-import {amountTextSchema, getTypedPaise} from '../../utils/amountText';
-import {describeForecast} from '../../utils/descriptions';
 import {JarLoader} from './JarLoader';
+import {JarRing} from './JarRow';
 import {describeMoveEffect} from './savingAdvice';
 
 const PRESETS_PAISE = [10_00, 50_00, 100_00];
@@ -72,7 +72,7 @@ const JarMoveForm = ({
       });
     } else {
       await write.sendWrite(
-        savingsRequests.moveMoney(jar.id, direction, amountPaise),
+        savingsApi.moveMoney(jar.id, direction, amountPaise),
         amountPaise,
         leaveScreen,
       );

@@ -12,20 +12,20 @@ import {View} from 'react-native';
 import {AppText, HintText} from '../../components/AppText';
 import {Card, RowCard} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
-import {JarRing} from '../../components/JarRow';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {PagedList} from '../../components/PagedList';
-import {EntryAmount} from '../../components/TransactionRow';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
-import type {ScreenProps} from '../../navigation/types';
-import {ledgerRequests} from '../../services/api/ledger';
+import {describeForecast} from '../../presentation/descriptions';
+import {formatInstant, joinDetails} from '../../presentation/formatters';
+import type {ScreenProps} from '../../routes/types';
+import {ledgerApi} from '../../services/api/ledger';
 import type {JarDirection} from '../../services/api/savings';
-import {describeForecast} from '../../utils/descriptions';
-import {formatInstant, joinDetails} from '../../utils/formatters';
+import {EntryAmount} from '../activity/TransactionRow';
 import {JarLoader} from './JarLoader';
+import {JarRing} from './JarRow';
 import {describeSavingAdvice} from './savingAdvice';
 
 interface JarProps {
@@ -109,7 +109,7 @@ const JarEntryRow = ({entry}: {entry: LedgerEntry}): ReactElement => {
 const JarHistory = ({jar, childUserId}: JarProps): ReactElement => {
   const {t} = useTranslation();
   const result = usePagedQuery(
-    ledgerRequests.listEntries({savingsJarId: jar.id}),
+    ledgerApi.listEntries({savingsJarId: jar.id}),
   );
   useScreenTitle(jar.goalName);
   return (

@@ -6,8 +6,6 @@ import {View} from 'react-native';
 import {HintText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card, RowCard} from '../../components/Card';
-import {JarRow} from '../../components/JarRow';
-import {MetalSummaryCard} from '../../components/MetalSummaryCard';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {SummaryColumns} from '../../components/SummaryColumns';
@@ -15,6 +13,8 @@ import {MoneyActionButton} from '../../components/WriteButton';
 import {useChildOverview} from '../../hooks/useQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
+import {MetalSummaryCard} from '../metal/MetalSummaryCard';
+import {JarRow} from './JarRow';
 import {describeSavingAdvice} from './savingAdvice';
 
 /** The child's Save tab, and the parent's view of it. */

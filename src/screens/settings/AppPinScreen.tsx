@@ -7,7 +7,7 @@ import {CreatePinForm, VerifyPinForm} from '../../components/PinForms';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
 import {useAsyncAction} from '../../hooks/useWrite';
-import type {ScreenProps} from '../../navigation/types';
+import type {ScreenProps} from '../../routes/types';
 import {useAppPin} from '../../state/appLock';
 
 const AppPinScreen = ({navigation}: ScreenProps<'AppPin'>): ReactElement => {

@@ -9,7 +9,7 @@ import {ResultView} from '../../components/ResultView';
 import {FieldGroup, TextField} from '../../components/TextField';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import {feedbackRequests} from '../../services/api/feedback';
+import {feedbackApi} from '../../services/api/feedback';
 
 const TOPICS = ['question', 'problem', 'idea'] as const;
 
@@ -37,7 +37,7 @@ const FeedbackScreen = (): ReactElement => {
       submitLabel={t('feedback.submit')}
       hasUnsavedChanges={characterCount > 0}
       onSubmit={handleSubmit(feedback =>
-        write.sendWrite(feedbackRequests.sendFeedback(feedback), () =>
+        write.sendWrite(feedbackApi.sendFeedback(feedback), () =>
           setIsSent(true),
         ),
       )}>

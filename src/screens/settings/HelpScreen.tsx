@@ -7,7 +7,7 @@ import {RowCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
-import type {ScreenProps} from '../../navigation/types';
+import type {ScreenProps} from '../../routes/types';
 import {useUser} from '../../state/session';
 
 const TOPICS = {

@@ -8,7 +8,7 @@ import {WriteNotice} from '../../components/WriteButton';
 import {useServices} from '../../context/ServicesContext';
 import {useAlertPermission} from '../../hooks/useAlertPermission';
 import {useWrite} from '../../hooks/useWrite';
-import {notificationRequests} from '../../services/api/notifications';
+import {notificationApi} from '../../services/api/notifications';
 import {alertGroupSchema} from '../../services/storedFormats';
 import {usePreferences} from '../../state/preferences';
 import {useParentOverview, useUser} from '../../state/session';
@@ -58,7 +58,7 @@ const SmsSwitch = (): ReactElement => {
         value={isSmsEnabled}
         isDisabled={write.isBusy}
         onChange={value =>
-          write.sendWrite(notificationRequests.setSmsEnabled(value))
+          write.sendWrite(notificationApi.setSmsEnabled(value))
         }
       />
       <WriteNotice write={write} />

@@ -5,7 +5,7 @@ import {ListRow} from '../../components/ListRow';
 import {ConfirmSheet} from '../../components/Sheet';
 import {useSession} from '../../context/SessionContext';
 import {useWrite} from '../../hooks/useWrite';
-import {authRequests} from '../../services/api/auth';
+import {authApi} from '../../services/api/auth';
 
 export const SignOutRow = (): ReactElement => {
   const {t} = useTranslation();
@@ -51,7 +51,7 @@ export const OtherSessionsRow = (): ReactElement => {
           confirmLabel={t('settings.signOutOthersConfirm')}
           write={write}
           onConfirm={() =>
-            write.sendWrite(authRequests.revokeOtherSessions(), () =>
+            write.sendWrite(authApi.revokeOtherSessions(), () =>
               setStep('done'),
             )
           }

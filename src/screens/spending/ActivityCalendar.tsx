@@ -8,7 +8,7 @@ import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {SummaryColumns} from '../../components/SummaryColumns';
 import {ThemedCalendar} from '../../components/ThemedCalendar';
 import {useQuery} from '../../hooks/useQuery';
-import {spendingRequests} from '../../services/api/spending';
+import {spendingApi} from '../../services/api/spending';
 import {requireValue} from '../../utils/requireValue';
 
 interface CalendarProps {
@@ -82,7 +82,7 @@ export const ActivityCalendar = ({
 }: CalendarProps & {childUserId: string}): ReactElement => {
   const {t} = useTranslation();
   const result = useQuery(
-    spendingRequests.getCalendar({
+    spendingApi.getCalendar({
       childUserId,
       month: selectedDate.slice(0, 7),
     }),

@@ -4,10 +4,10 @@ import {HintText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
-import {getEntryDay, TransactionRow} from '../../components/TransactionRow';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
-import {ledgerRequests} from '../../services/api/ledger';
+import {ledgerApi} from '../../services/api/ledger';
 import {getServerDate} from '../../services/api/serverTime';
+import {getEntryDay, TransactionRow} from '../activity/TransactionRow';
 import {ActivityCalendar} from './ActivityCalendar';
 import type {SegmentProps} from './segmentProps';
 
@@ -19,7 +19,7 @@ export const ActivityView = ({
   const {t} = useTranslation();
   const [date, setDate] = useState<string>();
   const result = usePagedQuery(
-    ledgerRequests.listEntries({userId: childUserId, date}),
+    ledgerApi.listEntries({userId: childUserId, date}),
   );
   return (
     <PagedList

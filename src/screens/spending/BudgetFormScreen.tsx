@@ -14,16 +14,16 @@ import {Card} from '../../components/Card';
 import {FormScreen} from '../../components/FormScreen';
 import {DetailRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {useWrite} from '../../hooks/useWrite';
-import {useZodForm} from '../../hooks/useZodForm';
-import type {ScreenProps} from '../../navigation/types';
-import {spendingRequests} from '../../services/api/spending';
-import {useOwnOverview} from '../../state/session';
 import {
   getAmountText,
   getTypedPaise,
   optionalRupeesTextSchema,
-} from '../../utils/amountText';
+} from '../../forms/amountText';
+import {useWrite} from '../../hooks/useWrite';
+import {useZodForm} from '../../hooks/useZodForm';
+import type {ScreenProps} from '../../routes/types';
+import {spendingApi} from '../../services/api/spending';
+import {useOwnOverview} from '../../state/session';
 
 const formSchema = z.record(
   categorySchema,
@@ -50,7 +50,7 @@ const BudgetFormScreen = ({
     const plannedPaise = Object.fromEntries(
       Object.entries(amounts).filter(([, amountPaise]) => amountPaise !== null),
     );
-    return write.sendWrite(spendingRequests.saveBudget({plannedPaise}), () =>
+    return write.sendWrite(spendingApi.saveBudget({plannedPaise}), () =>
       navigation.goBack(),
     );
   });

@@ -13,9 +13,9 @@ import {CapProgressBar} from '../../components/ProgressBar';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {useQuery} from '../../hooks/useQuery';
-import {spendingRequests} from '../../services/api/spending';
+import {CATEGORY_STYLES} from '../../presentation/categories';
+import {spendingApi} from '../../services/api/spending';
 import {useUser} from '../../state/session';
-import {CATEGORY_STYLES} from '../../utils/categories';
 import type {SegmentProps} from './segmentProps';
 
 const CategoryProgress = ({
@@ -91,7 +91,7 @@ export const BudgetView = ({
   childUserId,
   header,
 }: SegmentProps): ReactElement => {
-  const result = useQuery(spendingRequests.getBudget(childUserId));
+  const result = useQuery(spendingApi.getBudget(childUserId));
   return (
     <Screen result={result}>
       {header}

@@ -12,9 +12,9 @@ import {CreatePinForm, VerifyPinForm} from '../../components/PinForms';
 import {Screen} from '../../components/Screen';
 import {Sheet} from '../../components/Sheet';
 import {SubmitButton} from '../../components/WriteButton';
+import {formatCardNumber} from '../../forms/inputMasks';
 import {useAppPin} from '../../state/appLock';
 import {useOwnOverview} from '../../state/session';
-import {maskCardNumber} from '../../utils/inputMasks';
 import {useCardReveal, type CardReveal} from './useCardReveal';
 
 const CardField = ({
@@ -56,7 +56,7 @@ const CardFace = ({
         selectable={details !== undefined}
         className="py-2 tracking-widest">
         {details
-          ? maskCardNumber(details.number)
+          ? formatCardNumber(details.number)
           : `•••• •••• •••• ${cardLastFour ?? '••••'}`}
       </AppText>
       <View className="flex-row gap-8">

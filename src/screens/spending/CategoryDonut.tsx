@@ -11,8 +11,8 @@ import {Circle, Svg} from 'react-native-svg';
 import {AppText, HintText} from '../../components/AppText';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {CATEGORY_STYLES} from '../../presentation/categories';
 import {useColors} from '../../theme/theme';
-import {CATEGORY_STYLES} from '../../utils/categories';
 
 const SIZE = 168;
 const STROKE_WIDTH = 24;

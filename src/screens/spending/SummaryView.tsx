@@ -10,7 +10,7 @@ import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {TotalsColumns} from '../../components/SummaryColumns';
 import {useQuery} from '../../hooks/useQuery';
-import {spendingRequests} from '../../services/api/spending';
+import {spendingApi} from '../../services/api/spending';
 import {requireValue} from '../../utils/requireValue';
 import {CategoryDonut} from './CategoryDonut';
 import type {SegmentProps} from './segmentProps';
@@ -76,7 +76,7 @@ export const SummaryView = ({
   childUserId,
   header,
 }: SegmentProps): ReactElement => {
-  const result = useQuery(spendingRequests.getSummary(childUserId));
+  const result = useQuery(spendingApi.getSummary(childUserId));
   return (
     <Screen result={result}>
       {header}

@@ -4,9 +4,9 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
-import {useAppState} from '../../hooks/useAppState';
 import {useAsyncAction, type WriteStatus} from '../../hooks/useWrite';
-import {spendingRequests} from '../../services/api/spending';
+import {spendingApi} from '../../services/api/spending';
+import {useAppState} from '../../state/appState';
 import {useAccount} from '../../state/session';
 
 const REVEAL_MS = 30 * SECOND_MS;
@@ -44,7 +44,7 @@ export function useCardReveal(): CardReveal {
 
   async function fetchDetails(): Promise<void> {
     setNeedsAppPin(false);
-    setDetails(await api.sendRequest(spendingRequests.getCardDetails()));
+    setDetails(await api.sendRequest(spendingApi.getCardDetails()));
   }
 
   return {

@@ -2,9 +2,9 @@ import {generatePhone, signIn} from '../../../dev/client/testFamilies';
 import {setUpTestApp} from '../../../dev/testing/app/testApp';
 import axios, {AxiosError} from 'axios';
 import {ApiClient} from './ApiClient';
-import {authRequests} from './auth';
+import {authApi} from './auth';
 import {ConnectionError} from './errors';
-import {familyRequests} from './families';
+import {familyApi} from './families';
 import {getServerDate} from './serverTime';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
@@ -39,7 +39,7 @@ describe('failures', () => {
       .mockRejectedValue(new AxiosError('timeout', AxiosError.ETIMEDOUT));
     const {api} = await createClientWithAdapter(adapter);
 
-    await expect(api.fetchJson(authRequests.revokeSession())).rejects.toThrow(
+    await expect(api.fetchJson(authApi.revokeSession())).rejects.toThrow(
       ConnectionError,
     );
 
@@ -53,7 +53,7 @@ describe('failures', () => {
       .mockImplementation(axios.getAdapter('http'));
     const {api} = await createClientWithAdapter(adapter);
 
-    await api.fetchJson(familyRequests.getMe());
+    await api.fetchJson(familyApi.getMe());
 
     expect(api.onReachabilityChange.mock.calls).toEqual([[false], [true]]);
   });
@@ -62,7 +62,7 @@ describe('failures', () => {
     const {api} = await createClient();
     app.network.setFault('GET /me', 'dropRequest');
 
-    await expect(api.fetchJson(familyRequests.getMe())).rejects.toThrow(
+    await expect(api.fetchJson(familyApi.getMe())).rejects.toThrow(
       ConnectionError,
     );
 
@@ -73,7 +73,7 @@ describe('failures', () => {
     const {api} = await createClient();
     app.network.setFault('POST /auth/logout', 'dropRequest');
 
-    await expect(api.fetchJson(authRequests.revokeSession())).rejects.toThrow(
+    await expect(api.fetchJson(authApi.revokeSession())).rejects.toThrow(
       ConnectionError,
     );
 
@@ -84,7 +84,7 @@ describe('failures', () => {
     const {api} = await createClient();
 
     await expect(
-      api.fetchJson(familyRequests.checkDeletion()),
+      api.fetchJson(familyApi.checkDeletion()),
     ).rejects.toMatchObject({statusCode: 403});
 
     expect(app.network.countRequests('GET /deletion-check')).toBe(1);
@@ -97,7 +97,7 @@ describe('failures', () => {
       data: '<html>',
     }));
 
-    await expect(api.fetchJson(authRequests.revokeSession())).rejects.toThrow(
+    await expect(api.fetchJson(authApi.revokeSession())).rejects.toThrow(
       ConnectionError,
     );
   });
@@ -110,7 +110,7 @@ describe('failures', () => {
     }));
 
     await expect(
-      api.fetchJson(authRequests.revokeSession()),
+      api.fetchJson(authApi.revokeSession()),
     ).rejects.toMatchObject({
       statusCode: 422,
       body: {message: 'Over monthly limit'},
@@ -124,7 +124,7 @@ describe('token refresh', () => {
     app.server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
 
     await Promise.all(
-      Array.from({length: 5}, () => api.fetchJson(familyRequests.getMe())),
+      Array.from({length: 5}, () => api.fetchJson(familyApi.getMe())),
     );
 
     expect(app.network.countRequests('POST /auth/refresh')).toBe(1);
@@ -135,7 +135,7 @@ describe('token refresh', () => {
     const {api, onSessionExpired} = await createClient();
     app.server.clock.advanceTime(REFRESH_TOKEN_LIFETIME_MS);
 
-    await expect(api.fetchJson(familyRequests.getMe())).rejects.toMatchObject({
+    await expect(api.fetchJson(familyApi.getMe())).rejects.toMatchObject({
       statusCode: 401,
     });
 
@@ -148,13 +148,13 @@ describe('token refresh', () => {
       const {api, onSessionExpired} = await createClient();
       app.server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
       app.network.setFault('POST /auth/refresh', fault);
-      await expect(api.fetchJson(familyRequests.getMe())).rejects.toThrow(
+      await expect(api.fetchJson(familyApi.getMe())).rejects.toThrow(
         ConnectionError,
       );
 
       app.network.restoreNetwork();
 
-      expect(await api.fetchJson(familyRequests.getMe())).toHaveProperty(
+      expect(await api.fetchJson(familyApi.getMe())).toHaveProperty(
         'phone',
       );
       expect(onSessionExpired).not.toHaveBeenCalled();
@@ -166,7 +166,7 @@ describe('token refresh', () => {
 
     await expect(
       api.fetchJson(
-        authRequests.verifyOtp({phone: generatePhone(), code: '000000'}),
+        authApi.verifyOtp({phone: generatePhone(), code: '000000'}),
       ),
     ).rejects.toMatchObject({statusCode: 401});
 
@@ -178,7 +178,7 @@ describe('token refresh', () => {
 test('discards an open request on closing, without reporting the server as unreachable', async () => {
   const {api} = await createClient();
   app.network.setFault('GET /me', 'holdResponse');
-  const read = api.fetchJson(familyRequests.getMe());
+  const read = api.fetchJson(familyApi.getMe());
   await app.waitForHeldResponses(1);
 
   api.close();
@@ -192,7 +192,7 @@ test('takes the date from the server', async () => {
   app.server.clock.setTime('2031-08-15T00:10:00+05:30');
   const {api} = await createClient();
 
-  await api.fetchJson(familyRequests.getMe());
+  await api.fetchJson(familyApi.getMe());
 
   expect(getServerDate()).toBe('2031-08-15');
 });

@@ -1,7 +1,7 @@
 import {errorResponseSchema, tokensSchema, type Tokens} from '@potli/common';
 import axios, {AxiosError, isAxiosError, type AxiosInstance} from 'axios';
 import {waitForDelay} from '../../utils/waitForDelay';
-import {authRequests} from './auth';
+import {authApi} from './auth';
 import {
   ConnectionError,
   hasErrorCode,
@@ -110,7 +110,7 @@ export class ApiClient {
     try {
       await this.setTokens(
         tokensSchema.parse(
-          await this.sendOnce(authRequests.refreshTokens(refreshToken)),
+          await this.sendOnce(authApi.refreshTokens(refreshToken)),
         ),
       );
     } catch (error) {

@@ -6,7 +6,7 @@ import {
 } from '@potli/common';
 import {buildQuery, buildWrite} from './requests';
 
-export const allowanceRequests = {
+export const allowanceApi = {
   saveRule: (rule: AllowanceRule) =>
     buildWrite('PUT', '/allowance', allowanceSchema, rule),
   listRuns: (childUserId: string) =>

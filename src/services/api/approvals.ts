@@ -14,7 +14,7 @@ const APPROVAL_PATHS: Record<Approval['kind'], string> = {
   metal_request: '/metal/requests',
 };
 
-export const approvalRequests = {
+export const approvalApi = {
   listApprovals: () => buildQuery('/approvals', approvalPageSchema),
   approveItem: ({kind, id}: PayableApproval) =>
     buildWrite(

@@ -5,7 +5,7 @@ import {
 } from '@potli/common';
 import {buildWrite} from './requests';
 
-export const authRequests = {
+export const authApi = {
   requestOtp: (phone: string) =>
     buildWrite('POST', '/auth/otp/request', emptyResponseSchema, {phone}),
   verifyOtp: (verification: OtpVerification) =>

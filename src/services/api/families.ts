@@ -20,7 +20,7 @@ const ownOverviewSchema = z
   .object({childOverview: childOverviewSchema})
   .transform(me => me.childOverview);
 
-export const familyRequests = {
+export const familyApi = {
   getMe: () => buildQuery('/me', tolerantMeSchema),
   /** Shares its request and cache entry with `getMe`. */
   getOwnOverview: () => buildQuery('/me', ownOverviewSchema),

@@ -1,7 +1,7 @@
 import {idResponseSchema, inviteSchema, type NewInvite} from '@potli/common';
 import {buildWrite} from './requests';
 
-export const inviteRequests = {
+export const inviteApi = {
   createInvite: (invite: NewInvite) =>
     buildWrite('POST', '/invites', inviteSchema, invite),
   redeemInvite: (code: string) =>

@@ -10,7 +10,7 @@ import {buildQuery, buildWrite} from './requests';
 
 export type LedgerFilter = Omit<LedgerQuery, 'cursor' | 'limit'>;
 
-export const ledgerRequests = {
+export const ledgerApi = {
   listEntries: (filter: LedgerFilter) =>
     buildQuery('/ledger-entries', ledgerPageSchema, filter),
   getEntry: (id: string, userId?: string) =>

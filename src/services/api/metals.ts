@@ -18,7 +18,7 @@ const orderResultSchema = z.union([
 ]);
 export type OrderResult = z.infer<typeof orderResultSchema>;
 
-export const metalRequests = {
+export const metalApi = {
   getQuote: (metal: Metal) =>
     buildQuery('/metal/quote', metalPriceSchema, {metal}),
   listPrices: (query: PriceSeriesQuery) =>

@@ -1,8 +1,8 @@
 import {ResponseError} from './errors';
 import {attemptMoneyWrite, resolveMoneyWrite} from './moneyWrites';
-import {transferRequests} from './transfers';
+import {transferApi} from './transfers';
 
-const REQUEST = transferRequests.createTransfer({
+const REQUEST = transferApi.createTransfer({
   childUserId: 'child-1',
   amountPaise: 100,
 });

@@ -7,7 +7,7 @@ import {waitForDelay} from '../../utils/waitForDelay';
 import type {PendingWrite} from '../storedFormats';
 import {ApiClient} from './ApiClient';
 import {isRefusal, ResponseError} from './errors';
-import {ledgerRequests} from './ledger';
+import {ledgerApi} from './ledger';
 import type {ApiRequest} from './requests';
 
 const RESOLVE_INTERVAL_MS = 2_000;
@@ -66,7 +66,7 @@ export async function resolveMoneyWrite(
 ): Promise<WriteOutcome | null> {
   while (!api.signal.aborted) {
     const outcome = await api
-      .sendRequest(ledgerRequests.resolveKey(key))
+      .sendRequest(ledgerApi.resolveKey(key))
       .then(convertToOutcome, () => null);
     if (outcome) {
       return outcome;

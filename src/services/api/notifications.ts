@@ -18,7 +18,7 @@ const knownNotificationPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
-export const notificationRequests = {
+export const notificationApi = {
   listNotifications: () =>
     buildQuery('/notifications', knownNotificationPageSchema),
   /** Without `ids`, marks every notification. */

@@ -7,7 +7,7 @@ import {
 } from '@potli/common';
 import {buildQuery, buildWrite} from './requests';
 
-export const quizRequests = {
+export const quizApi = {
   getCurrentQuiz: () => buildQuery('/quiz/current', currentQuizSchema),
   submitAttempt: (attempt: NewQuizAttempt) =>
     buildWrite('POST', '/quiz/attempts', quizReviewSchema, attempt),

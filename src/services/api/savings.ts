@@ -8,7 +8,7 @@ import {buildWrite} from './requests';
 
 export type JarDirection = 'deposit' | 'withdrawal';
 
-export const savingsRequests = {
+export const savingsApi = {
   createJar: (jar: NewJar) =>
     buildWrite('POST', '/savings-jars', savingsJarSchema, jar),
   updateJar: (id: string, change: JarChange) =>

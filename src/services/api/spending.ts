@@ -10,7 +10,7 @@ import {
 } from '@potli/common';
 import {buildQuery, buildWrite} from './requests';
 
-export const spendingRequests = {
+export const spendingApi = {
   saveLimits: (change: LimitsChange) =>
     buildWrite('PUT', '/limits', limitsSchema, change),
   /** Send this directly. It must never pass through the cache. */

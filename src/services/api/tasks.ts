@@ -9,7 +9,7 @@ import {
 } from '@potli/common';
 import {buildQuery, buildWrite} from './requests';
 
-export const taskRequests = {
+export const taskApi = {
   listTasks: (group: TaskGroup) =>
     buildQuery('/tasks', taskPageSchema, {group}),
   submitTask: (id: string) =>

@@ -8,7 +8,7 @@ import {
 } from '@potli/common';
 import {buildWrite} from './requests';
 
-export const transferRequests = {
+export const transferApi = {
   createTopup: (topup: NewTopup) =>
     buildWrite('POST', '/topups', topupSchema, topup),
   createTransfer: (transfer: NewTransfer) =>

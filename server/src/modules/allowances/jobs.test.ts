@@ -21,7 +21,7 @@ import {
 } from '../../../../dev/testing/features/dates';
 import {createJar, listJars} from '../../../../dev/testing/features/savings';
 import {setUpTestServer} from '../../../../dev/testing/testServer';
-import {runDueJobs} from '../../jobs/runDueJobs';
+import {runDueJobs} from '../../jobSchedule';
 
 const server = setUpTestServer();
 

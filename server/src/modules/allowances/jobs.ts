@@ -1,13 +1,13 @@
 import {getLatestDueDate} from '@potli/common';
-import type {ServerContext} from '../../context';
-import {isAnyOf} from '../../database/expressions';
-import {runFamilyJob} from '../../jobs/familyBatches';
-import type {LockedTransaction} from '../families/locking';
-import {listMembers} from '../families/members';
+import type {ServerContext} from '../../core/context';
+import {runFamilyJob} from '../../core/family/familyJobs';
+import type {LockedTransaction} from '../../core/family/locking';
+import {listMembers} from '../../core/family/members';
 import {
   createNotifications,
   type NewNotification,
-} from '../notifications/service';
+} from '../../core/notifications/service';
+import {isAnyOf} from '../../database/expressions';
 import {processDueRuns} from './runs';
 import {findShortfall} from './shortfall';
 

@@ -1,16 +1,16 @@
 import type {AllowanceRun} from '@potli/common';
-import {requireFound} from '../../http/ApiError';
-import type {LockedTransaction} from '../families/locking';
-import type {ParentAndChild} from '../families/members';
-import {buildMovement} from '../ledger/movements';
+import type {LockedTransaction} from '../../core/family/locking';
+import type {ParentAndChild} from '../../core/family/members';
+import {buildMovement} from '../../core/ledger/movements';
 import {
-  postLedgerTransactions,
+  createLedgerTransactions,
   type NewTransaction,
-} from '../ledger/postLedgerTransactions';
+} from '../../core/ledger/posting';
 import {
   createNotifications,
   type NewNotification,
-} from '../notifications/service';
+} from '../../core/notifications/service';
+import {requireFound} from '../../http/ApiError';
 import {recordReachedGoals} from '../savings/goals';
 import {getPrimaryJarAccounts} from '../savings/queries';
 
@@ -60,7 +60,7 @@ export async function payRuns(
     }
   }
 
-  await postLedgerTransactions(transaction, ledgerTransactions);
+  await createLedgerTransactions(transaction, ledgerTransactions);
   await createNotifications(transaction, notifications);
   await recordReachedGoals(transaction, savingRuns);
 }

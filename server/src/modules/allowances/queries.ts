@@ -8,11 +8,11 @@ import {
   type Page,
   type PageQuery,
 } from '@potli/common';
+import type {Member} from '../../core/family/members';
+import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {fetchPage} from '../../database/pagination';
-import type {Member} from '../families/members';
-import {listChildIds, type FamilyScope} from '../families/scope';
 
 const RECENT_RUN_DAY_COUNT = 14;
 

@@ -8,10 +8,14 @@ import {
   idParamsSchema,
   pageQuerySchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
-import {sendIdempotentWrite} from '../../http/idempotentWrite';
+import type {ServerContext} from '../../core/context';
+import {
+  getChild,
+  readFamilyScope,
+  runFamilyWrite,
+} from '../../core/family/scope';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
-import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
 import {listRuns} from './queries';
 import {paySkippedRun, saveAllowance} from './service';
 

@@ -9,15 +9,15 @@ import {
   type SkipReason,
 } from '@potli/common';
 import {sql, type Selectable} from 'kysely';
-import {isAnyOf} from '../../database/expressions';
-import {insertRows} from '../../database/insertRows';
-import type {Tables} from '../../database/tables';
-import type {LockedTransaction} from '../families/locking';
-import {loadChildLookup} from '../families/members';
+import type {LockedTransaction} from '../../core/family/locking';
+import {loadChildLookup} from '../../core/family/members';
 import {
   createNotifications,
   type NewNotification,
-} from '../notifications/service';
+} from '../../core/notifications/service';
+import {isAnyOf} from '../../database/expressions';
+import {insertRows} from '../../database/insertRows';
+import type {Tables} from '../../database/tables';
 import {payRuns, type FamilyRun} from './payment';
 import {getWarningInstant} from './queries';
 

@@ -5,17 +5,21 @@ import {
   type AllowanceRule,
   type AllowanceRun,
 } from '@potli/common';
+import {
+  getChild,
+  listChildIds,
+  type LockedScope,
+} from '../../core/family/scope';
+import {requireBalance} from '../../core/ledger/movements';
+import {markSubjectHandled} from '../../core/notifications/service';
 import {isAnyOf} from '../../database/expressions';
 import {requireFound, requireStatus} from '../../http/ApiError';
-import {getChild, listChildIds, type FamilyScope} from '../families/scope';
-import {requireBalance} from '../ledger/movements';
-import {markSubjectHandled} from '../notifications/service';
 import {payRuns} from './payment';
 import {findAllowance, getWarningInstant} from './queries';
 import {processDueRuns} from './runs';
 
 export async function saveAllowance(
-  scope: FamilyScope,
+  scope: LockedScope,
   rule: AllowanceRule,
 ): Promise<Allowance> {
   const {database, now} = scope;
@@ -55,7 +59,7 @@ export async function saveAllowance(
 }
 
 export async function paySkippedRun(
-  scope: FamilyScope,
+  scope: LockedScope,
   runId: string,
 ): Promise<AllowanceRun> {
   const {database, parent, now} = scope;

@@ -1,6 +1,6 @@
 import {sumBy, type Allowance, type AllowanceShortfall} from '@potli/common';
+import {getParent, listMembers} from '../../core/family/members';
 import type {Database} from '../../database/createDatabase';
-import {getParent, listMembers} from '../families/members';
 
 /** Returns the shortfall for the rules with the earliest `nextRunOn`, or null if the wallet covers them. */
 export function findShortfall(

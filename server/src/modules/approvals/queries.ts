@@ -1,7 +1,7 @@
 import {MAX_PAGE_SIZE, type Approval} from '@potli/common';
 import {sql, type RawBuilder} from 'kysely';
+import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import {countRows} from '../../database/expressions';
-import {listChildIds, type FamilyScope} from '../families/scope';
 
 function selectApprovals(scope: FamilyScope): RawBuilder<Approval> {
   const childIds = listChildIds(scope);

@@ -1,8 +1,8 @@
 import {approvalPageSchema} from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {readFamilyScope} from '../../core/family/scope';
 import {createSinglePage} from '../../database/pagination';
 import type {App} from '../../http/types';
-import {readFamilyScope} from '../families/scope';
 import {listApprovals} from './queries';
 
 export function registerApprovalRoutes(app: App, context: ServerContext): void {

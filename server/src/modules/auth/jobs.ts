@@ -1,7 +1,7 @@
 import {addMilliseconds} from '@potli/common';
-import type {ServerContext} from '../../context';
-import {MAX_WINDOW_MS} from './rateLimits';
-import {REFRESH_TOKEN_LIFETIME_MS} from './sessions';
+import type {ServerContext} from '../../core/context';
+import {MAX_WINDOW_MS} from '../../core/sessions/rateLimits';
+import {REFRESH_TOKEN_LIFETIME_MS} from '../../core/sessions/sessions';
 
 export async function pruneExpiredCredentials({
   database,

@@ -6,11 +6,14 @@ import {
   type OtpVerification,
   type Tokens,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {hashWithSecret} from '../../core/sessions/hashing';
+import {
+  consumeRateLimit,
+  countSecondsUntil,
+} from '../../core/sessions/rateLimits';
+import {createSession} from '../../core/sessions/sessions';
 import {ApiError} from '../../http/ApiError';
-import {hashWithSecret} from './hashing';
-import {consumeRateLimit, countSecondsUntil} from './rateLimits';
-import {createSession} from './sessions';
 
 const OTP_LIFETIME_MS = 5 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;

@@ -6,10 +6,14 @@ import {
   refreshRequestSchema,
   tokensSchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {
+  refreshSession,
+  revokeOtherSessions,
+  revokeSession,
+} from '../../core/sessions/sessions';
 import type {App} from '../../http/types';
 import {requestOtp, verifyOtp} from './otp';
-import {refreshSession, revokeOtherSessions, revokeSession} from './sessions';
 
 export function registerAuthRoutes(app: App, context: ServerContext): void {
   const rateLimit = {

@@ -10,16 +10,16 @@ import {
   type DeclineCode,
 } from '@potli/common';
 import type {Selectable} from 'kysely';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import type {LockedTransaction} from '../../core/family/locking';
+import {listMembers} from '../../core/family/members';
+import {createLedgerTransactions} from '../../core/ledger/posting';
 import type {Database} from '../../database/createDatabase';
 import type {Tables} from '../../database/tables';
 import {ApiError, requireFound} from '../../http/ApiError';
-import type {LockedTransaction} from '../families/locking';
-import {listMembers} from '../families/members';
-import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
 import {notifyOfPayment, runCardEvent, type PaymentState} from './events';
 import {getSpendingState} from './limits';
-import {findPayment} from './paymentQueries';
+import {findPayment} from './queries';
 
 const AUTHORIZATION_LIFETIME_MS = 7 * DAY_MS;
 
@@ -71,7 +71,7 @@ async function recordAuthorization(
   const status = declineCode ? 'declined' : 'pending';
   const heldPaise = declineCode ? 0 : amountPaise;
 
-  await postLedgerTransactions(transaction, [
+  await createLedgerTransactions(transaction, [
     {
       id: transactionId,
       familyId,

@@ -5,13 +5,16 @@ import {
   type CardEventResult,
   type NotificationContent,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {
+  runInLockedFamily,
+  type LockedTransaction,
+} from '../../core/family/locking';
+import {listMembers} from '../../core/family/members';
+import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
-import {runInLockedFamily, type LockedTransaction} from '../families/locking';
-import {listMembers} from '../families/members';
-import {createNotifications} from '../notifications/service';
-import {findPayment, type CardPayment} from './paymentQueries';
+import {findPayment, type CardPayment} from './queries';
 
 export type PaymentState = Pick<
   CardPayment,

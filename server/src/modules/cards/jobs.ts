@@ -1,8 +1,8 @@
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {runFamilyJob} from '../../core/family/familyJobs';
+import type {LockedTransaction} from '../../core/family/locking';
 import {isAnyOf} from '../../database/expressions';
-import {runFamilyJob} from '../../jobs/familyBatches';
 import {runGatewayAttempts} from '../../jobs/gatewayAttempts';
-import type {LockedTransaction} from '../families/locking';
 import {getAuthorizedPayment} from './events';
 import {reversePayment} from './settlement';
 

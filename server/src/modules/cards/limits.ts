@@ -5,12 +5,15 @@ import {
   type LimitsChange,
   type SpendingState,
 } from '@potli/common';
+import type {QueryContext} from '../../core/family/locking';
+import type {Member} from '../../core/family/members';
+import {getChild, type LockedScope} from '../../core/family/scope';
+import {
+  listDailyActivity,
+  type DailyActivity,
+} from '../../core/ledger/activity';
+import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
-import type {QueryContext} from '../families/locking';
-import type {Member} from '../families/members';
-import {getChild, type FamilyScope} from '../families/scope';
-import {listDailyActivity, type DailyActivity} from '../ledger/activity';
-import {createNotifications} from '../notifications/service';
 
 export function getLimits(database: Database, child: Member): Promise<Limits> {
   return database
@@ -21,7 +24,7 @@ export function getLimits(database: Database, child: Member): Promise<Limits> {
 }
 
 export async function saveLimits(
-  scope: FamilyScope,
+  scope: LockedScope,
   {childUserId, ...changes}: LimitsChange,
 ): Promise<Limits> {
   const child = getChild(scope, childUserId);

@@ -7,12 +7,12 @@ import {
   limitsChangeSchema,
   limitsSchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {readFamilyScope, runFamilyWrite} from '../../core/family/scope';
 import type {App} from '../../http/types';
-import {readFamilyScope, runFamilyWrite} from '../families/scope';
 import {authorizePayment} from './authorization';
-import {fetchCardDetails} from './cards';
 import {runPaymentEvent} from './events';
+import {fetchCardDetails} from './issuing';
 import {saveLimits} from './limits';
 import {capturePayment, refundPayment, reversePayment} from './settlement';
 

@@ -1,16 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import {formatRupees, type LedgerStatus} from '@potli/common';
 import type {Updateable} from 'kysely';
+import type {LockedTransaction} from '../../core/family/locking';
+import {
+  amendLedgerTransaction,
+  createLedgerTransactions,
+  type CustomerAccount,
+} from '../../core/ledger/posting';
 import type {Database} from '../../database/createDatabase';
 import type {Tables} from '../../database/tables';
 import {ApiError} from '../../http/ApiError';
-import type {LockedTransaction} from '../families/locking';
-import {
-  postLedgerTransactions,
-  type CustomerAccount,
-} from '../ledger/postLedgerTransactions';
 import {notifyOfPayment, type PaymentState} from './events';
-import type {CardPayment} from './paymentQueries';
+import type {CardPayment} from './queries';
 
 async function updatePayment(
   database: Database,
@@ -38,23 +39,18 @@ async function settleHold(
   const differencePaise = finalPaise - heldPaise;
   const childPaise = Math.min(differencePaise, payment.balancePaise);
   const lossPaise = differencePaise - childPaise;
-  await postLedgerTransactions(transaction, [
-    {
-      id: payment.transactionId,
-      familyId: payment.familyId,
-      kind: 'card_spend',
-      status,
-      amountPaise: payment.authorizedPaise,
-      entries: [
-        {
-          account: {id: payment.accountId, type: 'child_account'},
-          amountPaise: -childPaise,
-        },
-        {systemAccount: 'card_losses', amountPaise: -lossPaise},
-        {systemAccount: 'card_settlement', amountPaise: differencePaise},
-      ],
-    },
-  ]);
+  await amendLedgerTransaction(transaction, {
+    id: payment.transactionId,
+    status,
+    entries: [
+      {
+        account: {id: payment.accountId, type: 'child_account'},
+        amountPaise: -childPaise,
+      },
+      {systemAccount: 'card_losses', amountPaise: -lossPaise},
+      {systemAccount: 'card_settlement', amountPaise: differencePaise},
+    ],
+  });
   await updatePayment(transaction.database, payment, {
     capturedPaise: payment.capturedPaise + finalPaise,
     lossPaise: payment.lossPaise + lossPaise,
@@ -145,7 +141,7 @@ export async function refundPayment(
     Math.max(refundablePaise - payment.lossPaise, 0),
   );
   const transactionId = randomUUID();
-  await postLedgerTransactions(transaction, [
+  await createLedgerTransactions(transaction, [
     {
       id: transactionId,
       familyId,

@@ -1,21 +1,12 @@
 import {
-  deletionCheckSchema,
-  emptyResponseSchema,
   idParamsSchema,
   idResponseSchema,
   profileSchema,
   statusChangeSchema,
-  userQuerySchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {getChild, runFamilyWrite} from '../../core/family/scope';
 import type {App} from '../../http/types';
-import {deleteMember, listDeletionBlockers} from './deletion';
-import {
-  getChild,
-  getSelfOrChild,
-  readFamilyScope,
-  runFamilyWrite,
-} from './scope';
 import {createFamily, setChildStatus, updateProfile} from './service';
 
 export function registerFamilyRoutes(app: App, context: ServerContext): void {
@@ -73,49 +64,6 @@ export function registerFamilyRoutes(app: App, context: ServerContext): void {
         setChildStatus(scope, params.id, body.status),
       );
       return body;
-    },
-  });
-
-  app.get('/deletion-check', {
-    config: {access: 'parent'},
-    schema: {
-      summary: 'List what prevents deleting a member',
-      querystring: userQuerySchema,
-      response: {200: deletionCheckSchema},
-    },
-    handler: async ({caller, query}) => {
-      const scope = await readFamilyScope(context, caller);
-      return {
-        blockers: await listDeletionBlockers(
-          scope,
-          getSelfOrChild(scope, query.userId),
-        ),
-      };
-    },
-  });
-
-  app.delete('/children/:id', {
-    config: {access: 'parent'},
-    schema: {
-      summary: "Delete a child's account",
-      params: idParamsSchema,
-      response: {200: emptyResponseSchema},
-    },
-    handler: async ({caller, params}) => {
-      await deleteMember(context, caller, scope => getChild(scope, params.id));
-      return {};
-    },
-  });
-
-  app.delete('/me', {
-    config: {access: 'parent'},
-    schema: {
-      summary: "Delete the parent's account",
-      response: {200: emptyResponseSchema},
-    },
-    handler: async ({caller}) => {
-      await deleteMember(context, caller, scope => scope.parent);
-      return {};
     },
   });
 }

@@ -5,12 +5,12 @@ import {
   type AccountStatus,
   type Profile,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {insertMember, type Member} from '../../core/family/members';
+import {getChild, type LockedScope} from '../../core/family/scope';
+import {createNotifications} from '../../core/notifications/service';
+import type {Caller} from '../../core/sessions/sessions';
 import {requireValid} from '../../http/ApiError';
-import type {Caller} from '../auth/sessions';
-import {createNotifications} from '../notifications/service';
-import {insertMember, type Member} from './members';
-import {getChild, type FamilyScope} from './scope';
 
 export async function createFamily(
   context: ServerContext,
@@ -40,7 +40,7 @@ export async function createFamily(
 }
 
 export async function updateProfile(
-  {database, now}: FamilyScope,
+  {database, now}: LockedScope,
   member: Member,
   {name, dob}: Profile,
 ): Promise<void> {
@@ -72,7 +72,7 @@ export async function updateProfile(
 }
 
 export async function setChildStatus(
-  scope: FamilyScope,
+  scope: LockedScope,
   childUserId: string,
   status: AccountStatus,
 ): Promise<void> {

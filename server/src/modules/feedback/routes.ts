@@ -4,7 +4,7 @@ import {
   newFeedbackSchema,
   pageQuerySchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
 import type {App} from '../../http/types';
 import {createFeedback, listFeedback} from './service';
 

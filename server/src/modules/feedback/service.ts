@@ -1,10 +1,10 @@
 import type {Feedback, NewFeedback, Page, PageQuery} from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {getMembership} from '../../core/family/scope';
+import {consumeRateLimit} from '../../core/sessions/rateLimits';
+import type {Caller} from '../../core/sessions/sessions';
 import type {Database} from '../../database/createDatabase';
 import {fetchPage} from '../../database/pagination';
-import {consumeRateLimit} from '../auth/rateLimits';
-import type {Caller} from '../auth/sessions';
-import {getMembership} from '../families/scope';
 
 export async function createFeedback(
   context: ServerContext,

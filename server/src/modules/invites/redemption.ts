@@ -1,26 +1,26 @@
 import {randomUUID} from 'node:crypto';
 import {DEFAULT_LIMITS} from '@potli/common';
 import type {Selectable} from 'kysely';
-import type {ServerContext} from '../../context';
-import type {Tables} from '../../database/tables';
-import {ApiError} from '../../http/ApiError';
-import {consumeRateLimit} from '../auth/rateLimits';
-import type {Caller} from '../auth/sessions';
-import {requestCard} from '../cards/cards';
+import type {ServerContext} from '../../core/context';
 import {
   createQueryContext,
   runInLockedFamily,
   type LockedTransaction,
   type QueryContext,
-} from '../families/locking';
+} from '../../core/family/locking';
 import {
   createAlreadyInFamilyError,
   insertMember,
   linkPhone,
   loadChildLookup,
-} from '../families/members';
-import {createNotifications} from '../notifications/service';
-import {insertJar} from '../savings/queries';
+} from '../../core/family/members';
+import {createNotifications} from '../../core/notifications/service';
+import {consumeRateLimit} from '../../core/sessions/rateLimits';
+import type {Caller} from '../../core/sessions/sessions';
+import type {Tables} from '../../database/tables';
+import {ApiError} from '../../http/ApiError';
+import {requestCard} from '../cards/issuing';
+import {insertJar} from '../savings/service';
 
 type InviteRow = Selectable<Tables['invites']>;
 

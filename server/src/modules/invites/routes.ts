@@ -5,9 +5,9 @@ import {
   inviteSchema,
   newInviteSchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {runFamilyWrite} from '../../core/family/scope';
 import type {App} from '../../http/types';
-import {runFamilyWrite} from '../families/scope';
 import {redeemInvite} from './redemption';
 import {
   cancelInvite,

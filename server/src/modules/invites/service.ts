@@ -9,11 +9,16 @@ import {
   type Invite,
   type NewInvite,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {
+  getChild,
+  runFamilyWrite,
+  type FamilyScope,
+  type LockedScope,
+} from '../../core/family/scope';
+import {deletePhoneSessions, type Caller} from '../../core/sessions/sessions';
 import {ApiError, requireFound, requireValid} from '../../http/ApiError';
-import {deletePhoneSessions, type Caller} from '../auth/sessions';
-import {closeCard, requestCard} from '../cards/cards';
-import {getChild, runFamilyWrite, type FamilyScope} from '../families/scope';
+import {closeCard, requestCard} from '../cards/issuing';
 
 const INVITE_LIFETIME_MS = 48 * HOUR_MS;
 const MAX_CHILD_COUNT = 10;
@@ -54,7 +59,7 @@ export function listUnusedInvites({
 }
 
 async function getUnusedInvite(
-  {database, parent}: FamilyScope,
+  {database, parent}: LockedScope,
   inviteId: string,
 ): Promise<Invite & {childDob: string}> {
   const invite = await database
@@ -67,11 +72,11 @@ async function getUnusedInvite(
   return requireFound(invite, 'invite');
 }
 
-function requireChildAge({now}: FamilyScope, childDob: string): void {
+function requireChildAge({now}: LockedScope, childDob: string): void {
   requireValid('childDob', getAgeError('child', childDob, getIndiaDate(now)));
 }
 
-async function requireChildCapacity(scope: FamilyScope): Promise<void> {
+async function requireChildCapacity(scope: LockedScope): Promise<void> {
   const invites = await listUnusedInvites(scope);
   const openInvites = invites.filter(
     invite => invite.childUserId === null && invite.expiresAt > scope.now,
@@ -85,7 +90,7 @@ async function requireChildCapacity(scope: FamilyScope): Promise<void> {
 }
 
 function insertInvite(
-  {database, parent, now}: FamilyScope,
+  {database, parent, now}: LockedScope,
   child: {childName: string; childDob: string; childUserId?: string},
 ): Promise<Invite> {
   return database
@@ -101,7 +106,7 @@ function insertInvite(
 }
 
 export async function createInvite(
-  scope: FamilyScope,
+  scope: LockedScope,
   {childName, childDob}: NewInvite,
 ): Promise<Invite> {
   requireChildAge(scope, childDob);
@@ -111,7 +116,7 @@ export async function createInvite(
 
 /** Replaces the code, so the previous one stops working. */
 export async function renewInvite(
-  scope: FamilyScope,
+  scope: LockedScope,
   inviteId: string,
 ): Promise<Invite> {
   const invite = await getUnusedInvite(scope, inviteId);
@@ -128,7 +133,7 @@ export async function renewInvite(
 }
 
 export async function cancelInvite(
-  scope: FamilyScope,
+  scope: LockedScope,
   inviteId: string,
 ): Promise<{id: string}> {
   const {id} = await getUnusedInvite(scope, inviteId);

@@ -4,8 +4,8 @@ import {
   type Metal,
   type MetalHolding,
 } from '@potli/common';
+import type {LockedTransaction, QueryContext} from '../../core/family/locking';
 import type {Database} from '../../database/createDatabase';
-import type {LockedTransaction, QueryContext} from '../families/locking';
 import {findFreshPrice} from './prices';
 
 export async function getHeldMilligrams(

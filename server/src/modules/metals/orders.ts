@@ -8,18 +8,22 @@ import {
   type NewMetalTrade,
   type RequestStatus,
 } from '@potli/common';
+import type {Member} from '../../core/family/members';
+import {
+  getChild,
+  listChildIds,
+  type LockedScope,
+} from '../../core/family/scope';
+import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {ApiError, requireFound} from '../../http/ApiError';
-import {closeRequest, requireRequestCapacity} from '../approvals/requests';
-import type {Member} from '../families/members';
-import {getChild, listChildIds, type FamilyScope} from '../families/scope';
-import {createNotifications} from '../notifications/service';
+import {closeRequest, requireRequestCapacity} from '../requests/service';
 import {getValidQuote} from './prices';
 import {executeOrder, validateOrder} from './trades';
 
 async function createMetalRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   order: MetalOrder,
 ): Promise<MetalRequestReceipt> {
   const {database, member: child, parent, now} = scope;
@@ -43,7 +47,7 @@ async function createMetalRequest(
 
 /** Trades at once, or asks the parent if the caller is a child under 13. */
 export async function placeOrder(
-  scope: FamilyScope,
+  scope: LockedScope,
   {quoteId, side, amountPaise = 0, milligrams, childUserId}: NewMetalTrade,
 ): Promise<MetalTrade | MetalRequestReceipt> {
   const {member, now} = scope;
@@ -85,7 +89,7 @@ export function listOpenMetalRequests(
 }
 
 async function closeMetalRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   requestId: string,
   status: RequestStatus,
 ): Promise<{order: MetalOrder; child: Member}> {
@@ -107,7 +111,7 @@ async function closeMetalRequest(
 }
 
 export async function approveMetalRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   requestId: string,
   quoteId: string,
 ): Promise<MetalTrade> {
@@ -129,7 +133,7 @@ export async function approveMetalRequest(
 }
 
 export async function rejectMetalRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   requestId: string,
   reason: string | undefined,
 ): Promise<MetalRequestReceipt> {
@@ -146,7 +150,7 @@ export async function rejectMetalRequest(
 }
 
 export async function cancelMetalRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   requestId: string,
 ): Promise<MetalRequestReceipt> {
   await closeMetalRequest(scope, requestId, 'cancelled');

@@ -10,9 +10,9 @@ import {
   type PriceSeriesQuery,
 } from '@potli/common';
 import {sql} from 'kysely';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import type {QueryContext} from '../../core/family/locking';
 import {ApiError, requireFound} from '../../http/ApiError';
-import type {QueryContext} from '../families/locking';
 
 const SERIES_INTERVALS_MS: Record<ChartRange, number> = {
   7: 2 * HOUR_MS,

@@ -18,16 +18,16 @@ import {
   tradeSettlementSchema,
   userQuerySchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
-import {createSinglePage} from '../../database/pagination';
-import {sendIdempotentWrite} from '../../http/idempotentWrite';
-import type {App} from '../../http/types';
-import {createQueryContext} from '../families/locking';
+import type {ServerContext} from '../../core/context';
+import {createQueryContext} from '../../core/family/locking';
 import {
   getSelfOrChild,
   readFamilyScope,
   runFamilyWrite,
-} from '../families/scope';
+} from '../../core/family/scope';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
+import {createSinglePage} from '../../database/pagination';
+import type {App} from '../../http/types';
 import {listHoldings} from './holdings';
 import {
   approveMetalRequest,
@@ -36,8 +36,8 @@ import {
   rejectMetalRequest,
 } from './orders';
 import {getCurrentQuote, listPriceSeries, publishPrice} from './prices';
+import {listTrades} from './queries';
 import {settleTrade} from './settlement';
-import {listTrades} from './tradeQueries';
 
 function registerPriceRoutes(app: App, context: ServerContext): void {
   app.get('/metal/quote', {

@@ -1,26 +1,24 @@
+import {getTradeTotalPaise, type MetalTrade} from '@potli/common';
+import type {ServerContext} from '../../core/context';
 import {
-  addMilliseconds,
-  DAY_MS,
-  getTradeTotalPaise,
-  type MetalTrade,
-} from '@potli/common';
-import type {ServerContext} from '../../context';
-import {isAnyOf} from '../../database/expressions';
+  runInLockedFamily,
+  type LockedTransaction,
+} from '../../core/family/locking';
+import {getParent, listMembers} from '../../core/family/members';
+import {
+  amendLedgerTransaction,
+  createLedgerTransactions,
+} from '../../core/ledger/posting';
+import {createNotifications} from '../../core/notifications/service';
 import {requireFound, requireStatus} from '../../http/ApiError';
-import {runFamilyJob} from '../../jobs/familyBatches';
-import {runInLockedFamily, type LockedTransaction} from '../families/locking';
-import {getParent, listMembers} from '../families/members';
-import {createNotifications} from '../notifications/service';
 import {changeHolding} from './holdings';
-import {postTradeStep} from './tradeLedger';
-import {getTrade, type TradeRow} from './tradeQueries';
-
-const MAX_PENDING_MS = DAY_MS;
+import {getTrade, type TradeRow} from './queries';
+import {buildTradePosting} from './tradeLedger';
 
 type Outcome = 'done' | 'failed';
 
 /** `done` delivers the other side of a pending trade; `failed` returns what was taken. */
-async function resolveTrade(
+export async function resolveTrade(
   transaction: LockedTransaction,
   trade: TradeRow,
   status: Outcome,
@@ -38,12 +36,20 @@ async function resolveTrade(
   };
 
   if (side === 'buy' && status === 'done') {
-    await postTradeStep(transaction, trade, parties, 'purchase_settled');
+    await amendLedgerTransaction(
+      transaction,
+      buildTradePosting(trade, parties, 'purchase_settled'),
+    );
     await changeHolding(transaction, holder.id, metal, milligrams);
   } else if (side === 'buy') {
-    await postTradeStep(transaction, trade, parties, 'purchase_failed');
+    await amendLedgerTransaction(
+      transaction,
+      buildTradePosting(trade, parties, 'purchase_failed'),
+    );
   } else if (status === 'done') {
-    await postTradeStep(transaction, trade, parties, 'sale_settled');
+    await createLedgerTransactions(transaction, [
+      buildTradePosting(trade, parties, 'sale_settled'),
+    ]);
   } else {
     await changeHolding(transaction, holder.id, metal, milligrams);
   }
@@ -88,31 +94,5 @@ export async function settleTrade(
     return trade.status === status
       ? trade
       : resolveTrade(transaction, trade, status);
-  });
-}
-
-export function failStaleTrades(context: ServerContext): Promise<void> {
-  const cutoff = addMilliseconds(context.clock.getTime(), -MAX_PENDING_MS);
-  return runFamilyJob(context, {
-    listDueFamilies: () =>
-      context.database
-        .selectFrom('metalTrades')
-        .select('familyId')
-        .distinct()
-        .where('status', '=', 'pending')
-        .where('createdAt', '<=', cutoff)
-        .execute(),
-    async processFamilies(transaction, familyIds) {
-      const trades = await transaction.database
-        .selectFrom('metalTrades')
-        .selectAll()
-        .where(isAnyOf('familyId', familyIds))
-        .where('status', '=', 'pending')
-        .where('createdAt', '<=', cutoff)
-        .execute();
-      for (const trade of trades) {
-        await resolveTrade(transaction, trade, 'failed');
-      }
-    },
   });
 }

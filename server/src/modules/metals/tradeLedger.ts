@@ -3,10 +3,9 @@ import {
   getTradeTotalPaise,
   type LedgerStatus,
 } from '@potli/common';
-import type {LockedTransaction} from '../families/locking';
-import type {Member} from '../families/members';
-import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
-import type {TradeRow} from './tradeQueries';
+import type {Member} from '../../core/family/members';
+import type {NewTransaction} from '../../core/ledger/posting';
+import type {TradeRow} from './queries';
 
 interface TradeParties {
   /** The member whose holding changes. */
@@ -23,31 +22,28 @@ const POSTINGS = {
   sale_settled: {status: 'posted', sign: 1},
 } satisfies Record<string, {status: LedgerStatus; sign: number}>;
 
-export function postTradeStep(
-  transaction: LockedTransaction,
+export function buildTradePosting(
   trade: TradeRow,
   {holder, accountOwner}: TradeParties,
   step: keyof typeof POSTINGS,
-): Promise<void> {
+): NewTransaction {
   const {status, sign} = POSTINGS[step];
   const totalPaise = getTradeTotalPaise(trade);
-  return postLedgerTransactions(transaction, [
-    {
-      id: trade.id,
-      familyId: trade.familyId,
-      childUserId: holder.role === 'child' ? holder.id : null,
-      kind: `metal_${trade.side}`,
-      status,
-      amountPaise: totalPaise,
-      note: `${formatGrams(trade.milligrams)} of ${trade.metal}`,
-      entries: [
-        {account: accountOwner.account, amountPaise: sign * totalPaise},
-        {
-          systemAccount: 'metal_provider',
-          amountPaise: -sign * trade.amountPaise,
-        },
-        {systemAccount: 'gst', amountPaise: -sign * trade.gstPaise},
-      ],
-    },
-  ]);
+  return {
+    id: trade.id,
+    familyId: trade.familyId,
+    childUserId: holder.role === 'child' ? holder.id : null,
+    kind: `metal_${trade.side}`,
+    status,
+    amountPaise: totalPaise,
+    note: `${formatGrams(trade.milligrams)} of ${trade.metal}`,
+    entries: [
+      {account: accountOwner.account, amountPaise: sign * totalPaise},
+      {
+        systemAccount: 'metal_provider',
+        amountPaise: -sign * trade.amountPaise,
+      },
+      {systemAccount: 'gst', amountPaise: -sign * trade.gstPaise},
+    ],
+  };
 }

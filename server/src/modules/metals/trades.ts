@@ -11,14 +11,15 @@ import {
   type MetalTrade,
   type TradeAmounts,
 } from '@potli/common';
+import type {Member} from '../../core/family/members';
+import {getCounterparty, type LockedScope} from '../../core/family/scope';
+import {requireBalance} from '../../core/ledger/movements';
+import {createLedgerTransactions} from '../../core/ledger/posting';
+import {createNotifications} from '../../core/notifications/service';
 import {ApiError, requireValid} from '../../http/ApiError';
 import {getSpendingState} from '../cards/limits';
-import type {Member} from '../families/members';
-import {getCounterparty, type FamilyScope} from '../families/scope';
-import {requireBalance} from '../ledger/movements';
-import {createNotifications} from '../notifications/service';
 import {changeHolding, getHeldMilligrams} from './holdings';
-import {postTradeStep} from './tradeLedger';
+import {buildTradePosting} from './tradeLedger';
 
 interface QuotedOrder extends MetalOrder {
   quote: MetalPrice;
@@ -28,7 +29,7 @@ interface QuotedOrder extends MetalOrder {
 }
 
 async function getChildDeclineCode(
-  scope: FamilyScope,
+  scope: LockedScope,
   {holder, side}: QuotedOrder,
   totalPaise: number,
 ): Promise<DeclineCode | null> {
@@ -44,7 +45,7 @@ async function getChildDeclineCode(
 
 /** Returns the order's amounts, or refuses it. */
 export async function validateOrder(
-  scope: FamilyScope,
+  scope: LockedScope,
   order: QuotedOrder,
 ): Promise<TradeAmounts> {
   const {metal, side, quote, holder} = order;
@@ -77,7 +78,7 @@ export async function validateOrder(
 
 /** Records a pending trade, and takes a purchase's money or a sale's metal. */
 export async function executeOrder(
-  scope: FamilyScope,
+  scope: LockedScope,
   order: QuotedOrder,
 ): Promise<MetalTrade> {
   const {metal, side, quote, holder} = order;
@@ -103,7 +104,9 @@ export async function executeOrder(
     .executeTakeFirstOrThrow();
 
   if (side === 'buy') {
-    await postTradeStep(scope, trade, {holder, accountOwner}, 'purchase_held');
+    await createLedgerTransactions(scope, [
+      buildTradePosting(trade, {holder, accountOwner}, 'purchase_held'),
+    ]);
   } else {
     await changeHolding(scope, holder.id, metal, -milligrams);
   }

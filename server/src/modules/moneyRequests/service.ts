@@ -1,10 +1,14 @@
 import type {MoneyRequest, NewMoneyRequest, RequestStatus} from '@potli/common';
+import {
+  getChild,
+  listChildIds,
+  type LockedScope,
+} from '../../core/family/scope';
+import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {requireFound} from '../../http/ApiError';
-import {closeRequest, requireRequestCapacity} from '../approvals/requests';
-import {getChild, listChildIds, type FamilyScope} from '../families/scope';
-import {createNotifications} from '../notifications/service';
+import {closeRequest, requireRequestCapacity} from '../requests/service';
 import {createTransfer} from '../transfers/service';
 
 export function listOpenMoneyRequests(
@@ -21,7 +25,7 @@ export function listOpenMoneyRequests(
 }
 
 export async function createMoneyRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   {amountPaise, reason}: NewMoneyRequest,
 ): Promise<MoneyRequest> {
   const {database, member: child, parent, now} = scope;
@@ -50,7 +54,7 @@ export async function createMoneyRequest(
 }
 
 async function closeMoneyRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   requestId: string,
   status: RequestStatus,
 ): Promise<MoneyRequest> {
@@ -68,14 +72,14 @@ async function closeMoneyRequest(
 }
 
 export function cancelMoneyRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   requestId: string,
 ): Promise<MoneyRequest> {
   return closeMoneyRequest(scope, requestId, 'cancelled');
 }
 
 export async function approveMoneyRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   requestId: string,
 ): Promise<MoneyRequest> {
   const request = await closeMoneyRequest(scope, requestId, 'approved');
@@ -88,7 +92,7 @@ export async function approveMoneyRequest(
 }
 
 export async function rejectMoneyRequest(
-  scope: FamilyScope,
+  scope: LockedScope,
   requestId: string,
   reason: string | undefined,
 ): Promise<MoneyRequest> {

@@ -1,7 +1,7 @@
 import {childOverviewSchema, idParamsSchema, meSchema} from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {getChild, readFamilySnapshot} from '../../core/family/scope';
 import type {App} from '../../http/types';
-import {getChild, readFamilySnapshot} from '../families/scope';
 import {getChildOverview, getMe} from './service';
 
 export function registerOverviewRoutes(app: App, context: ServerContext): void {

@@ -7,7 +7,14 @@ import {
   type Me,
   type ParentOverview,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import type {Member} from '../../core/family/members';
+import {readFamilySnapshot, type FamilyScope} from '../../core/family/scope';
+import {
+  countUnreadNotifications,
+  listNotifications,
+} from '../../core/notifications/service';
+import type {Caller} from '../../core/sessions/sessions';
 import {
   findAllowance,
   listRecentSkippedRuns,
@@ -15,25 +22,18 @@ import {
 } from '../allowances/queries';
 import {findShortfall} from '../allowances/shortfall';
 import {countApprovals} from '../approvals/queries';
-import type {Caller} from '../auth/sessions';
-import {findOpenCard} from '../cards/cards';
+import {findOpenCard} from '../cards/issuing';
 import {getLimits, sumDailyCapUsage} from '../cards/limits';
-import type {Member} from '../families/members';
-import {readFamilySnapshot, type FamilyScope} from '../families/scope';
+import {listLedgerEntries} from '../history/queries';
 import {listUnusedInvites} from '../invites/service';
-import {listLedgerEntries} from '../ledger/history';
 import {listHoldings} from '../metals/holdings';
 import {listOpenMetalRequests} from '../metals/orders';
 import {listOpenMoneyRequests} from '../moneyRequests/service';
-import {
-  countUnreadNotifications,
-  listNotifications,
-} from '../notifications/service';
 import {getCurrentQuiz} from '../quizzes/queries';
 import {listJars} from '../savings/queries';
 import {listWeekActivity} from '../spending/service';
 import {getTaskSummary} from '../tasks/queries';
-import {sumPendingTopups} from '../topups/service';
+import {sumPendingTopups} from '../topups/queries';
 
 const RECENT_ENTRY_COUNT = 5;
 const ALERT_NOTIFICATION_COUNT = 10;

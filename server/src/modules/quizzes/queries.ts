@@ -8,14 +8,14 @@ import {
   type QuizReview,
 } from '@potli/common';
 import type {SelectQueryBuilder} from 'kysely';
+import type {QueryContext} from '../../core/family/locking';
+import type {Member} from '../../core/family/members';
+import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {fetchPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
-import type {QueryContext} from '../families/locking';
-import type {Member} from '../families/members';
-import {listChildIds, type FamilyScope} from '../families/scope';
 
 function selectAttempts(
   database: Database,

@@ -13,10 +13,14 @@ import {
   quizRewardSchema,
   requestRejectionSchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
-import {sendIdempotentWrite} from '../../http/idempotentWrite';
+import type {ServerContext} from '../../core/context';
+import {
+  getChild,
+  readFamilyScope,
+  runFamilyWrite,
+} from '../../core/family/scope';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
-import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
 import {publishQuiz} from './publishing';
 import {getCurrentQuiz, getQuizReview, listAttempts} from './queries';
 import {resolveQuizReward, setQuizReward, submitAttempt} from './service';

@@ -5,18 +5,18 @@ import {
   type QuizAttempt,
   type QuizReview,
 } from '@potli/common';
-import {ApiError, requireFound, requireStatus} from '../../http/ApiError';
-import {getChild, type FamilyScope} from '../families/scope';
-import {payChild} from '../ledger/movements';
+import {getChild, type LockedScope} from '../../core/family/scope';
+import {payChild} from '../../core/ledger/movements';
 import {
   createNotifications,
   markSubjectHandled,
-} from '../notifications/service';
+} from '../../core/notifications/service';
+import {ApiError, requireFound, requireStatus} from '../../http/ApiError';
 import {getQuizReview} from './queries';
 
 /** Pays or rejects a pending reward. */
 export async function resolveQuizReward(
-  scope: FamilyScope,
+  scope: LockedScope,
   attemptId: string,
   rewardStatus: 'paid' | 'rejected',
   reason?: string,
@@ -51,7 +51,7 @@ export async function resolveQuizReward(
 }
 
 export async function submitAttempt(
-  scope: FamilyScope,
+  scope: LockedScope,
   {quizId, answers}: NewQuizAttempt,
 ): Promise<QuizReview> {
   const {database, member: child, parent, now} = scope;
@@ -109,7 +109,7 @@ export async function submitAttempt(
 }
 
 export async function setQuizReward(
-  scope: FamilyScope,
+  scope: LockedScope,
   childUserId: string,
   quizRewardPaise: number,
 ): Promise<void> {

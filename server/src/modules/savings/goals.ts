@@ -1,10 +1,10 @@
-import {isAnyOf} from '../../database/expressions';
-import type {LockedTransaction} from '../families/locking';
-import type {ParentAndChild} from '../families/members';
+import type {LockedTransaction} from '../../core/family/locking';
+import type {ParentAndChild} from '../../core/family/members';
 import {
   createNotifications,
   type NewNotification,
-} from '../notifications/service';
+} from '../../core/notifications/service';
+import {isAnyOf} from '../../database/expressions';
 
 /** Tells child and parent, once per target, about each of the children's jars that has reached it. */
 export async function recordReachedGoals(

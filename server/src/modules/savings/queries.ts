@@ -7,38 +7,23 @@ import {
   SAVINGS_AVERAGE_WEEK_COUNT,
   type SavingsJar,
 } from '@potli/common';
-import {sql, type Insertable} from 'kysely';
+import {sql} from 'kysely';
+import type {QueryContext} from '../../core/family/locking';
+import type {Member} from '../../core/family/members';
+import {
+  getChild,
+  listChildIds,
+  type FamilyScope,
+} from '../../core/family/scope';
+import {selectNetAmount} from '../../core/ledger/activity';
+import type {CustomerAccount} from '../../core/ledger/posting';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
-import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
-import type {QueryContext} from '../families/locking';
-import type {Member} from '../families/members';
-import {getChild, listChildIds, type FamilyScope} from '../families/scope';
-import {selectNetAmount} from '../ledger/activity';
-import type {CustomerAccount} from '../ledger/postLedgerTransactions';
 
 export interface OwnedJar extends SavingsJar {
   child: Member;
   account: CustomerAccount;
-}
-
-/** Inserts a jar with its account. Returns their id. */
-export async function insertJar(
-  database: Database,
-  familyId: string,
-  jar: Insertable<Tables['savingsJars']>,
-): Promise<string> {
-  const {id} = await database
-    .insertInto('accounts')
-    .values({familyId, type: 'savings_jar'})
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await database
-    .insertInto('savingsJars')
-    .values({...jar, id})
-    .execute();
-  return id;
 }
 
 /** Lists a child's open jars, the primary one first. */

@@ -8,10 +8,10 @@ import {
   optionalIdempotencyHeadersSchema,
   savingsJarSchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
-import {sendIdempotentWrite} from '../../http/idempotentWrite';
+import type {ServerContext} from '../../core/context';
+import {runFamilyWrite} from '../../core/family/scope';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
-import {runFamilyWrite} from '../families/scope';
 import {
   closeJar,
   createJar,

@@ -5,17 +5,24 @@ import {
   type NewJar,
   type SavingsJar,
 } from '@potli/common';
+import type {Insertable} from 'kysely';
+import type {Member} from '../../core/family/members';
+import {
+  getChild,
+  getCounterparty,
+  type LockedScope,
+} from '../../core/family/scope';
+import {buildMovement, requireBalance} from '../../core/ledger/movements';
+import {createLedgerTransactions} from '../../core/ledger/posting';
+import {createNotifications} from '../../core/notifications/service';
+import type {Database} from '../../database/createDatabase';
+import type {Tables} from '../../database/tables';
 import {ApiError} from '../../http/ApiError';
-import type {Member} from '../families/members';
-import {getChild, getCounterparty, type FamilyScope} from '../families/scope';
-import {buildMovement, requireBalance} from '../ledger/movements';
-import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
-import {createNotifications} from '../notifications/service';
 import {recordReachedGoals} from './goals';
-import {getJar, insertJar, listJars, type OwnedJar} from './queries';
+import {getJar, listJars, type OwnedJar} from './queries';
 
 function notifyCounterparty(
-  scope: FamilyScope,
+  scope: LockedScope,
   {id, goalName, child}: OwnedJar,
   kind: 'jar_created' | 'jar_updated' | 'jar_closed',
 ): Promise<void> {
@@ -30,7 +37,7 @@ function notifyCounterparty(
 }
 
 async function postJarMove(
-  scope: FamilyScope,
+  scope: LockedScope,
   jar: OwnedJar,
   kind: 'jar_deposited' | 'jar_withdrawn',
   amountPaise: number,
@@ -40,7 +47,7 @@ async function postJarMove(
     kind === 'jar_deposited'
       ? [child.account, jar.account]
       : [jar.account, child.account];
-  await postLedgerTransactions(scope, [
+  await createLedgerTransactions(scope, [
     buildMovement(source, destination, {kind: 'jar_move', child, amountPaise}),
   ]);
   await createNotifications(scope, [
@@ -54,7 +61,7 @@ async function postJarMove(
 }
 
 async function setPrimaryJar(
-  {database}: FamilyScope,
+  {database}: LockedScope,
   child: Member,
   jarId: string,
 ): Promise<void> {
@@ -70,8 +77,26 @@ async function setPrimaryJar(
     .execute();
 }
 
+/** Inserts a jar with its account. Returns their id. */
+export async function insertJar(
+  database: Database,
+  familyId: string,
+  jar: Insertable<Tables['savingsJars']>,
+): Promise<string> {
+  const {id} = await database
+    .insertInto('accounts')
+    .values({familyId, type: 'savings_jar'})
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await database
+    .insertInto('savingsJars')
+    .values({...jar, id})
+    .execute();
+  return id;
+}
+
 export async function createJar(
-  scope: FamilyScope,
+  scope: LockedScope,
   {childUserId, goalName, targetPaise, icon = 'piggy-bank', isPrimary}: NewJar,
 ): Promise<SavingsJar> {
   const child = getChild(scope, childUserId);
@@ -96,7 +121,7 @@ export async function createJar(
 }
 
 export async function updateJar(
-  scope: FamilyScope,
+  scope: LockedScope,
   jarId: string,
   {goalName, targetPaise, icon, isPrimary}: JarChange,
 ): Promise<SavingsJar> {
@@ -121,7 +146,7 @@ export async function updateJar(
 }
 
 export async function depositIntoJar(
-  scope: FamilyScope,
+  scope: LockedScope,
   jarId: string,
   amountPaise: number,
 ): Promise<SavingsJar> {
@@ -133,7 +158,7 @@ export async function depositIntoJar(
 }
 
 export async function withdrawFromJar(
-  scope: FamilyScope,
+  scope: LockedScope,
   jarId: string,
   amountPaise: number,
 ): Promise<SavingsJar> {
@@ -150,7 +175,7 @@ export async function withdrawFromJar(
 
 /** Closes a jar and returns its money to the child's account. */
 export async function closeJar(
-  scope: FamilyScope,
+  scope: LockedScope,
   jarId: string,
 ): Promise<{id: string}> {
   const jar = await getJar(scope, jarId);

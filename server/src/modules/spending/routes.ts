@@ -9,9 +9,13 @@ import {
   spendingCalendarSchema,
   spendingSummarySchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {
+  getChild,
+  readFamilyScope,
+  runFamilyWrite,
+} from '../../core/family/scope';
 import type {App} from '../../http/types';
-import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
 import {
   getBudget,
   getSpendingCalendar,

@@ -16,13 +16,20 @@ import {
   type SpendingCalendar,
   type SpendingSummary,
 } from '@potli/common';
+import type {QueryContext} from '../../core/family/locking';
+import type {Member} from '../../core/family/members';
+import {
+  listChildIds,
+  type FamilyScope,
+  type LockedScope,
+} from '../../core/family/scope';
+import {
+  listDailyActivity,
+  type DailyActivity,
+} from '../../core/ledger/activity';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {requireFound} from '../../http/ApiError';
-import type {QueryContext} from '../families/locking';
-import type {Member} from '../families/members';
-import {listChildIds, type FamilyScope} from '../families/scope';
-import {listDailyActivity, type DailyActivity} from '../ledger/activity';
 
 const SUMMARY_WEEK_COUNT = 8;
 
@@ -128,7 +135,7 @@ export async function getBudget(
 }
 
 export async function saveBudget(
-  scope: FamilyScope,
+  scope: LockedScope,
   change: BudgetChange,
 ): Promise<Budget> {
   const plannedPaise = JSON.stringify(change.plannedPaise);
@@ -144,7 +151,7 @@ export async function saveBudget(
 
 /** Sets the category of a card payment and of its refunds. */
 export async function setPaymentCategory(
-  scope: FamilyScope,
+  scope: LockedScope,
   transactionId: string,
   category: Category,
 ): Promise<{id: string}> {

@@ -7,11 +7,15 @@ import {
   type Task,
 } from '@potli/common';
 import type {Insertable, Selectable} from 'kysely';
+import {
+  getChild,
+  listChildIds,
+  type LockedScope,
+} from '../../core/family/scope';
+import {createNotifications} from '../../core/notifications/service';
 import {isAnyOf} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
 import {ApiError, requireFound} from '../../http/ApiError';
-import {getChild, listChildIds, type FamilyScope} from '../families/scope';
-import {createNotifications} from '../notifications/service';
 import {getTask, listDefinitions} from './queries';
 
 const MAX_ACTIVE_TASK_COUNT = 50;
@@ -66,7 +70,7 @@ export function requireFutureDeadline(
 }
 
 export async function getDefinition(
-  scope: FamilyScope,
+  scope: LockedScope,
   definitionId: string,
 ): Promise<DefinitionRow> {
   const definition = await scope.database
@@ -79,7 +83,7 @@ export async function getDefinition(
 }
 
 export function notifyChild(
-  scope: FamilyScope,
+  scope: LockedScope,
   definition: DefinitionFields,
   kind: 'task_created' | 'task_updated' | 'task_deleted',
 ): Promise<void> {
@@ -96,7 +100,7 @@ export function notifyChild(
 
 /** Inserts a definition with its first occurrence, on `firstDate`. */
 export async function insertDefinition(
-  {database, parent, now}: FamilyScope,
+  {database, parent, now}: LockedScope,
   fields: DefinitionFields,
   firstDate: string,
 ): Promise<{id: string; definitionId: string}> {
@@ -120,7 +124,7 @@ export async function insertDefinition(
 
 /** Creates a definition and returns its first occurrence. */
 export async function createTask(
-  scope: FamilyScope,
+  scope: LockedScope,
   {occurrenceDate, dueTime = DEFAULT_DUE_TIME, ...newTask}: NewTask,
 ): Promise<Task> {
   const {database, now} = scope;
@@ -146,7 +150,7 @@ export async function createTask(
 
 /** Removes a definition and its open occurrence. A submitted occurrence stays payable. */
 export async function removeDefinition(
-  {database}: FamilyScope,
+  {database}: LockedScope,
   definitionId: string,
 ): Promise<void> {
   await database
@@ -162,7 +166,7 @@ export async function removeDefinition(
 
 /** Ends a task, and expires the occurrences that are currently rejected. */
 export async function deleteDefinition(
-  scope: FamilyScope,
+  scope: LockedScope,
   definitionId: string,
 ): Promise<{id: string}> {
   const definition = await getDefinition(scope, definitionId);

@@ -5,8 +5,8 @@ import {
   getTaskDeadline,
   type TaskChange,
 } from '@potli/common';
+import type {LockedScope} from '../../core/family/scope';
 import {ApiError} from '../../http/ApiError';
-import type {FamilyScope} from '../families/scope';
 import {
   getDefinition,
   insertDefinition,
@@ -18,7 +18,7 @@ import {
 } from './definitions';
 
 async function hasCurrentSubmission(
-  {database, now}: FamilyScope,
+  {database, now}: LockedScope,
   definitionId: string,
 ): Promise<boolean> {
   const task = await database
@@ -36,7 +36,7 @@ async function hasCurrentSubmission(
  * submitted, the new one is not due today, which would reward one day twice.
  */
 async function replaceDefinition(
-  scope: FamilyScope,
+  scope: LockedScope,
   previous: DefinitionRow,
   fields: DefinitionFields,
   occurrenceDate: string | undefined,
@@ -60,7 +60,7 @@ async function replaceDefinition(
 }
 
 async function updateDailyTask(
-  {database, now}: FamilyScope,
+  {database, now}: LockedScope,
   {id, lastOccurrenceOn}: DefinitionRow,
   {title, rewardPaise, dueTime}: DefinitionFields,
 ): Promise<void> {
@@ -82,7 +82,7 @@ async function updateDailyTask(
 
 /** Changes the only occurrence while the child can still submit it. */
 async function updateOneTimeTask(
-  {database, now}: FamilyScope,
+  {database, now}: LockedScope,
   previous: DefinitionRow,
   {title, rewardPaise, dueTime}: DefinitionFields,
   occurrenceDate: string = previous.lastOccurrenceOn,
@@ -123,7 +123,7 @@ async function updateOneTimeTask(
 
 /** Changes the open and future occurrences. A change of `repeat` replaces the definition, so the id is new. */
 export async function updateDefinition(
-  scope: FamilyScope,
+  scope: LockedScope,
   definitionId: string,
   {occurrenceDate, ...change}: TaskChange,
 ): Promise<{id: string}> {

@@ -1,15 +1,15 @@
 import {addDays, getIndiaDate} from '@potli/common';
 import {sql} from 'kysely';
-import type {ServerContext} from '../../context';
-import {isAnyOf} from '../../database/expressions';
-import {insertRows} from '../../database/insertRows';
-import {runFamilyJob} from '../../jobs/familyBatches';
-import type {LockedTransaction} from '../families/locking';
-import {loadChildLookup} from '../families/members';
+import type {ServerContext} from '../../core/context';
+import {runFamilyJob} from '../../core/family/familyJobs';
+import type {LockedTransaction} from '../../core/family/locking';
+import {loadChildLookup} from '../../core/family/members';
 import {
   createNotifications,
   type NewNotification,
-} from '../notifications/service';
+} from '../../core/notifications/service';
+import {isAnyOf} from '../../database/expressions';
+import {insertRows} from '../../database/insertRows';
 import {buildOccurrence} from './definitions';
 import {endOneTimeDefinitions} from './occurrences';
 

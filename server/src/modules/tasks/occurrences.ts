@@ -1,19 +1,19 @@
 import {getIndiaDate, getResubmissionDeadline, type Task} from '@potli/common';
 import type {Updateable} from 'kysely';
-import {isAnyOf} from '../../database/expressions';
-import type {Tables} from '../../database/tables';
-import {ApiError, requireStatus} from '../../http/ApiError';
-import type {LockedTransaction} from '../families/locking';
-import {getChild, type FamilyScope} from '../families/scope';
-import {payChild} from '../ledger/movements';
+import type {LockedTransaction} from '../../core/family/locking';
+import {getChild, type LockedScope} from '../../core/family/scope';
+import {payChild} from '../../core/ledger/movements';
 import {
   createNotifications,
   markSubjectHandled,
-} from '../notifications/service';
+} from '../../core/notifications/service';
+import {isAnyOf} from '../../database/expressions';
+import type {Tables} from '../../database/tables';
+import {ApiError, requireStatus} from '../../http/ApiError';
 import {getTask} from './queries';
 
 async function updateTask(
-  scope: FamilyScope,
+  scope: LockedScope,
   taskId: string,
   changes: Updateable<Tables['tasks']>,
 ): Promise<Task> {
@@ -40,7 +40,7 @@ export async function endOneTimeDefinitions(
 }
 
 export async function submitTask(
-  scope: FamilyScope,
+  scope: LockedScope,
   taskId: string,
 ): Promise<Task> {
   const {member: child, parent, now} = scope;
@@ -69,7 +69,7 @@ export async function submitTask(
 }
 
 export async function approveTask(
-  scope: FamilyScope,
+  scope: LockedScope,
   taskId: string,
 ): Promise<Task> {
   const task = await getTask(scope, taskId);
@@ -91,7 +91,7 @@ export async function approveTask(
 }
 
 export async function rejectTask(
-  scope: FamilyScope,
+  scope: LockedScope,
   taskId: string,
   reason: string,
 ): Promise<Task> {

@@ -13,14 +13,14 @@ import {
   type TaskSummary,
 } from '@potli/common';
 import {sql, type SelectQueryBuilder} from 'kysely';
+import type {QueryContext} from '../../core/family/locking';
+import type {Member} from '../../core/family/members';
+import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
 import {countRows, isAnyOf, sumColumn} from '../../database/expressions';
 import {fetchPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
-import type {QueryContext} from '../families/locking';
-import type {Member} from '../families/members';
-import {listChildIds, type FamilyScope} from '../families/scope';
 
 const GROUP_STATUSES: Record<TaskGroup, TaskStatus[]> = {
   actionable: ['open', 'rejected'],

@@ -12,11 +12,15 @@ import {
   taskRejectionSchema,
   taskSchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
+import {
+  getChild,
+  readFamilyScope,
+  runFamilyWrite,
+} from '../../core/family/scope';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import {createSinglePage} from '../../database/pagination';
-import {sendIdempotentWrite} from '../../http/idempotentWrite';
 import type {App} from '../../http/types';
-import {getChild, readFamilyScope, runFamilyWrite} from '../families/scope';
 import {createTask, deleteDefinition} from './definitions';
 import {updateDefinition} from './editing';
 import {approveTask, rejectTask, submitTask} from './occurrences';

@@ -3,11 +3,11 @@ import {
   newTopupSchema,
   topupSchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
+import type {ServerContext} from '../../core/context';
 import {
   getIdempotentRequest,
   sendStoredResponse,
-} from '../../http/idempotentWrite';
+} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
 import {createTopup} from './service';
 

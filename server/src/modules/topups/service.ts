@@ -7,28 +7,26 @@ import {
   type NewTopup,
   type Topup,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
-import type {Database} from '../../database/createDatabase';
-import {sumColumn} from '../../database/expressions';
-import {GATEWAY_TIMEOUT_MS} from '../../gateways/gatewayRequest';
-import type {ChargeResult} from '../../gateways/paymentGateway';
-import {ApiError} from '../../http/ApiError';
-import {runGatewayAttempts} from '../../jobs/gatewayAttempts';
-import {runInLockedFamily} from '../families/locking';
-import {getParent, listMembers, type Member} from '../families/members';
-import type {FamilyScope} from '../families/scope';
+import type {ServerContext} from '../../core/context';
+import {runInLockedFamily} from '../../core/family/locking';
+import {getParent, listMembers, type Member} from '../../core/family/members';
+import type {LockedScope} from '../../core/family/scope';
 import {
   getStoredResponse,
   runIdempotentWrite,
   storeResponse,
   type IdempotentRequest,
   type StoredResponse,
-} from '../idempotency/service';
+} from '../../core/idempotency/service';
 import {
-  postLedgerTransactions,
+  createLedgerTransactions,
   type NewTransaction,
-} from '../ledger/postLedgerTransactions';
-import {createNotifications} from '../notifications/service';
+} from '../../core/ledger/posting';
+import {createNotifications} from '../../core/notifications/service';
+import {GATEWAY_TIMEOUT_MS} from '../../gateways/gatewayRequest';
+import type {ChargeResult} from '../../gateways/paymentGateway';
+import {ApiError} from '../../http/ApiError';
+import {sumPendingTopups} from './queries';
 
 // Resolving cancels a charge that has not arrived, so it starts after `createCharge` has timed out.
 const RESOLUTION_DELAY_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
@@ -68,21 +66,8 @@ export function buildTopupTransaction(
   };
 }
 
-export async function sumPendingTopups(
-  database: Database,
-  familyId: string,
-): Promise<number> {
-  const {totalPaise} = await database
-    .selectFrom('topups')
-    .select(sumColumn('amountPaise').as('totalPaise'))
-    .where('familyId', '=', familyId)
-    .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow();
-  return totalPaise;
-}
-
 async function requireWalletCapacity(
-  {database, parent}: FamilyScope,
+  {database, parent}: LockedScope,
   amountPaise: number,
 ): Promise<void> {
   const pendingPaise = await sumPendingTopups(database, parent.familyId);
@@ -98,7 +83,7 @@ async function requireWalletCapacity(
 }
 
 /** Records a charge's outcome once, however many callers report it. */
-async function settleTopup(
+export async function settleTopup(
   context: ServerContext,
   id: string,
   charge: ChargeResult,
@@ -127,7 +112,7 @@ async function settleTopup(
     }
     const parent = getParent(await listMembers(database, [familyId]));
     if (status === 'succeeded') {
-      await postLedgerTransactions(transaction, [
+      await createLedgerTransactions(transaction, [
         buildTopupTransaction(id, parent, amountPaise),
       ]);
     }
@@ -188,15 +173,4 @@ export async function createTopup(
     context.logger.warn({err: error, topupId: id}, 'top-up stays pending');
   }
   return getStoredResponse(context.database, request);
-}
-
-export function resolvePendingTopups(context: ServerContext): Promise<void> {
-  return runGatewayAttempts(context, 'topups', async id => {
-    await settleTopup(
-      context,
-      id,
-      await context.paymentGateway.resolveCharge(id),
-      {shouldNotify: true},
-    );
-  });
 }

@@ -3,8 +3,8 @@ import {
   newTransferSchema,
   transferSchema,
 } from '@potli/common';
-import type {ServerContext} from '../../context';
-import {sendIdempotentWrite} from '../../http/idempotentWrite';
+import type {ServerContext} from '../../core/context';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
 import {createTransfer} from './service';
 

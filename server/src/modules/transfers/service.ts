@@ -1,13 +1,13 @@
 import type {NewTransfer, Transfer} from '@potli/common';
-import {getChild, type FamilyScope} from '../families/scope';
-import {buildMovement, requireBalance} from '../ledger/movements';
-import {postLedgerTransactions} from '../ledger/postLedgerTransactions';
-import {createNotifications} from '../notifications/service';
+import {getChild, type LockedScope} from '../../core/family/scope';
+import {buildMovement, requireBalance} from '../../core/ledger/movements';
+import {createLedgerTransactions} from '../../core/ledger/posting';
+import {createNotifications} from '../../core/notifications/service';
 
 type TransferDirection = 'to_child' | 'to_wallet';
 
 export async function createTransfer(
-  scope: FamilyScope,
+  scope: LockedScope,
   direction: TransferDirection,
   transfer: NewTransfer,
 ): Promise<Transfer> {
@@ -27,7 +27,7 @@ export async function createTransfer(
     amountPaise,
     note,
   });
-  await postLedgerTransactions(scope, [transaction]);
+  await createLedgerTransactions(scope, [transaction]);
   await createNotifications(scope, [
     {
       recipient: child,

@@ -1,0 +1,34 @@
+import type {FastifyBaseLogger} from 'fastify';
+import type {Database} from '../database/createDatabase';
+import type {CardIssuer} from '../gateways/cardIssuer';
+import type {Clock} from '../gateways/clock';
+import type {PaymentGateway} from '../gateways/paymentGateway';
+import type {SmsGateway} from '../gateways/smsGateway';
+import type {LogConfig} from '../http/logging';
+import type {EventBus} from './events/eventBus';
+
+export interface ServerConfig extends LogConfig {
+  /** The address of `database`, for the connection that listens for events. */
+  databaseUrl: string;
+  /** The key of the hashes of one-time codes and phone numbers. */
+  hashSecret: string;
+  operationsToken: string;
+  /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  /** The limit for one IP address on each route that needs no token. */
+  publicRequestsPerMinute: number;
+}
+
+export interface ServerDependencies {
+  database: Database;
+  clock: Clock;
+  smsGateway: SmsGateway;
+  paymentGateway: PaymentGateway;
+  cardIssuer: CardIssuer;
+  config: ServerConfig;
+}
+
+export interface ServerContext extends ServerDependencies {
+  eventBus: EventBus;
+  logger: FastifyBaseLogger;
+}

@@ -1,0 +1,60 @@
+import {createHash, randomUUID} from 'node:crypto';
+import type {FastifyReply} from 'fastify';
+import type {ServerContext} from '../context';
+import type {LockedScope} from '../family/scope';
+import {
+  runIdempotentWrite,
+  type IdempotentRequest,
+  type StoredResponse,
+} from './service';
+
+/** The hash omits `card`, so that card data is not stored even as a hash. */
+export function getIdempotentRequest({
+  request,
+}: FastifyReply): IdempotentRequest {
+  // A route without a body schema ignores its body, which can be any JSON.
+  const body = request.routeOptions.schema?.body ? request.body : {};
+  const content = JSON.stringify(
+    [request.method, request.routeOptions.url, request.params, body],
+    (name, value: unknown) => (name === 'card' ? undefined : value),
+  );
+  return {
+    caller: request.caller,
+    // Where the header is optional, a request without it is never a replay.
+    key: String(request.headers['idempotency-key'] ?? randomUUID()),
+    requestHash: createHash('sha256').update(content).digest(),
+  };
+}
+
+export async function sendStoredResponse(
+  reply: FastifyReply,
+  {statusCode, bodyJson}: StoredResponse,
+): Promise<void> {
+  await reply.code(statusCode).type('application/json').send(bodyJson);
+}
+
+/**
+ * Answers a route that takes an Idempotency-Key. `write` runs at most once for
+ * a key, under the family lock, and a replay gets the stored response.
+ */
+export async function sendIdempotentWrite<Body extends Record<string, unknown>>(
+  context: ServerContext,
+  reply: FastifyReply,
+  write: (scope: LockedScope) => Promise<Body>,
+  getStatusCode: (body: Body) => number = () => 200,
+): Promise<void> {
+  const {response} = await runIdempotentWrite(
+    context,
+    getIdempotentRequest(reply),
+    'completed',
+    async scope => {
+      const body = await write(scope);
+      const statusCode = getStatusCode(body);
+      return {
+        statusCode,
+        bodyJson: String(reply.serializeInput(body, String(statusCode))),
+      };
+    },
+  );
+  await sendStoredResponse(reply, response);
+}

@@ -1,0 +1,65 @@
+import {randomUUID} from 'node:crypto';
+import {formatRupees, type Account, type LedgerKind} from '@potli/common';
+import {ApiError} from '../../http/ApiError';
+import type {Member} from '../family/members';
+import type {LockedScope} from '../family/scope';
+import {
+  createLedgerTransactions,
+  type CustomerAccount,
+  type NewTransaction,
+} from './posting';
+
+interface Movement {
+  kind: LedgerKind;
+  child: Member;
+  amountPaise: number;
+  note?: string | null;
+}
+
+/** The refusal discloses the shortfall, so the caller must be allowed to see `account`. */
+export function requireBalance(account: Account, amountPaise: number): void {
+  const shortfallPaise = amountPaise - account.balancePaise;
+  if (shortfallPaise > 0) {
+    const message =
+      account.type === 'parent_wallet'
+        ? `Your wallet is ${formatRupees(shortfallPaise)} short`
+        : 'Not enough balance';
+    throw new ApiError('insufficient_balance', message, {shortfallPaise});
+  }
+}
+
+/** Builds a posted transaction between two accounts of one family. */
+export function buildMovement(
+  source: CustomerAccount,
+  destination: CustomerAccount,
+  {kind, child, amountPaise, note}: Movement,
+): NewTransaction {
+  return {
+    id: randomUUID(),
+    familyId: child.familyId,
+    childUserId: child.id,
+    kind,
+    status: 'posted',
+    amountPaise,
+    note,
+    entries: [
+      {account: source, amountPaise: -amountPaise},
+      {account: destination, amountPaise},
+    ],
+  };
+}
+
+/** Pays a child from the wallet, or refuses. Returns the transaction's id. */
+export async function payChild(
+  scope: LockedScope,
+  movement: Movement,
+): Promise<string> {
+  requireBalance(scope.parent.account, movement.amountPaise);
+  const transaction = buildMovement(
+    scope.parent.account,
+    movement.child.account,
+    movement,
+  );
+  await createLedgerTransactions(scope, [transaction]);
+  return transaction.id;
+}

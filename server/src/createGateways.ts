@@ -1,0 +1,30 @@
+import type {ServerDependencies} from './core/context';
+import type {Environment} from './environment';
+import {createHttpCardIssuer} from './gateways/cardIssuer';
+import {createHttpPaymentGateway} from './gateways/paymentGateway';
+import {createKannelSmsGateway} from './gateways/smsGateway';
+
+export function createGateways(
+  environment: Environment,
+  timeoutMs?: number,
+): Pick<ServerDependencies, 'smsGateway' | 'paymentGateway' | 'cardIssuer'> {
+  return {
+    smsGateway: createKannelSmsGateway({
+      url: environment.SMS_GATEWAY_URL,
+      username: environment.SMS_GATEWAY_USERNAME,
+      password: environment.SMS_GATEWAY_PASSWORD,
+      senderId: environment.SMS_SENDER_ID,
+      timeoutMs,
+    }),
+    paymentGateway: createHttpPaymentGateway({
+      url: environment.PAYMENT_GATEWAY_URL,
+      token: environment.PAYMENT_GATEWAY_TOKEN,
+      timeoutMs,
+    }),
+    cardIssuer: createHttpCardIssuer({
+      url: environment.CARD_ISSUER_URL,
+      token: environment.CARD_ISSUER_TOKEN,
+      timeoutMs,
+    }),
+  };
+}

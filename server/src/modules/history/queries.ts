@@ -1,0 +1,112 @@
+import {
+  addDays,
+  DECLINE_REASONS,
+  getIndiaInstant,
+  type LedgerEntry,
+  type LedgerQuery,
+  type Page,
+} from '@potli/common';
+import {sql, type Selectable} from 'kysely';
+import type {FamilyScope} from '../../core/family/scope';
+import type {CustomerAccount} from '../../core/ledger/posting';
+import {sumColumn} from '../../database/expressions';
+import {fetchPage} from '../../database/pagination';
+import type {Tables} from '../../database/tables';
+
+type EntryFilter = Omit<LedgerQuery, 'userId' | 'savingsJarId'> & {
+  id?: string;
+};
+
+type EntryRow = Selectable<Tables['ledgerTransactions']> & {
+  netPaise: number;
+  balanceAfterPaise: number | null;
+};
+
+const ACCOUNT_COLUMNS = {
+  parent_wallet: 'walletAccountId',
+  child_account: 'childAccountId',
+  savings_jar: 'jarAccountId',
+} as const;
+
+function getCounterpartyId(
+  {parent}: FamilyScope,
+  account: CustomerAccount,
+  row: EntryRow,
+): string | null {
+  if (account.type === 'parent_wallet') {
+    return row.childUserId;
+  }
+  return row.walletAccountId === null ? null : parent.id;
+}
+
+function convertToEntry(
+  scope: FamilyScope,
+  account: CustomerAccount,
+  row: EntryRow & {savingsJarName: string | null},
+): LedgerEntry {
+  const isVoid = row.status === 'declined' || row.status === 'reversed';
+  // A declined authorization can still be captured, and is then posted.
+  const declineCode = row.status === 'declined' ? row.declineCode : null;
+  const counterpartyId = getCounterpartyId(scope, account, row);
+  return {
+    ...row,
+    accountId: account.id,
+    amountPaise: isVoid ? -row.amountPaise : row.netPaise,
+    balanceAfterPaise: isVoid ? null : row.balanceAfterPaise,
+    counterpartyId,
+    counterpartyName:
+      [scope.parent, ...scope.children].find(({id}) => id === counterpartyId)
+        ?.name ?? null,
+    declineCode,
+    declineReason: declineCode && DECLINE_REASONS[declineCode],
+  };
+}
+
+/** Lists one row per transaction of `account`, the newest first. */
+export async function listLedgerEntries(
+  scope: FamilyScope,
+  account: CustomerAccount,
+  filter: EntryFilter,
+): Promise<Page<LedgerEntry>> {
+  const {id, kind, childUserId, date} = filter;
+  let query = scope.database
+    .selectFrom('ledgerTransactions')
+    .crossJoinLateral(eb =>
+      eb
+        .selectFrom('ledgerEntries')
+        .select([
+          sumColumn('ledgerEntries.amountPaise').as('netPaise'),
+          sql<
+            number | null
+          >`(array_agg(balance_after_paise order by ledger_entries.sequence desc))[1]`.as(
+            'balanceAfterPaise',
+          ),
+        ])
+        .whereRef('transactionId', '=', 'ledgerTransactions.id')
+        .where('accountId', '=', account.id)
+        .as('totals'),
+    )
+    .selectAll()
+    .select(eb =>
+      eb
+        .selectFrom('savingsJars')
+        .select('goalName')
+        .whereRef('savingsJars.id', '=', 'jarAccountId')
+        .as('savingsJarName'),
+    )
+    .where(ACCOUNT_COLUMNS[account.type], '=', account.id)
+    .where(eb => eb.and({id, kind, childUserId}));
+  if (date) {
+    query = query
+      .where('createdAt', '>=', getIndiaInstant(date))
+      .where('createdAt', '<', getIndiaInstant(addDays(date, 1)));
+  }
+  const page = await fetchPage(query, 'ledgerTransactions', filter, [
+    'createdAt',
+    'sequence',
+  ]);
+  return {
+    ...page,
+    items: page.items.map(row => convertToEntry(scope, account, row)),
+  };
+}

@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import type {ServerContext} from '../../core/context';
+import {DISCONNECTED_TOPIC} from '../../core/events/eventBus';
+import {getMembership} from '../../core/family/scope';
+import {
+  ACCESS_TOKEN_LIFETIME_MS,
+  hasSession,
+} from '../../core/sessions/sessions';
+import {ApiError} from '../../http/ApiError';
+import type {App} from '../../http/types';
+
+export function registerLiveUpdateRoutes(
+  app: App,
+  {database, eventBus}: ServerContext,
+): void {
+  app.get('/events', {
+    sse: 'only',
+    config: {access: 'member'},
+    schema: {
+      summary: 'Stream server-sent events: connected once, then family_updated',
+      response: {200: {content: {'text/event-stream': {schema: z.string()}}}},
+    },
+    handler: async ({caller, socket}, {sse}) => {
+      if (!eventBus.isConnected) {
+        throw new ApiError('service_unavailable', 'event bus is reconnecting');
+      }
+      if (socket.destroyed) {
+        // The client left during authentication, so `onClose` would never run.
+        return;
+      }
+      const closeStream = (): void => sse.close();
+      const sendEvent = (event: string): Promise<void> =>
+        sse.send({event, data: ''}).catch(closeStream);
+
+      const subscriptions = [
+        eventBus.subscribe(
+          getMembership(caller).familyId,
+          () => void sendEvent('family_updated'),
+        ),
+        eventBus.subscribe(caller.sessionId, closeStream),
+        // The client reconnects and refetches, which recovers any missed signal.
+        eventBus.subscribe(DISCONNECTED_TOPIC, closeStream),
+      ];
+      // Reconnecting authenticates the client again.
+      const lifetimeTimer = setTimeout(closeStream, ACCESS_TOKEN_LIFETIME_MS);
+      sse.onClose(() => {
+        clearTimeout(lifetimeTimer);
+        subscriptions.forEach(unsubscribe => unsubscribe());
+      });
+      sse.keepAlive();
+      await sendEvent('connected');
+
+      // A revocation between authentication and subscription was not signalled.
+      const isSessionActive = await hasSession(
+        database,
+        caller.sessionId,
+      ).catch(() => false);
+      if (!isSessionActive) {
+        closeStream();
+      }
+    },
+  });
+}

@@ -1,0 +1,65 @@
+import {TOTAL_GROUPS, type LedgerEntry, type LedgerKind} from '@potli/common';
+import {i18n} from '../i18n/i18n';
+import type {ColorRole, IconName, TextColor} from '../theme/theme';
+import {CATEGORY_STYLES} from './categories';
+import {getFirstName} from './formatters';
+
+const KIND_STYLES: Record<LedgerKind, {icon: IconName; color: ColorRole}> = {
+  topup: {icon: 'wallet-plus', color: 'positive'},
+  transfer: {icon: 'swap-horizontal', color: 'link'},
+  allowance: {icon: 'calendar-check', color: 'link'},
+  reward: {icon: 'star', color: 'positive'},
+  card_spend: {icon: 'credit-card', color: 'link'},
+  card_refund: {icon: 'credit-card-refund', color: 'positive'},
+  metal_buy: {icon: 'gold', color: 'warning'},
+  metal_sell: {icon: 'gold', color: 'warning'},
+  jar_move: {icon: 'piggy-bank', color: 'warning'},
+};
+
+/** A declined or reversed entry moved no money. */
+export function isVoidEntry({status}: LedgerEntry): boolean {
+  return status === 'declined' || status === 'reversed';
+}
+
+export function getEntryStyle(entry: LedgerEntry): {
+  icon: IconName;
+  color: ColorRole;
+} {
+  if (entry.status === 'declined') {
+    return {icon: 'credit-card-off', color: 'negative'};
+  }
+  return entry.kind === 'card_spend' && entry.category
+    ? CATEGORY_STYLES[entry.category]
+    : KIND_STYLES[entry.kind];
+}
+
+/** Saving is neither income nor spending, so jar moves and metal trades are neither green nor red. */
+export function getAmountColor(entry: LedgerEntry): TextColor {
+  if (isVoidEntry(entry)) {
+    return 'secondary';
+  }
+  if (TOTAL_GROUPS[entry.kind] === 'saved') {
+    return 'foreground';
+  }
+  return entry.amountPaise > 0 ? 'positive' : 'negative';
+}
+
+export function getEntryTitle(entry: LedgerEntry): string {
+  const isCredit = entry.amountPaise > 0;
+  if (entry.kind === 'transfer' && entry.counterpartyName) {
+    const name = getFirstName(entry.counterpartyName);
+    return isCredit
+      ? i18n.t('ledger.from', {name})
+      : i18n.t('ledger.to', {name});
+  }
+  if (entry.kind === 'jar_move' && entry.savingsJarName) {
+    const name = entry.savingsJarName;
+    return isCredit
+      ? i18n.t('ledger.from', {name})
+      : i18n.t('ledger.savedTo', {name});
+  }
+  if (entry.kind === 'reward' && entry.note) {
+    return entry.note;
+  }
+  return entry.merchantName ?? i18n.t(`ledgerKinds.${entry.kind}`);
+}

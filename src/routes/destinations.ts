@@ -1,0 +1,131 @@
+import type {
+  DeclineCode,
+  Notification,
+  NotificationKind,
+  Role,
+} from '@potli/common';
+import {joinDetails} from '../presentation/formatters';
+import {
+  describeNotification,
+  NOTIFICATION_STYLES,
+} from '../presentation/notificationText';
+import type {ChildTabParamList, Destination} from './types';
+
+const APPROVALS: Destination = {
+  name: 'ParentTabs',
+  params: {screen: 'Approvals'},
+};
+const WALLET_ACTIVITY: Destination = {
+  name: 'ParentTabs',
+  params: {screen: 'Activity'},
+};
+
+/** Returns the screen on which the parent can remove the cause of a decline. */
+export function getDeclineDestination(
+  declineCode: DeclineCode,
+  childUserId: string,
+  declineSummary?: string,
+): Destination {
+  const params = {childUserId};
+  switch (declineCode) {
+    case 'insufficient_balance':
+      return {name: 'SendMoney', params};
+    case 'account_frozen':
+    case 'card_closed':
+      return {name: 'ChildDetail', params};
+    default:
+      return {name: 'LimitsForm', params: {childUserId, declineSummary}};
+  }
+}
+
+/** Returns the transaction or the jar that a notification names, if any. */
+function findSubjectDestination(
+  {kind, values}: Notification,
+  childUserId: string,
+): Destination | undefined {
+  if ('transactionId' in values) {
+    return {
+      name: 'Transaction',
+      params: {childUserId, transactionId: values.transactionId},
+    };
+  }
+  if ('savingsJarId' in values && kind !== 'jar_closed') {
+    return {name: 'Jar', params: {childUserId, jarId: values.savingsJarId}};
+  }
+  return 'metal' in values
+    ? {name: 'MetalHoldings', params: {childUserId, metal: values.metal}}
+    : undefined;
+}
+
+function getParentDestination(
+  notification: Notification,
+  childUserId: string,
+): Destination {
+  const params = {childUserId};
+  switch (notification.kind) {
+    case 'money_requested':
+    case 'task_submitted':
+    case 'metal_requested':
+      return APPROVALS;
+    case 'quiz_completed':
+      return notification.values.isRewardPending
+        ? APPROVALS
+        : {name: 'ChildQuiz', params};
+    case 'allowance_skipped':
+      return {name: 'AllowanceRuns', params};
+    case 'task_expired':
+      return {name: 'TaskList', params};
+    case 'jar_closed':
+      return {name: 'ChildSavings', params};
+    case 'card_declined':
+      return getDeclineDestination(
+        notification.values.declineCode,
+        childUserId,
+        joinDetails(
+          describeNotification(notification, 'parent').title,
+          notification.values.declineReason,
+        ),
+      );
+    default:
+      return (
+        findSubjectDestination(notification, childUserId) ?? {
+          name: 'ChildDetail',
+          params,
+        }
+      );
+  }
+}
+
+function getChildTab(kind: NotificationKind): keyof ChildTabParamList {
+  const tabs = {
+    money: 'ChildHome',
+    tasks: 'Tasks',
+    saving: 'Save',
+    spending: 'Spend',
+  } as const;
+  return kind.startsWith('quiz_')
+    ? 'Learn'
+    : tabs[NOTIFICATION_STYLES[kind].group];
+}
+
+export function getNotificationDestination(
+  notification: Notification,
+  role: Role,
+): Destination {
+  const {kind, values, childUserId} = notification;
+  if (kind === 'allowance_shortfall') {
+    return {name: 'AddMoney', params: {shortfallPaise: values.shortfallPaise}};
+  }
+  if (childUserId === null) {
+    return WALLET_ACTIVITY;
+  }
+  if (role === 'parent') {
+    return getParentDestination(notification, childUserId);
+  }
+  return (
+    findSubjectDestination(notification, childUserId) ?? {
+      name: 'ChildTabs',
+      params: {screen: getChildTab(kind)},
+    }
+  );
+}

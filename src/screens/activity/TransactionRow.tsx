@@ -1,0 +1,92 @@
+import {
+  formatRupees,
+  formatSignedRupees,
+  formatTime,
+  getIndiaDate,
+  getIndiaTime,
+  ledgerEntrySchema,
+  type LedgerEntry,
+} from '@potli/common';
+import {useNavigation} from '@react-navigation/native';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {IconCircle} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {
+  formatDay,
+  getFirstName,
+  joinDetails,
+} from '../../presentation/formatters';
+import {
+  getAmountColor,
+  getEntryStyle,
+  getEntryTitle,
+  isVoidEntry,
+} from '../../presentation/ledgerEntries';
+import {useUser} from '../../state/session';
+
+interface Props {
+  entry: LedgerEntry;
+  /** The member whose account the entry belongs to. */
+  userId: string;
+  /** Shows the day in place of the time, for a list with no day headings. */
+  hasDate?: boolean;
+}
+
+export function getEntryDay(entry: {createdAt: Date}): string {
+  return formatDay(getIndiaDate(entry.createdAt));
+}
+
+export const EntryAmount = ({
+  entry,
+  variant = 'body',
+}: {
+  entry: LedgerEntry;
+  variant?: 'body' | 'balance';
+}): ReactElement => (
+  <AppText
+    variant={variant}
+    color={getAmountColor(entry)}
+    isBold
+    className={isVoidEntry(entry) ? 'line-through' : ''}>
+    {isVoidEntry(entry)
+      ? formatRupees(-entry.amountPaise)
+      : formatSignedRupees(entry.amountPaise)}
+  </AppText>
+);
+
+export const TransactionRow = memo(
+  ({entry, userId, hasDate = false}: Props): ReactElement => {
+    const {t} = useTranslation();
+    const navigation = useNavigation();
+    const user = useUser();
+    const isWallet = user.role === 'parent' && user.id === userId;
+    const childName =
+      isWallet && entry.kind !== 'transfer' && entry.counterpartyName;
+    return (
+      <ListRow
+        leading={<IconCircle {...getEntryStyle(entry)} />}
+        title={getEntryTitle(entry)}
+        subtitle={joinDetails(
+          entry.status !== 'posted' && t(`ledgerStatuses.${entry.status}`),
+          childName && getFirstName(childName),
+          entry.declineReason,
+          entry.kind === 'reward' ? t('ledgerKinds.reward') : entry.note,
+          hasDate
+            ? getEntryDay(entry)
+            : formatTime(getIndiaTime(entry.createdAt)),
+        )}
+        subtitleColor={entry.status === 'declined' ? 'negative' : 'secondary'}
+        trailing={<EntryAmount entry={entry} />}
+        onPress={() =>
+          navigation.navigate('Transaction', {
+            transactionId: entry.id,
+            entryJson: ledgerEntrySchema.encode(entry),
+            childUserId: isWallet ? undefined : userId,
+          })
+        }
+      />
+    );
+  },
+);

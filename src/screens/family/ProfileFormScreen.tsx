@@ -1,0 +1,61 @@
+import {dateTextSchema, formatDate, nameSchema} from '@potli/common';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import {Card} from '../../components/Card';
+import {DobField} from '../../components/DobField';
+import {FormScreen} from '../../components/FormScreen';
+import {TextField} from '../../components/TextField';
+import {useWrite} from '../../hooks/useWrite';
+import {useZodForm} from '../../hooks/useZodForm';
+import type {ScreenProps} from '../../routes/types';
+import {familyApi} from '../../services/api/families';
+import {useChildren, useUser} from '../../state/session';
+
+// The server checks the age, because a child who has turned 18 keeps the account.
+const formSchema = z.object({name: nameSchema, dob: dateTextSchema});
+
+/** Corrects the parent's own details, or a child's. */
+const ProfileFormScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'ProfileForm'>): ReactElement => {
+  const {childUserId} = route.params;
+  const {t} = useTranslation();
+  const parent = useUser();
+  const user =
+    useChildren().find(child => child.user.id === childUserId)?.user ?? parent;
+  const write = useWrite();
+  const {control, handleSubmit, formState} = useZodForm(
+    formSchema,
+    {
+      name: user.name,
+      dob: formatDate(user.dob, 'DD/MM/YYYY'),
+    },
+    {onEdit: write.clearError},
+  );
+  const submitForm = handleSubmit(profile =>
+    write.sendWrite(familyApi.updateProfile(profile, childUserId), () =>
+      navigation.goBack(),
+    ),
+  );
+  return (
+    <FormScreen
+      write={write}
+      submitLabel={t('actions.save')}
+      hasUnsavedChanges={formState.isDirty}
+      onSubmit={submitForm}>
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          label={childUserId ? t('fields.childName') : t('fields.yourName')}
+          autoCapitalize="words"
+        />
+        <DobField control={control} name="dob" />
+      </Card>
+    </FormScreen>
+  );
+};
+
+export default ProfileFormScreen;

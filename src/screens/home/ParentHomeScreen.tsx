@@ -1,0 +1,109 @@
+import type {Invite} from '@potli/common';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BalanceCard} from '../../components/BalanceCard';
+import {Button} from '../../components/Button';
+import {Card, RowCard, SectionCard} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {IconCircle} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {MoneyActionButton} from '../../components/WriteButton';
+import {useQuery} from '../../hooks/useQuery';
+import {familyApi} from '../../services/api/families';
+import {getServerTime} from '../../services/api/serverTime';
+import {useAccount, useParentOverview} from '../../state/session';
+import {AllowanceWarnings} from '../allowance/AllowanceWarnings';
+import {AlertPrompt} from '../notifications/AlertPrompt';
+import {ChildCard} from './ChildCard';
+
+const InviteRow = ({invite}: {invite: Invite}): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isExpired = invite.expiresAt <= getServerTime();
+  return (
+    <ListRow
+      leading={<IconCircle icon="email-fast" />}
+      title={invite.childName}
+      subtitle={isExpired ? t('invite.expired') : t('invite.waiting')}
+      subtitleColor={isExpired ? 'warning' : 'secondary'}
+      onPress={() => navigation.navigate('Invite', {inviteId: invite.id})}
+    />
+  );
+};
+
+const ParentHomeScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const result = useQuery(familyApi.getMe());
+  const {balancePaise} = useAccount();
+  const {children, invites, approvalCount, pendingTopupPaise} =
+    useParentOverview();
+  const isNewFamily = children.length === 0 && invites.length === 0;
+  const addChildButton = (
+    <Button
+      variant={isNewFamily ? 'primary' : 'secondary'}
+      icon="account-plus"
+      label={t('titles.addChild')}
+      onPress={() => navigation.navigate('AddChild')}
+    />
+  );
+  return (
+    <Screen result={result}>
+      <BalanceCard
+        label={t('wallet.balance')}
+        balancePaise={balancePaise}
+        caption={
+          pendingTopupPaise > 0
+            ? t('wallet.pendingTopup', {pendingTopupPaise})
+            : undefined
+        }>
+        <MoneyActionButton
+          variant="inverse"
+          icon="plus"
+          label={t('titles.addMoney')}
+          onPress={() => navigation.navigate('AddMoney')}
+        />
+      </BalanceCard>
+      <AllowanceWarnings />
+      {approvalCount > 0 && (
+        <RowCard>
+          <ListRow
+            leading={<IconCircle icon="check-decagram" color="warning" />}
+            title={t('approvals.waiting', {count: approvalCount})}
+            onPress={() =>
+              navigation.navigate('ParentTabs', {screen: 'Approvals'})
+            }
+          />
+        </RowCard>
+      )}
+      {children.map(child => (
+        <ChildCard key={child.user.id} child={child} />
+      ))}
+      {invites.length > 0 && (
+        <SectionCard title={t('invite.list')}>
+          {invites.map(invite => (
+            <InviteRow key={invite.id} invite={invite} />
+          ))}
+        </SectionCard>
+      )}
+      {isNewFamily ? (
+        <Card>
+          <EmptyState
+            isIllustrated
+            icon="account-child"
+            title={t('family.firstChild')}
+            message={t('family.firstChildMessage')}>
+            {addChildButton}
+          </EmptyState>
+        </Card>
+      ) : (
+        addChildButton
+      )}
+      <AlertPrompt />
+    </Screen>
+  );
+};
+
+export default ParentHomeScreen;

@@ -1,0 +1,103 @@
+import {limitsChangeSchema, rupeesTextSchema} from '@potli/common';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {AmountField} from '../../components/AmountField';
+import {Avatar} from '../../components/Avatar';
+import {Card, RowCard} from '../../components/Card';
+import {FormScreen} from '../../components/FormScreen';
+import {IconCircle} from '../../components/Icon';
+import {ListRow, SwitchRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {getAmountText, getTypedPaise} from '../../forms/amountText';
+import {useWrite} from '../../hooks/useWrite';
+import {useZodForm} from '../../hooks/useZodForm';
+import type {ScreenProps} from '../../routes/types';
+import {spendingApi} from '../../services/api/spending';
+import {useChild} from '../../state/session';
+
+const formSchema = limitsChangeSchema.extend({
+  dailyCapPaise: rupeesTextSchema.pipe(limitsChangeSchema.shape.dailyCapPaise),
+  perTxnCapPaise: rupeesTextSchema.pipe(
+    limitsChangeSchema.shape.perTxnCapPaise,
+  ),
+});
+
+const LimitsFormScreen = ({
+  navigation,
+  route,
+}: ScreenProps<'LimitsForm'>): ReactElement => {
+  const {childUserId, declineSummary} = route.params;
+  const {t} = useTranslation();
+  const {user, limits} = useChild(childUserId);
+  const write = useWrite();
+  const {control, handleSubmit, watch, formState} = useZodForm(
+    formSchema,
+    {
+      childUserId,
+      dailyCapPaise: getAmountText(limits.dailyCapPaise),
+      perTxnCapPaise: getAmountText(limits.perTxnCapPaise),
+      onlineEnabled: limits.onlineEnabled,
+      inStoreEnabled: limits.inStoreEnabled,
+    },
+    {followsDefaults: true},
+  );
+  const online = useController({control, name: 'onlineEnabled'}).field;
+  const inStore = useController({control, name: 'inStoreEnabled'}).field;
+  const isDailyCapLower =
+    getTypedPaise(watch('dailyCapPaise')) <
+    getTypedPaise(watch('perTxnCapPaise'));
+  const submitForm = handleSubmit(change =>
+    write.sendWrite(spendingApi.saveLimits(change), () =>
+      navigation.goBack(),
+    ),
+  );
+  return (
+    <FormScreen
+      write={write}
+      submitLabel={t('actions.save')}
+      hasUnsavedChanges={formState.isDirty}
+      onSubmit={submitForm}>
+      {declineSummary ? (
+        <Notice tone="warning" message={declineSummary} />
+      ) : null}
+      <RowCard>
+        <ListRow
+          leading={<Avatar user={user} />}
+          title={user.name}
+          subtitle={t('limits.scope')}
+        />
+      </RowCard>
+      <Card>
+        <AmountField
+          control={control}
+          name="dailyCapPaise"
+          label={t('limits.daily')}
+          hint={t('limits.dailyHint')}
+        />
+        <AmountField
+          control={control}
+          name="perTxnCapPaise"
+          label={t('limits.perPayment')}
+          hint={isDailyCapLower ? t('limits.dailyIsLower') : undefined}
+        />
+      </Card>
+      <RowCard>
+        <SwitchRow
+          leading={<IconCircle icon="web" />}
+          title={t('limits.online')}
+          value={online.value}
+          onChange={online.onChange}
+        />
+        <SwitchRow
+          leading={<IconCircle icon="store" />}
+          title={t('limits.inStore')}
+          value={inStore.value}
+          onChange={inStore.onChange}
+        />
+      </RowCard>
+    </FormScreen>
+  );
+};
+
+export default LimitsFormScreen;

@@ -1,0 +1,40 @@
+import type {ChildSummary} from '@potli/common';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {getFirstName} from '../../presentation/formatters';
+
+/** Warns that the child could not spend `amountPaise` in one payment. */
+export const PaymentLimitNotice = ({
+  child,
+  amountPaise,
+}: {
+  child: ChildSummary;
+  amountPaise: number;
+}): ReactElement | null => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {perTxnCapPaise} = child.limits;
+  if (amountPaise <= perTxnCapPaise) {
+    return null;
+  }
+  return (
+    <Notice
+      message={t('limits.overNotice', {
+        name: getFirstName(child.user.name),
+        perTxnCapPaise,
+      })}>
+      <Button
+        variant="text"
+        isCompact
+        className="-my-2"
+        label={t('titles.limitsForm')}
+        onPress={() =>
+          navigation.navigate('LimitsForm', {childUserId: child.user.id})
+        }
+      />
+    </Notice>
+  );
+};

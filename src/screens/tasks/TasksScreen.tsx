@@ -1,0 +1,80 @@
+import {taskGroupSchema, type TaskGroup} from '@potli/common';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {SegmentedControl} from '../../components/ChoiceControls';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {SummaryColumns} from '../../components/SummaryColumns';
+import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {taskApi} from '../../services/api/tasks';
+import {useOwnOverview} from '../../state/session';
+import {SaveRewardPrompt} from '../savings/SaveRewardPrompt';
+import {TaskRow} from './TaskRow';
+
+const TasksScreen = (): ReactElement => {
+  const {t} = useTranslation();
+  const {taskSummary} = useOwnOverview();
+  const [group, setGroup] = useState<TaskGroup>('actionable');
+  const pagedResult = usePagedQuery(taskApi.listTasks(group));
+  // The overview already holds the actionable tasks, in deadline order.
+  const result =
+    group === 'actionable'
+      ? {...pagedResult, data: taskSummary.actionableTasks}
+      : pagedResult;
+  const counts = {
+    actionable: taskSummary.actionableTasks.length,
+    submitted: taskSummary.submittedCount,
+    closed: 0,
+  };
+  const choices = taskGroupSchema.options.map(value => ({
+    value,
+    label:
+      t(`taskGroups.${value}.label`) +
+      (counts[value] > 0 ? ` (${counts[value]})` : ''),
+  }));
+  const header = (
+    <>
+      <Card>
+        <SummaryColumns
+          columns={[
+            {
+              label: t('tasks.weekEarned'),
+              amountPaise: taskSummary.weekEarnedPaise,
+              color: 'positive',
+            },
+            {
+              label: t('tasks.unearned'),
+              amountPaise: taskSummary.unearnedPaise,
+              color: 'link',
+            },
+          ]}
+        />
+      </Card>
+      <SaveRewardPrompt />
+      <SegmentedControl
+        label={t('tabs.tasks')}
+        choices={choices}
+        value={group}
+        onChange={setGroup}
+      />
+    </>
+  );
+  return (
+    <PagedList
+      result={result}
+      header={header}
+      renderRow={task => <TaskRow task={task} />}
+      emptyState={
+        <EmptyState
+          isIllustrated
+          icon="clipboard-check"
+          title={t(`taskGroups.${group}.emptyTitle`)}
+          message={t(`taskGroups.${group}.emptyMessage`)}
+        />
+      }
+    />
+  );
+};
+
+export default TasksScreen;

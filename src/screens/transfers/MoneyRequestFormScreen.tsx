@@ -1,0 +1,60 @@
+import {newMoneyRequestSchema} from '@potli/common';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AmountField} from '../../components/AmountField';
+import {Card} from '../../components/Card';
+import {FormScreen} from '../../components/FormScreen';
+import {TextField} from '../../components/TextField';
+import {amountTextSchema} from '../../forms/amountText';
+import {useWrite} from '../../hooks/useWrite';
+import {useZodForm} from '../../hooks/useZodForm';
+import {getFirstName} from '../../presentation/formatters';
+import type {ScreenProps} from '../../routes/types';
+import {transferApi} from '../../services/api/transfers';
+import {useOwnOverview} from '../../state/session';
+
+const PRESETS_PAISE = [20_00, 50_00, 100_00, 200_00];
+const formSchema = newMoneyRequestSchema.extend({
+  amountPaise: amountTextSchema,
+});
+
+const MoneyRequestFormScreen = ({
+  navigation,
+}: ScreenProps<'MoneyRequestForm'>): ReactElement => {
+  const {t} = useTranslation();
+  const name = getFirstName(useOwnOverview().parentName);
+  const write = useWrite({isMoneyAction: true});
+  const {control, handleSubmit, formState} = useZodForm(formSchema, {
+    amountPaise: '',
+    reason: '',
+  });
+  const submitForm = handleSubmit(request =>
+    write.sendWrite(transferApi.createMoneyRequest(request), () =>
+      navigation.goBack(),
+    ),
+  );
+  return (
+    <FormScreen
+      write={write}
+      submitLabel={t('request.submit', {name})}
+      hasUnsavedChanges={formState.isDirty}
+      onSubmit={submitForm}>
+      <Card>
+        <AmountField
+          control={control}
+          name="amountPaise"
+          label={t('fields.amount')}
+          isLarge
+          presetsPaise={PRESETS_PAISE}
+        />
+        <TextField
+          control={control}
+          name="reason"
+          label={t('request.reason')}
+        />
+      </Card>
+    </FormScreen>
+  );
+};
+
+export default MoneyRequestFormScreen;
