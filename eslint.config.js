@@ -1,5 +1,7 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
+const i18nextPlugin = require('eslint-plugin-i18next');
+
 const TEST_FILES = [
   '**/*.test.ts',
   '**/*.test.tsx',
@@ -19,6 +21,13 @@ const UNSUPPORTED_CLASS_PATTERN = [
 ].join('|');
 const CLASS_NAME_SELECTOR =
   ':matches(JSXAttribute[name.name=/[cC]lassName$/], VariableDeclarator[id.name=/CLASS(ES)?$|[cC]lassName$/])';
+
+const TEXT_ATTRIBUTES = [
+  '.*([lL]abel|[tT]itle|[mM]essage|[hH]int)',
+  'caption',
+  'placeholder',
+  'text',
+];
 
 const IMPORT_RESTRICTIONS = {
   dev: {
@@ -95,6 +104,30 @@ module.exports = [
         {
           selector: `${CLASS_NAME_SELECTOR} :matches(Literal[value=/${UNSUPPORTED_CLASS_PATTERN}/], TemplateElement[value.raw=/${UNSUPPORTED_CLASS_PATTERN}/])`,
           message: 'This class does not work on a phone.',
+        },
+        {
+          // `no-raw-text` skips whitespace, which a phone also rejects.
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/^ +$/], JSXExpressionContainer[expression.value=/^ +$/])',
+          message: 'A space outside <Text> is an error on a phone.',
+        },
+      ],
+    },
+  },
+  {
+    files: APP_FILES,
+    ignores: TEST_FILES,
+    plugins: {i18next: i18nextPlugin},
+    rules: {
+      'react-native/no-raw-text': ['error', {skip: ['AppText', 'HintText']}],
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'should-validate-template': true,
+          'jsx-attributes': {include: TEXT_ATTRIBUTES},
+          words: {exclude: ['[^A-Za-z]*']},
+          callees: {exclude: ['t', 'i18n.t', 'format\\w+', 'describe\\w+']},
         },
       ],
     },

@@ -1,6 +1,6 @@
 import {saveAllowance, WEEKDAYS} from '../dev/testing/features/allowances';
-import {expect, test} from './support/fixtures';
 import type {Phone} from './support/Phone';
+import {expect, test} from './support/fixtures';
 
 const SKIPPED_MESSAGE = "Kabir's ₹100 pocket money was skipped on Mon, 1 Mar";
 

@@ -1,6 +1,6 @@
-import type {Locator, Page} from '@playwright/test';
 import {generatePhone} from '../dev/client/testFamilies';
 import {saveAllowance, WEEKDAYS} from '../dev/testing/features/allowances';
+import {getPhone, getPhoneControls} from './support/controlPage';
 import {expect, test} from './support/fixtures';
 import {
   addMoney,
@@ -12,17 +12,6 @@ import {
   signUpParent,
   submitOtp,
 } from './support/flows';
-import {Phone} from './support/Phone';
-
-type PhoneName = 'parent' | 'child';
-
-function getPhone(page: Page, name: PhoneName): Phone {
-  return new Phone(page, page.getByTitle(`${name} app`).contentFrame());
-}
-
-function getPhoneControls(page: Page, name: PhoneName): Locator {
-  return page.getByRole('region', {name: `${name} phone`});
-}
 
 test.use({viewport: {width: 1400, height: 960}, hasTouch: true});
 

@@ -1,8 +1,8 @@
 import type {Route} from '@playwright/test';
 import {DEFAULT_LIMITS} from '@potli/common';
+import type {Phone} from './support/Phone';
 import {expect, test} from './support/fixtures';
 import {openChildDetail, sendMoney} from './support/flows';
-import type {Phone} from './support/Phone';
 
 /** Holds the requests to `url`. The returned function waits for the first one. */
 async function holdRequests(
@@ -101,7 +101,7 @@ test('a transfer whose screen is left shows as pending, and then its receipt', a
 
   await phone.goBack();
   await expect(
-    phone.getText('Pending: checking your ₹200 transfer…'),
+    phone.getText('Pending: checking your ₹200 transfer to Kabir…'),
   ).toBeVisible();
   await request.continue();
 

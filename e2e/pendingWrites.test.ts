@@ -19,7 +19,9 @@ test('a transfer whose response is lost shows its receipt after a restart, and i
   });
   await phone.page.route(RESOLUTION_URL, route => route.abort());
   await sendMoney(phone, '200');
-  const pendingBanner = phone.getText('Pending: checking your ₹200 transfer…');
+  const pendingBanner = phone.getText(
+    'Pending: checking your ₹200 transfer to Kabir…',
+  );
   await expect(pendingBanner).toBeVisible();
 
   await phone.restartApp();

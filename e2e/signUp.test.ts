@@ -1,3 +1,4 @@
+import {Phone} from './support/Phone';
 import {expect, test} from './support/fixtures';
 import {inviteChild, joinFamily, signUpParent} from './support/flows';
 
@@ -12,25 +13,36 @@ test('check 1: a new parent sees ₹0 and "Add your first child"', async ({
   await expect(phone.getText('Add your first child')).toBeVisible();
 });
 
-test('check 3: an invite code admits one child, who starts with ₹0', async ({
-  openPhone,
-}) => {
-  const parentPhone = await openPhone();
-  const childPhone = await openPhone();
-  const otherPhone = await openPhone();
-  await signUpParent(parentPhone);
-  const inviteCode = await inviteChild(parentPhone);
+test.describe('check 3: an invite code', () => {
+  let parentPhone: Phone;
+  let childPhone: Phone;
+  let inviteCode: string;
 
-  await joinFamily(childPhone, inviteCode);
+  test.beforeEach(async ({openPhone}) => {
+    parentPhone = await openPhone();
+    childPhone = await openPhone();
+    await signUpParent(parentPhone);
+    inviteCode = await inviteChild(parentPhone);
+    await joinFamily(childPhone, inviteCode);
+    await expect(childPhone.getText('Hi, Kabir')).toBeVisible();
+  });
 
-  await expect(childPhone.getText('Hi, Kabir')).toBeVisible();
-  await expect(childPhone.getValue('Your balance')).toHaveText('₹0');
-  await expect(parentPhone.getButton('Send Money to Kabir')).toBeVisible();
+  test('admits a child, who starts with ₹0', async () => {
+    await expect(childPhone.getValue('Your balance')).toHaveText('₹0');
+  });
 
-  await joinFamily(otherPhone, inviteCode);
+  test("puts the child on the parent's Home", async () => {
+    await expect(parentPhone.getButton('Send Money to Kabir')).toBeVisible();
+  });
 
-  await expect(otherPhone.root.getByRole('alert')).toContainText(
-    'already been used',
-  );
-  await expect(otherPhone.getButton('Join family')).toBeVisible();
+  test('cannot be used again', async ({openPhone}) => {
+    const otherPhone = await openPhone();
+
+    await joinFamily(otherPhone, inviteCode);
+
+    await expect(otherPhone.root.getByRole('alert')).toContainText(
+      'already been used',
+    );
+    await expect(otherPhone.getButton('Join family')).toBeVisible();
+  });
 });

@@ -1,7 +1,7 @@
 import {createSubmittedTask, createTask} from '../dev/testing/features/tasks';
+import type {Phone} from './support/Phone';
 import {expect, test} from './support/fixtures';
 import {openChildDetail} from './support/flows';
-import type {Phone} from './support/Phone';
 
 const TITLE = 'Walk the dog';
 
@@ -18,60 +18,78 @@ async function addTask(
   await phone.tapButton('Save task');
 }
 
-test('check 8: an approved daily task pays ₹20 and is open again the next day', async ({
-  server,
-  openPhone,
-}) => {
-  const {parent, child} = await server.createFamily({
-    walletBalancePaise: 500_00,
-  });
-  const parentPhone = await openPhone(parent);
-  const childPhone = await openPhone(child);
-  await addTask(parentPhone, '20', 'Every day');
-
+/** The parent sets the task, the child submits it, and the parent approves it. */
+async function completeTask(
+  parentPhone: Phone,
+  childPhone: Phone,
+  rupees: string,
+  repeat: 'Once' | 'Every day',
+): Promise<void> {
+  await addTask(parentPhone, rupees, repeat);
   await childPhone.tapButton(`Done: ${TITLE}`);
   await parentPhone.tapButton('1 waiting for your OK');
   await parentPhone.tapButton(`Approve: ${TITLE}`);
+}
 
-  await expect(childPhone.getValue('Your balance')).toHaveText('₹20');
-  await expect(childPhone.getText('Nothing is due today.')).toBeVisible();
+test.describe('check 8: an approved daily task', () => {
+  let childPhone: Phone;
 
-  await server.runJobs('2027-03-02T00:00:00+05:30');
+  test.beforeEach(async ({server, openPhone}) => {
+    const {parent, child} = await server.createFamily({
+      walletBalancePaise: 500_00,
+    });
+    childPhone = await openPhone(child);
+    await completeTask(await openPhone(parent), childPhone, '20', 'Every day');
+  });
 
-  await expect(childPhone.getButton(`Done: ${TITLE}`)).toBeEnabled();
+  test('pays ₹20', async () => {
+    await expect(childPhone.getValue('Your balance')).toHaveText('₹20');
+  });
+
+  test('is open again the next day', async ({server}) => {
+    await expect(childPhone.getText('Nothing is due today.')).toBeVisible();
+
+    await server.runJobs('2027-03-02T00:00:00+05:30');
+
+    await expect(childPhone.getButton(`Done: ${TITLE}`)).toBeEnabled();
+  });
 });
 
-test("saving part of a task's reward reaches the child's goal", async ({
-  server,
-  openPhone,
-}) => {
-  const {parent, child} = await server.createFamily({
-    walletBalancePaise: 500_00,
+test.describe("saving part of a task's reward", () => {
+  let parentPhone: Phone;
+  let childPhone: Phone;
+
+  test.beforeEach(async ({server, openPhone}) => {
+    const {parent, child} = await server.createFamily({
+      walletBalancePaise: 500_00,
+    });
+    parentPhone = await openPhone(parent);
+    childPhone = await openPhone(child);
+    await childPhone.tapText('My savings');
+    await childPhone.tapText('Edit goal');
+    await childPhone.getField('What is it for?').fill('Cricket ball');
+    await childPhone.getField('Target (optional)').fill('50');
+    await childPhone.tapButton('Save jar');
+    await expect(childPhone.getText(/₹50 to go/)).toBeVisible();
+    await childPhone.goBack();
+    await completeTask(parentPhone, childPhone, '100', 'Once');
+    await childPhone.tapButton('Save ₹50');
   });
-  const parentPhone = await openPhone(parent);
-  const childPhone = await openPhone(child);
-  await childPhone.tapText('My savings');
-  await childPhone.tapText('Edit goal');
-  await childPhone.getField('What is it for?').fill('Cricket ball');
-  await childPhone.getField('Target (optional)').fill('50');
-  await childPhone.tapButton('Save jar');
-  await expect(childPhone.getText(/₹50 to go/)).toBeVisible();
-  await childPhone.goBack();
-  await addTask(parentPhone, '100', 'Once');
 
-  await childPhone.tapButton(`Done: ${TITLE}`);
-  await parentPhone.tapButton('1 waiting for your OK');
-  await parentPhone.tapButton(`Approve: ${TITLE}`);
-  await childPhone.tapButton('Save ₹50');
+  test("reaches the child's goal", async () => {
+    await expect(childPhone.getButton(/Goal reached!/)).toContainText(
+      '₹50 of ₹50',
+    );
+    await expect(childPhone.getValue('Your balance')).toHaveText('₹50');
+  });
 
-  await expect(childPhone.getButton(/Goal reached!/)).toContainText(
-    '₹50 of ₹50',
-  );
-  await expect(childPhone.getValue('Your balance')).toHaveText('₹50');
-  await parentPhone.openInbox();
-  await expect(
-    parentPhone.getText('Kabir reached the goal “Cricket ball”!'),
-  ).toBeVisible();
+  test('tells the parent that the goal is reached', async () => {
+    await parentPhone.openInbox();
+
+    await expect(
+      parentPhone.getText('Kabir reached the goal “Cricket ball”!'),
+    ).toBeVisible();
+  });
 });
 
 test('a swipe to the left sends a submitted task back with a reason', async ({

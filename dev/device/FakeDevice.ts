@@ -22,6 +22,8 @@ export class FakeDevice {
   reportedErrors: Error[] = [];
   /** Called after `items` changes. */
   onItemsChange?: () => void;
+  /** Called after `hasPermission`, `alerts` or `reminders` changes. */
+  onAlertsChange?: () => void;
 
   private isConnected = true;
   private networkListener?: (isConnected: boolean) => void;
@@ -36,6 +38,7 @@ export class FakeDevice {
   }
 
   pressAlert(id: string): void {
+    this.removeAlerts([id]);
     this.pressListener?.(id);
   }
 
@@ -74,25 +77,34 @@ export class FakeDevice {
       hasPermission: async () => this.hasPermission,
       requestPermission: async () => {
         this.hasPermission = this.willGrantPermission;
+        this.onAlertsChange?.();
       },
       openSettings: async () => {},
       showAlert: async alert => {
         if (this.hasPermission) {
           this.alerts.push(alert);
+          this.onAlertsChange?.();
         }
       },
       replaceReminders: async reminders => {
         this.reminders = this.hasPermission ? reminders : [];
+        this.onAlertsChange?.();
       },
       clearAll: async () => {
         this.alerts = [];
         this.reminders = [];
+        this.onAlertsChange?.();
       },
       subscribeToPresses: listener => {
         this.pressListener = listener;
         return () => (this.pressListener = undefined);
       },
     };
+  }
+
+  private removeAlerts(ids: string[]): void {
+    this.alerts = this.alerts.filter(alert => !ids.includes(alert.id));
+    this.onAlertsChange?.();
   }
 
   private async setItem(key: string, value: string): Promise<void> {

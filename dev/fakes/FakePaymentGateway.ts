@@ -10,12 +10,14 @@ import {TEST_CARDS} from '../testCredentials';
 export class FakePaymentGateway implements PaymentGateway {
   readonly charges = new Map<string, ChargeResult>();
   totalChargedPaise = 0;
+  isAvailable = true;
 
   async createCharge({
     reference,
     amountPaise,
     card,
   }: NewCharge): Promise<ChargeResult> {
+    this.requireAvailable();
     const isResponseLost = card.number === TEST_CARDS.timesOut.number;
     const isCharged =
       isResponseLost || card.number === TEST_CARDS.succeeds.number;
@@ -33,7 +35,14 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   async resolveCharge(reference: string): Promise<ChargeResult> {
+    this.requireAvailable();
     return this.recordFirstOutcome(reference, 'cancelled');
+  }
+
+  private requireAvailable(): void {
+    if (!this.isAvailable) {
+      throw new GatewayError('payment gateway is unavailable');
+    }
   }
 
   private recordFirstOutcome(

@@ -11,6 +11,7 @@ import {DEV_HASH_SECRET, DEV_OPERATIONS_TOKEN} from '../testCredentials';
 import {FakeOperator} from './FakeOperator';
 import {registerDevRoutes} from './devRoutes';
 import {loadDevState} from './devState';
+import {registerGatewayRoutes} from './gatewayRoutes';
 
 export const DEFAULT_HOST = '127.0.0.1';
 
@@ -86,5 +87,6 @@ export async function createDevServer(
     },
   };
   registerDevRoutes(server);
+  registerGatewayRoutes(server);
   return server;
 }

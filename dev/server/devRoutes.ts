@@ -8,12 +8,12 @@ import {
 } from '@potli/common';
 import * as z from 'zod';
 import {createSinglePage} from '../../server/src/database/pagination';
-import {ApiError} from '../../server/src/http/ApiError';
+import {RefusalError} from '../../server/src/http/ApiError';
 import {runDueJobs} from '../../server/src/jobSchedule';
 import {TEST_CARDS, TEST_LOGINS} from '../testCredentials';
 import type {DevServer} from './createDevServer';
 import {saveDevState} from './devState';
-import {cardSpendSchema, setBalance, simulateCardSpend} from './simulations';
+import {setBalance} from './simulations';
 
 const config = {access: 'public'} as const;
 
@@ -23,7 +23,6 @@ export function registerDevRoutes({
   clock,
   smsGateway,
   operator,
-  operations,
 }: DevServer): void {
   const {database} = context;
   const saveState = (): Promise<void> =>
@@ -62,9 +61,13 @@ export function registerDevRoutes({
     schema: {body: z.object({now: instantSchema})},
     handler: async ({body}) => {
       if (body.now < clock.getTime()) {
-        throw new ApiError('invalid_value', 'The clock only moves forward', {
-          field: 'now',
-        });
+        throw new RefusalError(
+          'invalid_value',
+          {reason: 'date_passed'},
+          {
+            field: 'now',
+          },
+        );
       }
       clock.setTime(body.now);
       await saveState();
@@ -129,11 +132,5 @@ export function registerDevRoutes({
       await operator.publishPrices();
       return {};
     },
-  });
-
-  app.post('/dev/card-spends', {
-    config,
-    schema: {body: cardSpendSchema},
-    handler: ({body}) => simulateCardSpend(database, operations, body),
   });
 }

@@ -4,7 +4,7 @@ import {
   idSchema,
   type CardEventResult,
 } from '@potli/common';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type {ServerContext} from '../../server/src/core/context';
 import {runInLockedFamily} from '../../server/src/core/family/locking';
 import {listMembers, type Member} from '../../server/src/core/family/members';
@@ -17,7 +17,7 @@ import {requireSuccess, type ApiClient} from '../client/ApiClient';
 
 export const cardSpendSchema = cardAuthorizationSchema
   .omit({eventId: true, authorizationId: true, cardId: true})
-  .extend({childUserId: idSchema});
+  .extend({childUserId: idSchema, shouldCapture: z.boolean().default(true)});
 
 async function getMember(database: Database, userId: string): Promise<Member> {
   const user = await database
@@ -52,11 +52,24 @@ export async function setBalance(
   });
 }
 
-/** Sends the events that an issuer would: an authorization and, if it is approved, its capture. */
+function sendCardEvent(
+  operations: ApiClient,
+  type: string,
+  event: object,
+): Promise<CardEventResult> {
+  return requireSuccess(
+    operations.post(`/operations/card-events/${type}`, {
+      ...event,
+      eventId: randomUUID(),
+    }),
+  );
+}
+
+/** Sends the events that an issuer would: an authorization and, if it is approved and `shouldCapture`, its capture. */
 export async function simulateCardSpend(
   database: Database,
   operations: ApiClient,
-  {childUserId, ...payment}: z.infer<typeof cardSpendSchema>,
+  {childUserId, shouldCapture, ...payment}: z.infer<typeof cardSpendSchema>,
 ): Promise<CardEventResult> {
   const child = await getMember(database, childUserId);
   const card = requireFound(
@@ -64,15 +77,8 @@ export async function simulateCardSpend(
     'card',
   );
   const event = {...payment, cardId: card.id, authorizationId: randomUUID()};
-  const sendEvent = (type: string): Promise<CardEventResult> =>
-    requireSuccess(
-      operations.post(`/operations/card-events/${type}`, {
-        ...event,
-        eventId: randomUUID(),
-      }),
-    );
-  const authorization = await sendEvent('authorize');
-  return authorization.status === 'declined'
-    ? authorization
-    : sendEvent('capture');
+  const authorization = await sendCardEvent(operations, 'authorize', event);
+  return shouldCapture && authorization.status === 'pending'
+    ? sendCardEvent(operations, 'capture', event)
+    : authorization;
 }

@@ -1,8 +1,14 @@
-import {test as base, expect, type BrowserContext} from '@playwright/test';
-import type {TestMember} from '../../dev/client/testFamilies';
+import {randomUUID} from 'node:crypto';
+import {
+  expect,
+  test as base,
+  type BrowserContext,
+  type Page,
+} from '@playwright/test';
+import {signIn, type TestMember} from '../../dev/client/testFamilies';
 import {createTemporaryDatabase, dropDatabase} from '../../dev/databases';
+import {getPhoneKey} from '../../dev/preview/browser/phoneStorage';
 import type {TestServer} from '../../dev/testing/testServer';
-import {signIn} from './flows';
 import {Phone} from './Phone';
 import {startPreviewServer} from './previewServer';
 
@@ -30,6 +36,21 @@ function collectErrors(context: BrowserContext, errors: string[]): void {
       errors.push(message.text());
     }
   });
+}
+
+/** Stores a new session of `member` on the phone, unless a restart finds one there. */
+async function storeSession(page: Page, member: TestMember): Promise<void> {
+  const {tokens} = await signIn(member.baseUrl, member.phone);
+  const itemsJson = JSON.stringify([
+    ['sessionId', randomUUID()],
+    ['keychain:tokens', JSON.stringify(tokens)],
+  ]);
+  await page.addInitScript(
+    ([key, json]) => {
+      localStorage[key] ??= json;
+    },
+    [getPhoneKey('parent', 'items'), itemsJson],
+  );
 }
 
 export const test = base.extend<Fixtures>({
@@ -70,10 +91,12 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       collectErrors(context, pageErrors);
       const page = await context.newPage();
+      if (member) {
+        await storeSession(page, member);
+      }
       await page.goto(`${server.url}/dev/preview/phone.html`);
       const phone = new Phone(page);
       if (member) {
-        await signIn(phone, member.phone);
         await phone.getTab('Home').waitFor();
       }
       return phone;

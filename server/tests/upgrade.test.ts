@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@potli/common';
 import {ApiClient, requireSuccess} from '../../dev/client/ApiClient';
 import {signIn} from '../../dev/client/testFamilies';
+import {listTablesContaining} from '../../dev/testing/databaseSearch';
 import {getGoldMilligrams} from '../../dev/testing/features/metals';
 import manifest from '../../dev/testing/releases/1.0.0/manifest.json';
 import responses from '../../dev/testing/releases/1.0.0/responses.json';
@@ -160,4 +161,13 @@ test('the stored idempotency key replays its response and moves nothing', async 
 
   expect(body).toEqual(response);
   expect(await parent.getBalance()).toBe(WALLET_PAISE);
+});
+
+test.each([
+  'From pocket money',
+  'Quiz: ',
+  'g of gold',
+  'Over per-payment limit',
+])('no row keeps the English text "%s"', async text => {
+  expect(await listTablesContaining(server.context.database, text)).toEqual([]);
 });

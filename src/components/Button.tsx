@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, Pressable} from 'react-native';
-import {usePressCooldown} from '../context/PressCooldownContext';
+import {ActivityIndicator, Pressable, View} from 'react-native';
 import {useColors, type ColorRole, type IconName} from '../theme/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -46,7 +45,6 @@ export const Button = ({
   className = '',
 }: ButtonProps): ReactElement => {
   const colors = useColors();
-  const cooldown = usePressCooldown();
   const color = LABEL_COLORS[variant];
   const sizeClassName = isCompact ? 'min-h-11 px-3' : 'min-h-12 px-4';
   return (
@@ -54,20 +52,26 @@ export const Button = ({
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy || cooldown.isActive}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-1.5 rounded-card py-2 active:opacity-70 ${sizeClassName} ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-50' : ''} ${className}`}>
-      {isBusy && <ActivityIndicator color={colors[color]} />}
-      {!isBusy && icon && (
-        <Icon name={icon} color={color} size={isCompact ? 18 : 20} />
+      className={`flex-row items-center justify-center rounded-card py-2 active:opacity-70 ${sizeClassName} ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-50' : ''} ${className}`}>
+      {/* The spinner covers the label, so the button and its row keep their size. */}
+      <View
+        className={`shrink flex-row items-center gap-1.5 ${isBusy ? 'opacity-0' : 'opacity-100'}`}>
+        {icon && <Icon name={icon} color={color} size={isCompact ? 18 : 20} />}
+        <AppText
+          variant={isCompact ? 'label' : 'body'}
+          color={color}
+          isBold
+          className="shrink text-center">
+          {label}
+        </AppText>
+      </View>
+      {isBusy && (
+        <View className="absolute">
+          <ActivityIndicator color={colors[color]} />
+        </View>
       )}
-      <AppText
-        variant={isCompact ? 'label' : 'body'}
-        color={color}
-        isBold
-        className="shrink text-center">
-        {label}
-      </AppText>
     </Pressable>
   );
 };

@@ -1,5 +1,6 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {View, type ViewProps} from 'react-native';
+import {i18n} from '../i18n/i18n';
 import {AppText} from './AppText';
 import {Button} from './Button';
 
@@ -38,7 +39,10 @@ export const SectionCard = ({
           variant="text"
           isCompact
           className="-mr-3"
-          accessibilityLabel={`${action.label}: ${title}`}
+          accessibilityLabel={i18n.t('actions.named', {
+            action: action.label,
+            title,
+          })}
           {...action}
         />
       )}

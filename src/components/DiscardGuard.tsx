@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {WriteStatus} from '../hooks/useWrite';
+import type {WriteStatus} from '../hooks/useAsyncAction';
 import {ConfirmSheet} from './Sheet';
 
 interface Props {

@@ -6,8 +6,8 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {useColorScheme} from 'react-native';
-import {ColorSchemeContext} from '../theme/theme';
 import {ThemeScope} from '../theme/ThemeScope';
+import {ColorSchemeContext} from '../theme/theme';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {HeaderlessScreen} from './HeaderlessScreen';

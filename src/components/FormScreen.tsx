@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactElement} from 'react';
-import type {WriteStatus} from '../hooks/useWrite';
+import type {WriteStatus} from '../hooks/useAsyncAction';
 import {DiscardGuard} from './DiscardGuard';
 import {Screen} from './Screen';
 import {SubmitButton} from './WriteButton';

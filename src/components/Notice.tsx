@@ -21,6 +21,7 @@ interface Props extends PropsWithChildren {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  className?: string;
 }
 
 /** A tinted message. `children` are its actions. */
@@ -28,6 +29,7 @@ export const Notice = ({
   message,
   tone = 'link',
   icon = TONE_ICONS[tone],
+  className = '',
   children,
 }: Props): ReactElement => {
   useEffect(() => {
@@ -36,7 +38,8 @@ export const Notice = ({
     }
   }, [message, tone]);
   return (
-    <View className={`gap-2 rounded-card p-3 ${TONE_CLASSES[tone]}`}>
+    <View
+      className={`gap-2 rounded-card p-3 ${TONE_CLASSES[tone]} ${className}`}>
       <View className="flex-row gap-2">
         <Icon name={icon} color={tone} size={20} />
         <AppText

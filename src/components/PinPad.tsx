@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {useAsyncAction} from '../hooks/useWrite';
+import {useAsyncAction} from '../hooks/useAsyncAction';
 import {getErrorMessage} from '../presentation/errorMessages';
 import {PIN_LENGTH} from '../state/appLock';
 import {AppText} from './AppText';

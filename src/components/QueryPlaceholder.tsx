@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import {useAsyncAction} from '../hooks/useWrite';
+import {useAsyncAction} from '../hooks/useAsyncAction';
 import {getErrorMessage} from '../presentation/errorMessages';
 import {useIsOffline} from '../state/connection';
 import type {QueryResult} from '../state/queries';

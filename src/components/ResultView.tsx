@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, ScrollView} from 'react-native';
 import {Button} from './Button';
 import {Card} from './Card';
 import {EmptyState} from './EmptyState';
-import {Screen} from './Screen';
+import {ScreenFrame} from './Screen';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -22,22 +22,27 @@ export const ResultView = ({
 }: Props): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
+
   return (
-    <Screen
-      footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
-      <Card>
-        <EmptyState
-          isIllustrated={isSuccess}
-          icon={isSuccess ? 'check-bold' : 'close-thick'}
-          color={isSuccess ? 'positive' : 'negative'}
-          title={title}
-          message={message}
-        />
-      </Card>
-      {children}
-    </Screen>
+    <ScreenFrame>
+      {/* The margin is where the form's button was, so the second tap of a double tap hits nothing. */}
+      <ScrollView className="mb-16" contentContainerClassName="gap-3 p-3">
+        <Card>
+          <EmptyState
+            isIllustrated={isSuccess}
+            icon={isSuccess ? 'check-bold' : 'close-thick'}
+            color={isSuccess ? 'positive' : 'negative'}
+            title={title}
+            message={message}
+          />
+          <Button label={t('actions.done')} onPress={navigation.goBack} />
+        </Card>
+        {children}
+      </ScrollView>
+    </ScreenFrame>
   );
 };

@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, Modal, Pressable, ScrollView, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {WriteStatus} from '../hooks/useWrite';
+import type {WriteStatus} from '../hooks/useAsyncAction';
 import {useIsLocked} from '../state/appLock';
 import {ThemeScope} from '../theme/ThemeScope';
 import {AppText} from './AppText';

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useWriteDescriber} from '../hooks/useWriteDescriber';
 import {formatInstant, joinDetails} from '../presentation/formatters';
+import type {PendingWrite} from '../services/storedFormats';
 import {useIsOffline} from '../state/connection';
 import {useTrackedWrites} from '../state/pendingWrites';
 import {useMeFetchedAtMs} from '../state/session';
@@ -27,6 +29,11 @@ const Banner = ({
   </View>
 );
 
+const PendingWriteBanner = ({write}: {write: PendingWrite}): ReactElement => {
+  const describeWrite = useWriteDescriber();
+  return <Banner icon="timer-sand" message={describeWrite(write, 'pending')} />;
+};
+
 /** Says, at the top of every screen, that the app is offline or a money write is pending. */
 export const StatusBanners = ({
   fetchedAtMs,
@@ -37,7 +44,7 @@ export const StatusBanners = ({
   const isOffline = useIsOffline();
   const meFetchedAtMs = useMeFetchedAtMs();
   const pendingWrites = useTrackedWrites().filter(
-    write => write.phase === 'resolving' && !write.outcome,
+    write => write.phase === 'pending' && !write.outcome,
   );
   const updatedAtMs = fetchedAtMs ?? meFetchedAtMs;
   const lastUpdated =
@@ -51,14 +58,8 @@ export const StatusBanners = ({
           message={joinDetails(t('offline.title'), lastUpdated)}
         />
       )}
-      {pendingWrites.map(({key, kind, amountPaise}) => (
-        <Banner
-          key={key}
-          icon="timer-sand"
-          message={t('pending.banner', {
-            action: t(`moneyActions.${kind}`, {amountPaise}),
-          })}
-        />
+      {pendingWrites.map(write => (
+        <PendingWriteBanner key={write.key} write={write} />
       ))}
     </>
   );

@@ -1,4 +1,3 @@
-import type {Page} from '@potli/common';
 import {
   createContext,
   useContext,
@@ -24,7 +23,7 @@ const SwipeRow = UntypedSwipeRow as unknown as ComponentType<
 
 const ACTIVATION_DISTANCE = 96;
 
-const styles = StyleSheet.create({content: {padding: 12, gap: 12}});
+const styles = StyleSheet.create({content: {padding: 12, gap: 6}});
 
 /** Lets a row stop its list from scrolling during a swipe. */
 const ScrollControlContext = createContext<
@@ -40,7 +39,7 @@ interface CardProps extends PropsWithChildren {
   /** Runs on a swipe to the right. */
   positiveAction?: SwipeAction;
   /** Runs on a swipe to the left. */
-  negativeAction: SwipeAction;
+  negativeAction?: SwipeAction;
 }
 
 /** A card that acts when it is released past a distance. It must also show each action as a button. */
@@ -51,6 +50,7 @@ export const SwipeCard = ({
 }: CardProps): ReactElement => (
   <SwipeRow
     disableRightSwipe={!positiveAction}
+    disableLeftSwipe={!negativeAction}
     stopLeftSwipe={ACTIVATION_DISTANCE * 1.3}
     stopRightSwipe={-ACTIVATION_DISTANCE * 1.3}
     directionalDistanceChangeThreshold={10}
@@ -61,7 +61,7 @@ export const SwipeCard = ({
       if (translateX >= ACTIVATION_DISTANCE) {
         positiveAction?.onActivate();
       } else if (translateX <= -ACTIVATION_DISTANCE) {
-        negativeAction.onActivate();
+        negativeAction?.onActivate();
       }
     }}>
     <View aria-hidden className="flex-1 flex-row overflow-hidden rounded-xl">
@@ -72,7 +72,7 @@ export const SwipeCard = ({
       </View>
       <View className="flex-1 items-end justify-center bg-negative-tint px-4">
         <AppText color="negative" isBold>
-          {negativeAction.label}
+          {negativeAction?.label}
         </AppText>
       </View>
     </View>
@@ -81,8 +81,11 @@ export const SwipeCard = ({
 );
 
 interface ListProps<Item> {
-  result: QueryResult<Page<Item>>;
-  renderCard(item: Item): ReactElement | null;
+  result: QueryResult<unknown>;
+  items: Item[];
+  renderCard(item: Item, index: number): ReactElement | null;
+  /** Shown after the last card. */
+  listFooter?: ReactElement | null;
   emptyState: ReactElement;
   footer?: ReactNode;
 }
@@ -90,7 +93,9 @@ interface ListProps<Item> {
 /** A screen that is a list of `SwipeCard`s. */
 export const SwipeList = <Item extends {id: string}>({
   result,
+  items,
   renderCard,
+  listFooter,
   emptyState,
   footer,
 }: ListProps<Item>): ReactElement => {
@@ -100,8 +105,9 @@ export const SwipeList = <Item extends {id: string}>({
     <ScreenFrame result={result} footer={footer}>
       <ScrollControlContext value={setIsScrollEnabled}>
         <FlatList
-          data={result.data?.items}
-          renderItem={({item}) => renderCard(item)}
+          data={items}
+          renderItem={({item, index}) => renderCard(item, index)}
+          ListFooterComponent={listFooter}
           scrollEnabled={isScrollEnabled}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

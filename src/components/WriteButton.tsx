@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {usePressCooldown} from '../context/PressCooldownContext';
-import {isInProgress, type WriteStatus} from '../hooks/useWrite';
+import {isInProgress, type WriteStatus} from '../hooks/useAsyncAction';
 import {getErrorMessage} from '../presentation/errorMessages';
 import {useIsOffline} from '../state/connection';
 import {Button, type ButtonProps} from './Button';
@@ -11,17 +10,28 @@ import {Notice} from './Notice';
 /** Says why a write failed or cannot be sent. */
 export const WriteNotice = ({
   write,
+  className,
 }: {
   write: WriteStatus;
+  className?: string;
 }): ReactElement | null => {
   const {t} = useTranslation();
   if (write.blockReason === 'pending') {
     return (
-      <Notice tone="warning" icon="timer-sand" message={t('pending.blocked')} />
+      <Notice
+        tone="warning"
+        icon="timer-sand"
+        message={t('pending.blocked')}
+        className={className}
+      />
     );
   }
   return write.error ? (
-    <Notice tone="negative" message={getErrorMessage(write.error)} />
+    <Notice
+      tone="negative"
+      message={getErrorMessage(write.error)}
+      className={className}
+    />
   ) : null;
 };
 
@@ -31,7 +41,6 @@ export const WriteButton = ({
   ...buttonProps
 }: ButtonProps & {write: WriteStatus}): ReactElement => {
   const {t} = useTranslation();
-  const {startCooldown} = usePressCooldown();
   if (write.blockReason === 'offline') {
     const label = t('offline.title');
     return (
@@ -39,21 +48,12 @@ export const WriteButton = ({
         {...buttonProps}
         icon="cloud-off-outline"
         label={label}
-        accessibilityLabel={`${buttonProps.label}. ${label}`}
+        accessibilityLabel={t('offline.action', {action: buttonProps.label})}
         isDisabled
       />
     );
   }
-  return (
-    <Button
-      {...buttonProps}
-      isBusy={isInProgress(write)}
-      onPress={() => {
-        startCooldown();
-        buttonProps.onPress();
-      }}
-    />
-  );
+  return <Button {...buttonProps} isBusy={isInProgress(write)} />;
 };
 
 /** A form's main button, under the reason that its last attempt failed. */

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import * as z from 'zod';
 import {addChild} from '../../dev/client/testFamilies';
 import {TEST_CARDS} from '../../dev/testCredentials';
 import {setUpTestApp} from '../../dev/testing/app/testApp';
@@ -9,12 +10,11 @@ import {
   selectOption,
   signOut,
 } from '../../dev/testing/app/userActions';
-import * as z from 'zod';
 import {transferApi} from '../services/api/transfers';
 
 const TRANSFER_ROUTE = 'POST /transfers';
 const RESOLVE_ROUTE = 'POST /idempotency-keys/:id/resolve';
-const PENDING_BANNER = 'Pending: checking your ₹200 transfer…';
+const PENDING_BANNER = 'Pending: checking your ₹200 transfer to Kabir…';
 
 const app = setUpTestApp();
 let parent;
@@ -48,6 +48,7 @@ async function sendPendingTransfer(fault) {
 describe('the stored key', () => {
   test('is stored before the request is sent, so a failed store sends nothing', async () => {
     const {setItem} = app.services.storage;
+    app.expectedErrorCount = 1;
     app.services.storage.setItem = (key, value) =>
       key.startsWith('pendingWrite:')
         ? Promise.reject(new Error('disk is full'))
@@ -155,7 +156,7 @@ describe('a pending write', () => {
 
     app.network.restoreNetwork();
 
-    await expectText("Your ₹200 transfer didn't go through");
+    await expectText("Your ₹200 transfer to Kabir didn't go through");
   });
 });
 
@@ -192,6 +193,7 @@ test('reports a success whose response the app cannot parse as a success', async
       ...createTransfer(transfer),
       schema: z.never(),
     }));
+  app.expectedErrorCount = 1;
 
   await sendTransfer();
 

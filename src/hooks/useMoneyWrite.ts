@@ -1,31 +1,12 @@
-import {useEffect, useEffectEvent} from 'react';
-import uuid from 'react-native-uuid';
 import {useSession} from '../context/SessionContext';
-import {i18n} from '../i18n/i18n';
-import {
-  attemptMoneyWrite,
-  resolveMoneyWrite,
-  type WriteOutcome,
-} from '../services/api/moneyWrites';
 import type {ApiRequest} from '../services/api/requests';
-import type {MoneyAction, PendingWrite} from '../services/storedFormats';
+import type {MoneyAction} from '../services/storedFormats';
 import {useIsOffline} from '../state/connection';
-import {
-  usePendingWriteControls,
-  useTrackedWrites,
-} from '../state/pendingWrites';
+import {useTrackedWrites} from '../state/pendingWrites';
 import {useInvalidateQueries} from '../state/queries';
 import {useUser} from '../state/session';
-import {useSetToast} from '../state/toast';
-import {useIsMounted} from './useIsMounted';
-import {useAsyncAction, type WriteStatus} from './useWrite';
-
-// A list row can unmount before the response to its write arrives. Its success needs no screen.
-const ROW_KINDS: MoneyAction['kind'][] = [
-  'approval',
-  'allowance_run',
-  'jar_move',
-];
+import {useAsyncAction, type WriteStatus} from './useAsyncAction';
+import {useUnmountSignal} from './useUnmountSignal';
 
 export interface MoneyWrite extends WriteStatus {
   sendWrite<Result>(
@@ -37,105 +18,51 @@ export interface MoneyWrite extends WriteStatus {
 }
 
 /**
- * Sends a money write exactly once. Its idempotency key is stored first. With
- * no definite answer, the write is pending until the server resolves the key,
- * and a second write of the same `kind` and `subjectId` is blocked.
+ * Sends through the session's `MoneyWriteTracker`. While a write of the same
+ * `kind` and `subjectId` is tracked, a second one is blocked.
  */
 export function useMoneyWrite(
   kind: MoneyAction['kind'],
   subjectId = '',
+  childUserId?: string,
 ): MoneyWrite {
-  const {api} = useSession();
+  const {moneyWrites} = useSession();
   const userId = useUser().id;
   const isOffline = useIsOffline();
   const invalidateQueries = useInvalidateQueries();
-  const setToast = useSetToast();
-  const isMountedRef = useIsMounted();
-  const {addWrite, updateWrite, removeWrite} = usePendingWriteControls();
+  const unmountSignalRef = useUnmountSignal();
   const {runAction, ...status} = useAsyncAction();
 
-  const earlierWrite = useTrackedWrites().find(
+  const trackedWrite = useTrackedWrites().find(
     write =>
       write.kind === 'unknown' ||
       (write.kind === kind && write.subjectId === subjectId),
   );
   const isPending =
-    earlierWrite !== undefined &&
-    (earlierWrite.phase === 'resolving' || !status.isBusy);
+    trackedWrite !== undefined &&
+    (trackedWrite.phase === 'pending' || !status.isBusy);
   const offlineReason = isOffline ? 'offline' : undefined;
   const blockReason = isPending ? 'pending' : offlineReason;
-
-  // Once the screen has closed, the banner shows a write that is still being sent.
-  const showBanner = useEffectEvent(() => {
-    if (earlierWrite && !ROW_KINDS.includes(kind)) {
-      updateWrite(earlierWrite, {phase: 'resolving'});
-    }
-  });
-  useEffect(() => () => showBanner(), []);
-
-  /** Returns null if the outcome is for another screen, or a later run, to show. */
-  async function obtainOutcome(
-    request: ApiRequest<unknown>,
-    write: PendingWrite,
-  ): Promise<WriteOutcome | null> {
-    await addWrite(write);
-    const directOutcome = await attemptMoneyWrite(api, request, write);
-    if (!directOutcome) {
-      updateWrite(write, {phase: 'resolving'});
-    }
-    const outcome = directOutcome ?? (await resolveMoneyWrite(api, write.key));
-    if (!outcome) {
-      return null;
-    }
-    invalidateQueries();
-    // A success that does not match the schema must not look like a failure, or the user would repeat it.
-    const canCallerShowOutcome =
-      isMountedRef.current &&
-      (!outcome.isSuccess || request.schema.safeParse(outcome.json).success);
-    const isSelfEvident = directOutcome?.isSuccess && ROW_KINDS.includes(kind);
-    if (!canCallerShowOutcome && !isSelfEvident) {
-      updateWrite(write, {outcome});
-      return null;
-    }
-    // These kinds have no receipt.
-    if (
-      outcome.isSuccess &&
-      (kind === 'topup' || kind === 'approval' || kind === 'allowance_run')
-    ) {
-      setToast({
-        id: write.key,
-        title: i18n.t(`confirmations.${kind}`, {
-          amountPaise: write.amountPaise,
-        }),
-      });
-    }
-    // Not awaited: the screen could close meanwhile, and the outcome would be lost.
-    void removeWrite(write);
-    return outcome;
-  }
 
   return {
     ...status,
     blockReason,
-    sendWrite: (request, amountPaise, onSuccess) =>
-      runAction(async () => {
-        if (blockReason) {
-          return;
+    async sendWrite(request, amountPaise, onSuccess) {
+      if (blockReason) {
+        return;
+      }
+      await runAction(async () => {
+        const result = await moneyWrites
+          .sendWrite(
+            request,
+            {userId, kind, subjectId, childUserId, amountPaise},
+            unmountSignalRef.current,
+          )
+          .finally(invalidateQueries);
+        if (result !== null) {
+          onSuccess?.(result);
         }
-        const outcome = await obtainOutcome(request, {
-          userId,
-          key: uuid.v4(),
-          kind,
-          subjectId,
-          amountPaise,
-        });
-        if (!outcome || !isMountedRef.current) {
-          return;
-        }
-        if (!outcome.isSuccess) {
-          throw outcome.error;
-        }
-        onSuccess?.(request.schema.parse(outcome.json));
-      }),
+      });
+    },
   };
 }

@@ -9,7 +9,7 @@ import {useUser} from '../state/session';
 /** Returns the function that marks a notification as read and opens its subject. */
 export function useOpenNotification(): (notification: Notification) => void {
   const navigation = useNavigation();
-  const {api} = useSession();
+  const {api, reportUnexpectedError} = useSession();
   const {role} = useUser();
   const invalidateQueries = useInvalidateQueries();
   return notification => {
@@ -17,7 +17,7 @@ export function useOpenNotification(): (notification: Notification) => void {
       // If this fails, the item stays unread.
       api
         .sendRequest(notificationApi.markAsRead([notification.id]))
-        .then(invalidateQueries, () => null);
+        .then(invalidateQueries, reportUnexpectedError);
     }
     const {name, params} = getNotificationDestination(notification, role);
     navigation.dispatch(CommonActions.navigate(name, params, {pop: true}));

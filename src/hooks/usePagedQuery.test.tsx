@@ -18,6 +18,7 @@ function buildPage(ids, nextCursor, status = 'pending') {
 function renderList() {
   const requests = [];
   const session = {
+    reportUnexpectedError: jest.fn(),
     api: {
       sendRequest: ({url}) =>
         new Promise((resolve, reject) => requests.push({url, resolve, reject})),

@@ -37,7 +37,7 @@ export function usePagedQuery<Item extends {id: string}>(
   request: ApiRequest<Page<Item>>,
 ): PagedResult<Item> {
   const {url, schema} = request;
-  const {api} = useSession();
+  const {api, reportUnexpectedError} = useSession();
   const firstResult = useQuery(request);
   const firstPage = firstResult.data;
   const [paginationState, setPaginationState] = useState<PaginationState<Item>>(
@@ -80,15 +80,23 @@ export function usePagedQuery<Item extends {id: string}>(
       return {url, firstPage, pages, requestedCount: pages.length};
     }
     void fetchMissingPages()
-      .catch((error: unknown) => ({
-        ...paginationState,
-        failure: {error, firstPage},
-      }))
+      .catch((error: unknown) => {
+        reportUnexpectedError(error);
+        return {...paginationState, failure: {error, firstPage}};
+      })
       .then(updated => isCurrent && setPaginationState(updated));
     return () => {
       isCurrent = false;
     };
-  }, [api, firstPage, paginationState, nextPageError, schema, url]);
+  }, [
+    api,
+    firstPage,
+    paginationState,
+    nextPageError,
+    reportUnexpectedError,
+    schema,
+    url,
+  ]);
 
   const data = useMemo(() => {
     // Until the later pages are fetched again, only the previous first page

@@ -3,7 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {familyApi} from '../services/api/families';
 import type {ApiRequest} from '../services/api/requests';
 import {useCachedQuery, type QueryResult} from '../state/queries';
-import {useUser} from '../state/session';
+import {useMe} from '../state/session';
 
 /** A cached read that stays fresh while its screen is visible. */
 export function useQuery<Data>(request: ApiRequest<Data>): QueryResult<Data> {
@@ -14,10 +14,15 @@ export function useQuery<Data>(request: ApiRequest<Data>): QueryResult<Data> {
 export function useChildOverview(
   childUserId: string,
 ): QueryResult<ChildOverview> {
-  const isSelf = useUser().id === childUserId;
-  return useQuery(
-    isSelf
-      ? familyApi.getOwnOverview()
-      : familyApi.getChildOverview(childUserId),
+  const isFocused = useIsFocused();
+  const {childOverview} = useMe();
+  const meResult = useCachedQuery(
+    familyApi.getMe(),
+    isFocused && childOverview !== null,
   );
+  const childResult = useCachedQuery(
+    familyApi.getChildOverview(childUserId),
+    isFocused && childOverview === null,
+  );
+  return childOverview ? {...meResult, data: childOverview} : childResult;
 }

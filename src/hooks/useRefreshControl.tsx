@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
 import {useInvalidateQueries, type QueryResult} from '../state/queries';
 import {useColors} from '../theme/theme';
-import {useAsyncAction} from './useWrite';
+import {useAsyncAction} from './useAsyncAction';
 
 /** Pull to refresh. It refetches every visible query, and spins until `result` has answered. */
 export function useRefreshControl(

@@ -1,24 +1,11 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import uuid from 'react-native-uuid';
 import {useSession} from '../context/SessionContext';
 import type {ApiRequest} from '../services/api/requests';
 import {useIsOffline} from '../state/connection';
 import {useInvalidateQueries} from '../state/queries';
-import {useIsMounted} from './useIsMounted';
-
-export interface WriteStatus {
-  isBusy: boolean;
-  error: unknown;
-  hasSucceeded?: boolean;
-  /** Set for a money write that cannot be sent now. */
-  blockReason?: 'offline' | 'pending';
-}
-
-export interface AsyncAction extends WriteStatus {
-  /** Ignores the call while an earlier one runs, so a double tap acts once. */
-  runAction(action: () => Promise<void>): Promise<void>;
-  clearError(): void;
-}
+import {useAsyncAction, type WriteStatus} from './useAsyncAction';
+import {useUnmountSignal} from './useUnmountSignal';
 
 export interface Write extends WriteStatus {
   sendWrite<Result>(
@@ -26,33 +13,6 @@ export interface Write extends WriteStatus {
     onSuccess?: (result: Result) => void | Promise<void>,
   ): Promise<void>;
   clearError(): void;
-}
-
-export function useAsyncAction(): AsyncAction {
-  const isRunningRef = useRef(false);
-  const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<unknown>();
-  const [hasSucceeded, setHasSucceeded] = useState(false);
-
-  async function runAction(action: () => Promise<void>): Promise<void> {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setIsBusy(true);
-    setError(undefined);
-    setHasSucceeded(false);
-    await action().then(() => setHasSucceeded(true), setError);
-    isRunningRef.current = false;
-    setIsBusy(false);
-  }
-  return {
-    isBusy,
-    error,
-    hasSucceeded,
-    runAction,
-    clearError: () => setError(undefined),
-  };
 }
 
 /**
@@ -63,7 +23,7 @@ export function useWrite({isMoneyAction = false} = {}): Write {
   const isOffline = useIsOffline();
   const {api} = useSession();
   const invalidateQueries = useInvalidateQueries();
-  const isMountedRef = useIsMounted();
+  const unmountSignalRef = useUnmountSignal();
   const {runAction, ...status} = useAsyncAction();
   const unconfirmedRequestRef = useRef<{content: string; key: string}>(null);
 
@@ -88,13 +48,9 @@ export function useWrite({isMoneyAction = false} = {}): Write {
     sendWrite: (request, onSuccess) =>
       runAction(async () => {
         const result = await sendWithKey(request).finally(invalidateQueries);
-        if (isMountedRef.current) {
+        if (!unmountSignalRef.current.aborted) {
           await onSuccess?.(result);
         }
       }),
   };
-}
-
-export function isInProgress(write: WriteStatus): boolean {
-  return write.isBusy || write.blockReason === 'pending';
 }

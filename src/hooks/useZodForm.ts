@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {createErrorMap} from '@potli/common';
 import {useEffect, useEffectEvent} from 'react';
 import {
   useForm,
@@ -7,6 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
+import {getLocale} from '../i18n/i18n';
 
 interface FormOptions {
   /** Unedited fields follow `defaultValues`, so saving does not undo another phone's change. */
@@ -21,7 +23,7 @@ export function useZodForm<Input extends FieldValues, Output>(
   {followsDefaults = false, onEdit}: FormOptions = {},
 ): UseFormReturn<Input, unknown, Output> {
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(schema, {error: createErrorMap(getLocale())}),
     defaultValues,
     mode: 'onTouched',
     ...(followsDefaults && {

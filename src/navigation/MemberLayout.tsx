@@ -9,19 +9,15 @@ import {
 import {View} from 'react-native';
 import {Toast} from '../components/Toast';
 import {useServices} from '../context/ServicesContext';
+import {useSession} from '../context/SessionContext';
 import {useLiveUpdates} from '../hooks/useLiveUpdates';
 import {useOpenNotification} from '../hooks/useOpenNotification';
 import {useTaskReminders} from '../hooks/useTaskReminders';
-import {
-  describeNotification,
-  NOTIFICATION_STYLES,
-} from '../presentation/notificationText';
+import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
+import {describeNotification} from '../presentation/notificationText';
 import {REMINDER_ID_PREFIX} from '../presentation/taskReminders';
 import {useNewNotifications} from '../state/announcements';
-import {
-  useStoredWriteResolution,
-  useTrackedWrites,
-} from '../state/pendingWrites';
+import {useTrackedWrites} from '../state/pendingWrites';
 import {usePreferences} from '../state/preferences';
 import {useMe, useUser} from '../state/session';
 import {useSetToast} from '../state/toast';
@@ -37,7 +33,14 @@ const CELEBRATED_KINDS: NotificationKind[] = [
 /** Opens the outcome of a money write whose own screen had closed before it arrived. */
 function useLateOutcomes(): void {
   const navigation = useNavigation();
+  const {moneyWrites} = useSession();
+  const userId = useUser().id;
   const writeKey = useTrackedWrites().find(write => write.outcome)?.key;
+
+  useEffect(
+    () => void moneyWrites.resolveStoredWrites(userId),
+    [moneyWrites, userId],
+  );
   useEffect(() => {
     if (writeKey) {
       navigation.navigate('WriteOutcome', {writeKey});
@@ -67,14 +70,13 @@ function useAlertPresses(): void {
   );
 }
 
-/** Runs what goes on behind every screen of a family member. */
+/** Runs the subscriptions that last while a family member is signed in. */
 export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
   const {role} = useUser();
   const {notifications, reportError} = useServices();
   const [{mutedAlertGroups}] = usePreferences();
   const setToast = useSetToast();
   useLiveUpdates();
-  useStoredWriteResolution();
   useLateOutcomes();
   useTaskReminders();
   useAlertPresses();

@@ -6,7 +6,6 @@ import {
 import {useContext, useEffect, type ReactElement} from 'react';
 import {useColorScheme, View} from 'react-native';
 import {KeyboardInset} from '../components/KeyboardInset';
-import {PressCooldownProvider} from '../context/PressCooldownContext';
 import {useServices} from '../context/ServicesContext';
 import AccountLoadingScreen from '../screens/auth/AccountLoadingScreen';
 import LockScreen from '../screens/auth/LockScreen';
@@ -16,8 +15,8 @@ import {useConnectionMonitor, useIsOffline} from '../state/connection';
 import {usePreferences} from '../state/preferences';
 import {useCachedQuery} from '../state/queries';
 import {useIsSignedIn} from '../state/session';
-import {ColorSchemeContext, useColors} from '../theme/theme';
 import {ThemeScope} from '../theme/ThemeScope';
+import {ColorSchemeContext, useColors} from '../theme/theme';
 import {OnboardingNavigator, SignInNavigator} from './AuthNavigators';
 import {MemberNavigator} from './MemberNavigator';
 
@@ -75,9 +74,7 @@ export const RootNavigator = (): ReactElement => {
   return (
     <ColorSchemeContext value={theme === 'system' ? systemScheme : theme}>
       <ThemeScope>
-        <PressCooldownProvider>
-          <LockableNavigator />
-        </PressCooldownProvider>
+        <LockableNavigator />
       </ThemeScope>
     </ColorSchemeContext>
   );

@@ -95,7 +95,7 @@ export const ParentTabs = (): ReactElement => {
         options={buildTabOptions(t('tabs.activity'), 'format-list-bulleted')}
       />
       <ParentTab.Screen
-        name="Locker"
+        name="MetalHoldingsTab"
         component={MetalHoldingsScreen}
         options={buildTabOptions(t('tabs.locker'), 'gold')}
       />

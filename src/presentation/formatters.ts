@@ -2,7 +2,6 @@ import {
   addDays,
   countDaysBetween,
   formatDate,
-  formatTime,
   getIndiaDate,
   getIndiaTime,
   getWeekStart,
@@ -29,7 +28,10 @@ export function formatDay(date: string): string {
 }
 
 export function formatInstant(instant: Date): string {
-  return `${formatDay(getIndiaDate(instant))}, ${formatTime(getIndiaTime(instant))}`;
+  return i18n.t('dates.instant', {
+    day: formatDay(getIndiaDate(instant)),
+    time: getIndiaTime(instant),
+  });
 }
 
 /** Names weekday 1 (Monday) to 7. */

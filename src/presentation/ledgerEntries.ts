@@ -1,10 +1,14 @@
-import {TOTAL_GROUPS, type LedgerEntry, type LedgerKind} from '@potli/common';
+import {isVoidStatus, TOTAL_GROUPS, type LedgerEntry} from '@potli/common';
 import {i18n} from '../i18n/i18n';
 import type {ColorRole, IconName, TextColor} from '../theme/theme';
 import {CATEGORY_STYLES} from './categories';
 import {getFirstName} from './formatters';
 
-const KIND_STYLES: Record<LedgerKind, {icon: IconName; color: ColorRole}> = {
+const KIND_STYLES: Record<
+  LedgerEntry['kind'],
+  {icon: IconName; color: ColorRole}
+> = {
+  unknown: {icon: 'cash', color: 'secondary'},
   topup: {icon: 'wallet-plus', color: 'positive'},
   transfer: {icon: 'swap-horizontal', color: 'link'},
   allowance: {icon: 'calendar-check', color: 'link'},
@@ -15,11 +19,6 @@ const KIND_STYLES: Record<LedgerKind, {icon: IconName; color: ColorRole}> = {
   metal_sell: {icon: 'gold', color: 'warning'},
   jar_move: {icon: 'piggy-bank', color: 'warning'},
 };
-
-/** A declined or reversed entry moved no money. */
-export function isVoidEntry({status}: LedgerEntry): boolean {
-  return status === 'declined' || status === 'reversed';
-}
 
 export function getEntryStyle(entry: LedgerEntry): {
   icon: IconName;
@@ -35,7 +34,7 @@ export function getEntryStyle(entry: LedgerEntry): {
 
 /** Saving is neither income nor spending, so jar moves and metal trades are neither green nor red. */
 export function getAmountColor(entry: LedgerEntry): TextColor {
-  if (isVoidEntry(entry)) {
+  if (isVoidStatus(entry.status)) {
     return 'secondary';
   }
   if (TOTAL_GROUPS[entry.kind] === 'saved') {

@@ -1,70 +1,8 @@
-import type {Notification, NotificationKind, Role} from '@potli/common';
+import type {Notification, Role} from '@potli/common';
 import {i18n} from '../i18n/i18n';
-import type {AlertGroup} from '../services/storedFormats';
-import type {IconName, Tone} from '../theme/theme';
-import {describeAllowanceSplit, describeMetalOrder} from './descriptions';
+import {describeAllowanceSplit} from './descriptions';
 import {getFirstName} from './formatters';
-
-interface NotificationStyle {
-  icon: IconName;
-  color: Tone;
-  group: AlertGroup;
-}
-
-export const NOTIFICATION_STYLES: Record<NotificationKind, NotificationStyle> =
-  {
-    child_joined: {icon: 'account-check', color: 'positive', group: 'money'},
-    topup_succeeded: {icon: 'wallet-plus', color: 'positive', group: 'money'},
-    topup_failed: {icon: 'alert-circle', color: 'negative', group: 'money'},
-    transfer_received: {icon: 'cash-plus', color: 'positive', group: 'money'},
-    transfer_returned: {icon: 'cash-minus', color: 'warning', group: 'money'},
-    money_requested: {icon: 'hand-coin', color: 'link', group: 'money'},
-    money_request_rejected: {
-      icon: 'hand-coin',
-      color: 'warning',
-      group: 'money',
-    },
-    allowance_paid: {icon: 'calendar-check', color: 'positive', group: 'money'},
-    allowance_skipped: {
-      icon: 'calendar-alert',
-      color: 'warning',
-      group: 'money',
-    },
-    allowance_delayed: {
-      icon: 'calendar-clock',
-      color: 'warning',
-      group: 'money',
-    },
-    allowance_shortfall: {icon: 'wallet', color: 'warning', group: 'money'},
-    task_created: {icon: 'clipboard-plus', color: 'link', group: 'tasks'},
-    task_updated: {icon: 'clipboard-edit', color: 'link', group: 'tasks'},
-    task_deleted: {icon: 'clipboard-remove', color: 'link', group: 'tasks'},
-    task_submitted: {icon: 'clipboard-check', color: 'link', group: 'tasks'},
-    task_approved: {icon: 'star', color: 'positive', group: 'tasks'},
-    task_rejected: {icon: 'clipboard-alert', color: 'warning', group: 'tasks'},
-    task_expired: {icon: 'clock-alert', color: 'warning', group: 'tasks'},
-    quiz_completed: {icon: 'school', color: 'link', group: 'tasks'},
-    quiz_reward_paid: {icon: 'star', color: 'positive', group: 'tasks'},
-    quiz_reward_rejected: {icon: 'school', color: 'warning', group: 'tasks'},
-    jar_created: {icon: 'piggy-bank', color: 'link', group: 'saving'},
-    jar_updated: {icon: 'piggy-bank', color: 'link', group: 'saving'},
-    jar_closed: {icon: 'piggy-bank', color: 'link', group: 'saving'},
-    jar_deposited: {icon: 'piggy-bank', color: 'positive', group: 'saving'},
-    jar_withdrawn: {icon: 'piggy-bank', color: 'warning', group: 'saving'},
-    jar_goal_reached: {icon: 'trophy', color: 'positive', group: 'saving'},
-    metal_traded: {icon: 'gold', color: 'warning', group: 'saving'},
-    metal_trade_failed: {icon: 'gold', color: 'negative', group: 'saving'},
-    metal_requested: {icon: 'gold', color: 'link', group: 'saving'},
-    metal_request_rejected: {icon: 'gold', color: 'warning', group: 'saving'},
-    card_approved: {icon: 'credit-card', color: 'link', group: 'spending'},
-    card_declined: {icon: 'cancel', color: 'negative', group: 'spending'},
-    card_adjusted: {icon: 'credit-card', color: 'link', group: 'spending'},
-    card_reversed: {icon: 'undo', color: 'positive', group: 'spending'},
-    card_refunded: {icon: 'undo', color: 'positive', group: 'spending'},
-    limits_changed: {icon: 'tune', color: 'link', group: 'spending'},
-    account_frozen: {icon: 'snowflake', color: 'link', group: 'spending'},
-    account_unfrozen: {icon: 'lock-open', color: 'positive', group: 'spending'},
-  };
+import {describeMetalOrder, describeMetalTrade} from './metalText';
 
 /** Returns the part of a notification that a person wrote, or the decline reason. */
 function getQuotedText({values}: Notification): string | null {
@@ -91,24 +29,42 @@ function getNotificationBody(notification: Notification): string | null {
   return getQuotedText(notification);
 }
 
+function getNotificationTitle(
+  {kind, values, childName}: Notification,
+  role: Role,
+): string {
+  const name = childName
+    ? getFirstName(childName)
+    : i18n.t('inbox.formerChild');
+  switch (kind) {
+    case 'metal_requested':
+      return describeMetalOrder('requested', values, name);
+    case 'metal_request_rejected':
+      return describeMetalOrder('rejected', values);
+    case 'metal_traded':
+      return describeMetalTrade(
+        role === 'child' ? 'doneForChild' : 'doneByChild',
+        values,
+        name,
+      );
+    case 'metal_trade_failed':
+      return describeMetalTrade('failed', values);
+    default:
+      return i18n.t(`notifications.${kind}`, {
+        // The catalogue's `_child` variant, where there is one, addresses the child.
+        context: role === 'child' ? 'child' : undefined,
+        replace: {...values, name},
+      });
+  }
+}
+
 /** Writes a notification's sentence for its recipient, whose role is `role`. */
 export function describeNotification(
   notification: Notification,
   role: Role,
 ): {title: string; body?: string} {
-  const {kind, values, childName} = notification;
-  const title = i18n.t(`notifications.${kind}`, {
-    // The catalogue's `_child` variant, where there is one, addresses the child.
-    context: role === 'child' ? 'child' : undefined,
-    replace: {
-      ...values,
-      name: childName ? getFirstName(childName) : i18n.t('inbox.formerChild'),
-      order:
-        kind === 'metal_requested' || kind === 'metal_request_rejected'
-          ? describeMetalOrder(values)
-          : '',
-      tradeVerb: 'side' in values ? i18n.t(`tradeVerbs.${values.side}`) : '',
-    },
-  });
-  return {title, body: getNotificationBody(notification) ?? undefined};
+  return {
+    title: getNotificationTitle(notification, role),
+    body: getNotificationBody(notification) ?? undefined,
+  };
 }

@@ -2,6 +2,7 @@ import {
   addMilliseconds,
   getIndiaDate,
   getIndiaTime,
+  hasTaskStarted,
   MINUTE_MS,
   type Task,
 } from '@potli/common';
@@ -23,11 +24,6 @@ function describeDeadline(expiresAt: Date, now: Date): string {
   return minuteCount < 60
     ? i18n.t('tasks.minutesLeft', {count: minuteCount})
     : i18n.t('tasks.hoursLeft', {count: Math.floor(minuteCount / 60)});
-}
-
-/** A daily task that was created after its due time cannot be submitted until tomorrow. */
-export function hasTaskStarted(task: Task, now: Date): boolean {
-  return task.repeat === 'once' || task.occurrenceDate <= getIndiaDate(now);
 }
 
 /** Returns the time left for a task that can be submitted, or else its status and day. */

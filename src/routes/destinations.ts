@@ -5,10 +5,8 @@ import type {
   Role,
 } from '@potli/common';
 import {joinDetails} from '../presentation/formatters';
-import {
-  describeNotification,
-  NOTIFICATION_STYLES,
-} from '../presentation/notificationText';
+import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
+import {describeNotification} from '../presentation/notificationText';
 import type {ChildTabParamList, Destination} from './types';
 
 const APPROVALS: Destination = {
@@ -22,7 +20,7 @@ const WALLET_ACTIVITY: Destination = {
 
 /** Returns the screen on which the parent can remove the cause of a decline. */
 export function getDeclineDestination(
-  declineCode: DeclineCode,
+  declineCode: DeclineCode | 'unknown',
   childUserId: string,
   declineSummary?: string,
 ): Destination {

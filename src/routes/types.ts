@@ -1,7 +1,7 @@
 import type {
   Budget,
   Metal,
-  MetalRequest,
+  MetalOrder,
   SavingsJar,
   TaskDefinition,
   TradeSide,
@@ -14,7 +14,7 @@ export type ParentTabParamList = {
   ParentHome: undefined;
   Approvals: undefined;
   Activity: undefined;
-  Locker: undefined;
+  MetalHoldingsTab: undefined;
   ParentSettings: undefined;
 };
 
@@ -86,7 +86,7 @@ export type RootStackParamList = {
   MetalTrade: Partial<ChildParams> & {
     metal: Metal;
     side: TradeSide;
-    request?: MetalRequest;
+    request?: MetalOrder & {id: string};
   };
   QuizReview: {attemptId: string};
   AppPin: undefined;

@@ -1,7 +1,9 @@
 import type {Tokens} from '@potli/common';
 import {LocalStore, type StoredState} from './LocalStore';
+import {MoneyWriteTracker} from './MoneyWriteTracker';
 import {ApiClient} from './api/ApiClient';
 import {authApi} from './api/auth';
+import {createUnexpectedErrorReporter} from './api/errors';
 import {restoreServerOffset} from './api/serverTime';
 import type {DeviceServices} from './deviceServices';
 
@@ -9,6 +11,8 @@ import type {DeviceServices} from './deviceServices';
 export interface Session {
   api: ApiClient;
   store: LocalStore;
+  moneyWrites: MoneyWriteTracker;
+  reportUnexpectedError(error: unknown): void;
   signOut(): Promise<void>;
 }
 
@@ -65,5 +69,14 @@ export async function openSession(
     return closeSession(false);
   }
 
-  return {api, store, storedState, signOut};
+  const reportUnexpectedError = createUnexpectedErrorReporter(
+    services.reportError,
+  );
+  const moneyWrites = new MoneyWriteTracker(
+    api,
+    store,
+    reportUnexpectedError,
+    storedState.pendingWrites,
+  );
+  return {api, store, storedState, moneyWrites, reportUnexpectedError, signOut};
 }

@@ -51,6 +51,8 @@ export const moneyActionSchema = z.object({
   /** The child, jar or item. A second write of the same kind and subject is blocked. */
   subjectId: z.string().catch(''),
   amountPaise: z.int().catch(0),
+  /** The child whom the write concerns, if `subjectId` is not that child. */
+  childUserId: z.string().optional().catch(undefined),
 });
 export type MoneyAction = z.infer<typeof moneyActionSchema>;
 

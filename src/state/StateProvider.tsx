@@ -16,9 +16,7 @@ import {
   isSignedInAtom,
   preferencesAtom,
   queryStateAtoms,
-  trackedWritesAtom,
   wasSessionRevokedAtom,
-  type TrackedWrite,
 } from './atoms';
 
 function initializeAtoms({set}: MutableSnapshot, state: StoredState): void {
@@ -27,13 +25,6 @@ function initializeAtoms({set}: MutableSnapshot, state: StoredState): void {
   set(appPinAtom, state.appPin);
   set(isLockedAtom, state.appPin !== null);
   set(announcedIdsAtom, state.announcedIds);
-  set(
-    trackedWritesAtom,
-    state.pendingWrites.map((write): TrackedWrite => ({
-      ...write,
-      phase: 'resolving',
-    })),
-  );
   for (const [url, entry] of state.cacheEntries) {
     set(queryStateAtoms(url), entry);
   }

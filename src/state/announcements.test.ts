@@ -97,7 +97,7 @@ describe('alerts', () => {
   });
 });
 
-test('skips a notification whose kind is newer than the app', async () => {
+test('reads a notification whose kind is newer than the app as unknown', async () => {
   await requestMoney(10_00);
   const {body: me} = await family.parent.get('/me');
   const [known] = me.unreadNotifications;
@@ -111,9 +111,13 @@ test('skips a notification whose kind is newer than the app', async () => {
     .schema.parse({items, nextCursor: null});
 
   expect(parsedMe.unreadNotifications).toMatchObject([
+    {kind: 'unknown'},
     {kind: 'money_requested'},
   ]);
-  expect(page.items).toMatchObject([{kind: 'money_requested'}]);
+  expect(page.items).toMatchObject([
+    {kind: 'unknown'},
+    {kind: 'money_requested'},
+  ]);
 });
 
 describe('a task reminder', () => {

@@ -1,12 +1,12 @@
-import {useCallback, useEffect, useMemo} from 'react';
+import {useCallback, useEffect} from 'react';
 import {useRecoilCallback, useRecoilValue, useSetRecoilState} from 'recoil';
 import * as z from 'zod';
-import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
 import {ApiClient} from '../services/api/ApiClient';
 import {ReadLimiter} from '../services/api/ReadLimiter';
 import {buildQuery, type ApiRequest} from '../services/api/requests';
 import {getServerOffsetMs, getServerTime} from '../services/api/serverTime';
+import {parseJson} from '../utils/parseJson';
 import {queryStateAtoms, revisionAtom} from './atoms';
 
 // A screen that opens within this time of a request for its URL shares that request.
@@ -48,16 +48,32 @@ function getRequestRecord(api: ApiClient, url: string): RequestRecord {
   return record;
 }
 
+/** Rejects a response that does not match the schema, so that it cannot replace a valid cache entry. */
+async function fetchValidJson(
+  api: ApiClient,
+  request: ApiRequest<unknown>,
+): Promise<unknown> {
+  const json = await api.fetchJson(request);
+  const {error} = parseJson(request.schema, json);
+  if (error) {
+    throw error;
+  }
+  return json;
+}
+
 /** Returns the function that fetches a URL into the cache. A response never replaces a newer one. */
-function useFetchIntoCache(): (url: string) => Promise<void> {
-  const {api, store} = useSession();
-  const {reportError} = useServices();
+function useFetchIntoCache(): (
+  url: string,
+  schema: z.ZodType,
+) => Promise<void> {
+  const {api, store, reportUnexpectedError} = useSession();
+
   const fetchUrl = useRecoilCallback(
     ({set}) =>
-      async (url: string) => {
+      async (url: string, schema: z.ZodType) => {
         const record = getRequestRecord(api, url);
         const ordinal = ++record.startedCount;
-        const result = await api.fetchJson(buildQuery(url, z.unknown())).then(
+        const result = await fetchValidJson(api, buildQuery(url, schema)).then(
           json => ({json, fetchedAtMs: getServerTime().getTime()}),
           (error: unknown) => ({error}),
         );
@@ -76,16 +92,18 @@ function useFetchIntoCache(): (url: string) => Promise<void> {
               ...result,
               serverOffsetMs: getServerOffsetMs(),
             })
-            .catch(reportError);
+            .catch(reportUnexpectedError);
         } else {
+          reportUnexpectedError(result.error);
           // A failed request is not shared.
           record.startedAtMs = 0;
         }
       },
-    [api, store, reportError],
+    [api, store, reportUnexpectedError],
   );
   return useCallback(
-    url => getRequestRecord(api, url).limiter.runRead(() => fetchUrl(url)),
+    (url, schema) =>
+      getRequestRecord(api, url).limiter.runRead(() => fetchUrl(url, schema)),
     [api, fetchUrl],
   );
 }
@@ -108,21 +126,16 @@ export function useCachedQuery<Data>(
     if (isActive && !isRecent) {
       record.revision = revision;
       record.startedAtMs = Date.now();
-      void fetchIntoCache(url);
+      void fetchIntoCache(url, schema);
     }
-  }, [api, fetchIntoCache, isActive, revision, url]);
+  }, [api, fetchIntoCache, isActive, revision, schema, url]);
 
-  const parsed = useMemo(
-    () => (json === undefined ? undefined : schema.safeParse(json)),
-    [json, schema],
-  );
-  // A stored entry of an older shape counts as missing; a fresh one is an error.
-  const hasResponse = getRequestRecord(api, url).finishedOrdinal > 0;
   return {
-    data: parsed?.data,
-    error: error ?? (hasResponse ? parsed?.error : undefined),
+    // A stored entry of an older shape counts as missing.
+    data: parseJson(schema, json).data,
+    error,
     fetchedAtMs,
-    refetch: () => fetchIntoCache(url),
+    refetch: () => fetchIntoCache(url, schema),
   };
 }
 

@@ -10,6 +10,7 @@ import type {
 import {selector, useRecoilValue, useSetRecoilState} from 'recoil';
 import {useSession} from '../context/SessionContext';
 import {familyApi} from '../services/api/families';
+import {parseJson} from '../utils/parseJson';
 import {requireValue} from '../utils/requireValue';
 import {isSignedInAtom, queryStateAtoms, wasSessionRevokedAtom} from './atoms';
 
@@ -18,7 +19,7 @@ const meStateAtom = queryStateAtoms(meRequest.url);
 
 export const meSelector = selector<Me | undefined>({
   key: 'me',
-  get: ({get}) => meRequest.schema.safeParse(get(meStateAtom).json).data,
+  get: ({get}) => parseJson(meRequest.schema, get(meStateAtom).json).data,
   cachePolicy_UNSTABLE: {eviction: 'most-recent'},
 });
 

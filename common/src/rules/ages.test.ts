@@ -1,4 +1,5 @@
-import {getAgeError, needsTradeApproval} from './ages';
+import {describeRefusal} from '../i18n/messages';
+import {getAgeRefusal, needsTradeApproval} from './ages';
 
 const TODAY = '2027-06-15';
 
@@ -7,7 +8,7 @@ test.each([
   ['child', '2009-06-16'],
   ['parent', '2009-06-15'],
 ] as const)('accepts a %s born on %s', (role, dob) => {
-  expect(getAgeError(role, dob, TODAY)).toBeNull();
+  expect(getAgeRefusal(role, dob, TODAY)).toBeNull();
 });
 
 test.each([
@@ -16,7 +17,9 @@ test.each([
   ['child', '2040-01-01', 'aged 10 to 17'],
   ['parent', '2009-06-16', '18 or older'],
 ] as const)('refuses a %s born on %s', (role, dob, cause) => {
-  expect(getAgeError(role, dob, TODAY)).toContain(cause);
+  expect(describeRefusal('en', getAgeRefusal(role, dob, TODAY))).toContain(
+    cause,
+  );
 });
 
 test('requires trade approval until the 13th birthday', () => {

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
+import {describeRefusal} from '../i18n/messages';
 import type {MetalOrder, TradeSide} from '../schemas/metals';
 import {MAX_AMOUNT_PAISE} from '../values/money';
 import {formatGrams, parseGrams} from '../values/weights';
 import {
   calculateTrade,
-  getTradeSizeError,
+  getTradeSizeRefusal,
   suggestPurchasePaise,
 } from './metals';
 
@@ -29,10 +30,8 @@ function priceOrder(
     sellPerGramPaise: perGramPaise,
   };
   const amounts = calculateTrade({metal: 'gold', side, size, sizeUnit}, prices);
-  return {
-    ...amounts,
-    error: getTradeSizeError(side, amounts, prices, heldMilligrams),
-  };
+  const refusal = getTradeSizeRefusal(side, amounts, prices, heldMilligrams);
+  return {...amounts, error: refusal && describeRefusal('en', refusal)};
 }
 
 describe('calculateTrade', () => {
@@ -98,7 +97,7 @@ describe('calculateTrade', () => {
   });
 });
 
-describe('getTradeSizeError', () => {
+describe('getTradeSizeRefusal', () => {
   test.each([
     ['accepts a sale of ₹1', 10, 50, null],
     ['accepts a whole holding below ₹1', 9, 9, null],

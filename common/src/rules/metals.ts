@@ -1,7 +1,8 @@
+import type {Refusal} from '../i18n/messages';
 import type {MetalOrder, MetalPrice, TradeSide} from '../schemas/metals';
 import {multiplyAndDivide, type Rounding} from '../values/arithmetic';
 import {MINUTE_MS} from '../values/dates';
-import {formatRupees, MAX_AMOUNT_PAISE} from '../values/money';
+import {MAX_AMOUNT_PAISE} from '../values/money';
 
 const MIN_PURCHASE_PAISE = 10_00;
 const MIN_SALE_PAISE = 1_00;
@@ -72,15 +73,26 @@ export function getTradeTotalPaise({
   return amountPaise + gstPaise;
 }
 
-/** Returns why a trade's size is refused, in the user's words, or null. */
-export function getTradeSizeError(
+/** Returns the refusal of a sale of more than `heldMilligrams`, or null. */
+export function getHoldingRefusal(
+  {metal, side}: MetalOrder,
+  {milligrams}: TradeAmounts,
+  heldMilligrams: number,
+): Refusal | null {
+  return side === 'sell' && milligrams > heldMilligrams
+    ? {reason: `insufficient_${metal}`, heldMilligrams}
+    : null;
+}
+
+/** Returns why a trade's size is refused, or null. */
+export function getTradeSizeRefusal(
   side: TradeSide,
   {milligrams, amountPaise}: TradeAmounts,
   prices: Prices,
   heldMilligrams: number,
-): string | null {
+): Refusal | null {
   if (amountPaise > MAX_AMOUNT_PAISE) {
-    return `A trade can be at most ${formatRupees(MAX_AMOUNT_PAISE)}`;
+    return {reason: 'trade_too_large', maximumPaise: MAX_AMOUNT_PAISE};
   }
   const isPurchase = side === 'buy';
   const minimumPaise = isPurchase ? MIN_PURCHASE_PAISE : MIN_SALE_PAISE;
@@ -90,7 +102,10 @@ export function getTradeSizeError(
   }
   if (isPurchase) {
     const milligramPaise = getMetalValuePaise(1, prices.buyPerGramPaise, 'up');
-    return `The smallest purchase at this price is ${formatRupees(Math.max(minimumPaise, milligramPaise))}`;
+    return {
+      reason: 'purchase_too_small',
+      minimumPaise: Math.max(minimumPaise, milligramPaise),
+    };
   }
   const minimumMilligrams = multiplyAndDivide(
     minimumPaise,
@@ -103,7 +118,7 @@ export function getTradeSizeError(
     prices.sellPerGramPaise,
     'up',
   );
-  return `Sell at least ${formatRupees(smallestSalePaise)}, or all that is in the locker`;
+  return {reason: 'sale_too_small', minimumPaise: smallestSalePaise};
 }
 
 /**

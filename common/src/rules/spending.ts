@@ -10,16 +10,6 @@ export const DEFAULT_LIMITS = {
   inStoreEnabled: true,
 };
 
-export const DECLINE_REASONS: Record<DeclineCode, string> = {
-  card_closed: 'This card is no longer active',
-  account_frozen: 'Account is frozen',
-  online_disabled: 'Online payments are off',
-  in_store_disabled: 'In-store payments are off',
-  over_per_payment_limit: 'Over per-payment limit',
-  over_daily_limit: 'Over daily limit',
-  insufficient_balance: 'Not enough balance',
-};
-
 export interface SpendingState {
   account: Pick<Account, 'status' | 'balancePaise'>;
   limits: Omit<Limits, 'accountId'>;

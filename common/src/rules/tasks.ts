@@ -1,3 +1,4 @@
+import type {Task} from '../schemas/tasks';
 import {
   addDays,
   addMilliseconds,
@@ -27,4 +28,12 @@ export function getResubmissionDeadline(
   const endOfNextDay = getIndiaInstant(addDays(getIndiaDate(rejectedAt), 2));
   const deadline = getTaskDeadline(task.occurrenceDate, task.dueTime);
   return deadline > endOfNextDay ? deadline : endOfNextDay;
+}
+
+/** An occurrence of a daily task cannot be submitted before its date. A one-time task can. */
+export function hasTaskStarted(
+  {repeat, occurrenceDate}: Pick<Task, 'repeat' | 'occurrenceDate'>,
+  now: Date,
+): boolean {
+  return repeat === 'once' || occurrenceDate <= getIndiaDate(now);
 }

@@ -1,11 +1,12 @@
-import type {LedgerKind} from '../schemas/ledger';
+import type {LedgerEntry, LedgerKind} from '../schemas/ledger';
 import type {Totals} from '../schemas/spending';
 import {sumBy} from '../values/arithmetic';
 
 type TotalGroup = 'earned' | 'saved' | 'spent';
 
 /** Maps each ledger kind to the child's total that includes it. */
-export const TOTAL_GROUPS: Record<LedgerKind, TotalGroup | null> = {
+export const TOTAL_GROUPS: Record<LedgerEntry['kind'], TotalGroup | null> = {
+  unknown: null,
   topup: null,
   transfer: 'earned',
   allowance: 'earned',
@@ -16,6 +17,11 @@ export const TOTAL_GROUPS: Record<LedgerKind, TotalGroup | null> = {
   card_spend: 'spent',
   card_refund: 'spent',
 };
+
+/** A declined or reversed transaction moved no money. */
+export function isVoidStatus(status: LedgerEntry['status']): boolean {
+  return status === 'declined' || status === 'reversed';
+}
 
 /** Totals signed movements on a child's account. Each total is net. */
 export function calculateTotals(

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   createAmountSchema,
+  createOpenEnum,
   createPageSchema,
   dateSchema,
   idSchema,
@@ -38,9 +39,9 @@ export const allowanceRunSchema = z.object({
   dueOn: dateSchema,
   amountPaise: z.int(),
   savingsPaise: z.int(),
-  status: z.enum(['paid', 'skipped']),
+  status: createOpenEnum(z.enum(['paid', 'skipped']), 'unknown'),
   /** Stays set when a skipped run is paid later. */
-  skipReason: skipReasonSchema.nullable(),
+  skipReason: createOpenEnum(skipReasonSchema, 'unknown').nullable(),
   paidAt: instantSchema.nullable(),
 });
 export type AllowanceRun = z.infer<typeof allowanceRunSchema>;

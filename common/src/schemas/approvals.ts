@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {metalOrderSchema} from './metals';
-import {createPageSchema, idSchema, instantSchema} from './primitives';
+import {recentOutcomesSchema} from './outcomes';
+import {idSchema, instantSchema, unknownKindSchema} from './primitives';
 
 const approvalFields = {
   /** The id of the task, request or quiz attempt. */
@@ -18,12 +19,18 @@ const payableApprovalSchema = z.object({
 });
 export type PayableApproval = z.infer<typeof payableApprovalSchema>;
 
-const approvalSchema = z.discriminatedUnion('kind', [
+const approvalSchema = z.union([
   payableApprovalSchema,
   metalOrderSchema.extend({
     ...approvalFields,
     kind: z.literal('metal_request'),
   }),
+  z.object({...approvalFields, kind: unknownKindSchema}),
 ]);
 export type Approval = z.infer<typeof approvalSchema>;
-export const approvalPageSchema = createPageSchema(approvalSchema);
+export type KnownApproval = Exclude<Approval, {kind: 'unknown'}>;
+export const approvalPageSchema = z.object({
+  items: z.array(approvalSchema),
+  nextCursor: z.string().nullable(),
+  recentOutcomes: recentOutcomesSchema,
+});

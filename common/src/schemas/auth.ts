@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {removeSeparators} from '../values/digits';
 import {normalizePhone} from '../values/phone';
+import {createRuleIssue} from './ruleIssues';
 
 export const OTP_LENGTH = 6;
 
@@ -9,13 +10,16 @@ export const phoneSchema = z
   .overwrite(text => normalizePhone(text) ?? text)
   .refine(
     text => normalizePhone(text) !== null,
-    'Enter a 10-digit Indian mobile number',
+    createRuleIssue({reason: 'phone_malformed'}),
   );
 
 export const otpSchema = z
   .string()
   .overwrite(removeSeparators)
-  .refine(text => /^\d{6}$/.test(text), 'Enter the 6-digit code');
+  .refine(
+    text => /^\d{6}$/.test(text),
+    createRuleIssue({reason: 'otp_malformed'}),
+  );
 
 export const otpRequestSchema = z.object({phone: phoneSchema});
 export const otpVerificationSchema = z.object({

@@ -48,7 +48,7 @@ export const cardAuthorizationSchema = cardAmountEventSchema.extend({
   channel: channelSchema,
   merchantName: createRequiredTextSchema(
     MAX_NOTE_LENGTH,
-    'Enter a merchant name',
+    'merchant_name_missing',
   ),
   merchantCategoryCode: z
     .string()

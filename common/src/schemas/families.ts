@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import {removeSeparators} from '../values/digits';
-import {dateSchema, idSchema, instantSchema, nameSchema} from './primitives';
+import {
+  createOpenEnum,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+} from './primitives';
+import {createRuleIssue} from './ruleIssues';
 
 export const INVITE_CODE_LENGTH = 8;
 
@@ -25,9 +32,9 @@ export type AccountStatus = z.infer<typeof accountStatusSchema>;
 export const accountSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  type: z.enum(['parent_wallet', 'child_account']),
+  type: createOpenEnum(z.enum(['parent_wallet', 'child_account']), 'unknown'),
   balancePaise: z.int(),
-  status: accountStatusSchema,
+  status: createOpenEnum(accountStatusSchema, 'unknown'),
 });
 export type Account = z.infer<typeof accountSchema>;
 
@@ -39,7 +46,7 @@ export const newInviteSchema = z.object({
   childDob: dateSchema,
   hasConsent: z
     .boolean()
-    .refine(Boolean, "We need your consent to open your child's account"),
+    .refine(Boolean, createRuleIssue({reason: 'consent_missing'})),
 });
 export type NewInvite = z.infer<typeof newInviteSchema>;
 
@@ -60,7 +67,7 @@ export const inviteRedemptionSchema = z.object({
     .toUpperCase()
     .refine(
       text => /^[A-Z\d]{8}$/.test(text),
-      'An invite code has 8 letters and digits',
+      createRuleIssue({reason: 'invite_code_malformed'}),
     ),
 });
 

@@ -10,8 +10,8 @@ import {
 const MAX_FEEDBACK_LENGTH = 1_000;
 
 export const newFeedbackSchema = z.object({
-  topic: createLabelSchema('Choose a topic'),
-  message: createRequiredTextSchema(MAX_FEEDBACK_LENGTH, 'Write a message'),
+  topic: createLabelSchema('topic_missing'),
+  message: createRequiredTextSchema(MAX_FEEDBACK_LENGTH, 'message_missing'),
 });
 export type NewFeedback = z.infer<typeof newFeedbackSchema>;
 

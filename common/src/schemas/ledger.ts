@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  createOpenEnum,
   createPageSchema,
   dateSchema,
   idSchema,
@@ -60,16 +61,16 @@ export const ledgerEntrySchema = z.object({
   amountPaise: z.int(),
   /** Null when the entry is declined or reversed. */
   balanceAfterPaise: z.int().nullable(),
-  kind: ledgerKindSchema,
-  status: ledgerStatusSchema,
+  kind: createOpenEnum(ledgerKindSchema, 'unknown'),
+  status: createOpenEnum(ledgerStatusSchema, 'unknown'),
   counterpartyId: idSchema.nullable(),
   counterpartyName: z.string().nullable(),
   savingsJarName: z.string().nullable(),
   note: z.string().nullable(),
   merchantName: z.string().nullable(),
-  channel: channelSchema.nullable(),
-  category: categorySchema.nullable(),
-  declineCode: declineCodeSchema.nullable(),
+  channel: createOpenEnum(channelSchema, 'unknown').nullable(),
+  category: createOpenEnum(categorySchema, 'other').nullable(),
+  declineCode: createOpenEnum(declineCodeSchema, 'unknown').nullable(),
   declineReason: z.string().nullable(),
   createdAt: instantSchema,
 });

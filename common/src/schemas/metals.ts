@@ -3,11 +3,13 @@ import {userQuerySchema} from './ledger';
 import {
   amountSchema,
   createAmountSchema,
+  createOpenEnum,
   createPageSchema,
   idSchema,
   instantSchema,
   pageQuerySchema,
 } from './primitives';
+import {createRuleIssue} from './ruleIssues';
 
 // Keeps every product of a quantity and a price within safe integers.
 const MAX_MILLIGRAMS = 1_000_000_000;
@@ -21,6 +23,9 @@ export type TradeSide = z.infer<typeof tradeSideSchema>;
 const tradeStatusSchema = z.enum(['pending', 'done', 'failed']);
 export type TradeStatus = z.infer<typeof tradeStatusSchema>;
 
+const openMetalSchema = createOpenEnum(metalSchema, 'unknown');
+const openSideSchema = createOpenEnum(tradeSideSchema, 'unknown');
+
 export const newMetalPriceSchema = z
   .object({
     metal: metalSchema,
@@ -29,12 +34,12 @@ export const newMetalPriceSchema = z
   })
   .refine(price => price.sellPerGramPaise <= price.buyPerGramPaise, {
     path: ['sellPerGramPaise'],
-    message: "The sell price can't be above the buy price",
+    ...createRuleIssue({reason: 'sell_price_too_high'}),
   });
 export type NewMetalPrice = z.infer<typeof newMetalPriceSchema>;
 
 export const metalPriceSchema = z.object({
-  metal: metalSchema,
+  metal: openMetalSchema,
   buyPerGramPaise: z.int(),
   sellPerGramPaise: z.int(),
   quoteId: idSchema,
@@ -56,7 +61,7 @@ export type PriceSeriesQuery = z.infer<typeof priceSeriesQuerySchema>;
 
 export const metalHoldingSchema = z.object({
   userId: idSchema,
-  metal: metalSchema,
+  metal: openMetalSchema,
   milligrams: z.int(),
   /** `price` and `valuePaise` are null when no price is fresh. */
   price: metalPriceSchema.nullable(),
@@ -78,7 +83,7 @@ export const newMetalTradeSchema = z
       (trade.amountPaise === undefined) !== (trade.milligrams === undefined),
     {
       path: ['amountPaise'],
-      message: 'Enter either an amount or a weight',
+      ...createRuleIssue({reason: 'trade_size_ambiguous'}),
     },
   );
 export type NewMetalTrade = z.infer<typeof newMetalTradeSchema>;
@@ -87,13 +92,13 @@ export const metalTradeSchema = z.object({
   id: idSchema,
   /** The user whose holding changes. */
   userId: idSchema,
-  metal: metalSchema,
-  side: tradeSideSchema,
+  metal: openMetalSchema,
+  side: openSideSchema,
   milligrams: z.int(),
   amountPaise: z.int(),
   gstPaise: z.int(),
   quoteId: idSchema,
-  status: tradeStatusSchema,
+  status: createOpenEnum(tradeStatusSchema, 'unknown'),
   createdAt: instantSchema,
 });
 export type MetalTrade = z.infer<typeof metalTradeSchema>;
@@ -116,7 +121,15 @@ export const metalOrderSchema = z.object({
 });
 export type MetalOrder = z.infer<typeof metalOrderSchema>;
 
-export const metalRequestSchema = metalOrderSchema.extend({id: idSchema});
+/** An order in a response. */
+export const openMetalOrderSchema = metalOrderSchema.extend({
+  metal: openMetalSchema,
+  side: openSideSchema,
+  sizeUnit: createOpenEnum(metalOrderSchema.shape.sizeUnit, 'unknown'),
+});
+export type OpenMetalOrder = z.infer<typeof openMetalOrderSchema>;
+
+export const metalRequestSchema = openMetalOrderSchema.extend({id: idSchema});
 export type MetalRequest = z.infer<typeof metalRequestSchema>;
 
 export const metalRequestReceiptSchema = z.object({requestId: idSchema});

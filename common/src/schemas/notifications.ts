@@ -3,11 +3,13 @@ import {allowanceShortfallSchema, skipReasonSchema} from './allowances';
 import {declineCodeSchema} from './ledger';
 import {metalOrderSchema, metalSchema, tradeSideSchema} from './metals';
 import {
+  createOpenEnum,
   createPageSchema,
   dateSchema,
   idSchema,
   instantSchema,
   MAX_PAGE_SIZE,
+  unknownKindSchema,
 } from './primitives';
 
 const envelopeSchema = z.object({
@@ -18,8 +20,6 @@ const envelopeSchema = z.object({
   readAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
-
-type Envelope = z.infer<typeof envelopeSchema>;
 
 function defineKinds<const Kind extends string, Values extends z.ZodRawShape>(
   kinds: Kind[],
@@ -46,7 +46,7 @@ const paymentValues = {
   merchantName: z.string(),
 };
 
-export const notificationSchema = z.discriminatedUnion('kind', [
+const knownNotificationSchema = z.discriminatedUnion('kind', [
   defineKinds(['child_joined'], {phone: z.string()}),
   defineKinds(['topup_succeeded', 'topup_failed'], {amountPaise}),
   defineKinds(['transfer_received', 'transfer_returned'], {
@@ -66,7 +66,7 @@ export const notificationSchema = z.discriminatedUnion('kind', [
   defineKinds(['allowance_skipped'], {
     amountPaise,
     dueOn: dateSchema,
-    skipReason: skipReasonSchema,
+    skipReason: createOpenEnum(skipReasonSchema, 'unknown'),
   }),
   defineKinds(['allowance_delayed'], {amountPaise, dueOn: dateSchema}),
   defineKinds(['allowance_shortfall'], allowanceShortfallSchema.shape),
@@ -93,7 +93,7 @@ export const notificationSchema = z.discriminatedUnion('kind', [
   ),
   defineKinds(['card_declined'], {
     ...paymentValues,
-    declineCode: declineCodeSchema,
+    declineCode: createOpenEnum(declineCodeSchema, 'unknown'),
     declineReason: z.string(),
   }),
   defineKinds(['limits_changed', 'account_frozen', 'account_unfrozen'], {}),
@@ -117,16 +117,23 @@ export const notificationSchema = z.discriminatedUnion('kind', [
     reason: optionalText,
   }),
 ]);
+
+export const notificationSchema = z.union([
+  knownNotificationSchema,
+  envelopeSchema.extend({kind: unknownKindSchema, values: z.object({})}),
+]);
 export type Notification = z.infer<typeof notificationSchema>;
 export type NotificationKind = Notification['kind'];
 export const notificationPageSchema = createPageSchema(notificationSchema);
 
-type OmitEnvelope<Variant> = Variant extends Envelope
-  ? Omit<Variant, keyof Envelope>
+type SelectContent<Variant> = Variant extends Notification
+  ? {kind: Variant['kind']; values: Omit<Variant['values'], 'declineReason'>}
   : never;
 
-/** A notification's `kind` with its matching `values`. */
-export type NotificationContent = OmitEnvelope<Notification>;
+/** What the server stores: a `kind` with its matching `values`, and no sentence. */
+export type NotificationContent = SelectContent<
+  z.infer<typeof knownNotificationSchema>
+>;
 
 /** Without `ids`, every notification is marked as read. */
 export const notificationReadSchema = z.object({

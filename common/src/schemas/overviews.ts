@@ -9,6 +9,7 @@ import {accountSchema, inviteSchema, userSchema} from './families';
 import {ledgerEntrySchema} from './ledger';
 import {metalHoldingSchema, metalRequestSchema} from './metals';
 import {notificationSchema} from './notifications';
+import {recentOutcomesSchema} from './outcomes';
 import {currentQuizSchema} from './quizzes';
 import {savingsJarSchema} from './savings';
 import {totalsSchema} from './spending';
@@ -38,6 +39,7 @@ export const childOverviewSchema = childSummarySchema.extend({
   metalRequests: z.array(metalRequestSchema),
   quiz: currentQuizSchema.omit({questions: true}),
   recentEntries: z.array(ledgerEntrySchema),
+  recentOutcomes: recentOutcomesSchema,
 });
 export type ChildOverview = z.infer<typeof childOverviewSchema>;
 

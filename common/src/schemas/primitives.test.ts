@@ -1,8 +1,10 @@
 import type * as z from 'zod';
 import {amountSchema, dateSchema, nameSchema, noteSchema} from './primitives';
+import {createErrorMap} from './ruleIssues';
 
 function getErrorMessage(schema: z.ZodType, value: unknown) {
-  return schema.safeParse(value).error?.issues[0].message;
+  return schema.safeParse(value, {error: createErrorMap('en')}).error?.issues[0]
+    .message;
 }
 
 describe('an amount', () => {

@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import {formatRupees, MAX_AMOUNT_PAISE} from '../values/money';
-
-// A `refine` states a product rule in the user's words: forms show it beside
-// the field, and the server answers 422 with it. Any other failure is a 400.
+import type {RefusalReason} from '../i18n/messages';
+import {MAX_AMOUNT_PAISE} from '../values/money';
+import {createRuleIssue} from './ruleIssues';
 
 const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 140;
@@ -28,6 +27,27 @@ export const instantSchema = z.codec(z.iso.datetime({offset: true}), z.date(), {
   encode: instant => instant.toISOString(),
 });
 
+/** An enum in a response. A value that a newer release added is read as `fallback`. */
+export function createOpenEnum<
+  Value extends string,
+  const Fallback extends string,
+>(
+  {options}: {options: Value[]},
+  fallback: Fallback,
+): z.ZodType<Value | Fallback, string> {
+  const values = new Set<string>([...options, fallback]);
+  return z
+    .string()
+    .overwrite(value => (values.has(value) ? value : fallback))
+    .meta({enum: [...values]}) as z.ZodType as z.ZodType<
+    Value | Fallback,
+    string
+  >;
+}
+
+/** The `kind` of a union's last variant, which reads any item that the other variants reject. */
+export const unknownKindSchema = createOpenEnum({options: []}, 'unknown');
+
 /** An identifier that an outside service chose. */
 export const externalIdSchema = z.string().regex(/^[\x21-\x7e]{1,100}$/);
 
@@ -39,11 +59,11 @@ export function createAmountSchema(
     .int()
     .refine(
       value => value >= minimumPaise,
-      `Enter at least ${formatRupees(minimumPaise)}`,
+      createRuleIssue({reason: 'amount_too_small', minimumPaise}),
     )
     .refine(
       value => value <= maximumPaise,
-      `Enter at most ${formatRupees(maximumPaise)}`,
+      createRuleIssue({reason: 'amount_too_large', maximumPaise}),
     )
     .meta({minimum: minimumPaise, maximum: maximumPaise});
 }
@@ -64,32 +84,35 @@ function createTextSchema(maxLength: number): z.ZodString {
     .trim()
     .refine(
       text => [...text].length <= maxLength,
-      `Use at most ${maxLength} characters`,
+      createRuleIssue({reason: 'text_too_long', maxLength}),
     )
     .refine(
       text => ![...text].some(isControlOrLoneSurrogate),
-      "This has a character that can't be saved. Try typing it again",
+      createRuleIssue({reason: 'text_unstorable'}),
     )
     .meta({maxLength});
 }
 
 export function createRequiredTextSchema(
   maxLength: number,
-  emptyMessage: string,
+  emptyReason: RefusalReason,
 ): z.ZodString {
   return createTextSchema(maxLength)
-    .refine(text => !INVISIBLE_TEXT_PATTERN.test(text), emptyMessage)
+    .refine(
+      text => !INVISIBLE_TEXT_PATTERN.test(text),
+      createRuleIssue({reason: emptyReason}),
+    )
     .meta({minLength: 1, maxLength});
 }
 
 /** A required single line: each run of whitespace becomes one space. */
-export function createLabelSchema(emptyMessage: string): z.ZodString {
-  return createRequiredTextSchema(MAX_NAME_LENGTH, emptyMessage).overwrite(
+export function createLabelSchema(emptyReason: RefusalReason): z.ZodString {
+  return createRequiredTextSchema(MAX_NAME_LENGTH, emptyReason).overwrite(
     text => text.replace(/\s+/g, ' '),
   );
 }
 
-export const nameSchema = createLabelSchema('Enter a name');
+export const nameSchema = createLabelSchema('name_missing');
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 /** Names a child. A child may omit it; a parent may not. */

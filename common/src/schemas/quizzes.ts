@@ -3,12 +3,14 @@ import {getWeekday} from '../values/dates';
 import {
   createAmountSchema,
   createLabelSchema,
+  createOpenEnum,
   createPageSchema,
   createRequiredTextSchema,
   dateSchema,
   idSchema,
   instantSchema,
 } from './primitives';
+import {createRuleIssue} from './ruleIssues';
 
 export const QUESTION_COUNT = 5;
 const OPTION_COUNT = 4;
@@ -17,7 +19,7 @@ const optionIndexSchema = z
   .int()
   .min(0)
   .max(OPTION_COUNT - 1);
-const quizTextSchema = createRequiredTextSchema(300, 'Enter some text');
+const quizTextSchema = createRequiredTextSchema(300, 'text_missing');
 
 const questionSchema = z.object({
   text: quizTextSchema,
@@ -31,9 +33,9 @@ const solutionSchema = z.object({
 export const newQuizSchema = z.object({
   weekStart: dateSchema.refine(
     date => getWeekday(date) === 1,
-    'A quiz week starts on a Monday',
+    createRuleIssue({reason: 'week_start_not_monday'}),
   ),
-  title: createLabelSchema('Enter a title'),
+  title: createLabelSchema('title_missing'),
   questions: z
     .array(questionSchema.extend(solutionSchema.shape))
     .length(QUESTION_COUNT),
@@ -56,7 +58,10 @@ export const quizAttemptSchema = z.object({
   score: z.int(),
   rewardPaise: z.int(),
   /** `pending` waits in Approvals, because the wallet could not cover it. */
-  rewardStatus: z.enum(['none', 'paid', 'pending', 'rejected']),
+  rewardStatus: createOpenEnum(
+    z.enum(['none', 'paid', 'pending', 'rejected']),
+    'none',
+  ),
   submittedAt: instantSchema,
 });
 export type QuizAttempt = z.infer<typeof quizAttemptSchema>;

@@ -4,6 +4,7 @@ import {
   childQuerySchema,
   createAmountSchema,
   createLabelSchema,
+  createOpenEnum,
   idSchema,
 } from './primitives';
 
@@ -24,7 +25,7 @@ export const jarIconSchema = z.enum([
 export type JarIcon = z.infer<typeof jarIconSchema>;
 
 export const jarChangeSchema = z.object({
-  goalName: createLabelSchema('Name your goal'),
+  goalName: createLabelSchema('goal_name_missing'),
   /** Null removes the target; when omitted, it is kept. */
   targetPaise: createAmountSchema(1_00).nullish(),
   icon: jarIconSchema.optional(),
@@ -40,7 +41,7 @@ export const savingsJarSchema = z.object({
   id: idSchema,
   childAccountId: idSchema,
   goalName: z.string(),
-  icon: jarIconSchema,
+  icon: createOpenEnum(jarIconSchema, 'piggy-bank'),
   targetPaise: z.int().nullable(),
   balancePaise: z.int(),
   isPrimary: z.boolean(),

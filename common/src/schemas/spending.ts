@@ -1,6 +1,11 @@
 import * as z from 'zod';
 import {categorySchema} from './ledger';
-import {amountSchema, childQuerySchema, dateSchema} from './primitives';
+import {
+  amountSchema,
+  childQuerySchema,
+  createOpenEnum,
+  dateSchema,
+} from './primitives';
 
 export const totalsSchema = z.object({
   earnedPaise: z.int(),
@@ -10,7 +15,7 @@ export const totalsSchema = z.object({
 export type Totals = z.infer<typeof totalsSchema>;
 
 const categorySpendSchema = z.object({
-  category: categorySchema,
+  category: createOpenEnum(categorySchema, 'other'),
   spentPaise: z.int(),
 });
 export type CategorySpend = z.infer<typeof categorySpendSchema>;

@@ -3,6 +3,7 @@ import {
   childQuerySchema,
   createAmountSchema,
   createLabelSchema,
+  createOpenEnum,
   createPageSchema,
   createRequiredTextSchema,
   dateSchema,
@@ -27,7 +28,7 @@ export type TaskStatus = z.infer<typeof taskStatusSchema>;
 
 export const newTaskSchema = z.object({
   childUserId: idSchema,
-  title: createLabelSchema('Enter a title'),
+  title: createLabelSchema('title_missing'),
   rewardPaise: createAmountSchema(1_00),
   repeat: taskRepeatSchema,
   dueTime: timeSchema.optional(),
@@ -47,10 +48,10 @@ const taskDefinitionSchema = z.object({
   childUserId: idSchema,
   title: z.string(),
   rewardPaise: z.int(),
-  repeat: taskRepeatSchema,
+  repeat: createOpenEnum(taskRepeatSchema, 'unknown'),
   dueTime: timeSchema,
   occurrenceDate: dateSchema,
-  status: taskStatusSchema,
+  status: createOpenEnum(taskStatusSchema, 'unknown'),
 });
 export type TaskDefinition = z.infer<typeof taskDefinitionSchema>;
 export const taskDefinitionPageSchema = createPageSchema(taskDefinitionSchema);
@@ -77,15 +78,14 @@ export const taskQuerySchema = pageQuerySchema.extend({
 export type TaskQuery = z.infer<typeof taskQuerySchema>;
 
 export const taskRejectionSchema = z.object({
-  reason: createRequiredTextSchema(
-    MAX_NOTE_LENGTH,
-    'Say what still needs doing',
-  ),
+  reason: createRequiredTextSchema(MAX_NOTE_LENGTH, 'rejection_reason_missing'),
 });
 
 export const taskSummarySchema = z.object({
   /** Open and rejected tasks, the nearest deadline first. */
   actionableTasks: z.array(taskSchema),
+  /** The other tasks that are submitted, or were due or approved today. */
+  recentTasks: z.array(taskSchema).default([]),
   submittedCount: z.int(),
   weekEarnedPaise: z.int(),
   unearnedPaise: z.int(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   amountSchema,
+  createOpenEnum,
   createRequiredTextSchema,
   idSchema,
   instantSchema,
@@ -27,7 +28,7 @@ export type Transfer = z.infer<typeof transferSchema>;
 
 export const newMoneyRequestSchema = z.object({
   amountPaise: amountSchema,
-  reason: createRequiredTextSchema(MAX_NOTE_LENGTH, 'Say what it is for'),
+  reason: createRequiredTextSchema(MAX_NOTE_LENGTH, 'request_reason_missing'),
 });
 export type NewMoneyRequest = z.infer<typeof newMoneyRequestSchema>;
 
@@ -44,7 +45,7 @@ export const moneyRequestSchema = z.object({
   childUserId: idSchema,
   amountPaise: z.int(),
   reason: z.string(),
-  status: requestStatusSchema,
+  status: createOpenEnum(requestStatusSchema, 'unknown'),
   createdAt: instantSchema,
 });
 export type MoneyRequest = z.infer<typeof moneyRequestSchema>;

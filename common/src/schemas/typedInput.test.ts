@@ -1,4 +1,5 @@
 import {amountSchema} from './primitives';
+import {createErrorMap} from './ruleIssues';
 import {dateTextSchema, gramsTextSchema, rupeesTextSchema} from './typedInput';
 
 test.each([
@@ -17,7 +18,9 @@ test.each([
   ['-5', "The amount can't be negative"],
   ['2,00,000.01', 'Enter at most ₹2,00,000'],
 ])('gives an amount field one message for %j', (text, message) => {
-  const {error} = rupeesTextSchema.pipe(amountSchema).safeParse(text);
+  const {error} = rupeesTextSchema
+    .pipe(amountSchema)
+    .safeParse(text, {error: createErrorMap('en')});
 
   expect(error?.issues).toMatchObject([{message}]);
 });
@@ -25,8 +28,9 @@ test.each([
 test.each(['31/02/2014', '05/03/1014'])(
   'names the expected format for the date %j',
   text => {
-    expect(dateTextSchema.safeParse(text).error?.issues).toMatchObject([
-      {message: 'Enter a real date as DD/MM/YYYY'},
-    ]);
+    expect(
+      dateTextSchema.safeParse(text, {error: createErrorMap('en')}).error
+        ?.issues,
+    ).toMatchObject([{message: 'Enter a real date as DD/MM/YYYY'}]);
   },
 );

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {parseTypedDate} from '../values/dates';
 import {parseRupees, type ParsedDecimal} from '../values/money';
 import {parseGrams} from '../values/weights';
+import {createRuleIssue} from './ruleIssues';
 
 // Forms pipe these into the request schemas, so each rule is declared once.
 
@@ -11,7 +12,7 @@ function createDecimalTextSchema(
   return z.string().transform((text, context) => {
     const result = parseText(text);
     if (!result.isValid) {
-      context.addIssue(result.message);
+      context.addIssue(createRuleIssue(result.refusal));
       return z.NEVER;
     }
     return result.value;
@@ -24,7 +25,7 @@ export const gramsTextSchema = createDecimalTextSchema(parseGrams);
 export const dateTextSchema = z.string().transform((text, context) => {
   const date = parseTypedDate(text);
   if (date === null || !/^(19|20)/.test(date)) {
-    context.addIssue('Enter a real date as DD/MM/YYYY');
+    context.addIssue(createRuleIssue({reason: 'date_malformed'}));
     return z.NEVER;
   }
   return date;

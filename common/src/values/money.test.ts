@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {describeRefusal} from '../i18n/messages';
 import {formatRupees, formatSignedRupees, parseRupees} from './money';
 
 fc.configureGlobal({seed: 1, numRuns: 500});
@@ -47,10 +48,10 @@ describe('parseRupees', () => {
     ['₹', 'Enter an amount'],
     ['99999999999999999', 'too large'],
   ])('refuses %j with the cause %j', (text, cause) => {
-    expect(parseRupees(text)).toEqual({
-      isValid: false,
-      message: expect.stringContaining(cause),
-    });
+    const {isValid, refusal} = parseRupees(text);
+
+    expect(isValid).toBe(false);
+    expect(describeRefusal('en', refusal)).toContain(cause);
   });
 
   test('reads back every formatted amount', () => {

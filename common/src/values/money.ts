@@ -3,8 +3,18 @@ import {normalizeTypedText} from './digits';
 export const PAISE_PER_RUPEE = 100;
 export const MAX_AMOUNT_PAISE = 2_00_000_00;
 
+type DecimalFault =
+  | 'amount_missing'
+  | 'amount_negative'
+  | 'amount_not_numeric'
+  | 'amount_grouping_ambiguous'
+  | 'amount_too_precise'
+  | 'amount_zero'
+  | 'amount_overflow';
+
 export type ParsedDecimal =
-  {isValid: true; value: number} | {isValid: false; message: string};
+  | {isValid: true; value: number}
+  | {isValid: false; refusal: {reason: DecimalFault; decimalCount: number}};
 
 const CURRENCY_AFFIX_PATTERN =
   /^(?:₹|rs\.?|inr)\s*|\s*(?:\/-|₹|rs\.?|rupees?)$/gi;
@@ -18,38 +28,36 @@ export function parseDecimal(
   text: string,
   decimalCount: number,
 ): ParsedDecimal {
+  const buildFailure = (reason: DecimalFault): ParsedDecimal => ({
+    isValid: false,
+    refusal: {reason, decimalCount},
+  });
   const normalizedText = normalizeTypedText(text);
   if (normalizedText === '') {
-    return {isValid: false, message: 'Enter an amount'};
+    return buildFailure('amount_missing');
   }
   if (/^[-−]/.test(normalizedText)) {
-    return {isValid: false, message: "The amount can't be negative"};
+    return buildFailure('amount_negative');
   }
   const match = DECIMAL_PATTERN.exec(normalizedText);
   if (!match) {
-    return {isValid: false, message: 'Use digits only, like 50 or 49.50'};
+    return buildFailure('amount_not_numeric');
   }
   const [, integerPart = '', fractionPart = ''] = match;
   if (!GROUPING_PATTERN.test(integerPart)) {
-    return {
-      isValid: false,
-      message: 'Check the comma. For decimals use a dot, like 12.34',
-    };
+    return buildFailure('amount_grouping_ambiguous');
   }
   if (fractionPart.length > decimalCount) {
-    return {
-      isValid: false,
-      message: `Use at most ${decimalCount} digits after the dot`,
-    };
+    return buildFailure('amount_too_precise');
   }
   const value = Number(
     integerPart.replace(/,/g, '') + fractionPart.padEnd(decimalCount, '0'),
   );
   if (value === 0) {
-    return {isValid: false, message: 'The amount must be more than zero'};
+    return buildFailure('amount_zero');
   }
   if (!Number.isSafeInteger(value)) {
-    return {isValid: false, message: 'That amount is too large'};
+    return buildFailure('amount_overflow');
   }
   return {isValid: true, value};
 }

@@ -1,4 +1,10 @@
-import {formatRupees, parseRupees, type CardEventResult} from '@potli/common';
+import {
+  DEFAULT_LOCALE,
+  describeRefusal,
+  formatRupees,
+  parseRupees,
+  type CardEventResult,
+} from '@potli/common';
 import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {callDevRoute, type DevSnapshot} from './devApi';
 
@@ -16,7 +22,7 @@ function readPaise(readField: FieldReader): number {
   const text = readField('rupees');
   const result = parseRupees(text);
   if (!result.isValid && text.trim() !== '0') {
-    throw new Error(result.message);
+    throw new Error(describeRefusal(DEFAULT_LOCALE, result.refusal));
   }
   return result.isValid ? result.value : 0;
 }
@@ -97,6 +103,7 @@ export const CardSpendForm = ({
       channel: readField('channel'),
       merchantName,
       merchantCategoryCode: MERCHANT_CODES[merchantName],
+      shouldCapture: readField('settlement') === 'capture',
     });
     return result.declineReason
       ? `Declined: ${result.declineReason}`
@@ -116,6 +123,10 @@ export const CardSpendForm = ({
       <select name="channel" aria-label="Channel">
         <option value="in_store">In store</option>
         <option value="online">Online</option>
+      </select>
+      <select name="settlement" aria-label="Settlement">
+        <option value="capture">Capture at once</option>
+        <option value="hold">Hold only</option>
       </select>
     </DevForm>
   );

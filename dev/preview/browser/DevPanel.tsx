@@ -15,8 +15,9 @@ import {
 } from '@potli/common';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {TEST_CARDS, TEST_LOGINS} from '../../testCredentials';
-import {callDevRoute, fetchDevSnapshot, type DevSnapshot} from './devApi';
+import {CardPayments} from './CardPayments';
 import {BalanceForm, CardSpendForm} from './DevForms';
+import {callDevRoute, fetchDevSnapshot, type DevSnapshot} from './devApi';
 
 const VISIBLE_MESSAGE_COUNT = 4;
 
@@ -52,6 +53,39 @@ const TestCredentials = (): ReactElement => (
   </>
 );
 
+const GATEWAY_LABELS = {
+  smsGateway: 'SMS gateway down',
+  paymentGateway: 'Payment gateway down',
+  cardIssuer: 'Card issuer down',
+};
+
+const GatewaySwitches = ({
+  availability,
+}: {
+  availability: DevSnapshot['gateways'];
+}): ReactElement => (
+  <>
+    <h2>Gateways</h2>
+    {Object.entries(GATEWAY_LABELS).map(([name, label]) => (
+      <div key={name}>
+        <label>
+          <input
+            type="checkbox"
+            defaultChecked={!availability[name]}
+            onChange={event =>
+              callDevRoute('PUT', 'gateways', {
+                name,
+                isAvailable: !event.target.checked,
+              })
+            }
+          />{' '}
+          {label}
+        </label>
+      </div>
+    ))}
+  </>
+);
+
 export const DevPanel = (): ReactElement => {
   const [snapshot, setSnapshot] = useState<DevSnapshot>();
   const refreshSnapshot = useCallback(
@@ -65,11 +99,11 @@ export const DevPanel = (): ReactElement => {
   }, [refreshSnapshot]);
 
   if (!snapshot) {
-    return <aside>Waiting for the dev server…</aside>;
+    return <p>Waiting for the dev server…</p>;
   }
   const {now, messages, users} = snapshot;
   return (
-    <aside>
+    <>
       <h2>Recorded SMS</h2>
       {messages.length === 0 && <div>Sign-in codes appear here.</div>}
       {messages
@@ -99,6 +133,8 @@ export const DevPanel = (): ReactElement => {
       </div>
       <BalanceForm users={users} />
       <CardSpendForm users={users.filter(user => user.role === 'child')} />
-    </aside>
+      <CardPayments payments={snapshot.cardPayments} />
+      <GatewaySwitches availability={snapshot.gateways} />
+    </>
   );
 };

@@ -1,9 +1,17 @@
-import {errorResponseSchema, type User} from '@potli/common';
+import {errorResponseSchema, type Page, type User} from '@potli/common';
 
 export interface DevSnapshot {
   now: Date;
   messages: {phone: string; text: string; code: string | null}[];
   users: Pick<User, 'id' | 'name' | 'role'>[];
+  cardPayments: {
+    authorizationId: string;
+    merchantName: string;
+    amountPaise: number;
+    status: string;
+  }[];
+  /** Whether each gateway is available, by its name. */
+  gateways: Record<string, boolean>;
 }
 
 export async function callDevRoute<Body>(
@@ -22,15 +30,17 @@ export async function callDevRoute<Body>(
   return response.json();
 }
 
+async function fetchItems<Item>(path: string): Promise<Item[]> {
+  return (await callDevRoute<Page<Item>>('GET', path)).items;
+}
+
 export async function fetchDevSnapshot(): Promise<DevSnapshot> {
   const {now} = await callDevRoute<{now: string}>('GET', 'clock');
-  const messages = await callDevRoute<{items: DevSnapshot['messages']}>(
-    'GET',
-    'sms-messages',
-  );
-  const users = await callDevRoute<{items: DevSnapshot['users']}>(
-    'GET',
-    'users',
-  );
-  return {now: new Date(now), messages: messages.items, users: users.items};
+  return {
+    now: new Date(now),
+    messages: await fetchItems('sms-messages'),
+    users: await fetchItems('users'),
+    cardPayments: await fetchItems('card-payments'),
+    gateways: await callDevRoute('GET', 'gateways'),
+  };
 }

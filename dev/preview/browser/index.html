@@ -32,6 +32,15 @@
       aside {
         width: 330px;
       }
+      section {
+        width: 402px;
+      }
+      .alert {
+        display: block;
+        width: 100%;
+        margin-top: 4px;
+        text-align: left;
+      }
       aside h2 {
         margin-top: 14px;
       }
@@ -44,7 +53,7 @@
       }
       iframe {
         width: 390px;
-        height: min(844px, 100vh - 84px);
+        height: min(844px, 100vh - 150px);
         min-height: 568px;
         border: 6px solid #111;
         border-radius: 24px;

@@ -3,35 +3,45 @@ import App from '../../../App';
 import type {DeviceServices} from '../../../src/services/deviceServices';
 import {requireValue} from '../../../src/utils/requireValue';
 import {FakeDevice} from '../../device/FakeDevice';
-import {getItemsKey, isPhoneOffline} from './phoneStorage';
+import {createFaultyXhr} from './faultyNetwork';
+import {getPhoneKey, isSwitchOn} from './phoneStorage';
 
 const phoneName = new URLSearchParams(location.search).get('name') ?? 'parent';
 
 const device = new FakeDevice(
-  new Map(JSON.parse(localStorage.getItem(getItemsKey(phoneName)) ?? '[]')),
+  new Map(
+    JSON.parse(localStorage.getItem(getPhoneKey(phoneName, 'items')) ?? '[]'),
+  ),
 );
 device.onItemsChange = () =>
   localStorage.setItem(
-    getItemsKey(phoneName),
+    getPhoneKey(phoneName, 'items'),
     JSON.stringify([...device.items]),
   );
 
 // The control page's offline switch reaches the phone through localStorage.
 const syncConnection = (): void =>
-  device.setConnected(!isPhoneOffline(phoneName));
+  device.setConnected(!isSwitchOn(phoneName, 'isOffline'));
 window.addEventListener('storage', syncConnection);
 syncConnection();
 
-/** Fails every request of an offline phone, as a real network would. */
-window.XMLHttpRequest = class extends XMLHttpRequest {
-  override send(body?: XMLHttpRequestBodyInit | null): void {
-    if (isPhoneOffline(phoneName)) {
-      setTimeout(() => this.dispatchEvent(new ProgressEvent('error')), 0);
-    } else {
-      super.send(body);
-    }
-  }
+window.XMLHttpRequest = createFaultyXhr(phoneName);
+
+const alertsKey = getPhoneKey(phoneName, 'alerts');
+Object.assign(device, JSON.parse(localStorage.getItem(alertsKey) ?? '{}'));
+device.onAlertsChange = () => {
+  const {hasPermission, alerts, reminders} = device;
+  localStorage.setItem(
+    alertsKey,
+    JSON.stringify({hasPermission, alerts, reminders}),
+  );
 };
+window.addEventListener('storage', ({key, newValue}) => {
+  if (key === getPhoneKey(phoneName, 'pressedAlertId') && newValue) {
+    localStorage.removeItem(key);
+    device.pressAlert(newValue);
+  }
+});
 
 const services: DeviceServices = {
   ...device.createServices(location.origin),

@@ -1,13 +1,21 @@
-// The localStorage keys that the control page and each phone share.
+import type {LocalAlert, Reminder} from '../../../src/services/deviceServices';
 
-export function getItemsKey(phoneName: string): string {
-  return `potli:${phoneName}:items`;
+// The localStorage entries that the control page and each phone share.
+
+export type NetworkSwitch = 'isOffline' | 'isSlow' | 'shouldLoseResponse';
+
+export interface PhoneAlerts {
+  alerts: LocalAlert[];
+  reminders: Reminder[];
 }
 
-export function getOfflineKey(phoneName: string): string {
-  return `potli:${phoneName}:isOffline`;
+export function getPhoneKey(
+  phoneName: string,
+  entryName: NetworkSwitch | 'items' | 'alerts' | 'pressedAlertId',
+): string {
+  return `potli:${phoneName}:${entryName}`;
 }
 
-export function isPhoneOffline(phoneName: string): boolean {
-  return localStorage.getItem(getOfflineKey(phoneName)) === 'true';
+export function isSwitchOn(phoneName: string, name: NetworkSwitch): boolean {
+  return localStorage.getItem(getPhoneKey(phoneName, name)) === 'true';
 }

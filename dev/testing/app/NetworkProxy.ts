@@ -1,8 +1,10 @@
 import {once} from 'node:events';
 import http from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {text} from 'node:stream/consumers';
 
-export type NetworkFault = 'dropRequest' | 'dropResponse' | 'holdResponse';
+export type NetworkFault =
+  'dropRequest' | 'dropResponse' | 'holdResponse' | 'serverError';
 
 /**
  * A loopback proxy between the app and the test server. It records requests and
@@ -15,6 +17,7 @@ export class NetworkProxy {
 
   private readonly requests: {route: string; isOpen: boolean}[] = [];
   private readonly faults = new Map<string, NetworkFault>();
+  private readonly rewriters = new Map<string, (body: string) => string>();
   private readonly forwardings: Promise<unknown>[] = [];
   private readonly server = http.createServer((request, response) =>
     this.forwardings.push(
@@ -48,6 +51,11 @@ export class NetworkProxy {
 
   setFault(route: string, fault: NetworkFault): void {
     this.faults.set(route, fault);
+  }
+
+  /** Passes each response body of `route` through `rewriteBody`, to imitate a newer server. */
+  rewriteResponses(route: string, rewriteBody: (body: string) => string): void {
+    this.rewriters.set(route, rewriteBody);
   }
 
   clearFault(route: string): void {
@@ -102,9 +110,27 @@ export class NetworkProxy {
         response.writeHead(statusCode, upstreamResponse.headers),
       );
     }
+    function replaceResponse(statusCode: number, body: string): void {
+      response
+        .writeHead(statusCode, {
+          ...upstreamResponse.headers,
+          'content-length': Buffer.byteLength(body),
+        })
+        .end(body);
+    }
+
+    const rewriteBody = this.rewriters.get(record.route);
     if (fault === 'dropResponse' || !record.isOpen) {
       upstreamResponse.destroy();
       response.destroy();
+    } else if (fault === 'serverError') {
+      upstreamResponse.resume();
+      replaceResponse(500, '{"code":"internal_error","message":"injected"}');
+    } else if (rewriteBody) {
+      replaceResponse(
+        upstreamResponse.statusCode,
+        rewriteBody(await text(upstreamResponse)),
+      );
     } else if (fault === 'holdResponse' && this.faults.has(record.route)) {
       this.heldResponses.push(deliverResponse);
     } else {

@@ -8,6 +8,8 @@ import {TASKS_SQL} from './migrations/005_tasks';
 import {CARDS_SQL} from './migrations/006_cards';
 import {METALS_SQL} from './migrations/007_metals';
 import {QUIZZES_SQL} from './migrations/008_quizzes';
+import {STORED_VALUES_SQL} from './migrations/009_stored_values';
+import {OUTCOMES_SQL} from './migrations/010_outcomes';
 
 function createMigration(statements: string): Migration {
   return {
@@ -27,6 +29,8 @@ const MIGRATIONS = {
   '006_cards': createMigration(CARDS_SQL),
   '007_metals': createMigration(METALS_SQL),
   '008_quizzes': createMigration(QUIZZES_SQL),
+  '009_stored_values': createMigration(STORED_VALUES_SQL),
+  '010_outcomes': createMigration(OUTCOMES_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

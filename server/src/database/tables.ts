@@ -13,6 +13,7 @@ import type {
   MetalOrder,
   NewQuiz,
   NotificationContent,
+  Outcome,
   RequestStatus,
   Role,
   SkipReason,
@@ -31,6 +32,12 @@ export type SystemAccount =
   | 'card_losses'
   | 'metal_provider'
   | 'gst';
+
+/** What a transaction is for, where no user wrote a note. `type` is a key of the catalogue's `ledgerNotes`. */
+export type LedgerDetails =
+  | {type: 'allowance_share'}
+  | {type: 'quiz_reward'; title: string}
+  | {type: `${Metal}_trade`; milligrams: number};
 
 /** `sequence` is the order of insertion. */
 interface SequencedRow {
@@ -143,6 +150,7 @@ export interface Tables {
     childAccountId: string | null;
     jarAccountId: string | null;
     note: string | null;
+    details: LedgerDetails | null;
     merchantName: string | null;
     channel: Channel | null;
     category: Category | null;
@@ -185,6 +193,8 @@ export interface Tables {
     subjectId: string | null;
     content: JSONColumnType<NotificationContent>;
     readAt: Date | null;
+    outcome: Outcome | null;
+    handledAt: Date | null;
     /** When to send the SMS of an urgent notification. */
     nextAttemptAt: Date | null;
     smsSentAt: Date | null;
@@ -245,7 +255,7 @@ export interface Tables {
   cardEvents: {
     eventId: string;
     contentHash: Buffer;
-    result: JSONColumnType<CardEventResult>;
+    result: JSONColumnType<Omit<CardEventResult, 'declineReason'>>;
     createdAt: Date;
   };
   budgets: {

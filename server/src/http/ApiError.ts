@@ -1,21 +1,23 @@
 import {
-  ERROR_STATUSES,
+  describeRefusal,
   type ErrorCode,
   type ErrorResponse,
+  type Locale,
+  type Refusal,
+  type RefusalCode,
+  type RefusalReason,
 } from '@potli/common';
 
-/** A refusal. The message of a 422 is in the user's words; any other is technical. */
+/** An error of any status but 422. Its `message` is technical. */
 export class ApiError extends Error {
-  readonly statusCode: number;
-  readonly body: ErrorResponse;
+  readonly body: ErrorResponse & {code: ErrorCode};
 
   constructor(
-    code: ErrorCode,
+    code: Exclude<ErrorCode, RefusalCode>,
     message: string,
     details: Omit<ErrorResponse, 'code' | 'message'> = {},
   ) {
     super(message);
-    this.statusCode = ERROR_STATUSES[code];
     this.body = {code, message, ...details};
   }
 }
@@ -44,9 +46,40 @@ export function requireStatus<Status extends string>(
   }
 }
 
-/** Throws a 422 for `field` if a rule returned an `errorMessage`. */
-export function requireValid(field: string, errorMessage: string | null): void {
-  if (errorMessage !== null) {
-    throw new ApiError('invalid_value', errorMessage, {field});
+/** A 422. The response takes its `message` from the catalogue. */
+export class RefusalError extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly refusal: Refusal = {reason: code},
+    readonly details: Pick<ErrorResponse, 'field' | 'shortfallPaise'> = {},
+  ) {
+    super(`refused with code ${code} and reason ${refusal.reason}`);
+  }
+
+  buildBody(locale: Locale): ApiError['body'] {
+    return {
+      code: this.code,
+      message: describeRefusal(locale, this.refusal),
+      values: this.refusal,
+      ...this.details,
+    };
+  }
+}
+
+/** Throws a 422 for `field` if a rule returned a `refusal`. */
+export function requireValid(field: string, refusal: Refusal | null): void {
+  if (refusal !== null) {
+    throw new RefusalError('invalid_value', refusal, {field});
+  }
+}
+
+/** Throws a 422 if `itemCount` leaves no room for another item. */
+export function requireCapacity(
+  itemCount: number,
+  maxCount: number,
+  reason: RefusalReason,
+): void {
+  if (itemCount >= maxCount) {
+    throw new RefusalError('count_limit_reached', {reason, maxCount});
   }
 }

@@ -1,6 +1,8 @@
+import {ERROR_STATUSES, type Refusal} from '@potli/common';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {GatewayError} from '../gateways/gatewayRequest';
-import {ApiError} from './ApiError';
+import {ApiError, RefusalError} from './ApiError';
+import {getRequestLocale} from './requestLocale';
 import type {App} from './types';
 
 export const MAX_BODY_BYTES = 64 * 1024;
@@ -14,8 +16,8 @@ function getUnparsableField({code = ''}: FastifyError): string | undefined {
   return code.startsWith('FST_ERR_CTP_') ? 'body' : undefined;
 }
 
-function convertToApiError(error: FastifyError): ApiError {
-  if (error instanceof ApiError) {
+function convertToApiError(error: FastifyError): ApiError | RefusalError {
+  if (error instanceof ApiError || error instanceof RefusalError) {
     return error;
   }
   if (error instanceof GatewayError) {
@@ -29,9 +31,11 @@ function convertToApiError(error: FastifyError): ApiError {
     const field =
       issue.instancePath.slice(1).replaceAll('/', '.') ||
       error.validationContext;
-    // A `refine` in a schema has the keyword `custom` and a message for the user.
+    // A `refine` in a schema has the keyword `custom` and carries a `Refusal`.
     return issue.keyword === 'custom'
-      ? new ApiError('invalid_value', `${issue.message}`, {field})
+      ? new RefusalError('invalid_value', issue.params.params as Refusal, {
+          field,
+        })
       : new ApiError('invalid_request', `${field}: ${issue.message}`, {field});
   }
   const {statusCode = 500} = error;
@@ -57,7 +61,12 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const {statusCode, body} = convertToApiError(error);
+  const apiError = convertToApiError(error);
+  const body =
+    apiError instanceof RefusalError
+      ? apiError.buildBody(getRequestLocale(request))
+      : apiError.body;
+  const statusCode = ERROR_STATUSES[body.code];
   if (statusCode >= 500) {
     request.log.error({err: error}, 'request failed');
   }

@@ -52,38 +52,33 @@ describe.each(FAULT_MODES)('with %s gateways', mode => {
     expect(response).toMatchObject(UNAVAILABLE_RESPONSE);
   });
 
-  test('an urgent SMS is sent again after recovery, unless its call timed out', async () => {
-    const {parent, child} = await server.createFamily();
-    await child.post('/money-requests', {amountPaise: 50_00, reason: 'Bus'});
-    setGatewayMode(mode);
-    await runJobsAfter(server, 3 * MINUTE_MS);
-    const unconfirmedCount = gateways.smsGateway.messages.length;
+  describe('a top-up', () => {
+    let parent;
+    let response;
 
-    setGatewayMode('healthy');
-    await runJobsAfter(server, MINUTE_MS);
-
-    expect(gateways.smsGateway.messages.length).toBe(
-      unconfirmedCount + (mode === 'slow' ? 0 : 1),
-    );
-    expect(gateways.smsGateway.messages[0].phone).toBe(parent.phone);
-  });
-
-  test('a top-up stays pending, then settles as the gateway recorded it', async () => {
-    const {parent} = await server.createFamily();
-    setGatewayMode(mode);
-    const response = await parent.post('/topups', {
-      amountPaise: 500_00,
-      card: TEST_CARDS.succeeds,
+    beforeEach(async () => {
+      ({parent} = await server.createFamily());
+      setGatewayMode(mode);
+      response = await parent.post('/topups', {
+        amountPaise: 500_00,
+        card: TEST_CARDS.succeeds,
+      });
     });
-    await runJobsAfter(server, MINUTE_MS);
 
-    setGatewayMode('healthy');
-    await runJobsAfter(server, MINUTE_MS);
+    test('stays pending', () => {
+      expect(response).toMatchObject({status: 202, body: {status: 'pending'}});
+    });
 
-    expect(response).toMatchObject({status: 202, body: {status: 'pending'}});
-    expect(await parent.getMe()).toMatchObject({
-      account: {balancePaise: gateways.paymentGateway.totalChargedPaise},
-      parentOverview: {pendingTopupPaise: 0},
+    test('settles after recovery, as the gateway recorded it', async () => {
+      await runJobsAfter(server, MINUTE_MS);
+
+      setGatewayMode('healthy');
+      await runJobsAfter(server, MINUTE_MS);
+
+      expect(await parent.getMe()).toMatchObject({
+        account: {balancePaise: gateways.paymentGateway.totalChargedPaise},
+        parentOverview: {pendingTopupPaise: 0},
+      });
     });
   });
 
@@ -123,4 +118,43 @@ describe.each(FAULT_MODES)('with %s gateways', mode => {
 
     expect(await child.getBalance()).toBe(100_00);
   });
+});
+
+describe('an SMS alert', () => {
+  /** Attempts an alert in `mode`, then runs the jobs with a healthy gateway. Returns how many messages that run sent. */
+  async function countResentMessages({child}, mode: StubMode) {
+    await child.post('/money-requests', {amountPaise: 50_00, reason: 'Bus'});
+    setGatewayMode(mode);
+    await runJobsAfter(server, 3 * MINUTE_MS);
+    const unconfirmedCount = gateways.smsGateway.messages.length;
+    setGatewayMode('healthy');
+    await runJobsAfter(server, MINUTE_MS);
+    return gateways.smsGateway.messages.length - unconfirmedCount;
+  }
+
+  test.each(['failing', 'malformed'])(
+    'is sent again after a %s gateway recovers',
+    async mode => {
+      expect(await countResentMessages(await server.createFamily(), mode)).toBe(
+        1,
+      );
+    },
+  );
+
+  test('is not sent again if its call timed out', async () => {
+    expect(await countResentMessages(await server.createFamily(), 'slow')).toBe(
+      0,
+    );
+  });
+
+  test.each(FAULT_MODES)(
+    'reaches the parent through a gateway that was %s',
+    async mode => {
+      const family = await server.createFamily();
+
+      await countResentMessages(family, mode);
+
+      expect(gateways.smsGateway.messages[0].phone).toBe(family.parent.phone);
+    },
+  );
 });

@@ -4,6 +4,7 @@ import {
   formatTime,
   getIndiaDate,
   getIndiaTime,
+  isVoidStatus,
   ledgerEntrySchema,
   type LedgerEntry,
 } from '@potli/common';
@@ -22,7 +23,6 @@ import {
   getAmountColor,
   getEntryStyle,
   getEntryTitle,
-  isVoidEntry,
 } from '../../presentation/ledgerEntries';
 import {useUser} from '../../state/session';
 
@@ -49,8 +49,8 @@ export const EntryAmount = ({
     variant={variant}
     color={getAmountColor(entry)}
     isBold
-    className={isVoidEntry(entry) ? 'line-through' : ''}>
-    {isVoidEntry(entry)
+    className={isVoidStatus(entry.status) ? 'line-through' : ''}>
+    {isVoidStatus(entry.status)
       ? formatRupees(-entry.amountPaise)
       : formatSignedRupees(entry.amountPaise)}
   </AppText>
@@ -69,7 +69,9 @@ export const TransactionRow = memo(
         leading={<IconCircle {...getEntryStyle(entry)} />}
         title={getEntryTitle(entry)}
         subtitle={joinDetails(
-          entry.status !== 'posted' && t(`ledgerStatuses.${entry.status}`),
+          entry.status !== 'posted' &&
+            entry.status !== 'unknown' &&
+            t(`ledgerStatuses.${entry.status}`),
           childName && getFirstName(childName),
           entry.declineReason,
           entry.kind === 'reward' ? t('ledgerKinds.reward') : entry.note,

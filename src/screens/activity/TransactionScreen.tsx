@@ -1,6 +1,7 @@
 import {
   categorySchema,
   formatRupees,
+  isVoidStatus,
   ledgerEntrySchema,
   type DeclineCode,
   type LedgerEntry,
@@ -23,11 +24,7 @@ import {MoneyActionButton, WriteNotice} from '../../components/WriteButton';
 import {useQuery} from '../../hooks/useQuery';
 import {useWrite} from '../../hooks/useWrite';
 import {formatInstant} from '../../presentation/formatters';
-import {
-  getEntryStyle,
-  getEntryTitle,
-  isVoidEntry,
-} from '../../presentation/ledgerEntries';
+import {getEntryStyle, getEntryTitle} from '../../presentation/ledgerEntries';
 import {getDeclineDestination} from '../../routes/destinations';
 import type {ScreenProps} from '../../routes/types';
 import {ledgerApi} from '../../services/api/ledger';
@@ -39,7 +36,7 @@ const DeclineAdvice = ({
   declineCode,
   childUserId,
 }: {
-  declineCode: DeclineCode;
+  declineCode: DeclineCode | 'unknown';
   childUserId: string;
 }): ReactElement => {
   const {t} = useTranslation();
@@ -153,7 +150,7 @@ const TransactionScreen = ({
         />
       ) : null}
       <EntryDetails entry={entry} />
-      {entry.kind === 'card_spend' && !isVoidEntry(entry) && (
+      {entry.kind === 'card_spend' && !isVoidStatus(entry.status) && (
         <CategoryPicker entry={entry} />
       )}
     </Screen>

@@ -65,7 +65,7 @@ const PercentStepper = ({
         isBold
         accessibilityLiveRegion="polite"
         className="min-w-11 text-center">
-        {percent}%
+        {t('fields.percent', {percent})}
       </AppText>
       <IconButton
         icon="plus-circle-outline"
@@ -109,9 +109,7 @@ const AllowanceFormScreen = ({
     ? getNextRunDate(weekday.value, today, allowance?.lastRunOn ?? null)
     : null;
   const submitForm = handleSubmit(rule =>
-    write.sendWrite(allowanceApi.saveRule(rule), () =>
-      navigation.goBack(),
-    ),
+    write.sendWrite(allowanceApi.saveRule(rule), () => navigation.goBack()),
   );
 
   const footer = (

@@ -8,6 +8,7 @@ import {SectionCard} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
+import {StableHeight} from '../../components/StableHeight';
 import {useQuery} from '../../hooks/useQuery';
 import {describeAllowanceSplit} from '../../presentation/descriptions';
 import {formatDay, joinDetails} from '../../presentation/formatters';
@@ -23,7 +24,7 @@ export const AllowanceRunRow = ({run}: {run: AllowanceRun}): ReactElement => {
     ? t('allowance.paidLate')
     : t('allowance.paid');
   return (
-    <View className={isSkipped ? 'pb-2' : ''}>
+    <StableHeight>
       <ListRow
         leading={
           <IconCircle
@@ -39,15 +40,19 @@ export const AllowanceRunRow = ({run}: {run: AllowanceRun}): ReactElement => {
                 run.skipReason && t(`skipReasons.${run.skipReason}`),
               )
             : joinDetails(
-                paidLabel,
+                run.status === 'paid' && paidLabel,
                 run.savingsPaise > 0 && describeAllowanceSplit(run),
               )
         }
         subtitleColor={isSkipped ? 'warning' : 'secondary'}
         trailing={<AppText isBold>{formatRupees(run.amountPaise)}</AppText>}
       />
-      {isSkipped && <PayRunButton run={run} />}
-    </View>
+      {isSkipped && (
+        <View className="pb-2">
+          <PayRunButton run={run} />
+        </View>
+      )}
+    </StableHeight>
   );
 };
 

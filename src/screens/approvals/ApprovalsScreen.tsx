@@ -1,56 +1,151 @@
-import type {Approval} from '@potli/common';
-import {useLayoutEffect, useState, type ReactElement} from 'react';
+import {
+  getIndiaDate,
+  sumBy,
+  type Approval,
+  type ChildSummary,
+} from '@potli/common';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Avatar} from '../../components/Avatar';
+import {GroupHeading, RowCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
 import {SwipeList} from '../../components/SwipeList';
-import {usePressCooldown} from '../../context/PressCooldownContext';
 import {useQuery} from '../../hooks/useQuery';
+import {useStableRows, type StableRow} from '../../hooks/useStableRows';
+import {formatDay, getFirstName} from '../../presentation/formatters';
+import {findOutcome} from '../../presentation/outcomes';
 import {approvalApi} from '../../services/api/approvals';
-import {useChildren} from '../../state/session';
-import {MetalApprovalCard, PayableApprovalCard} from './ApprovalCards';
+import {useAccount, useChild, useChildren} from '../../state/session';
+import type {ApprovalRowProps} from './ApprovalRow';
+import {MetalApprovalRow} from './MetalApprovalRow';
+import {PayableApprovalRow} from './PayableApprovalRow';
 import {RejectionSheet} from './RejectionSheet';
+
+function getApprovalDate(approval: Approval): string {
+  return getIndiaDate(approval.createdAt);
+}
+
+/** Orders `approvals` by child, then by day with the oldest first. */
+function groupApprovals(
+  approvals: Approval[],
+  children: ChildSummary[],
+): Approval[] {
+  return children.flatMap(({user}) =>
+    approvals
+      .filter(approval => approval.childUserId === user.id)
+      .sort((first, second) =>
+        getApprovalDate(first).localeCompare(getApprovalDate(second)),
+      ),
+  );
+}
+
+const ChildHeading = ({childUserId}: {childUserId: string}): ReactElement => {
+  const {user} = useChild(childUserId);
+  return (
+    <View className="flex-row items-center gap-3 px-1 pt-2">
+      <Avatar user={user} />
+      <AppText role="heading" variant="heading" className="flex-1">
+        {getFirstName(user.name)}
+      </AppText>
+    </View>
+  );
+};
+
+const ApprovalItem = ({
+  approval,
+  ...rowProps
+}: ApprovalRowProps & {approval: Approval}): ReactElement => {
+  const {t} = useTranslation();
+  switch (approval.kind) {
+    case 'unknown':
+      return (
+        <RowCard>
+          <ListRow
+            title={t('approvals.unknown')}
+            subtitle={t('errors.updateApp')}
+          />
+        </RowCard>
+      );
+    case 'metal_request':
+      return <MetalApprovalRow approval={approval} {...rowProps} />;
+    default:
+      return <PayableApprovalRow approval={approval} {...rowProps} />;
+  }
+};
 
 const ApprovalsScreen = (): ReactElement => {
   const {t} = useTranslation();
   const result = useQuery(approvalApi.listApprovals());
   const children = useChildren();
+  const {balancePaise} = useAccount();
   const [rejectionId, setRejectionId] = useState<string>();
-  const itemToReject = result.data?.items.find(({id}) => id === rejectionId);
 
-  // An item that arrives or leaves moves the others under the parent's finger.
-  const {startCooldown} = usePressCooldown();
-  const itemIds = result.data?.items.map(({id}) => id).join();
-  useLayoutEffect(() => startCooldown(), [itemIds, startCooldown]);
+  const {items = [], recentOutcomes = []} = result.data ?? {};
+  const rows = useStableRows(groupApprovals(items, children)).filter(row =>
+    children.some(({user}) => user.id === row.item.childUserId),
+  );
+  const itemToReject = items.find(({id}) => id === rejectionId);
+  const shortfallPaise =
+    sumBy(items, item => ('amountPaise' in item ? item.amountPaise : 0)) -
+    balancePaise;
 
-  function renderCard(approval: Approval): ReactElement | null {
-    const child = children.find(({user}) => user.id === approval.childUserId);
-    if (!child) {
-      return null;
-    }
-    const cardProps = {child, onReject: () => setRejectionId(approval.id)};
-    return approval.kind === 'metal_request' ? (
-      <MetalApprovalCard approval={approval} {...cardProps} />
-    ) : (
-      <PayableApprovalCard approval={approval} {...cardProps} />
+  function renderRow(
+    {id, item, isRemoved}: StableRow<Approval>,
+    index: number,
+  ): ReactElement {
+    const previousItem = rows[index - 1]?.item;
+    const isNewChild = previousItem?.childUserId !== item.childUserId;
+    const date = getApprovalDate(item);
+    return (
+      <View className="gap-1.5">
+        {isNewChild && <ChildHeading childUserId={item.childUserId} />}
+        {(isNewChild || getApprovalDate(previousItem) !== date) && (
+          <GroupHeading title={formatDay(date)} />
+        )}
+        <ApprovalItem
+          approval={item}
+          outcome={isRemoved ? findOutcome(recentOutcomes, id) : undefined}
+          onReject={() => setRejectionId(id)}
+        />
+      </View>
     );
   }
+
+  const emptyState = (
+    <EmptyState
+      isIllustrated
+      icon="check-all"
+      color="positive"
+      title={t('approvals.empty')}
+      message={t('approvals.emptyMessage')}
+    />
+  );
 
   return (
     <>
       <SwipeList
         result={result}
-        renderCard={renderCard}
-        emptyState={
-          <EmptyState
-            isIllustrated
-            icon="check-all"
-            color="positive"
-            title={t('approvals.empty')}
-            message={t('approvals.emptyMessage')}
-          />
+        items={rows}
+        renderCard={renderRow}
+        emptyState={emptyState}
+        listFooter={rows.length > 0 && items.length === 0 ? emptyState : null}
+        footer={
+          shortfallPaise > 0 && (
+            <Notice
+              tone="warning"
+              message={t('approvals.walletShort', {
+                count: items.length,
+                shortfallPaise,
+              })}
+            />
+          )
         }
       />
-      {itemToReject && (
+      {itemToReject && itemToReject.kind !== 'unknown' && (
         <RejectionSheet
           approval={itemToReject}
           onClose={() => setRejectionId(undefined)}

@@ -1,4 +1,8 @@
-import {noteSchema, taskRejectionSchema, type Approval} from '@potli/common';
+import {
+  noteSchema,
+  taskRejectionSchema,
+  type KnownApproval,
+} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
@@ -15,7 +19,7 @@ export const RejectionSheet = ({
   approval,
   onClose,
 }: {
-  approval: Approval;
+  approval: KnownApproval;
   onClose(): void;
 }): ReactElement => {
   const {t} = useTranslation();
@@ -26,9 +30,7 @@ export const RejectionSheet = ({
     {reason: ''},
   );
   const submitForm = handleSubmit(({reason}) =>
-    write.sendWrite(approvalApi.rejectItem(approval, reason), () =>
-      onClose(),
-    ),
+    write.sendWrite(approvalApi.rejectItem(approval, reason), () => onClose()),
   );
   return (
     <Sheet

@@ -71,7 +71,11 @@ const DeleteAccountScreen = ({
       )}
       {isConfirming && (
         <ConfirmSheet
-          title={`${label}?`}
+          title={
+            child
+              ? t('deletion.childTitle', child.user)
+              : t('deletion.ownTitle')
+          }
           message={t('deletion.final')}
           confirmLabel={t('deletion.confirm')}
           write={write}

@@ -2,7 +2,6 @@ import type {ChildSummary} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {HintText} from '../../components/AppText';
 import {BalanceCard} from '../../components/BalanceCard';
 import {RowCard, SectionCard} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
@@ -21,10 +20,8 @@ import {AllowanceCard} from '../allowance/AllowanceCard';
 import {AlertPrompt} from '../notifications/AlertPrompt';
 import {JarRow} from '../savings/JarRow';
 import {SaveRewardPrompt} from '../savings/SaveRewardPrompt';
-import {TaskRow} from '../tasks/TaskRow';
+import {TodayTasksCard} from '../tasks/TodayTasksCard';
 import {OpenRequestsCard} from '../transfers/OpenRequestsCard';
-
-const VISIBLE_TASK_COUNT = 3;
 
 function describeSpendable({
   account,
@@ -38,34 +35,6 @@ function describeSpendable({
     ? i18n.t('child.youCanSpend', {spendableTodayPaise})
     : i18n.t('child.channelsOff');
 }
-
-const TodayTasksCard = (): ReactElement => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {actionableTasks, submittedCount} = useOwnOverview().taskSummary;
-  const todayTasks = actionableTasks.filter(
-    task => task.occurrenceDate <= getServerDate(),
-  );
-  return (
-    <SectionCard
-      title={t('tasks.today')}
-      action={{
-        label: t('actions.seeAll'),
-        onPress: () => navigation.navigate('ChildTabs', {screen: 'Tasks'}),
-      }}>
-      {todayTasks.slice(0, VISIBLE_TASK_COUNT).map(task => (
-        <TaskRow key={task.id} task={task} />
-      ))}
-      {todayTasks.length === 0 && (
-        <HintText>
-          {submittedCount > 0
-            ? t('tasks.allSubmitted', {submittedCount})
-            : t('tasks.noneToday')}
-        </HintText>
-      )}
-    </SectionCard>
-  );
-};
 
 const QuizBanner = (): ReactElement | null => {
   const {t} = useTranslation();
@@ -120,7 +89,7 @@ const ChildHomeScreen = (): ReactElement => {
           <JarRow jar={primaryJar} childUserId={user.id} />
         </RowCard>
       )}
-      <TodayTasksCard />
+      <TodayTasksCard key={getServerDate()} />
       <QuizBanner />
       <AlertPrompt />
       <RecentActivityCard overview={overview} />

@@ -25,6 +25,7 @@ import {useQuery} from '../../hooks/useQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {formatInstant, joinDetails} from '../../presentation/formatters';
+import {describeMetalTrade} from '../../presentation/metalText';
 import type {RootStackParamList} from '../../routes/types';
 import {metalApi} from '../../services/api/metals';
 import {useChildren, useUser} from '../../state/session';
@@ -64,7 +65,7 @@ const TradeRow = ({trade}: {trade: MetalTrade}): ReactElement => {
   return (
     <ListRow
       leading={<MetalIcon metal={trade.metal} />}
-      title={t(`tradeSides.${trade.side}.summary`, trade)}
+      title={describeMetalTrade('done', trade)}
       subtitle={joinDetails(
         trade.status !== 'done' && t(`tradeStatuses.${trade.status}`),
         formatInstant(trade.createdAt),
@@ -125,13 +126,13 @@ const MetalHoldingsScreen = ({
         <MoneyActionButton
           variant="secondary"
           className="flex-1"
-          label={t('tradeSides.sell.action', {metal})}
+          label={t(`tradeSides.sell.${metal}`)}
           isDisabled={isFrozen || !holding.price || holding.milligrams === 0}
           onPress={() => openTrade('sell')}
         />
         <MoneyActionButton
           className="flex-1"
-          label={t('tradeSides.buy.action', {metal})}
+          label={t(`tradeSides.buy.${metal}`)}
           isDisabled={isFrozen || !holding.price}
           onPress={() => openTrade('buy')}
         />

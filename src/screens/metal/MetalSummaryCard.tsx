@@ -1,6 +1,7 @@
 import {
   formatGrams,
   formatRupees,
+  metalSchema,
   type ChildOverview,
   type Metal,
   type MetalHolding,
@@ -14,7 +15,9 @@ import {SectionCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 
-export const MetalIcon = ({metal}: {metal: Metal}): ReactElement => (
+export const MetalIcon = ({
+  metal,
+}: Pick<MetalHolding, 'metal'>): ReactElement => (
   <View
     className={`h-10 w-10 items-center justify-center rounded-full ${metal === 'gold' ? 'bg-accent' : 'bg-silver'}`}>
     <Icon name="gold" color="accent-foreground" size={22} />
@@ -64,7 +67,9 @@ export const MetalSummaryCard = ({
         <HoldingRow
           key={holding.metal}
           holding={holding}
-          onPress={() => openHoldings(holding.metal)}
+          onPress={() =>
+            openHoldings(metalSchema.safeParse(holding.metal).data)
+          }
         />
       ))}
     </SectionCard>

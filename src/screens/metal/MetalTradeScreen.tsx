@@ -68,7 +68,7 @@ const TradeForm = ({
     write,
   );
   if (result) {
-    return <OrderReceipt result={result} />;
+    return <OrderReceipt result={result} side={side} />;
   }
 
   async function confirmOrder(order: MetalOrder): Promise<void> {
@@ -166,9 +166,7 @@ const MetalTradeScreen = ({
   const {t} = useTranslation();
   const quoteState = useQuote(params.metal);
   const holdings = useQuery(metalApi.listHoldings(useSubjectUserId()));
-  useScreenTitle(
-    t(`tradeSides.${params.side}.action`, {metal: t(`metals.${params.metal}`)}),
-  );
+  useScreenTitle(t(`tradeTitles.${params.side}.${params.metal}`));
 
   const holding = holdings.data?.items.find(
     item => item.metal === params.metal,

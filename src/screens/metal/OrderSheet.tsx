@@ -5,12 +5,12 @@ import {
 } from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {MoneyActionButton} from '../../components/WriteButton';
-import {usePressCooldown} from '../../context/PressCooldownContext';
-import {describeMetalOrder} from '../../presentation/descriptions';
 import {getFirstName} from '../../presentation/formatters';
+import {describeMetalOrder} from '../../presentation/metalText';
 import {getServerDate} from '../../services/api/serverTime';
 import {useChild, useUser} from '../../state/session';
 import {OrderPreview} from './TradeBreakdown';
@@ -39,7 +39,7 @@ const ChildTradeNotice = ({
     <Notice
       message={
         isRequest
-          ? t('metal.requestNotice', {name, order: describeMetalOrder(order)})
+          ? describeMetalOrder('reviewed', order, name)
           : t(`tradeSides.${order.side}.childNotice`, {name})
       }
     />
@@ -57,22 +57,22 @@ export const OrderSheet = ({
 }: Props): ReactElement => {
   const {t} = useTranslation();
   const {role, dob} = useUser();
-  const {startCooldown} = usePressCooldown();
   const needsApproval =
     role === 'child' && needsTradeApproval(dob, getServerDate());
-  const confirmButton = (
-    <MoneyActionButton
-      label={
-        needsApproval ? t('metal.ask') : t(`tradeSides.${order.side}.confirm`)
-      }
-      onPress={() => {
-        startCooldown();
-        onConfirm();
-      }}
-    />
+  // Cancel is lowest, under the button that opened the sheet, so a double tap confirms nothing.
+  const footer = (
+    <>
+      <MoneyActionButton
+        label={
+          needsApproval ? t('metal.ask') : t(`tradeSides.${order.side}.confirm`)
+        }
+        onPress={onConfirm}
+      />
+      <Button variant="text" label={t('actions.cancel')} onPress={onClose} />
+    </>
   );
   return (
-    <Sheet title={t('metal.review')} footer={confirmButton} onClose={onClose}>
+    <Sheet title={t('metal.review')} footer={footer} onClose={onClose}>
       <OrderPreview order={order} quote={quote} />
       {role === 'parent' && childUserId ? (
         <ChildTradeNotice

@@ -15,6 +15,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/ListRow';
 import {ResultView} from '../../components/ResultView';
+import {describeMetalTrade} from '../../presentation/metalText';
 import type {OrderResult} from '../../services/api/metals';
 import {useAccount, useMe} from '../../state/session';
 
@@ -76,7 +77,13 @@ export const OrderPreview = ({
   );
 };
 
-export const OrderReceipt = ({result}: {result: OrderResult}): ReactElement => {
+export const OrderReceipt = ({
+  result,
+  side,
+}: {
+  result: OrderResult;
+  side: TradeSide;
+}): ReactElement => {
   const {t} = useTranslation();
   if ('requestId' in result) {
     return (
@@ -88,10 +95,10 @@ export const OrderReceipt = ({result}: {result: OrderResult}): ReactElement => {
   }
   return (
     <ResultView
-      title={t(`tradeSides.${result.side}.summary`, result)}
-      message={t(`tradeSides.${result.side}.settlement`)}>
+      title={describeMetalTrade('done', result)}
+      message={t(`tradeSides.${side}.settlement`)}>
       <Card>
-        <TradeBreakdown side={result.side} amounts={result} />
+        <TradeBreakdown side={side} amounts={result} />
       </Card>
     </ResultView>
   );

@@ -1,19 +1,23 @@
 import {
   calculateTrade,
+  createErrorMap,
+  describeRefusal,
   formatGramDigits,
-  getTradeSizeError,
+  getHoldingRefusal,
+  getTradeSizeRefusal,
   gramsTextSchema,
   metalOrderSchema,
   type Metal,
   type MetalOrder,
   type MetalPrice,
+  type Refusal,
   type TradeSide,
 } from '@potli/common';
 import {useController, type UseFormReturn} from 'react-hook-form';
 import * as z from 'zod';
 import {amountTextSchema, getAmountText} from '../../forms/amountText';
 import {useZodForm} from '../../hooks/useZodForm';
-import {i18n} from '../../i18n/i18n';
+import {getLocale} from '../../i18n/i18n';
 
 const SIZE_SCHEMAS = {
   paise: amountTextSchema,
@@ -52,32 +56,25 @@ function getSizeText(
     : getAmountText(size);
 }
 
-function getOrderError(
-  order: MetalOrder,
-  {quote, heldMilligrams}: OrderContext,
-): string | null {
-  const amounts = calculateTrade(order, quote);
-  if (order.side === 'sell' && amounts.milligrams > heldMilligrams) {
-    return i18n.t('metal.overHolding', {heldMilligrams});
-  }
-  return getTradeSizeError(order.side, amounts, quote, heldMilligrams);
-}
-
 function createOrderSchema(
   orderContext: OrderContext,
 ): z.ZodType<MetalOrder, OrderValues> {
   return z
     .object({sizeUnit: metalOrderSchema.shape.sizeUnit, sizeText: z.string()})
     .transform(({sizeUnit, sizeText}, context) => {
-      const size = SIZE_SCHEMAS[sizeUnit].safeParse(sizeText);
+      const size = SIZE_SCHEMAS[sizeUnit].safeParse(sizeText, {
+        error: createErrorMap(getLocale()),
+      });
       const order = {
         metal: orderContext.metal,
         side: orderContext.side,
         sizeUnit,
         size: size.data ?? 0,
       };
+      const refusal = getOrderRefusal(order, orderContext);
       const message =
-        size.error?.issues[0]?.message ?? getOrderError(order, orderContext);
+        size.error?.issues[0]?.message ??
+        (refusal && describeRefusal(getLocale(), refusal));
       if (message) {
         context.addIssue({code: 'custom', path: ['sizeText'], message});
       }
@@ -108,4 +105,15 @@ export function useOrderForm(
     setSize: (sizeUnit, size) =>
       form.reset({sizeUnit, sizeText: getSizeText(sizeUnit, size)}),
   };
+}
+
+function getOrderRefusal(
+  order: MetalOrder,
+  {quote, heldMilligrams}: OrderContext,
+): Refusal | null {
+  const amounts = calculateTrade(order, quote);
+  return (
+    getHoldingRefusal(order, amounts, heldMilligrams) ??
+    getTradeSizeRefusal(order.side, amounts, quote, heldMilligrams)
+  );
 }

@@ -1,7 +1,7 @@
 import type {Metal, MetalPrice} from '@potli/common';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useSession} from '../../context/SessionContext';
-import {useAsyncAction, type WriteStatus} from '../../hooks/useWrite';
+import {useAsyncAction, type WriteStatus} from '../../hooks/useAsyncAction';
 import {metalApi} from '../../services/api/metals';
 
 export interface QuoteState extends WriteStatus {

@@ -11,10 +11,8 @@ import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useWrite} from '../../hooks/useWrite';
 import {joinDetails} from '../../presentation/formatters';
-import {
-  describeNotification,
-  NOTIFICATION_STYLES,
-} from '../../presentation/notificationText';
+import {NOTIFICATION_STYLES} from '../../presentation/notificationStyles';
+import {describeNotification} from '../../presentation/notificationText';
 import {notificationApi} from '../../services/api/notifications';
 import {useMe, useUser} from '../../state/session';
 import {getEntryDay} from '../activity/TransactionRow';

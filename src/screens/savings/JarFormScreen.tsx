@@ -19,6 +19,7 @@ import {MoneyActionButton} from '../../components/WriteButton';
 import {getAmountText, optionalRupeesTextSchema} from '../../forms/amountText';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
@@ -76,7 +77,7 @@ const CloseJarSheet = ({
   onDismiss(): void;
 }): ReactElement => {
   const {t} = useTranslation();
-  const write = useMoneyWrite('jar_move', jar.id);
+  const write = useMoneyWrite('jar_move', jar.id, useSubjectUserId());
   return (
     <ConfirmSheet
       title={t('savings.closeTitle', jar)}
@@ -84,11 +85,7 @@ const CloseJarSheet = ({
       confirmLabel={t('savings.closeConfirm')}
       write={write}
       onConfirm={() =>
-        write.sendWrite(
-          savingsApi.closeJar(jar.id),
-          jar.balancePaise,
-          onClosed,
-        )
+        write.sendWrite(savingsApi.closeJar(jar.id), jar.balancePaise, onClosed)
       }
       onClose={onDismiss}
     />

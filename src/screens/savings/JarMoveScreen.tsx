@@ -14,9 +14,9 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
 import {amountTextSchema, getTypedPaise} from '../../forms/amountText';
+import {isInProgress} from '../../hooks/useAsyncAction';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
-import {isInProgress} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import {describeForecast} from '../../presentation/descriptions';
 import type {ScreenProps} from '../../routes/types';
@@ -41,7 +41,7 @@ const JarMoveForm = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {account} = useChild(childUserId);
-  const write = useMoneyWrite('jar_move', jar.id);
+  const write = useMoneyWrite('jar_move', jar.id, childUserId);
   const {control, handleSubmit, watch, setError} = useZodForm(formSchema, {
     amountPaise: '',
   });

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AnimatedCircularProgress} from 'react-native-circular-progress';
-import {AppText, HintText} from '../../components/AppText';
+import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {describeForecast} from '../../presentation/descriptions';
 import {useColors} from '../../theme/theme';
@@ -65,10 +65,9 @@ export const JarRow = ({
       <View className="flex-1">
         <AppText>{jar.goalName}</AppText>
         <AppText isBold>
-          {formatRupees(balancePaise)}
-          {targetPaise !== null && (
-            <HintText> {t('savings.ofTarget', {targetPaise})}</HintText>
-          )}
+          {targetPaise === null
+            ? formatRupees(balancePaise)
+            : t('savings.progress', {balancePaise, targetPaise})}
         </AppText>
         <AppText
           variant="subtitle"

@@ -48,7 +48,7 @@ const JarSummary = ({jar, childUserId}: JarProps): ReactElement => {
           </AppText>
           <HintText className="text-center">
             {joinDetails(
-              jar.targetPaise !== null && t('savings.ofTarget', jar),
+              jar.targetPaise !== null && t('savings.goalAmount', jar),
               describeForecast(jar),
             )}
           </HintText>
@@ -108,9 +108,7 @@ const JarEntryRow = ({entry}: {entry: LedgerEntry}): ReactElement => {
 
 const JarHistory = ({jar, childUserId}: JarProps): ReactElement => {
   const {t} = useTranslation();
-  const result = usePagedQuery(
-    ledgerApi.listEntries({savingsJarId: jar.id}),
-  );
+  const result = usePagedQuery(ledgerApi.listEntries({savingsJarId: jar.id}));
   useScreenTitle(jar.goalName);
   return (
     <PagedList

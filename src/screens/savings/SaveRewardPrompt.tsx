@@ -7,9 +7,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
+import {StableHeight} from '../../components/StableHeight';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
+import {isInProgress} from '../../hooks/useAsyncAction';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
-import {isInProgress, useWrite} from '../../hooks/useWrite';
+import {useStableRows} from '../../hooks/useStableRows';
+import {useWrite} from '../../hooks/useWrite';
 import {notificationApi} from '../../services/api/notifications';
 import {savingsApi} from '../../services/api/savings';
 import {useRewardOffer, type Reward} from '../../state/rewardOffer';
@@ -78,12 +81,28 @@ const RewardOffer = ({
 export const SaveRewardPrompt = (): ReactElement | null => {
   const jar = useOwnOverview().savingsJars.find(({isPrimary}) => isPrimary);
   const {reward, dismissOffer} = useRewardOffer();
-  return reward && jar ? (
-    <RewardOffer
-      key={reward.notificationId}
-      reward={reward}
-      jar={jar}
-      onDismiss={dismissOffer}
-    />
-  ) : null;
+  const {t} = useTranslation();
+  const [row] = useStableRows(reward ? [{id: 'reward'}] : []);
+  if (!row || !jar) {
+    return null;
+  }
+
+  return (
+    <StableHeight>
+      {reward ? (
+        <RewardOffer
+          key={reward.notificationId}
+          reward={reward}
+          jar={jar}
+          onDismiss={dismissOffer}
+        />
+      ) : (
+        <Notice
+          tone="positive"
+          icon="piggy-bank"
+          message={t('savings.jarHolds', jar)}
+        />
+      )}
+    </StableHeight>
+  );
 };

@@ -6,7 +6,7 @@ import {Card} from '../../components/Card';
 import {CreatePinForm, VerifyPinForm} from '../../components/PinForms';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
-import {useAsyncAction} from '../../hooks/useWrite';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import type {ScreenProps} from '../../routes/types';
 import {useAppPin} from '../../state/appLock';
 

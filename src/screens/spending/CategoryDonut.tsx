@@ -73,7 +73,9 @@ export const CategoryDonut = ({week}: {week: WeekSummary}): ReactElement => {
           title={t(`categories.${row.category}`)}
           subtitle={
             row.spentPaise > 0
-              ? `${Math.round(getShare([row]) * 100)}%`
+              ? t('fields.percent', {
+                  percent: Math.round(getShare([row]) * 100),
+                })
               : t('ledgerKinds.card_refund')
           }
           trailing={<AppText isBold>{formatRupees(row.spentPaise)}</AppText>}

@@ -10,9 +10,11 @@ import {getFirstName} from '../../presentation/formatters';
 export const PaymentLimitNotice = ({
   child,
   amountPaise,
+  className,
 }: {
   child: ChildSummary;
   amountPaise: number;
+  className?: string;
 }): ReactElement | null => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -22,6 +24,7 @@ export const PaymentLimitNotice = ({
   }
   return (
     <Notice
+      className={className}
       message={t('limits.overNotice', {
         name: getFirstName(child.user.name),
         perTxnCapPaise,

@@ -13,8 +13,8 @@ import {useQuery} from '../../hooks/useQuery';
 import {spendingApi} from '../../services/api/spending';
 import {requireValue} from '../../utils/requireValue';
 import {CategoryDonut} from './CategoryDonut';
-import type {SegmentProps} from './segmentProps';
 import {WeeklyBarChart} from './WeeklyBarChart';
+import type {SegmentProps} from './segmentProps';
 
 const SummaryCards = ({weeks}: SpendingSummary): ReactElement => {
   const {t} = useTranslation();
@@ -37,7 +37,6 @@ const SummaryCards = ({weeks}: SpendingSummary): ReactElement => {
   }
   return (
     <>
-      {' '}
       <SectionCard title={t('summary.weeks')}>
         <WeeklyBarChart
           weeks={weeks}

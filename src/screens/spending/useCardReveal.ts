@@ -4,7 +4,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
-import {useAsyncAction, type WriteStatus} from '../../hooks/useWrite';
+import {useAsyncAction, type WriteStatus} from '../../hooks/useAsyncAction';
 import {spendingApi} from '../../services/api/spending';
 import {useAppState} from '../../state/appState';
 import {useAccount} from '../../state/session';

@@ -53,7 +53,7 @@ const TaskFormScreen = ({
       childUserId,
       title: definition?.title ?? '',
       rewardPaise: getAmountText(definition?.rewardPaise),
-      repeat: definition?.repeat ?? 'once',
+      repeat: taskRepeatSchema.safeParse(definition?.repeat).data ?? 'once',
       dueTime: definition?.dueTime ?? DEFAULT_DUE_TIME,
       occurrenceDate: definition?.occurrenceDate ?? getServerDate(),
     },

@@ -75,6 +75,7 @@ const TaskListScreen = ({
     <>
       <SwipeList
         result={result}
+        items={result.data?.items ?? []}
         renderCard={definition => (
           <DefinitionCard
             definition={definition}

@@ -2,26 +2,32 @@ import {
   formatRupees,
   formatSignedRupees,
   getIndiaDate,
+  hasTaskStarted,
   MINUTE_MS,
   type Task,
-  type TaskStatus,
 } from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {StableHeight} from '../../components/StableHeight';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
 import {useServerTime} from '../../hooks/useServerTime';
+import type {StableRow} from '../../hooks/useStableRows';
 import {useWrite} from '../../hooks/useWrite';
 import {joinDetails, joinLines} from '../../presentation/formatters';
-import {describeTaskState, hasTaskStarted} from '../../presentation/taskText';
+import {describeTaskState} from '../../presentation/taskText';
 import {taskApi} from '../../services/api/tasks';
+import {useOwnOverview} from '../../state/session';
 import type {ColorRole, IconName} from '../../theme/theme';
 
-const STATUS_STYLES: Record<TaskStatus, {icon: IconName; color: ColorRole}> = {
+const STATUS_STYLES: Record<
+  Task['status'],
+  {icon: IconName; color: ColorRole}
+> = {
+  unknown: {icon: 'clipboard-text', color: 'secondary'},
   open: {icon: 'clipboard-text', color: 'link'},
   rejected: {icon: 'clipboard-alert', color: 'warning'},
   submitted: {icon: 'timer-sand', color: 'warning'},
@@ -59,7 +65,7 @@ export const TaskRow = ({task}: {task: Task}): ReactElement => {
     t('tasks.streak', {streakDayCount});
   const label = status === 'rejected' ? t('tasks.resubmit') : t('tasks.submit');
   return (
-    <View className={status === 'rejected' ? 'pb-2' : ''}>
+    <StableHeight>
       <ListRow
         leading={<IconCircle {...STATUS_STYLES[status]} />}
         title={title}
@@ -80,7 +86,7 @@ export const TaskRow = ({task}: {task: Task}): ReactElement => {
               isCompact
               icon="check"
               label={label}
-              accessibilityLabel={`${label}: ${title}`}
+              accessibilityLabel={t('actions.named', {action: label, title})}
               onPress={() => write.sendWrite(taskApi.submitTask(task.id))}
             />
           ) : (
@@ -92,10 +98,31 @@ export const TaskRow = ({task}: {task: Task}): ReactElement => {
         <Notice
           tone="warning"
           icon="message-text"
+          className="mb-2"
           message={t('tasks.rejectedReason', task)}
         />
       )}
-      <WriteNotice write={write} />
-    </View>
+      {canSubmit && <WriteNotice write={write} className="mb-2" />}
+    </StableHeight>
+  );
+};
+
+/** A row of the tasks to do. Once its task leaves them, it shows that task's new status. */
+export const StableTaskRow = ({
+  item,
+  isRemoved,
+}: StableRow<Task>): ReactElement => {
+  const {t} = useTranslation();
+  const {recentTasks} = useOwnOverview().taskSummary;
+  const task = isRemoved ? recentTasks.find(({id}) => id === item.id) : item;
+
+  return task ? (
+    <TaskRow task={task} />
+  ) : (
+    <ListRow
+      leading={<IconCircle {...STATUS_STYLES.unknown} />}
+      title={item.title}
+      subtitle={t('taskStatuses.unknown')}
+    />
   );
 };

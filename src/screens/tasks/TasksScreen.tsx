@@ -7,10 +7,11 @@ import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {SummaryColumns} from '../../components/SummaryColumns';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {useStableRows} from '../../hooks/useStableRows';
 import {taskApi} from '../../services/api/tasks';
 import {useOwnOverview} from '../../state/session';
 import {SaveRewardPrompt} from '../savings/SaveRewardPrompt';
-import {TaskRow} from './TaskRow';
+import {StableTaskRow} from './TaskRow';
 
 const TasksScreen = (): ReactElement => {
   const {t} = useTranslation();
@@ -18,10 +19,11 @@ const TasksScreen = (): ReactElement => {
   const [group, setGroup] = useState<TaskGroup>('actionable');
   const pagedResult = usePagedQuery(taskApi.listTasks(group));
   // The overview already holds the actionable tasks, in deadline order.
-  const result =
+  const actionableRows = useStableRows(taskSummary.actionableTasks);
+  const rows =
     group === 'actionable'
-      ? {...pagedResult, data: taskSummary.actionableTasks}
-      : pagedResult;
+      ? actionableRows
+      : pagedResult.data?.map(item => ({id: item.id, item, isRemoved: false}));
   const counts = {
     actionable: taskSummary.actionableTasks.length,
     submitted: taskSummary.submittedCount,
@@ -29,9 +31,10 @@ const TasksScreen = (): ReactElement => {
   };
   const choices = taskGroupSchema.options.map(value => ({
     value,
-    label:
-      t(`taskGroups.${value}.label`) +
-      (counts[value] > 0 ? ` (${counts[value]})` : ''),
+    label: t(`taskGroups.${value}.label`, {
+      context: counts[value] > 0 ? 'counted' : undefined,
+      replace: {taskCount: counts[value]},
+    }),
   }));
   const header = (
     <>
@@ -62,9 +65,9 @@ const TasksScreen = (): ReactElement => {
   );
   return (
     <PagedList
-      result={result}
+      result={{...pagedResult, data: rows}}
       header={header}
-      renderRow={task => <TaskRow task={task} />}
+      renderRow={row => <StableTaskRow {...row} />}
       emptyState={
         <EmptyState
           isIllustrated

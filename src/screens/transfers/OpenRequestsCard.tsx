@@ -2,72 +2,84 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
+import {OutcomeLabel} from '../../components/OutcomeLabel';
+import {StableHeight} from '../../components/StableHeight';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
+import {useStableRows, type StableRow} from '../../hooks/useStableRows';
 import {useWrite} from '../../hooks/useWrite';
-import {describeMetalOrder} from '../../presentation/descriptions';
-import {getFirstName} from '../../presentation/formatters';
+import {describeMetalOrder} from '../../presentation/metalText';
+import {findOutcome} from '../../presentation/outcomes';
 import {metalApi} from '../../services/api/metals';
 import type {ApiRequest} from '../../services/api/requests';
 import {transferApi} from '../../services/api/transfers';
 import {useOwnOverview} from '../../state/session';
 
-const RequestRow = ({
-  title,
-  subtitle,
-  cancellation,
-}: {
+interface OpenRequest {
+  id: string;
   title: string;
   subtitle?: string;
   cancellation: ApiRequest<unknown>;
-}): ReactElement => {
+}
+
+const RequestRow = ({
+  item,
+  isRemoved,
+}: StableRow<OpenRequest>): ReactElement => {
+  const {id, title, subtitle, cancellation} = item;
   const {t} = useTranslation();
+  const {recentOutcomes} = useOwnOverview();
   const write = useWrite();
+  const cancelButton = (
+    <WriteButton
+      write={write}
+      variant="secondary"
+      isCompact
+      isDisabled={write.hasSucceeded}
+      label={t('actions.cancel')}
+      accessibilityLabel={t('request.cancelNamed', {title})}
+      onPress={() => write.sendWrite(cancellation)}
+    />
+  );
+
   return (
-    <>
+    <StableHeight>
       <ListRow
         title={title}
         subtitle={subtitle}
         control={
-          <WriteButton
-            write={write}
-            variant="secondary"
-            isCompact
-            label={t('actions.cancel')}
-            accessibilityLabel={t('request.cancelNamed', {title})}
-            onPress={() => write.sendWrite(cancellation)}
-          />
+          isRemoved ? (
+            <OutcomeLabel outcome={findOutcome(recentOutcomes, id)} />
+          ) : (
+            cancelButton
+          )
         }
       />
-      <WriteNotice write={write} />
-    </>
+      {!isRemoved && <WriteNotice write={write} />}
+    </StableHeight>
   );
 };
 
 export const OpenRequestsCard = (): ReactElement | null => {
   const {t} = useTranslation();
-  const overview = useOwnOverview();
-  if (overview.moneyRequests.length + overview.metalRequests.length === 0) {
-    return null;
-  }
-  return (
-    <SectionCard
-      title={t('request.waitingFor', {
-        name: getFirstName(overview.parentName),
-      })}>
-      {overview.moneyRequests.map(request => (
-        <RequestRow
-          key={request.id}
-          title={t('request.asked', request)}
-          subtitle={request.reason}
-          cancellation={transferApi.cancelMoneyRequest(request.id)}
-        />
-      ))}
-      {overview.metalRequests.map(request => (
-        <RequestRow
-          key={request.id}
-          title={t('request.askedTo', {order: describeMetalOrder(request)})}
-          cancellation={metalApi.cancelRequest(request.id)}
-        />
+  const {moneyRequests, metalRequests} = useOwnOverview();
+  const rows = useStableRows<OpenRequest>([
+    ...moneyRequests.map(request => ({
+      id: request.id,
+      title: t('request.asked', request),
+      subtitle: request.reason,
+      cancellation: transferApi.cancelMoneyRequest(request.id),
+    })),
+    ...metalRequests.map(request => ({
+      id: request.id,
+      title: describeMetalOrder('asked', request),
+      cancellation: metalApi.cancelRequest(request.id),
+    })),
+  ]);
+
+  return rows.length === 0 ? null : (
+    <SectionCard title={t('request.own')}>
+      {rows.map(row => (
+        <RequestRow key={row.id} {...row} />
       ))}
     </SectionCard>
   );

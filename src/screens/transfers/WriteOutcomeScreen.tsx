@@ -2,30 +2,30 @@ import {metalRequestReceiptSchema, transferSchema} from '@potli/common';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ResultView} from '../../components/ResultView';
+import {useSession} from '../../context/SessionContext';
+import {useWriteDescriber} from '../../hooks/useWriteDescriber';
 import {getErrorMessage} from '../../presentation/errorMessages';
 import type {ScreenProps} from '../../routes/types';
 import type {WriteOutcome} from '../../services/api/moneyWrites';
 import type {PendingWrite} from '../../services/storedFormats';
-import {
-  usePendingWriteControls,
-  useTrackedWrites,
-} from '../../state/pendingWrites';
+import {useTrackedWrites} from '../../state/pendingWrites';
 import {TransferReceipt} from './TransferReceipt';
 
 const OutcomeView = ({
-  write: {kind, amountPaise},
+  write,
   outcome,
 }: {
   write: PendingWrite;
   outcome: WriteOutcome;
 }): ReactElement => {
   const {t} = useTranslation();
-  const action = t(`moneyActions.${kind}`, {amountPaise});
+  const describeWrite = useWriteDescriber();
+  const {kind} = write;
   if (!outcome.isSuccess) {
     return (
       <ResultView
         isSuccess={false}
-        title={t('pending.failed', {action})}
+        title={describeWrite(write, 'failed')}
         message={getErrorMessage(outcome.error)}
       />
     );
@@ -43,7 +43,7 @@ const OutcomeView = ({
   return (
     <ResultView
       title={
-        isRequest ? t('metal.requested') : t('pending.succeeded', {action})
+        isRequest ? t('metal.requested') : describeWrite(write, 'succeeded')
       }
     />
   );
@@ -57,15 +57,15 @@ const WriteOutcomeScreen = ({
   const write = useTrackedWrites().find(
     ({key}) => key === route.params.writeKey,
   );
-  const {removeWrite} = usePendingWriteControls();
+  const {moneyWrites} = useSession();
   // The record stays on disk until the user leaves this screen, and so has seen it.
   useEffect(
     () =>
       navigation.addListener(
         'beforeRemove',
-        () => write && void removeWrite(write),
+        () => write && moneyWrites.removeWrite(write),
       ),
-    [navigation, removeWrite, write],
+    [moneyWrites, navigation, write],
   );
   return write?.outcome ? (
     <OutcomeView write={write} outcome={write.outcome} />

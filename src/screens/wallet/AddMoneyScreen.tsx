@@ -19,6 +19,7 @@ import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {transferApi} from '../../services/api/transfers';
 import {useAccount} from '../../state/session';
+import {useSetToast} from '../../state/toast';
 import {PaymentCardSheet} from './PaymentCardSheet';
 import {getTopupPaise} from './useWalletShortfall';
 
@@ -34,6 +35,7 @@ const AddMoneyScreen = ({
   const {t} = useTranslation();
   const {balancePaise} = useAccount();
   const write = useMoneyWrite('topup');
+  const setToast = useSetToast();
   const [chargePaise, setChargePaise] = useState<number>();
   const {control, handleSubmit} = useZodForm(formSchema, {
     amountPaise: getAmountText(
@@ -84,7 +86,11 @@ const AddMoneyScreen = ({
             write.sendWrite(
               transferApi.createTopup({amountPaise: chargePaise, card}),
               chargePaise,
-              () => {
+              ({id}) => {
+                setToast({
+                  id,
+                  title: t('wallet.added', {amountPaise: chargePaise}),
+                });
                 setChargePaise(undefined);
                 navigation.goBack();
               },

@@ -12,7 +12,7 @@ import {Sheet} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
 import {SubmitButton} from '../../components/WriteButton';
 import {formatCardNumber, maskExpiry} from '../../forms/inputMasks';
-import type {WriteStatus} from '../../hooks/useWrite';
+import type {WriteStatus} from '../../hooks/useAsyncAction';
 import {useZodForm} from '../../hooks/useZodForm';
 import {i18n} from '../../i18n/i18n';
 import {getServerDate} from '../../services/api/serverTime';

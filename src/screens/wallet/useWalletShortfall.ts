@@ -1,5 +1,5 @@
 import {MAX_TOPUP_PAISE, MIN_TOPUP_PAISE} from '@potli/common';
-import {isInProgress, type WriteStatus} from '../../hooks/useWrite';
+import {isInProgress, type WriteStatus} from '../../hooks/useAsyncAction';
 import {useAccount} from '../../state/session';
 
 /** Returns the allowed top-up that is nearest to `shortfallPaise`. */

@@ -1,5 +1,6 @@
 import {errorResponseSchema, tokensSchema, type Tokens} from '@potli/common';
 import axios, {AxiosError, isAxiosError, type AxiosInstance} from 'axios';
+import {getLocale} from '../../i18n/i18n';
 import {waitForDelay} from '../../utils/waitForDelay';
 import {authApi} from './auth';
 import {
@@ -130,6 +131,7 @@ export class ApiClient {
     const headers = {
       Authorization: this.tokens && `Bearer ${this.tokens.accessToken}`,
       'Idempotency-Key': idempotencyKey,
+      'Accept-Language': getLocale(),
     };
     // An axios error holds the token and the body, so it is not passed on.
     const response = await this.http

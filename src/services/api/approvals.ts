@@ -2,12 +2,12 @@ import {
   approvalPageSchema,
   emptyResponseSchema,
   idResponseSchema,
-  type Approval,
+  type KnownApproval,
   type PayableApproval,
 } from '@potli/common';
 import {buildQuery, buildWrite} from './requests';
 
-const APPROVAL_PATHS: Record<Approval['kind'], string> = {
+const APPROVAL_PATHS: Record<KnownApproval['kind'], string> = {
   task: '/tasks',
   money_request: '/money-requests',
   quiz_reward: '/quiz/attempts',
@@ -22,7 +22,7 @@ export const approvalApi = {
       `${APPROVAL_PATHS[kind]}/${id}/approve`,
       idResponseSchema,
     ),
-  rejectItem: ({kind, id}: Approval, reason: string) =>
+  rejectItem: ({kind, id}: KnownApproval, reason: string) =>
     buildWrite(
       'POST',
       `${APPROVAL_PATHS[kind]}/${id}/reject`,

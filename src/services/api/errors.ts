@@ -21,3 +21,14 @@ export function isRefusal(error: unknown): error is ResponseError {
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ResponseError && error.body.code === code;
 }
+
+/** Wraps `reportError`, so that it skips an error response and a lost connection. */
+export function createUnexpectedErrorReporter(
+  reportError: (error: Error) => void,
+): (error: unknown) => void {
+  return error => {
+    if (!(error instanceof ResponseError || error instanceof ConnectionError)) {
+      reportError(error as Error);
+    }
+  };
+}

@@ -9,21 +9,10 @@ import {
   type AccountStatus,
   type Profile,
 } from '@potli/common';
-import * as z from 'zod';
-import {knownNotificationsSchema} from './notifications';
 import {buildQuery, buildWrite} from './requests';
 
-const tolerantMeSchema = meSchema.extend({
-  unreadNotifications: knownNotificationsSchema,
-});
-const ownOverviewSchema = z
-  .object({childOverview: childOverviewSchema})
-  .transform(me => me.childOverview);
-
 export const familyApi = {
-  getMe: () => buildQuery('/me', tolerantMeSchema),
-  /** Shares its request and cache entry with `getMe`. */
-  getOwnOverview: () => buildQuery('/me', ownOverviewSchema),
+  getMe: () => buildQuery('/me', meSchema),
   getChildOverview: (childUserId: string) =>
     buildQuery(`/children/${childUserId}`, childOverviewSchema),
   createFamily: (profile: Profile) =>

@@ -2,11 +2,11 @@ import type {Account, User} from '@potli/common';
 import {sql, type Insertable} from 'kysely';
 import pg from 'pg';
 import type {Database} from '../../database/createDatabase';
-import type {Tables} from '../../database/tables';
+import type {AccountType, Tables} from '../../database/tables';
 import {ApiError, requireFound} from '../../http/ApiError';
 
 export interface Member extends User {
-  account: Account;
+  account: Account & {type: AccountType};
   isSmsEnabled: boolean;
   quizRewardPaise: number;
 }

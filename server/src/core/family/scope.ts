@@ -1,3 +1,4 @@
+import type {Locale} from '@potli/common';
 import {ApiError, requireFound} from '../../http/ApiError';
 import type {ServerContext} from '../context';
 import type {Caller} from '../sessions/sessions';
@@ -16,6 +17,7 @@ export interface FamilyScope extends QueryContext {
   parent: Member;
   /** Every child for a parent; only the caller for a child. */
   children: Member[];
+  locale: Locale;
 }
 
 /** A `FamilyScope` that was loaded under the family's lock. Every write takes one. */
@@ -50,7 +52,13 @@ async function loadFamilyScope<Context extends QueryContext>(
     member.role === 'parent'
       ? members.filter(({role}) => role === 'child')
       : [member];
-  return {...queryContext, member, parent: getParent(members), children};
+  return {
+    ...queryContext,
+    member,
+    parent: getParent(members),
+    children,
+    locale: caller.locale,
+  };
 }
 
 /** Loads the scope without a lock, for reading. */

@@ -2,11 +2,8 @@ import {createHash, randomUUID} from 'node:crypto';
 import type {FastifyReply} from 'fastify';
 import type {ServerContext} from '../context';
 import type {LockedScope} from '../family/scope';
-import {
-  runIdempotentWrite,
-  type IdempotentRequest,
-  type StoredResponse,
-} from './service';
+import {runIdempotentWrite, type IdempotentRequest} from './service';
+import {renderStoredBody, type StoredResponse} from './storedResponses';
 
 /** The hash omits `card`, so that card data is not stored even as a hash. */
 export function getIdempotentRequest({
@@ -28,9 +25,12 @@ export function getIdempotentRequest({
 
 export async function sendStoredResponse(
   reply: FastifyReply,
-  {statusCode, bodyJson}: StoredResponse,
+  response: StoredResponse,
 ): Promise<void> {
-  await reply.code(statusCode).type('application/json').send(bodyJson);
+  await reply
+    .code(response.statusCode)
+    .type('application/json')
+    .send(renderStoredBody(response, reply.request.caller.locale));
 }
 
 /**

@@ -6,16 +6,12 @@ import {ApiError} from '../../http/ApiError';
 import type {ServerContext} from '../context';
 import {getMembership, runFamilyWrite, type LockedScope} from '../family/scope';
 import type {Caller} from '../sessions/sessions';
+import {renderStoredBody, type StoredResponse} from './storedResponses';
 
 export interface IdempotentRequest {
   caller: Caller;
   key: string;
   requestHash: Buffer;
-}
-
-export interface StoredResponse {
-  statusCode: number;
-  bodyJson: string;
 }
 
 interface RecordId {
@@ -147,7 +143,7 @@ export async function resolveKey(
     status: 'completed',
     response: {
       statusCode: record.statusCode,
-      body: JSON.parse(record.bodyJson),
+      body: JSON.parse(renderStoredBody(record, caller.locale)),
     },
   };
 }

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {formatRupees, type Account, type LedgerKind} from '@potli/common';
-import {ApiError} from '../../http/ApiError';
+import type {Account, LedgerKind} from '@potli/common';
+import type {LedgerDetails} from '../../database/tables';
+import {RefusalError} from '../../http/ApiError';
 import type {Member} from '../family/members';
 import type {LockedScope} from '../family/scope';
 import {
@@ -14,17 +15,22 @@ interface Movement {
   child: Member;
   amountPaise: number;
   note?: string | null;
+  details?: LedgerDetails;
 }
 
 /** The refusal discloses the shortfall, so the caller must be allowed to see `account`. */
 export function requireBalance(account: Account, amountPaise: number): void {
   const shortfallPaise = amountPaise - account.balancePaise;
   if (shortfallPaise > 0) {
-    const message =
+    const reason =
       account.type === 'parent_wallet'
-        ? `Your wallet is ${formatRupees(shortfallPaise)} short`
-        : 'Not enough balance';
-    throw new ApiError('insufficient_balance', message, {shortfallPaise});
+        ? 'wallet_short'
+        : 'insufficient_balance';
+    throw new RefusalError(
+      'insufficient_balance',
+      {reason, shortfallPaise},
+      {shortfallPaise},
+    );
   }
 }
 
@@ -32,7 +38,7 @@ export function requireBalance(account: Account, amountPaise: number): void {
 export function buildMovement(
   source: CustomerAccount,
   destination: CustomerAccount,
-  {kind, child, amountPaise, note}: Movement,
+  {kind, child, amountPaise, note, details}: Movement,
 ): NewTransaction {
   return {
     id: randomUUID(),
@@ -42,6 +48,7 @@ export function buildMovement(
     status: 'posted',
     amountPaise,
     note,
+    details,
     entries: [
       {account: source, amountPaise: -amountPaise},
       {account: destination, amountPaise},

@@ -7,7 +7,11 @@ import {
   type LedgerStatus,
 } from '@potli/common';
 import {sql} from 'kysely';
-import type {AccountType, SystemAccount} from '../../database/tables';
+import type {
+  AccountType,
+  LedgerDetails,
+  SystemAccount,
+} from '../../database/tables';
 import type {LockedTransaction} from '../family/locking';
 
 export interface CustomerAccount {
@@ -30,6 +34,7 @@ export interface NewTransaction {
   entries: NewEntry[];
   childUserId?: string | null;
   note?: string | null;
+  details?: LedgerDetails;
   merchantName?: string;
   channel?: Channel;
   category?: Category;
@@ -72,6 +77,7 @@ function convertToRow(transaction: NewTransaction): object {
     child_account_id: findAccountId(entries, 'child_account'),
     jar_account_id: findAccountId(entries, 'savings_jar'),
     note: transaction.note,
+    details: transaction.details,
     merchant_name: transaction.merchantName,
     channel: transaction.channel,
     category: transaction.category,
@@ -96,12 +102,12 @@ async function writeLedger(
     with new_transactions as (
       insert into ledger_transactions (
         id, family_id, kind, status, amount_paise, child_user_id,
-        wallet_account_id, child_account_id, jar_account_id, note, merchant_name,
+        wallet_account_id, child_account_id, jar_account_id, note, details, merchant_name,
         channel, category, decline_code, refunded_transaction_id, created_at
       )
       select
         id, family_id, kind, status, amount_paise, child_user_id,
-        wallet_account_id, child_account_id, jar_account_id, note, merchant_name,
+        wallet_account_id, child_account_id, jar_account_id, note, details, merchant_name,
         channel, category, decline_code, refunded_transaction_id, ${now}
       from json_populate_recordset(
         null::ledger_transactions,

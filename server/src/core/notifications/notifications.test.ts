@@ -97,3 +97,20 @@ test("does not list a sibling's notifications", async () => {
 
   expect((await getPage(sibling)).items).toEqual([]);
 });
+
+test.each(['/me', '/notifications'])(
+  'GET %s lists a stored kind that this release does not know as unknown',
+  async path => {
+    const {parent: recipient} = await server.createFamily();
+    await server.context.database
+      .updateTable('notifications')
+      .set({content: '{"kind":"added_later","values":{"count":1}}'})
+      .execute();
+
+    const {body} = await recipient.get(path);
+
+    expect(body.items ?? body.unreadNotifications).toMatchObject([
+      {kind: 'unknown'},
+    ]);
+  },
+);

@@ -8,11 +8,8 @@ import {
 import type {App} from '../../http/types';
 import type {ServerContext} from '../context';
 import {readFamilyScope, runFamilyWrite} from '../family/scope';
-import {
-  listNotifications,
-  markNotificationsRead,
-  setSmsEnabled,
-} from './service';
+import {listNotifications} from './queries';
+import {markNotificationsRead, setSmsEnabled} from './service';
 
 export function registerNotificationRoutes(
   app: App,

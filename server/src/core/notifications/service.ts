@@ -1,23 +1,16 @@
-import {
-  MAX_PAGE_SIZE,
-  type Notification,
-  type NotificationContent,
-  type Page,
-  type PageQuery,
-} from '@potli/common';
-import {countRows, isAnyOf} from '../../database/expressions';
+import type {NotificationContent} from '@potli/common';
+import {isAnyOf} from '../../database/expressions';
 import {insertRows} from '../../database/insertRows';
-import {fetchPage} from '../../database/pagination';
 import type {LockedTransaction} from '../family/locking';
 import type {Member} from '../family/members';
-import type {FamilyScope, LockedScope} from '../family/scope';
-import {getSmsDueTime} from './smsSchedule';
+import type {LockedScope} from '../family/scope';
+import {getSmsDueTime, isSmsKind} from './smsSchedule';
 
 export type NewNotification = NotificationContent & {
   recipient: Member;
   /** The child whom it concerns. Names are joined on reading and never stored here. */
   child?: Member;
-  /** The item that waits for the recipient. See `markSubjectHandled`. */
+  /** The item that waits for the recipient. See `recordOutcome`. */
   subjectId?: string;
 };
 
@@ -31,24 +24,13 @@ export async function createNotifications(
       childUserId: child?.id ?? null,
       subjectId: subjectId ?? null,
       content: JSON.stringify(content),
-      nextAttemptAt: getSmsDueTime(content.kind, now),
+      nextAttemptAt: isSmsKind(content.kind)
+        ? getSmsDueTime(content.kind, now)
+        : null,
       createdAt: now,
     }),
   );
   await insertRows(database, 'notifications', rows);
-}
-
-/** Marks the notifications of an item as read once it needs no action, so that no SMS follows. */
-export async function markSubjectHandled(
-  {database, now}: LockedTransaction,
-  subjectId: string,
-): Promise<void> {
-  await database
-    .updateTable('notifications')
-    .set({readAt: now})
-    .where('subjectId', '=', subjectId)
-    .where('readAt', 'is', null)
-    .execute();
 }
 
 export async function markNotificationsRead(
@@ -61,48 +43,6 @@ export async function markNotificationsRead(
     .where('userId', '=', member.id)
     .where('readAt', 'is', null);
   await (ids ? query.where(isAnyOf('id', ids)) : query).execute();
-}
-
-export async function listNotifications(
-  {database, member, children}: FamilyScope,
-  query: PageQuery & {isUnreadOnly?: boolean},
-): Promise<Page<Notification>> {
-  const page = await fetchPage(
-    database
-      .selectFrom('notifications')
-      .select(['id', 'childUserId', 'content', 'readAt', 'createdAt'])
-      .where('userId', '=', member.id)
-      .$if(query.isUnreadOnly === true, builder =>
-        builder.where('readAt', 'is', null),
-      ),
-    'notifications',
-    query,
-  );
-  const items = page.items.map(({content, ...row}) => ({
-    ...row,
-    ...content,
-    childName:
-      children.find(child => child.id === row.childUserId)?.name ?? null,
-  }));
-  return {...page, items};
-}
-
-export async function countUnreadNotifications({
-  database,
-  member,
-}: FamilyScope): Promise<number> {
-  const unreadRows = database
-    .selectFrom('notifications')
-    .select('sequence')
-    .where('userId', '=', member.id)
-    .where('readAt', 'is', null)
-    .orderBy('sequence')
-    .limit(MAX_PAGE_SIZE);
-  const {rowCount} = await database
-    .selectFrom(unreadRows.as('unread'))
-    .select(countRows().as('rowCount'))
-    .executeTakeFirstOrThrow();
-  return rowCount;
 }
 
 export async function setSmsEnabled(

@@ -1,17 +1,18 @@
 import {addMilliseconds, MINUTE_MS, type NotificationKind} from '@potli/common';
 
 /** The kinds that are also sent by SMS, with how long each must be unread first. */
-const SMS_DELAYS_MS: Partial<Record<NotificationKind, number>> = {
+const SMS_DELAYS_MS = {
   money_requested: 2 * MINUTE_MS,
   allowance_shortfall: 2 * MINUTE_MS,
   allowance_skipped: 2 * MINUTE_MS,
 };
 
-/** Returns null for a `kind` that is never sent by SMS. */
-export function getSmsDueTime(
-  kind: NotificationKind,
-  createdAt: Date,
-): Date | null {
-  const delayMs = SMS_DELAYS_MS[kind];
-  return delayMs === undefined ? null : addMilliseconds(createdAt, delayMs);
+type SmsKind = keyof typeof SMS_DELAYS_MS;
+
+export function isSmsKind(kind: NotificationKind): kind is SmsKind {
+  return kind in SMS_DELAYS_MS;
+}
+
+export function getSmsDueTime(kind: SmsKind, createdAt: Date): Date {
+  return addMilliseconds(createdAt, SMS_DELAYS_MS[kind]);
 }

@@ -1,6 +1,7 @@
 import {timingSafeEqual} from 'node:crypto';
 import type {FastifyRequest} from 'fastify';
 import {ApiError} from '../../http/ApiError';
+import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
 import type {ServerContext} from '../context';
 import {hashToken} from './hashing';
@@ -37,7 +38,7 @@ async function authorizeRequest(
     }
     return;
   }
-  const caller = await findCaller(context, token);
+  const caller = await findCaller(context, token, getRequestLocale(request));
   if (!caller) {
     throw new ApiError(
       'unauthenticated',

@@ -3,6 +3,7 @@ import {
   addMilliseconds,
   DAY_MS,
   MINUTE_MS,
+  type Locale,
   type Role,
   type Tokens,
 } from '@potli/common';
@@ -22,6 +23,8 @@ export interface Caller {
   userId: string | null;
   familyId: string | null;
   role: Role | null;
+  /** The language of this request. */
+  locale: Locale;
 }
 
 async function issueTokens(
@@ -61,12 +64,13 @@ export async function createSession(
 export async function findCaller(
   {database, clock}: ServerContext,
   accessToken: string,
+  locale: Locale,
 ): Promise<Caller | undefined> {
   const issuedAfter = addMilliseconds(
     clock.getTime(),
     -ACCESS_TOKEN_LIFETIME_MS,
   );
-  const {rows} = await sql<Caller>`
+  const {rows} = await sql<Omit<Caller, 'locale'>>`
     select session_id, sessions.phone, users.id as user_id, family_id, role
     from session_tokens
     join sessions on sessions.id = session_id
@@ -74,7 +78,7 @@ export async function findCaller(
     where access_token_hash = ${hashToken(accessToken)}
       and session_tokens.created_at > ${issuedAfter}
   `.execute(database);
-  return rows[0];
+  return rows[0] && {...rows[0], locale};
 }
 
 export async function hasSession(

@@ -1,4 +1,4 @@
-import type {AllowanceRun} from '@potli/common';
+import type {Selectable} from 'kysely';
 import type {LockedTransaction} from '../../core/family/locking';
 import type {ParentAndChild} from '../../core/family/members';
 import {buildMovement} from '../../core/ledger/movements';
@@ -10,12 +10,15 @@ import {
   createNotifications,
   type NewNotification,
 } from '../../core/notifications/service';
+import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
 import {recordReachedGoals} from '../savings/goals';
 import {getPrimaryJarAccounts} from '../savings/queries';
 
+export type RunRow = Omit<Selectable<Tables['allowanceRuns']>, 'sequence'>;
+
 export interface FamilyRun extends ParentAndChild {
-  run: AllowanceRun;
+  run: RunRow;
 }
 
 /** Pays runs that the wallets cover, and moves each savings share to the child's primary jar. */
@@ -46,7 +49,7 @@ export async function payRuns(
           kind: 'jar_move',
           child,
           amountPaise: savingsPaise,
-          note: 'From pocket money',
+          details: {type: 'allowance_share'},
         }),
       );
     }

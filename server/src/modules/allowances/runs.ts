@@ -5,7 +5,6 @@ import {
   getLatestDueDate,
   getSavingsSharePaise,
   listRunDates,
-  type AllowanceRun,
   type SkipReason,
 } from '@potli/common';
 import {sql, type Selectable} from 'kysely';
@@ -18,7 +17,7 @@ import {
 import {isAnyOf} from '../../database/expressions';
 import {insertRows} from '../../database/insertRows';
 import type {Tables} from '../../database/tables';
-import {payRuns, type FamilyRun} from './payment';
+import {payRuns, type FamilyRun, type RunRow} from './payment';
 import {getWarningInstant} from './queries';
 
 type AllowanceRow = Selectable<Tables['allowances']>;
@@ -28,7 +27,7 @@ function buildRun(
   dueOn: string,
   skipReason: SkipReason | null,
   now: Date,
-): AllowanceRun {
+): RunRow {
   return {
     id: randomUUID(),
     childUserId: rule.childUserId,
@@ -71,7 +70,7 @@ function buildSkipNotifications({
 /** Moves each rule to the week after its latest run. `runs` are in date order. */
 async function advanceRules(
   {database}: LockedTransaction,
-  runs: AllowanceRun[],
+  runs: RunRow[],
 ): Promise<void> {
   const lastRunDates = new Map(runs.map(run => [run.childUserId, run.dueOn]));
   const nextRunDates = [...lastRunDates.values()].map(date =>

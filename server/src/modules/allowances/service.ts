@@ -11,7 +11,7 @@ import {
   type LockedScope,
 } from '../../core/family/scope';
 import {requireBalance} from '../../core/ledger/movements';
-import {markSubjectHandled} from '../../core/notifications/service';
+import {recordOutcome} from '../../core/notifications/outcomes';
 import {isAnyOf} from '../../database/expressions';
 import {requireFound, requireStatus} from '../../http/ApiError';
 import {payRuns} from './payment';
@@ -81,7 +81,7 @@ export async function paySkippedRun(
     .where('id', '=', runId)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await markSubjectHandled(scope, runId);
+  await recordOutcome(scope, runId, 'paid');
   await payRuns(scope, [
     {run, parent, child: getChild(scope, run.childUserId)},
   ]);

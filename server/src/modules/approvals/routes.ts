@@ -1,6 +1,7 @@
 import {approvalPageSchema} from '@potli/common';
 import type {ServerContext} from '../../core/context';
-import {readFamilyScope} from '../../core/family/scope';
+import {listChildIds, readFamilyScope} from '../../core/family/scope';
+import {listRecentOutcomes} from '../../core/notifications/outcomes';
 import {createSinglePage} from '../../database/pagination';
 import type {App} from '../../http/types';
 import {listApprovals} from './queries';
@@ -12,9 +13,12 @@ export function registerApprovalRoutes(app: App, context: ServerContext): void {
       summary: 'List the newest 100 items that wait for the parent',
       response: {200: approvalPageSchema},
     },
-    handler: async ({caller}) =>
-      createSinglePage(
-        await listApprovals(await readFamilyScope(context, caller)),
-      ),
+    handler: async ({caller}) => {
+      const scope = await readFamilyScope(context, caller);
+      return {
+        ...createSinglePage(await listApprovals(scope)),
+        recentOutcomes: await listRecentOutcomes(scope, listChildIds(scope)),
+      };
+    },
   });
 }

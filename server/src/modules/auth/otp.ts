@@ -3,6 +3,8 @@ import {
   addMilliseconds,
   MINUTE_MS,
   OTP_LENGTH,
+  translateMessage,
+  type Locale,
   type OtpVerification,
   type Tokens,
 } from '@potli/common';
@@ -31,6 +33,7 @@ function hashOtp(
 export async function requestOtp(
   context: ServerContext,
   phone: string,
+  locale: Locale,
 ): Promise<void> {
   await consumeRateLimit(context, 'otp_request', phone);
   const code = String(randomInt(10 ** OTP_LENGTH)).padStart(OTP_LENGTH, '0');
@@ -46,7 +49,7 @@ export async function requestOtp(
     .execute();
   await context.smsGateway.sendSms(
     phone,
-    `${code} is your Potli code. It works for 5 minutes. Never share it, even with Potli staff.`,
+    translateMessage(locale, 'sms.otp', {code}),
   );
 }
 

@@ -12,6 +12,7 @@ import {
   revokeOtherSessions,
   revokeSession,
 } from '../../core/sessions/sessions';
+import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
 import {requestOtp, verifyOtp} from './otp';
 
@@ -28,8 +29,8 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
       body: otpRequestSchema,
       response: {200: emptyResponseSchema},
     },
-    handler: async ({body}) => {
-      await requestOtp(context, body.phone);
+    handler: async request => {
+      await requestOtp(context, request.body.phone, getRequestLocale(request));
       return {};
     },
   });

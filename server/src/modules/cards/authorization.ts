@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {
   addMilliseconds,
   DAY_MS,
-  DECLINE_REASONS,
   getDeclineCode,
   getMerchantCategory,
   type CardAuthorization,
@@ -107,11 +106,7 @@ async function recordAuthorization(
     declineCode
       ? {
           kind: 'card_declined',
-          values: {
-            ...values,
-            declineCode,
-            declineReason: DECLINE_REASONS[declineCode],
-          },
+          values: {...values, declineCode},
         }
       : {kind: 'card_approved', values},
   );

@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {
-  DECLINE_REASONS,
+  DEFAULT_LOCALE,
   type CardEvent,
   type CardEventResult,
   type NotificationContent,
@@ -11,6 +11,7 @@ import {
   type LockedTransaction,
 } from '../../core/family/locking';
 import {listMembers} from '../../core/family/members';
+import {describeDecline} from '../../core/ledger/declines';
 import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
@@ -25,15 +26,7 @@ type TypedCardEvent = CardEvent & {
 };
 
 function buildEventResult(payment: PaymentState): CardEventResult {
-  const {transactionId, status} = payment;
-  // A declined authorization can still be captured, and is then posted.
-  const declineCode = status === 'declined' ? payment.declineCode : null;
-  return {
-    transactionId,
-    status,
-    declineCode,
-    declineReason: declineCode && DECLINE_REASONS[declineCode],
-  };
+  return {...payment, ...describeDecline(DEFAULT_LOCALE, payment)};
 }
 
 /** Applies an issuer's event once. A repeated `eventId` gets the stored result. */
@@ -55,7 +48,7 @@ export function runCardEvent(
       .where('eventId', '=', eventId)
       .executeTakeFirst();
     if (storedEvent?.contentHash.equals(contentHash)) {
-      return storedEvent.result;
+      return buildEventResult(storedEvent.result);
     }
     if (storedEvent) {
       throw new ApiError(
@@ -63,7 +56,8 @@ export function runCardEvent(
         'eventId was used for a different event',
       );
     }
-    const result = buildEventResult(await applyEvent(transaction));
+    const {transactionId, status, declineCode} = await applyEvent(transaction);
+    const result = {transactionId, status, declineCode};
     await database
       .insertInto('cardEvents')
       .values({
@@ -73,7 +67,7 @@ export function runCardEvent(
         createdAt: now,
       })
       .execute();
-    return result;
+    return buildEventResult(result);
   });
 }
 

@@ -1,9 +1,9 @@
-import {DECLINE_REASONS, type CardDetails} from '@potli/common';
+import type {CardDetails} from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import type {LockedTransaction} from '../../core/family/locking';
 import type {Member} from '../../core/family/members';
 import type {Database} from '../../database/createDatabase';
-import {ApiError} from '../../http/ApiError';
+import {RefusalError} from '../../http/ApiError';
 
 /** Records a card. A job asks the issuer for it, so an issuer outage blocks nothing. */
 export async function requestCard(
@@ -47,11 +47,11 @@ export async function fetchCardDetails(
   child: Member,
 ): Promise<CardDetails> {
   if (child.account.status === 'frozen') {
-    throw new ApiError('account_frozen', DECLINE_REASONS.account_frozen);
+    throw new RefusalError('account_frozen');
   }
   const card = await findOpenCard(database, child.account.id);
   if (!card?.lastFour) {
-    throw new ApiError('card_not_issued', 'Your card is still being prepared');
+    throw new RefusalError('card_not_issued');
   }
   return cardIssuer.getCardDetails(card.id);
 }

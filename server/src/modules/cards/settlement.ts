@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {formatRupees, type LedgerStatus} from '@potli/common';
+import type {LedgerStatus} from '@potli/common';
 import type {Updateable} from 'kysely';
 import type {LockedTransaction} from '../../core/family/locking';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../../core/ledger/posting';
 import type {Database} from '../../database/createDatabase';
 import type {Tables} from '../../database/tables';
-import {ApiError} from '../../http/ApiError';
+import {ApiError, RefusalError} from '../../http/ApiError';
 import {notifyOfPayment, type PaymentState} from './events';
 import type {CardPayment} from './queries';
 
@@ -129,9 +129,9 @@ export async function refundPayment(
   }
   const refundablePaise = payment.capturedPaise - payment.refundedPaise;
   if (amountPaise > refundablePaise) {
-    throw new ApiError(
+    throw new RefusalError(
       'invalid_value',
-      `At most ${formatRupees(refundablePaise)} of this payment can be refunded`,
+      {reason: 'refund_too_large', maximumPaise: refundablePaise},
       {field: 'amountPaise'},
     );
   }

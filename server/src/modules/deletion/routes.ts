@@ -1,5 +1,6 @@
 import {
   deletionCheckSchema,
+  describeRefusal,
   emptyResponseSchema,
   idParamsSchema,
   userQuerySchema,
@@ -23,10 +24,13 @@ export function registerDeletionRoutes(app: App, context: ServerContext): void {
     },
     handler: async ({caller, query}) => {
       const scope = await readFamilyScope(context, caller);
+      const blockers = await listDeletionBlockers(
+        scope,
+        getSelfOrChild(scope, query.userId),
+      );
       return {
-        blockers: await listDeletionBlockers(
-          scope,
-          getSelfOrChild(scope, query.userId),
+        blockers: blockers.map(blocker =>
+          describeRefusal(scope.locale, blocker),
         ),
       };
     },

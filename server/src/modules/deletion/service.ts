@@ -1,12 +1,12 @@
-import {formatGrams, formatRupees, sumBy} from '@potli/common';
+import {sumBy, type Refusal} from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {runFamilyWrite, type FamilyScope} from '../../core/family/scope';
 import {deletePhoneSessions, type Caller} from '../../core/sessions/sessions';
-import {ApiError} from '../../http/ApiError';
+import {RefusalError} from '../../http/ApiError';
 import {closeCard} from '../cards/issuing';
 import {hasPendingPayment} from '../cards/queries';
-import {listHoldings} from '../metals/holdings';
+import {getHeldMilligrams} from '../metals/holdings';
 import {hasPendingTrade} from '../metals/queries';
 import {listJars} from '../savings/queries';
 import {getTaskSummary} from '../tasks/queries';
@@ -16,7 +16,7 @@ import {eraseChild, eraseParent} from './erasure';
 async function listChildBlockers(
   scope: FamilyScope,
   child: Member,
-): Promise<(string | false)[]> {
+): Promise<(Refusal | false)[]> {
   const {balancePaise} = child.account;
   const savedPaise = sumBy(
     await listJars(scope, child),
@@ -24,13 +24,12 @@ async function listChildBlockers(
   );
   const {submittedCount} = await getTaskSummary(scope, child);
   return [
-    balancePaise > 0 &&
-      `Move the ${formatRupees(balancePaise)} balance back to your wallet.`,
-    savedPaise > 0 &&
-      `Take ${formatRupees(savedPaise)} out of the savings jars.`,
-    submittedCount > 0 && 'Approve or reject the tasks waiting in Approvals.',
-    (await hasPendingPayment(scope.database, child)) &&
-      'Wait for a pending card payment to finish.',
+    balancePaise > 0 && {reason: 'child_has_balance', balancePaise},
+    savedPaise > 0 && {reason: 'child_has_savings', savedPaise},
+    submittedCount > 0 && {reason: 'child_has_submitted_tasks'},
+    (await hasPendingPayment(scope.database, child)) && {
+      reason: 'card_payment_pending',
+    },
   ];
 }
 
@@ -38,34 +37,39 @@ async function listParentBlockers({
   database,
   parent,
   children,
-}: FamilyScope): Promise<(string | false)[]> {
+}: FamilyScope): Promise<(Refusal | false)[]> {
   const {balancePaise} = parent.account;
   return [
-    children.length > 0 && "Delete your children's accounts first.",
-    balancePaise > 0 &&
-      `Your wallet still holds ${formatRupees(balancePaise)}.`,
-    (await sumPendingTopups(database, parent.familyId)) > 0 &&
-      'Wait for the money you are adding to be confirmed.',
+    children.length > 0 && {reason: 'family_has_children'},
+    balancePaise > 0 && {reason: 'wallet_has_balance', balancePaise},
+    (await sumPendingTopups(database, parent.familyId)) > 0 && {
+      reason: 'topup_pending',
+    },
   ];
 }
 
-/** Lists what prevents deleting `member`, in the user's words. */
+async function listMetalBlockers(
+  {database}: FamilyScope,
+  member: Member,
+): Promise<(Refusal | false)[]> {
+  const {gold, silver} = await getHeldMilligrams(database, member.id);
+  return [
+    gold > 0 && {reason: 'member_holds_gold', milligrams: gold},
+    silver > 0 && {reason: 'member_holds_silver', milligrams: silver},
+    (await hasPendingTrade(database, member.id)) && {reason: 'trade_pending'},
+  ];
+}
+
+/** Lists what prevents deleting `member`. */
 export async function listDeletionBlockers(
   scope: FamilyScope,
   member: Member,
-): Promise<string[]> {
-  const holdings = await listHoldings(scope, member.id);
+): Promise<Refusal[]> {
   const blockers = [
     ...(member.role === 'child'
       ? await listChildBlockers(scope, member)
       : await listParentBlockers(scope)),
-    ...holdings.map(
-      ({metal, milligrams}) =>
-        milligrams > 0 &&
-        `Sell the ${formatGrams(milligrams)} of ${metal} in the locker.`,
-    ),
-    (await hasPendingTrade(scope.database, member.id)) &&
-      'Wait for a gold or silver trade to finish.',
+    ...(await listMetalBlockers(scope, member)),
   ];
   return blockers.filter(blocker => blocker !== false);
 }
@@ -79,9 +83,9 @@ export async function deleteMember(
   const sessionIds = await runFamilyWrite(context, caller, async scope => {
     const {database} = scope;
     const member = selectMember(scope);
-    const blockers = await listDeletionBlockers(scope, member);
-    if (blockers.length > 0) {
-      throw new ApiError('deletion_blocked', blockers.join(' '));
+    const [blocker] = await listDeletionBlockers(scope, member);
+    if (blocker) {
+      throw new RefusalError('deletion_blocked', blocker);
     }
     if (member.role === 'child') {
       await closeCard(scope, member.account.id);

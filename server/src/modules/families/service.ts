@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
-  getAgeError,
+  getAgeRefusal,
   getIndiaDate,
   type AccountStatus,
   type Profile,
@@ -18,7 +18,7 @@ export async function createFamily(
   {name, dob}: Profile,
 ): Promise<{id: string}> {
   const createdAt = context.clock.getTime();
-  requireValid('dob', getAgeError('parent', dob, getIndiaDate(createdAt)));
+  requireValid('dob', getAgeRefusal('parent', dob, getIndiaDate(createdAt)));
   const familyId = randomUUID();
   const userId = randomUUID();
   await context.database.transaction().execute(async database => {
@@ -47,9 +47,9 @@ export async function updateProfile(
   // A child who has turned 18 since joining keeps the account.
   const wasEligible =
     dob === member.dob ||
-    getAgeError(member.role, dob, getIndiaDate(member.createdAt)) === null;
+    getAgeRefusal(member.role, dob, getIndiaDate(member.createdAt)) === null;
   if (!wasEligible) {
-    requireValid('dob', getAgeError(member.role, dob, getIndiaDate(now)));
+    requireValid('dob', getAgeRefusal(member.role, dob, getIndiaDate(now)));
   }
   await database
     .updateTable('users')

@@ -1,13 +1,15 @@
 import {
   addDays,
-  DECLINE_REASONS,
   getIndiaInstant,
+  isVoidStatus,
+  translateMessage,
   type LedgerEntry,
   type LedgerQuery,
   type Page,
 } from '@potli/common';
 import {sql, type Selectable} from 'kysely';
 import type {FamilyScope} from '../../core/family/scope';
+import {describeDecline} from '../../core/ledger/declines';
 import type {CustomerAccount} from '../../core/ledger/posting';
 import {sumColumn} from '../../database/expressions';
 import {fetchPage} from '../../database/pagination';
@@ -44,9 +46,7 @@ function convertToEntry(
   account: CustomerAccount,
   row: EntryRow & {savingsJarName: string | null},
 ): LedgerEntry {
-  const isVoid = row.status === 'declined' || row.status === 'reversed';
-  // A declined authorization can still be captured, and is then posted.
-  const declineCode = row.status === 'declined' ? row.declineCode : null;
+  const isVoid = isVoidStatus(row.status);
   const counterpartyId = getCounterpartyId(scope, account, row);
   return {
     ...row,
@@ -57,8 +57,14 @@ function convertToEntry(
     counterpartyName:
       [scope.parent, ...scope.children].find(({id}) => id === counterpartyId)
         ?.name ?? null,
-    declineCode,
-    declineReason: declineCode && DECLINE_REASONS[declineCode],
+    note: row.details
+      ? translateMessage(
+          scope.locale,
+          `ledgerNotes.${row.details.type}`,
+          row.details,
+        )
+      : row.note,
+    ...describeDecline(scope.locale, row),
   };
 }
 

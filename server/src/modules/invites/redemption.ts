@@ -18,7 +18,7 @@ import {createNotifications} from '../../core/notifications/service';
 import {consumeRateLimit} from '../../core/sessions/rateLimits';
 import type {Caller} from '../../core/sessions/sessions';
 import type {Tables} from '../../database/tables';
-import {ApiError} from '../../http/ApiError';
+import {RefusalError} from '../../http/ApiError';
 import {requestCard} from '../cards/issuing';
 import {insertJar} from '../savings/service';
 
@@ -34,22 +34,13 @@ async function getRedeemableInvite(
     .where('code', '=', code)
     .executeTakeFirst();
   if (!invite) {
-    throw new ApiError(
-      'invite_invalid',
-      "We couldn't find that code. Check it with your parent",
-    );
+    throw new RefusalError('invite_invalid');
   }
   if (invite.usedAt !== null) {
-    throw new ApiError(
-      'invite_invalid',
-      'This code has already been used. Ask your parent for a new one',
-    );
+    throw new RefusalError('invite_invalid', {reason: 'invite_used'});
   }
   if (invite.expiresAt <= now) {
-    throw new ApiError(
-      'invite_invalid',
-      'This code has expired. Ask your parent for a new one',
-    );
+    throw new RefusalError('invite_invalid', {reason: 'invite_expired'});
   }
   return invite;
 }

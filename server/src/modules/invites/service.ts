@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import {
   addMilliseconds,
-  getAgeError,
+  getAgeRefusal,
   getIndiaDate,
   HOUR_MS,
   INVITE_CODE_LENGTH,
@@ -17,7 +17,7 @@ import {
   type LockedScope,
 } from '../../core/family/scope';
 import {deletePhoneSessions, type Caller} from '../../core/sessions/sessions';
-import {ApiError, requireFound, requireValid} from '../../http/ApiError';
+import {requireCapacity, requireFound, requireValid} from '../../http/ApiError';
 import {closeCard, requestCard} from '../cards/issuing';
 
 const INVITE_LIFETIME_MS = 48 * HOUR_MS;
@@ -73,7 +73,7 @@ async function getUnusedInvite(
 }
 
 function requireChildAge({now}: LockedScope, childDob: string): void {
-  requireValid('childDob', getAgeError('child', childDob, getIndiaDate(now)));
+  requireValid('childDob', getAgeRefusal('child', childDob, getIndiaDate(now)));
 }
 
 async function requireChildCapacity(scope: LockedScope): Promise<void> {
@@ -81,12 +81,11 @@ async function requireChildCapacity(scope: LockedScope): Promise<void> {
   const openInvites = invites.filter(
     invite => invite.childUserId === null && invite.expiresAt > scope.now,
   );
-  if (scope.children.length + openInvites.length >= MAX_CHILD_COUNT) {
-    throw new ApiError(
-      'count_limit_reached',
-      `A family can have up to ${MAX_CHILD_COUNT} children and open invites`,
-    );
-  }
+  requireCapacity(
+    scope.children.length + openInvites.length,
+    MAX_CHILD_COUNT,
+    'too_many_children',
+  );
 }
 
 function insertInvite(

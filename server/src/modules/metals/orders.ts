@@ -6,7 +6,6 @@ import {
   type MetalRequestReceipt,
   type MetalTrade,
   type NewMetalTrade,
-  type RequestStatus,
 } from '@potli/common';
 import type {Member} from '../../core/family/members';
 import {
@@ -18,7 +17,11 @@ import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {ApiError, requireFound} from '../../http/ApiError';
-import {closeRequest, requireRequestCapacity} from '../requests/service';
+import {
+  closeRequest,
+  requireRequestCapacity,
+  type ClosedRequestStatus,
+} from '../requests/service';
 import {getValidQuote} from './prices';
 import {executeOrder, validateOrder} from './trades';
 
@@ -91,7 +94,7 @@ export function listOpenMetalRequests(
 async function closeMetalRequest(
   scope: LockedScope,
   requestId: string,
-  status: RequestStatus,
+  status: ClosedRequestStatus,
 ): Promise<{order: MetalOrder; child: Member}> {
   const row = await scope.database
     .selectFrom('metalRequests')

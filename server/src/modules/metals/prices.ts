@@ -9,9 +9,10 @@ import {
   type NewMetalPrice,
   type PriceSeriesQuery,
 } from '@potli/common';
-import {sql} from 'kysely';
+import {sql, type Selectable} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import type {QueryContext} from '../../core/family/locking';
+import type {Tables} from '../../database/tables';
 import {ApiError, requireFound} from '../../http/ApiError';
 
 const SERIES_INTERVALS_MS: Record<ChartRange, number> = {
@@ -69,7 +70,7 @@ export async function getCurrentQuote(
 export async function getValidQuote(
   {database, now}: QueryContext,
   quoteId: string,
-): Promise<MetalPrice> {
+): Promise<Selectable<Tables['metalPrices']>> {
   const quote = requireFound(
     await database
       .selectFrom('metalPrices')

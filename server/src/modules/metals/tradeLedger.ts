@@ -1,8 +1,4 @@
-import {
-  formatGrams,
-  getTradeTotalPaise,
-  type LedgerStatus,
-} from '@potli/common';
+import {getTradeTotalPaise, type LedgerStatus} from '@potli/common';
 import type {Member} from '../../core/family/members';
 import type {NewTransaction} from '../../core/ledger/posting';
 import type {TradeRow} from './queries';
@@ -36,7 +32,7 @@ export function buildTradePosting(
     kind: `metal_${trade.side}`,
     status,
     amountPaise: totalPaise,
-    note: `${formatGrams(trade.milligrams)} of ${trade.metal}`,
+    details: {type: `${trade.metal}_trade`, milligrams: trade.milligrams},
     entries: [
       {account: accountOwner.account, amountPaise: sign * totalPaise},
       {

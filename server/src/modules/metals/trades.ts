@@ -1,9 +1,8 @@
 import {
   calculateTrade,
-  DECLINE_REASONS,
-  formatGrams,
   getDeclineCode,
-  getTradeSizeError,
+  getHoldingRefusal,
+  getTradeSizeRefusal,
   getTradeTotalPaise,
   type DeclineCode,
   type MetalOrder,
@@ -16,7 +15,7 @@ import {getCounterparty, type LockedScope} from '../../core/family/scope';
 import {requireBalance} from '../../core/ledger/movements';
 import {createLedgerTransactions} from '../../core/ledger/posting';
 import {createNotifications} from '../../core/notifications/service';
-import {ApiError, requireValid} from '../../http/ApiError';
+import {RefusalError, requireValid} from '../../http/ApiError';
 import {getSpendingState} from '../cards/limits';
 import {changeHolding, getHeldMilligrams} from './holdings';
 import {buildTradePosting} from './tradeLedger';
@@ -53,22 +52,20 @@ export async function validateOrder(
   const heldMilligrams = (await getHeldMilligrams(scope.database, holder.id))[
     metal
   ];
-  if (side === 'sell' && amounts.milligrams > heldMilligrams) {
-    throw new ApiError(
-      'insufficient_holding',
-      `The locker has only ${formatGrams(heldMilligrams)} of ${metal}`,
-    );
+  const holdingRefusal = getHoldingRefusal(order, amounts, heldMilligrams);
+  if (holdingRefusal) {
+    throw new RefusalError('insufficient_holding', holdingRefusal);
   }
   requireValid(
     order.sizeUnit === 'paise' ? 'amountPaise' : 'milligrams',
-    getTradeSizeError(side, amounts, quote, heldMilligrams),
+    getTradeSizeRefusal(side, amounts, quote, heldMilligrams),
   );
 
   const totalPaise = getTradeTotalPaise(amounts);
   const declineCode =
     order.isChildOrder && (await getChildDeclineCode(scope, order, totalPaise));
   if (declineCode) {
-    throw new ApiError(declineCode, DECLINE_REASONS[declineCode]);
+    throw new RefusalError(declineCode);
   }
   if (!order.isChildOrder && side === 'buy') {
     requireBalance(scope.parent.account, totalPaise);

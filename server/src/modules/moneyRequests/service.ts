@@ -1,4 +1,4 @@
-import type {MoneyRequest, NewMoneyRequest, RequestStatus} from '@potli/common';
+import type {MoneyRequest, NewMoneyRequest} from '@potli/common';
 import {
   getChild,
   listChildIds,
@@ -8,7 +8,11 @@ import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {requireFound} from '../../http/ApiError';
-import {closeRequest, requireRequestCapacity} from '../requests/service';
+import {
+  closeRequest,
+  requireRequestCapacity,
+  type ClosedRequestStatus,
+} from '../requests/service';
 import {createTransfer} from '../transfers/service';
 
 export function listOpenMoneyRequests(
@@ -56,7 +60,7 @@ export async function createMoneyRequest(
 async function closeMoneyRequest(
   scope: LockedScope,
   requestId: string,
-  status: RequestStatus,
+  status: ClosedRequestStatus,
 ): Promise<MoneyRequest> {
   const request = requireFound(
     await scope.database

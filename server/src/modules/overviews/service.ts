@@ -10,10 +10,11 @@ import {
 import type {ServerContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {readFamilySnapshot, type FamilyScope} from '../../core/family/scope';
+import {listRecentOutcomes} from '../../core/notifications/outcomes';
 import {
   countUnreadNotifications,
   listNotifications,
-} from '../../core/notifications/service';
+} from '../../core/notifications/queries';
 import type {Caller} from '../../core/sessions/sessions';
 import {
   findAllowance,
@@ -83,6 +84,7 @@ export async function getChildOverview(
     metalRequests: await listOpenMetalRequests(database, child.id),
     quiz: await getCurrentQuiz(scope, child),
     recentEntries: entries.items,
+    recentOutcomes: await listRecentOutcomes(scope, [child.id]),
   };
 }
 

@@ -7,10 +7,8 @@ import {
 } from '@potli/common';
 import {getChild, type LockedScope} from '../../core/family/scope';
 import {payChild} from '../../core/ledger/movements';
-import {
-  createNotifications,
-  markSubjectHandled,
-} from '../../core/notifications/service';
+import {recordOutcome} from '../../core/notifications/outcomes';
+import {createNotifications} from '../../core/notifications/service';
 import {ApiError, requireFound, requireStatus} from '../../http/ApiError';
 import {getQuizReview} from './queries';
 
@@ -30,7 +28,7 @@ export async function resolveQuizReward(
       kind: 'reward',
       child,
       amountPaise,
-      note: `Quiz: ${attempt.title}`,
+      details: {type: 'quiz_reward', title: attempt.title},
     });
   }
   await scope.database
@@ -38,7 +36,11 @@ export async function resolveQuizReward(
     .set({rewardStatus})
     .where('id', '=', attemptId)
     .execute();
-  await markSubjectHandled(scope, attemptId);
+  await recordOutcome(
+    scope,
+    attemptId,
+    rewardStatus === 'paid' ? 'approved' : 'rejected',
+  );
   await createNotifications(scope, [
     {
       recipient: child,

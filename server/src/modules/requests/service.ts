@@ -1,12 +1,13 @@
 import type {RequestStatus} from '@potli/common';
 import type {LockedScope} from '../../core/family/scope';
-import {markSubjectHandled} from '../../core/notifications/service';
-import {ApiError, requireStatus} from '../../http/ApiError';
+import {recordOutcome} from '../../core/notifications/outcomes';
+import {requireCapacity, requireStatus} from '../../http/ApiError';
 
 // The rules that money requests and metal requests share.
 
 const MAX_OPEN_REQUEST_COUNT = 5;
 
+export type ClosedRequestStatus = Exclude<RequestStatus, 'open'>;
 type RequestTable = 'moneyRequests' | 'metalRequests';
 
 /** Refuses if the calling child is at the limit of open requests, of both kinds together. */
@@ -26,12 +27,11 @@ export async function requireRequestCapacity({
         .where(eb => eb.and(openRequest)),
     )
     .execute();
-  if (openRequests.length >= MAX_OPEN_REQUEST_COUNT) {
-    throw new ApiError(
-      'count_limit_reached',
-      `You can have up to ${MAX_OPEN_REQUEST_COUNT} requests waiting. Cancel one first`,
-    );
-  }
+  requireCapacity(
+    openRequests.length,
+    MAX_OPEN_REQUEST_COUNT,
+    'too_many_open_requests',
+  );
 }
 
 /** Moves an open request to its final `status`, or throws a 409. */
@@ -39,7 +39,7 @@ export async function closeRequest(
   scope: LockedScope,
   table: RequestTable,
   request: {id: string; status: RequestStatus},
-  status: RequestStatus,
+  status: ClosedRequestStatus,
 ): Promise<void> {
   requireStatus(request.status, ['open']);
   await scope.database
@@ -47,5 +47,5 @@ export async function closeRequest(
     .set({status})
     .where('id', '=', request.id)
     .execute();
-  await markSubjectHandled(scope, request.id);
+  await recordOutcome(scope, request.id, status);
 }

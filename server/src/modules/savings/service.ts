@@ -1,5 +1,4 @@
 import {
-  formatRupees,
   MAX_JAR_COUNT,
   type JarChange,
   type NewJar,
@@ -17,7 +16,7 @@ import {createLedgerTransactions} from '../../core/ledger/posting';
 import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
 import type {Tables} from '../../database/tables';
-import {ApiError} from '../../http/ApiError';
+import {RefusalError, requireCapacity} from '../../http/ApiError';
 import {recordReachedGoals} from './goals';
 import {getJar, listJars, type OwnedJar} from './queries';
 
@@ -100,12 +99,8 @@ export async function createJar(
   {childUserId, goalName, targetPaise, icon = 'piggy-bank', isPrimary}: NewJar,
 ): Promise<SavingsJar> {
   const child = getChild(scope, childUserId);
-  if ((await listJars(scope, child)).length >= MAX_JAR_COUNT) {
-    throw new ApiError(
-      'count_limit_reached',
-      `You can have up to ${MAX_JAR_COUNT} jars. Close one first`,
-    );
-  }
+  const jars = await listJars(scope, child);
+  requireCapacity(jars.length, MAX_JAR_COUNT, 'too_many_jars');
   const jarId = await insertJar(scope.database, child.familyId, {
     childUserId: child.id,
     goalName,
@@ -164,10 +159,10 @@ export async function withdrawFromJar(
 ): Promise<SavingsJar> {
   const jar = await getJar(scope, jarId);
   if (amountPaise > jar.balancePaise) {
-    throw new ApiError(
-      'insufficient_balance',
-      `This jar has only ${formatRupees(jar.balancePaise)}`,
-    );
+    throw new RefusalError('insufficient_balance', {
+      reason: 'jar_short',
+      balancePaise: jar.balancePaise,
+    });
   }
   await postJarMove(scope, jar, 'jar_withdrawn', amountPaise);
   return getJar(scope, jarId);
@@ -180,10 +175,7 @@ export async function closeJar(
 ): Promise<{id: string}> {
   const jar = await getJar(scope, jarId);
   if (jar.isPrimary) {
-    throw new ApiError(
-      'deletion_blocked',
-      'Make another jar the main jar before closing this one',
-    );
+    throw new RefusalError('deletion_blocked', {reason: 'jar_is_primary'});
   }
   if (jar.balancePaise > 0) {
     await postJarMove(scope, jar, 'jar_withdrawn', jar.balancePaise);

@@ -1,37 +1,20 @@
 import {
   addMilliseconds,
   DAY_MS,
-  formatDate,
-  formatRupeeDigits,
+  DEFAULT_LOCALE,
   getIndiaDate,
   getIndiaInstant,
   getLatestDueDate,
+  translateMessage,
   type NotificationContent,
 } from '@potli/common';
 import type {QueryContext} from '../../core/family/locking';
-import {getSmsDueTime} from '../../core/notifications/smsSchedule';
+import {getSmsDueTime, isSmsKind} from '../../core/notifications/smsSchedule';
 import {countRows} from '../../database/expressions';
 import {findFamilyShortfall} from '../allowances/shortfall';
 
 const MAX_DAILY_SMS_COUNT = 5;
 const MAX_SMS_AGE_MS = DAY_MS;
-
-/** Returns null for a kind that is not urgent. "Rs" keeps the text in the 7-bit alphabet. */
-function composeSms(
-  content: NotificationContent,
-  childName: string | null,
-): string | null {
-  switch (content.kind) {
-    case 'money_requested':
-      return `${childName} is asking for Rs ${formatRupeeDigits(content.values.amountPaise)}. Open Potli to answer.`;
-    case 'allowance_shortfall':
-      return `Your Potli wallet is Rs ${formatRupeeDigits(content.values.shortfallPaise)} short for ${formatDate(content.values.dueOn, 'dddd')}'s pocket money. Add money before 6 am.`;
-    case 'allowance_skipped':
-      return `${childName}'s Rs ${formatRupeeDigits(content.values.amountPaise)} pocket money was skipped. Open Potli to pay it.`;
-    default:
-      return null;
-  }
-}
 
 /**
  * Returns `content`, with the current amount if it is a shortfall warning.
@@ -88,8 +71,7 @@ export async function reserveSms(
     notification.familyId,
     notification.content,
   );
-  const text = content && composeSms(content, notification.childName);
-  if (!text) {
+  if (!content || !isSmsKind(content.kind)) {
     return null;
   }
   const {sentCount} = await database
@@ -109,8 +91,10 @@ export async function reserveSms(
     .execute();
   return {
     phone: notification.phone,
-    text,
-    dueAt:
-      getSmsDueTime(notification.content.kind, notification.createdAt) ?? now,
+    text: translateMessage(DEFAULT_LOCALE, `sms.${content.kind}`, {
+      ...content.values,
+      childName: notification.childName,
+    }),
+    dueAt: getSmsDueTime(content.kind, notification.createdAt),
   };
 }

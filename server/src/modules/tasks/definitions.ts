@@ -15,7 +15,7 @@ import {
 import {createNotifications} from '../../core/notifications/service';
 import {isAnyOf} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
-import {ApiError, requireFound} from '../../http/ApiError';
+import {RefusalError, requireCapacity, requireFound} from '../../http/ApiError';
 import {getTask, listDefinitions} from './queries';
 
 const MAX_ACTIVE_TASK_COUNT = 50;
@@ -58,14 +58,22 @@ export function requireFutureDeadline(
   now: Date,
 ): void {
   if (occurrenceDate < getIndiaDate(now)) {
-    throw new ApiError('invalid_value', 'That date has already passed', {
-      field: 'occurrenceDate',
-    });
+    throw new RefusalError(
+      'invalid_value',
+      {reason: 'date_passed'},
+      {
+        field: 'occurrenceDate',
+      },
+    );
   }
   if (getTaskDeadline(occurrenceDate, dueTime) <= now) {
-    throw new ApiError('invalid_value', 'That time has already passed today', {
-      field: 'dueTime',
-    });
+    throw new RefusalError(
+      'invalid_value',
+      {reason: 'time_passed'},
+      {
+        field: 'dueTime',
+      },
+    );
   }
 }
 
@@ -129,14 +137,8 @@ export async function createTask(
 ): Promise<Task> {
   const {database, now} = scope;
   const child = getChild(scope, newTask.childUserId);
-  if (
-    (await listDefinitions(database, child)).length >= MAX_ACTIVE_TASK_COUNT
-  ) {
-    throw new ApiError(
-      'count_limit_reached',
-      `A child can have up to ${MAX_ACTIVE_TASK_COUNT} active tasks`,
-    );
-  }
+  const definitions = await listDefinitions(database, child);
+  requireCapacity(definitions.length, MAX_ACTIVE_TASK_COUNT, 'too_many_tasks');
 
   const fields = {...newTask, dueTime};
   const firstDate =

@@ -6,7 +6,7 @@ import {
   type TaskChange,
 } from '@potli/common';
 import type {LockedScope} from '../../core/family/scope';
-import {ApiError} from '../../http/ApiError';
+import {RefusalError} from '../../http/ApiError';
 import {
   getDefinition,
   insertDefinition,
@@ -49,9 +49,9 @@ async function replaceDefinition(
   const firstDate =
     fields.repeat === 'daily' ? earliestDate : (occurrenceDate ?? earliestDate);
   if (isSubmitted && firstDate === today) {
-    throw new ApiError(
+    throw new RefusalError(
       'invalid_value',
-      'This task was already marked done today. Choose a later date',
+      {reason: 'task_submitted_today'},
       {field: 'occurrenceDate'},
     );
   }
@@ -93,10 +93,7 @@ async function updateOneTimeTask(
     .where('definitionId', '=', previous.id)
     .executeTakeFirstOrThrow();
   if (task.status === 'submitted') {
-    throw new ApiError(
-      'invalid_value',
-      'This task is waiting in Approvals. Approve or reject it first',
-    );
+    throw new RefusalError('invalid_value', {reason: 'task_awaits_approval'});
   }
   if (occurrenceDate !== task.occurrenceDate || dueTime !== task.dueTime) {
     requireFutureDeadline(occurrenceDate, dueTime, now);

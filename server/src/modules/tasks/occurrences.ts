@@ -1,15 +1,17 @@
-import {getIndiaDate, getResubmissionDeadline, type Task} from '@potli/common';
+import {
+  getResubmissionDeadline,
+  hasTaskStarted,
+  type Task,
+} from '@potli/common';
 import type {Updateable} from 'kysely';
 import type {LockedTransaction} from '../../core/family/locking';
 import {getChild, type LockedScope} from '../../core/family/scope';
 import {payChild} from '../../core/ledger/movements';
-import {
-  createNotifications,
-  markSubjectHandled,
-} from '../../core/notifications/service';
+import {recordOutcome} from '../../core/notifications/outcomes';
+import {createNotifications} from '../../core/notifications/service';
 import {isAnyOf} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
-import {ApiError, requireStatus} from '../../http/ApiError';
+import {RefusalError, requireStatus} from '../../http/ApiError';
 import {getTask} from './queries';
 
 async function updateTask(
@@ -48,8 +50,8 @@ export async function submitTask(
   // The deadline holds even if the expiry job has not run yet.
   const isOverdue = task.expiresAt !== null && task.expiresAt <= now;
   requireStatus(isOverdue ? 'expired' : task.status, ['open', 'rejected']);
-  if (task.repeat === 'daily' && task.occurrenceDate > getIndiaDate(now)) {
-    throw new ApiError('task_not_started', 'This task starts tomorrow');
+  if (!hasTaskStarted(task, now)) {
+    throw new RefusalError('task_not_started');
   }
   await createNotifications(scope, [
     {
@@ -78,7 +80,7 @@ export async function approveTask(
   const child = getChild(scope, task.childUserId);
   await payChild(scope, {kind: 'reward', child, amountPaise, note: title});
   await endOneTimeDefinitions(scope, [task]);
-  await markSubjectHandled(scope, taskId);
+  await recordOutcome(scope, taskId, 'approved');
   await createNotifications(scope, [
     {
       recipient: child,
@@ -98,7 +100,7 @@ export async function rejectTask(
   const task = await getTask(scope, taskId);
   requireStatus(task.status, ['submitted']);
   const child = getChild(scope, task.childUserId);
-  await markSubjectHandled(scope, taskId);
+  await recordOutcome(scope, taskId, 'sent_back');
   await createNotifications(scope, [
     {
       recipient: child,

@@ -115,10 +115,18 @@ export async function getTaskSummary(
   const childTasks = database
     .selectFrom('tasks')
     .where('childUserId', '=', child.id);
-  const weekStartedAt = getIndiaInstant(getWeekStart(getIndiaDate(now)));
-  const actionableTasks = await selectTasks(database)
+  const today = getIndiaDate(now);
+  const weekStartedAt = getIndiaInstant(getWeekStart(today));
+
+  const tasks = await selectTasks(database)
     .where('childUserId', '=', child.id)
-    .where('status', 'in', GROUP_STATUSES.actionable)
+    .where(eb =>
+      eb.or([
+        eb('status', 'in', ['open', 'rejected', 'submitted']),
+        eb('occurrenceDate', '=', today),
+        eb('approvedAt', '>=', getIndiaInstant(today)),
+      ]),
+    )
     .orderBy('expiresAt')
     .orderBy('sequence')
     .limit(MAX_PAGE_SIZE)
@@ -137,9 +145,11 @@ export async function getTaskSummary(
         .as('weekEarnedPaise'),
     ])
     .executeTakeFirstOrThrow();
+  const actionableTasks = tasks.filter(task => task.expiresAt !== null);
   return {
     ...totals,
     actionableTasks,
+    recentTasks: tasks.filter(task => task.expiresAt === null),
     unearnedPaise: sumBy(actionableTasks, task => task.rewardPaise),
   };
 }

@@ -1,7 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
   addMilliseconds,
-  formatRupees,
   MAX_WALLET_PAISE,
   SECOND_MS,
   type NewTopup,
@@ -16,8 +15,11 @@ import {
   runIdempotentWrite,
   storeResponse,
   type IdempotentRequest,
-  type StoredResponse,
 } from '../../core/idempotency/service';
+import {
+  buildStoredRefusal,
+  type StoredResponse,
+} from '../../core/idempotency/storedResponses';
 import {
   createLedgerTransactions,
   type NewTransaction,
@@ -25,7 +27,7 @@ import {
 import {createNotifications} from '../../core/notifications/service';
 import {GATEWAY_TIMEOUT_MS} from '../../gateways/gatewayRequest';
 import type {ChargeResult} from '../../gateways/paymentGateway';
-import {ApiError} from '../../http/ApiError';
+import {RefusalError} from '../../http/ApiError';
 import {sumPendingTopups} from './queries';
 
 // Resolving cancels a charge that has not arrived, so it starts after `createCharge` has timed out.
@@ -36,11 +38,7 @@ function buildResponse(
   status: Topup['status'] | 'failed',
 ): StoredResponse {
   if (status === 'failed') {
-    const {statusCode, body} = new ApiError(
-      'payment_failed',
-      'Payment not completed, nothing was charged',
-    );
-    return {statusCode, bodyJson: JSON.stringify(body)};
+    return buildStoredRefusal('payment_failed');
   }
   return {
     statusCode: status === 'pending' ? 202 : 200,
@@ -75,10 +73,10 @@ async function requireWalletCapacity(
     parent.account.balancePaise + pendingPaise + amountPaise >
     MAX_WALLET_PAISE
   ) {
-    throw new ApiError(
-      'wallet_limit_exceeded',
-      `Your wallet can hold up to ${formatRupees(MAX_WALLET_PAISE)}`,
-    );
+    throw new RefusalError('wallet_limit_exceeded', {
+      reason: 'wallet_limit_exceeded',
+      maximumPaise: MAX_WALLET_PAISE,
+    });
   }
 }
 

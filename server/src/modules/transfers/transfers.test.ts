@@ -165,3 +165,19 @@ describe('a return transfer', () => {
     ]);
   });
 });
+
+test('a refusal has a code, values and their message', async () => {
+  const family = await server.createFamily({walletBalancePaise: 50_00});
+
+  const {body} = await family.parent.post('/transfers', {
+    childUserId: family.child.id,
+    amountPaise: 80_00,
+  });
+
+  expect(body).toEqual({
+    code: 'insufficient_balance',
+    values: {reason: 'wallet_short', shortfallPaise: 30_00},
+    message: 'Your wallet is ₹30 short',
+    shortfallPaise: 30_00,
+  });
+});

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type {RefusalReason} from '../i18n/messages';
 
 /** Every error code of the API, with its HTTP status. */
 export const ERROR_STATUSES = {
@@ -43,9 +44,14 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
+/** The codes of status 422. Each has a message in the catalogue. */
+export type RefusalCode = ErrorCode & RefusalReason;
+
 export const errorResponseSchema = z.object({
   code: z.string(),
   message: z.string(),
+  /** For a 422, its `reason` and the values that `message` names. */
+  values: z.record(z.string(), z.unknown()).optional(),
   field: z.string().optional(),
   shortfallPaise: z.int().optional(),
   retryAfterSeconds: z.int().optional(),

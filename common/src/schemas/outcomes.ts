@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import {createOpenEnum, idSchema} from './primitives';
+
+/** How an item that waited for someone ended. */
+const outcomeSchema = z.enum([
+  'approved',
+  'rejected',
+  'sent_back',
+  'cancelled',
+  'paid',
+  'covered',
+  'expired',
+]);
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+export const openOutcomeSchema = createOpenEnum(outcomeSchema, 'unknown');
+
+const itemOutcomeSchema = z.object({id: idSchema, outcome: openOutcomeSchema});
+export type ItemOutcome = z.infer<typeof itemOutcomeSchema>;
+
+/** The outcomes of the last 24 hours, the newest first. */
+export const recentOutcomesSchema = z.array(itemOutcomeSchema).default([]);

@@ -1,0 +1,28 @@
+import type {ItemOutcome, Outcome} from '@potli/common';
+import {i18n} from '../i18n/i18n';
+import type {IconName, TextColor} from '../theme/theme';
+
+export const OUTCOME_STYLES: Record<
+  Outcome | 'unknown',
+  {icon: IconName; color: TextColor}
+> = {
+  approved: {icon: 'check-circle', color: 'positive'},
+  paid: {icon: 'check-circle', color: 'positive'},
+  covered: {icon: 'check-circle', color: 'positive'},
+  rejected: {icon: 'close-circle', color: 'negative'},
+  sent_back: {icon: 'undo', color: 'warning'},
+  cancelled: {icon: 'minus-circle', color: 'secondary'},
+  expired: {icon: 'clock-outline', color: 'secondary'},
+  unknown: {icon: 'minus-circle', color: 'secondary'},
+};
+
+export function describeOutcome(outcome: Outcome | 'unknown'): string {
+  return i18n.t(`outcomes.${outcome}`);
+}
+
+export function findOutcome(
+  outcomes: ItemOutcome[],
+  itemId: string,
+): ItemOutcome['outcome'] {
+  return outcomes.find(({id}) => id === itemId)?.outcome ?? 'unknown';
+}

@@ -1,0 +1,67 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
+import {setUpTestApp} from '../../../dev/testing/app/testApp';
+import {
+  expectText,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../../../dev/testing/app/userActions';
+
+const app = setUpTestApp();
+let family;
+
+beforeEach(async () => {
+  family = await app.server.createFamily({
+    walletBalancePaise: 100_00,
+    childBalancePaise: 80_00,
+  });
+});
+
+describe('Activity', () => {
+  beforeEach(async () => {
+    await family.parent.post('/transfers', {
+      childUserId: family.child.id,
+      amountPaise: 25_00,
+      note: 'Lunch',
+    });
+    await app.launchAs(family.parent);
+    await openTab('Activity');
+  });
+
+  test('a row opens its transaction', async () => {
+    await pressButton('To Kabir');
+
+    await expectText('Lunch');
+    expect(screen.getByText('₹75')).toBeOnTheScreen();
+  });
+
+  test('a filter leaves only its kind', async () => {
+    await expectText('To Kabir');
+
+    await selectOption('Money added');
+
+    await expectText('+₹100');
+    expect(screen.queryByText('To Kabir')).toBeNull();
+  });
+
+  test('a filter that matches nothing says so', async () => {
+    await selectOption('Reward');
+
+    await expectText('Try another filter.');
+  });
+});
+
+test('Activity loads its second page at the end of the list', async () => {
+  for (let rupees = 101; rupees <= 150; rupees++) {
+    await family.parent.setBalance(rupees * 100);
+  }
+  await app.launchAs(family.parent);
+  await openTab('Activity');
+  const countRows = () => screen.UNSAFE_getByType(FlatList).props.data.length;
+  await waitFor(() => expect(countRows()).toBe(50));
+
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+
+  await waitFor(() => expect(countRows()).toBe(51));
+});
