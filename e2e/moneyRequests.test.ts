@@ -42,7 +42,7 @@ test('a swipe to the left rejects a request, and the child reads the reason', as
   await parentPhone.tapButton('Reject and tell them');
 
   await expect(
-    childPhone.getValue("Your request for ₹80 wasn't approved"),
+    childPhone.getValue('Your request for ₹80 for “Game skin” was declined'),
   ).toContainText('After your exams');
   expect(await child.getBalance()).toBe(0);
 });

@@ -38,7 +38,7 @@ export class FakeDevice {
   }
 
   pressAlert(id: string): void {
-    this.removeAlerts([id]);
+    this.retainAlerts(alert => alert.id !== id);
     this.pressListener?.(id);
   }
 
@@ -86,6 +86,7 @@ export class FakeDevice {
           this.onAlertsChange?.();
         }
       },
+      retainAlerts: async ids => this.retainAlerts(({id}) => ids.includes(id)),
       replaceReminders: async reminders => {
         this.reminders = this.hasPermission ? reminders : [];
         this.onAlertsChange?.();
@@ -102,8 +103,8 @@ export class FakeDevice {
     };
   }
 
-  private removeAlerts(ids: string[]): void {
-    this.alerts = this.alerts.filter(alert => !ids.includes(alert.id));
+  private retainAlerts(shouldRetain: (alert: LocalAlert) => boolean): void {
+    this.alerts = this.alerts.filter(shouldRetain);
     this.onAlertsChange?.();
   }
 

@@ -7,8 +7,8 @@ import {
   phoneSchema,
 } from '@potli/common';
 import * as z from 'zod';
-import {createSinglePage} from '../../server/src/database/pagination';
 import {RefusalError} from '../../server/src/http/ApiError';
+import {createSinglePage} from '../../server/src/http/pagination';
 import {runDueJobs} from '../../server/src/jobSchedule';
 import {TEST_CARDS, TEST_LOGINS} from '../testCredentials';
 import type {DevServer} from './createDevServer';

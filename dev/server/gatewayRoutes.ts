@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {cardAmountEventSchema} from '@potli/common';
 import * as z from 'zod';
-import {createSinglePage} from '../../server/src/database/pagination';
+import {createSinglePage} from '../../server/src/http/pagination';
 import type {DevServer} from './createDevServer';
 import {cardSpendSchema, simulateCardSpend} from './simulations';
 

@@ -37,6 +37,7 @@ import {registerMetalRoutes} from './modules/metals/routes';
 import {registerMoneyRequestRoutes} from './modules/moneyRequests/routes';
 import {registerOverviewRoutes} from './modules/overviews/routes';
 import {registerQuizRoutes} from './modules/quizzes/routes';
+import {registerRequestRoutes} from './modules/requests/routes';
 import {registerSavingsRoutes} from './modules/savings/routes';
 import {registerSpendingRoutes} from './modules/spending/routes';
 import {registerSupportRoutes} from './modules/support/routes';
@@ -55,6 +56,7 @@ const ROUTE_REGISTRARS = [
   registerIdempotencyRoutes,
   registerHistoryRoutes,
   registerMoneyRequestRoutes,
+  registerRequestRoutes,
   registerApprovalRoutes,
   registerAllowanceRoutes,
   registerTaskRoutes,

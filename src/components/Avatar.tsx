@@ -1,7 +1,7 @@
 import type {User} from '@potli/common';
 import type {ReactElement} from 'react';
 import {Text} from 'react-native';
-import {getFirstName} from '../presentation/formatters';
+import {getInitial} from '../presentation/formatters';
 import {useChildren} from '../state/session';
 import {useColors, type ColorRole} from '../theme/theme';
 import {TintedCircle} from './Icon';
@@ -21,14 +21,13 @@ export const Avatar = ({user}: {user: User}): ReactElement => {
     child => child.user.id === user.id,
   );
   const color = CHILD_COLORS[childIndex % CHILD_COLORS.length] ?? 'link';
-  const [initial] = getFirstName(user.name);
   return (
     <TintedCircle color={color} size={44}>
       <Text
         allowFontScaling={false}
         className="text-lg font-bold"
         style={{color: useColors()[color]}}>
-        {initial?.toUpperCase()}
+        {getInitial(user.displayName)}
       </Text>
     </TintedCircle>
   );

@@ -81,7 +81,7 @@ export const SegmentedControl = <Value,>({
           role="radio"
           aria-checked={isSelected}
           className={`min-h-11 flex-1 justify-center rounded-full px-1 active:opacity-60 ${isSelected ? 'bg-primary' : 'bg-card'}`}
-          onPress={() => onChange(choice.value)}>
+          onPress={() => isSelected || onChange(choice.value)}>
           <AppText
             variant="label"
             color={isSelected ? 'inverse' : 'secondary'}

@@ -6,7 +6,7 @@ import {
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {WriteStatus} from '../hooks/useAsyncAction';
-import {ConfirmSheet} from './Sheet';
+import {ConfirmSheet} from './ConfirmSheet';
 
 interface Props {
   hasUnsavedChanges: boolean;
@@ -40,11 +40,12 @@ export const DiscardGuard = ({
   if (!blockedAction || !isActive || write.isBusy) {
     return null;
   }
+  const textGroup = write.isUnconfirmed ? 'leaveUnconfirmed' : 'discard';
   return (
     <ConfirmSheet
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
+      title={t(`${textGroup}.title`)}
+      message={t(`${textGroup}.message`)}
+      confirmLabel={t(`${textGroup}.confirm`)}
       cancelLabel={t('discard.cancel')}
       onConfirm={leaveScreen}
       onClose={() => setBlockedAction(undefined)}

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppPin} from '../state/appLock';
+import {MAX_PIN_ATTEMPT_COUNT, useAppPin} from '../state/appLock';
 import {PinPad} from './PinPad';
 
 export const VerifyPinForm = ({
@@ -10,12 +10,9 @@ export const VerifyPinForm = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const {verifyPin, remainingAttemptCount} = useAppPin();
-  const [hasFailed, setHasFailed] = useState(false);
 
   async function checkPin(pin: string): Promise<void> {
-    const isCorrect = await verifyPin(pin);
-    setHasFailed(!isCorrect);
-    if (isCorrect) {
+    if (await verifyPin(pin)) {
       onVerified?.();
     }
   }
@@ -23,7 +20,9 @@ export const VerifyPinForm = ({
   return (
     <PinPad
       prompt={t('pin.enter')}
-      errorMessage={hasFailed ? errorMessage : undefined}
+      errorMessage={
+        remainingAttemptCount < MAX_PIN_ATTEMPT_COUNT ? errorMessage : undefined
+      }
       onComplete={checkPin}
     />
   );

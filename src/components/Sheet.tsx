@@ -9,14 +9,12 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, Modal, Pressable, ScrollView, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {WriteStatus} from '../hooks/useAsyncAction';
 import {useIsLocked} from '../state/appLock';
 import {ThemeScope} from '../theme/ThemeScope';
 import {AppText} from './AppText';
-import {Button, IconButton} from './Button';
+import {IconButton} from './Button';
 import {DraggablePanel} from './DraggablePanel';
 import {KeyboardInset} from './KeyboardInset';
-import {SubmitButton} from './WriteButton';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -86,50 +84,5 @@ export const Sheet = ({
         </ThemeScope>
       </GestureHandlerRootView>
     </Modal>
-  );
-};
-
-interface ConfirmProps {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  write?: WriteStatus;
-  onConfirm(): void;
-  onClose(): void;
-}
-
-const IDLE_WRITE: WriteStatus = {isBusy: false, error: undefined};
-
-/** Confirms an action that destroys something or takes money from someone. */
-export const ConfirmSheet = ({
-  title,
-  message,
-  confirmLabel,
-  cancelLabel,
-  write = IDLE_WRITE,
-  onConfirm,
-  onClose,
-}: ConfirmProps): ReactElement => {
-  const {t} = useTranslation();
-  const footer = (
-    <>
-      <SubmitButton
-        write={write}
-        variant="danger"
-        label={confirmLabel}
-        onPress={onConfirm}
-      />
-      <Button
-        variant="text"
-        label={cancelLabel ?? t('actions.cancel')}
-        onPress={onClose}
-      />
-    </>
-  );
-  return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
-      <AppText>{message}</AppText>
-    </Sheet>
   );
 };

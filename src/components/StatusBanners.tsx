@@ -7,6 +7,7 @@ import type {PendingWrite} from '../services/storedFormats';
 import {useIsOffline} from '../state/connection';
 import {useTrackedWrites} from '../state/pendingWrites';
 import {useMeFetchedAtMs} from '../state/session';
+import {useStaleFetchTime} from '../state/staleness';
 import type {IconName} from '../theme/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -34,7 +35,7 @@ const PendingWriteBanner = ({write}: {write: PendingWrite}): ReactElement => {
   return <Banner icon="timer-sand" message={describeWrite(write, 'pending')} />;
 };
 
-/** Says, at the top of every screen, that the app is offline or a money write is pending. */
+/** Says, at the top of every screen, that its data is not current or that a money write is pending. */
 export const StatusBanners = ({
   fetchedAtMs,
 }: {
@@ -43,19 +44,27 @@ export const StatusBanners = ({
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const meFetchedAtMs = useMeFetchedAtMs();
+  const staleFetchTime = useStaleFetchTime();
   const pendingWrites = useTrackedWrites().filter(
     write => write.phase === 'pending' && !write.outcome,
   );
-  const updatedAtMs = fetchedAtMs ?? meFetchedAtMs;
+  const updatedAtMs = staleFetchTime ?? fetchedAtMs ?? meFetchedAtMs;
   const lastUpdated =
     updatedAtMs !== undefined &&
     t('offline.lastUpdated', {instant: formatInstant(new Date(updatedAtMs))});
+
   return (
     <>
       {isOffline && (
         <Banner
           icon="cloud-off-outline"
           message={joinDetails(t('offline.title'), lastUpdated)}
+        />
+      )}
+      {!isOffline && staleFetchTime !== undefined && (
+        <Banner
+          icon="cloud-sync-outline"
+          message={joinDetails(t('offline.stale'), lastUpdated)}
         />
       )}
       {pendingWrites.map(write => (

@@ -17,6 +17,8 @@ export interface FieldProps<
   name: FieldPathByValue<Values, string>;
   label: string;
   hint?: string;
+  /** An error that follows live data. The field's own error comes first. */
+  liveError?: string;
   prefix?: string;
   isLarge?: boolean;
   maskText?(text: string): string;
@@ -50,6 +52,7 @@ export const TextField = <Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  liveError,
   prefix,
   isLarge = false,
   maskText,
@@ -58,7 +61,7 @@ export const TextField = <Values extends FieldValues, Output>({
   const colors = useColors();
   const {field, fieldState} = useController({control, name});
   const [isFocused, setIsFocused] = useState(false);
-  const errorMessage = fieldState.error?.message;
+  const errorMessage = fieldState.error?.message ?? liveError;
   const validBorderClassName = isFocused ? 'border-link' : 'border-field';
   return (
     <FieldGroup label={label}>

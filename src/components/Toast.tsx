@@ -29,13 +29,15 @@ export const Toast = (): ReactElement | null => {
         key={toast.id}
         className="pointer-events-none absolute left-2 right-2"
         style={{top: top + 4}}>
-        {toast.isCelebration && <Confetti />}
+        {toast.tone === 'celebration' && <Confetti />}
         <View
           role="status"
-          className={`flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3 py-2 ${toast.isCelebration ? 'border-accent' : 'border-positive'}`}>
-          {toast.isCelebration ? (
-            <Logo size={44} />
-          ) : (
+          className={`flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3 py-2 ${toast.tone ? 'border-accent' : 'border-positive'}`}>
+          {toast.tone === 'celebration' && <Logo size={44} />}
+          {toast.tone === 'warning' && (
+            <IconCircle icon="alert" color="warning" size={36} />
+          )}
+          {!toast.tone && (
             <IconCircle icon="check-bold" color="positive" size={36} />
           )}
           <View className="flex-1">

@@ -1,4 +1,9 @@
-import {amountSchema, formatRupeeDigits, rupeesTextSchema} from '@potli/common';
+import {
+  amountSchema,
+  formatRupeeDigits,
+  isBlankText,
+  rupeesTextSchema,
+} from '@potli/common';
 import * as z from 'zod';
 
 /** Typed rupees within the bounds of any amount. */
@@ -17,5 +22,5 @@ export function getAmountText(amountPaise: number | null | undefined): string {
 /** Rupees that may be left blank, which gives null. */
 export const optionalRupeesTextSchema = z
   .string()
-  .transform(text => text.trim() || null)
+  .transform(text => (isBlankText(text) ? null : text))
   .pipe(rupeesTextSchema.nullable());

@@ -1,10 +1,13 @@
 import {useRef, useState} from 'react';
 import {useSession} from '../context/SessionContext';
+import {isRefusal} from '../services/api/errors';
 
 export interface WriteStatus {
   isBusy: boolean;
   error: unknown;
   hasSucceeded?: boolean;
+  /** True if the last attempt got no definite answer, and so may have been saved. */
+  isUnconfirmed?: boolean;
   /** Set for a money write that cannot be sent now. */
   blockReason?: 'offline' | 'pending';
 }
@@ -21,6 +24,7 @@ export function useAsyncAction(): AsyncAction {
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<unknown>();
   const [hasSucceeded, setHasSucceeded] = useState(false);
+  const [isUnconfirmed, setIsUnconfirmed] = useState(false);
 
   async function runAction(action: () => Promise<void>): Promise<void> {
     if (isRunningRef.current) {
@@ -30,12 +34,14 @@ export function useAsyncAction(): AsyncAction {
     setIsBusy(true);
     setError(undefined);
     setHasSucceeded(false);
+    setIsUnconfirmed(false);
     try {
       await action();
       setHasSucceeded(true);
     } catch (actionError) {
       reportUnexpectedError(actionError);
       setError(actionError);
+      setIsUnconfirmed(!isRefusal(actionError));
     }
     isRunningRef.current = false;
     setIsBusy(false);
@@ -44,6 +50,7 @@ export function useAsyncAction(): AsyncAction {
     isBusy,
     error,
     hasSucceeded,
+    isUnconfirmed,
     runAction,
     clearError: () => setError(undefined),
   };

@@ -4,13 +4,13 @@ import {useSession} from '../context/SessionContext';
 import {getNotificationDestination} from '../routes/destinations';
 import {notificationApi} from '../services/api/notifications';
 import {useInvalidateQueries} from '../state/queries';
-import {useUser} from '../state/session';
+import {useMe} from '../state/session';
 
 /** Returns the function that marks a notification as read and opens its subject. */
 export function useOpenNotification(): (notification: Notification) => void {
   const navigation = useNavigation();
   const {api, reportUnexpectedError} = useSession();
-  const {role} = useUser();
+  const me = useMe();
   const invalidateQueries = useInvalidateQueries();
   return notification => {
     if (notification.readAt === null) {
@@ -19,7 +19,7 @@ export function useOpenNotification(): (notification: Notification) => void {
         .sendRequest(notificationApi.markAsRead([notification.id]))
         .then(invalidateQueries, reportUnexpectedError);
     }
-    const {name, params} = getNotificationDestination(notification, role);
+    const {name, params} = getNotificationDestination(notification, me);
     navigation.dispatch(CommonActions.navigate(name, params, {pop: true}));
   };
 }

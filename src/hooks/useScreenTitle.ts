@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import english from '../i18n/en.json';
-import {getFirstName} from '../presentation/formatters';
 import {useMe} from '../state/session';
 import {useSubjectUserId} from './useSubjectUserId';
 
@@ -26,7 +25,6 @@ export function useChildTitle(titleName: ChildTitleName): void {
     ({user}) => user.id === userId,
   );
   useScreenTitle(
-    child &&
-      t(`childTitles.${titleName}`, {name: getFirstName(child.user.name)}),
+    child && t(`childTitles.${titleName}`, {name: child.user.displayName}),
   );
 }

@@ -1,5 +1,6 @@
-import {useEffect, useReducer} from 'react';
+import {useReducer} from 'react';
 import {getServerTime} from '../services/api/serverTime';
+import {useInterval} from '../utils/useInterval';
 
 /** Returns the server's time, and renders again every `intervalMs`. */
 export function useServerTime(intervalMs: number): Date {
@@ -7,9 +8,6 @@ export function useServerTime(intervalMs: number): Date {
     (tickCount: number) => tickCount + 1,
     0,
   );
-  useEffect(() => {
-    const timer = setInterval(incrementTickCount, intervalMs);
-    return () => clearInterval(timer);
-  }, [intervalMs]);
+  useInterval(incrementTickCount, intervalMs);
   return getServerTime();
 }

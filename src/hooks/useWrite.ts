@@ -1,6 +1,6 @@
-import {useRef} from 'react';
-import uuid from 'react-native-uuid';
+import {useState} from 'react';
 import {useSession} from '../context/SessionContext';
+import {WriteSender} from '../services/api/WriteSender';
 import type {ApiRequest} from '../services/api/requests';
 import {useIsOffline} from '../state/connection';
 import {useInvalidateQueries} from '../state/queries';
@@ -25,29 +25,16 @@ export function useWrite({isMoneyAction = false} = {}): Write {
   const invalidateQueries = useInvalidateQueries();
   const unmountSignalRef = useUnmountSignal();
   const {runAction, ...status} = useAsyncAction();
-  const unconfirmedRequestRef = useRef<{content: string; key: string}>(null);
-
-  /** Repeating an unconfirmed request reuses its idempotency key, so it creates nothing twice. */
-  async function sendWithKey<Result>(
-    request: ApiRequest<Result>,
-  ): Promise<Result> {
-    const content = JSON.stringify([request.url, request.body]);
-    if (unconfirmedRequestRef.current?.content !== content) {
-      unconfirmedRequestRef.current = {content, key: uuid.v4()};
-    }
-    const result = request.schema.parse(
-      await api.fetchJson(request, unconfirmedRequestRef.current.key),
-    );
-    unconfirmedRequestRef.current = null;
-    return result;
-  }
+  const [sender] = useState(() => new WriteSender(api));
 
   return {
     ...status,
     blockReason: isMoneyAction && isOffline ? 'offline' : undefined,
     sendWrite: (request, onSuccess) =>
       runAction(async () => {
-        const result = await sendWithKey(request).finally(invalidateQueries);
+        const result = await sender
+          .sendWrite(request)
+          .finally(invalidateQueries);
         if (!unmountSignalRef.current.aborted) {
           await onSuccess?.(result);
         }

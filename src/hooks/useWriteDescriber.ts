@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {getFirstName} from '../presentation/formatters';
 import type {PendingWrite} from '../services/storedFormats';
 import {useMe} from '../state/session';
 
@@ -17,7 +16,7 @@ export function useWriteDescriber(): (
     const child = children.find(({user}) => user.id === childUserId);
     return t(`moneyWrites.${kind}.${state}`, {
       context: child && 'named',
-      replace: {amountPaise, name: child && getFirstName(child.user.name)},
+      replace: {amountPaise, name: child && child.user.displayName},
     });
   };
 }

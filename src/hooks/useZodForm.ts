@@ -16,12 +16,21 @@ interface FormOptions {
   onEdit?(): void;
 }
 
+interface ZodForm<Input extends FieldValues, Output> extends UseFormReturn<
+  Input,
+  unknown,
+  Output
+> {
+  /** Returns the submitted `values` whose fields the user edited. */
+  pickEditedValues(values: Output & object): Partial<Output>;
+}
+
 /** A form that validates a field once it has been touched, and submits the schema's output. */
 export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
   {followsDefaults = false, onEdit}: FormOptions = {},
-): UseFormReturn<Input, unknown, Output> {
+): ZodForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, {error: createErrorMap(getLocale())}),
     defaultValues,
@@ -34,5 +43,12 @@ export function useZodForm<Input extends FieldValues, Output>(
   const {watch} = form;
   const handleEdit = useEffectEvent(() => onEdit?.());
   useEffect(() => watch(() => handleEdit()).unsubscribe, [watch]);
-  return form;
+  const {dirtyFields} = form.formState;
+  return {
+    ...form,
+    pickEditedValues: values =>
+      Object.fromEntries(
+        Object.entries(values).filter(([name]) => name in dirtyFields),
+      ) as Partial<Output>,
+  };
 }

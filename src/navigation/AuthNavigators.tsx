@@ -20,12 +20,12 @@ export const SignInNavigator = (): ReactElement => {
       <RootStack.Screen
         name="Phone"
         component={PhoneScreen}
-        options={{title: t('titles.signIn')}}
+        options={{title: t('titles.SignIn')}}
       />
       <RootStack.Screen
         name="Otp"
         component={OtpScreen}
-        options={{title: t('titles.signIn')}}
+        options={{title: t('titles.SignIn')}}
       />
     </RootStack.Navigator>
   );
@@ -38,17 +38,17 @@ export const OnboardingNavigator = (): ReactElement => {
       <RootStack.Screen
         name="Role"
         component={RoleScreen}
-        options={{title: t('titles.role')}}
+        options={{title: t('titles.Role')}}
       />
       <RootStack.Screen
         name="CreateFamily"
         component={CreateFamilyScreen}
-        options={{title: t('titles.createFamily')}}
+        options={{title: t('titles.CreateFamily')}}
       />
       <RootStack.Screen
         name="JoinFamily"
         component={JoinFamilyScreen}
-        options={{title: t('titles.joinFamily')}}
+        options={{title: t('titles.JoinFamily')}}
       />
     </RootStack.Navigator>
   );

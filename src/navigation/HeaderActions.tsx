@@ -42,7 +42,7 @@ export const HeaderActions = (): ReactElement => {
         <IconButton
           icon="cog"
           color="inverse"
-          label={t('titles.settings')}
+          label={t('titles.Settings')}
           onPress={() => navigation.navigate('Settings')}
         />
       )}

@@ -10,7 +10,7 @@ import {View} from 'react-native';
 import {Toast} from '../components/Toast';
 import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
-import {useLiveUpdates} from '../hooks/useLiveUpdates';
+import {useLiveUpdates, useMidnightRefetch} from '../hooks/useLiveUpdates';
 import {useOpenNotification} from '../hooks/useOpenNotification';
 import {useTaskReminders} from '../hooks/useTaskReminders';
 import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
@@ -70,6 +70,22 @@ function useAlertPresses(): void {
   );
 }
 
+/** Removes the system alert of each notification that has been read or handled, and of each finished task. */
+function useAlertRemoval(): void {
+  const {notifications, reportError} = useServices();
+  const {unreadNotifications, childOverview} = useMe();
+
+  useEffect(() => {
+    const tasks = childOverview?.taskSummary.actionableTasks ?? [];
+    notifications
+      .retainAlerts([
+        ...unreadNotifications.map(({id}) => id),
+        ...tasks.map(({id}) => REMINDER_ID_PREFIX + id),
+      ])
+      .catch(reportError);
+  }, [childOverview, notifications, reportError, unreadNotifications]);
+}
+
 /** Runs the subscriptions that last while a family member is signed in. */
 export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
   const {role} = useUser();
@@ -77,9 +93,11 @@ export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
   const [{mutedAlertGroups}] = usePreferences();
   const setToast = useSetToast();
   useLiveUpdates();
+  useMidnightRefetch();
   useLateOutcomes();
   useTaskReminders();
   useAlertPresses();
+  useAlertRemoval();
 
   useNewNotifications(newNotifications => {
     for (const notification of newNotifications.filter(
@@ -99,7 +117,7 @@ export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
       setToast({
         id: highestPriorityNotification.id,
         ...describeNotification(highestPriorityNotification, role),
-        isCelebration: true,
+        tone: 'celebration',
       });
     }
   });

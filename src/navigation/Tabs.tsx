@@ -6,7 +6,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../components/Icon';
-import {getFirstName} from '../presentation/formatters';
 import type {ChildTabParamList, ParentTabParamList} from '../routes/types';
 import HistoryScreen from '../screens/activity/HistoryScreen';
 import ApprovalsScreen from '../screens/approvals/ApprovalsScreen';
@@ -62,7 +61,7 @@ function buildTabOptions(
 
 function useHomeOptions(): BottomTabNavigationOptions {
   const {t} = useTranslation();
-  const name = getFirstName(useUser().name);
+  const name = useUser().displayName;
   return {
     ...buildTabOptions(t('tabs.home'), 'home'),
     headerTitle: t('tabs.greeting', {name}),
@@ -102,7 +101,7 @@ export const ParentTabs = (): ReactElement => {
       <ParentTab.Screen
         name="ParentSettings"
         component={SettingsScreen}
-        options={buildTabOptions(t('titles.settings'), 'cog')}
+        options={buildTabOptions(t('titles.Settings'), 'cog')}
       />
     </ParentTab.Navigator>
   );

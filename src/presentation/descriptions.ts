@@ -1,10 +1,13 @@
 import {
   forecastGoalDate,
   getRemainingPaise,
+  type Limits,
+  type Notification,
   type SavingsProgress,
 } from '@potli/common';
 import {i18n} from '../i18n/i18n';
 import {getServerDate} from '../services/api/serverTime';
+import {joinDetails} from './formatters';
 
 export function describeAllowanceSplit({
   amountPaise,
@@ -31,4 +34,42 @@ export function describeForecast(jar: SavingsProgress): string {
   return goalDate
     ? i18n.t('savings.forecast', {remainingPaise, goalDate})
     : i18n.t('savings.remaining', {remainingPaise});
+}
+
+export function describeLimitChanges({
+  dailyCapPaise,
+  perTxnCapPaise,
+  onlineEnabled,
+  inStoreEnabled,
+}: Partial<Limits>): string {
+  return joinDetails(
+    dailyCapPaise !== undefined &&
+      i18n.t('limitChanges.daily', {dailyCapPaise}),
+    perTxnCapPaise !== undefined &&
+      i18n.t('limitChanges.perPayment', {perTxnCapPaise}),
+    onlineEnabled !== undefined &&
+      i18n.t(
+        onlineEnabled ? 'limitChanges.onlineOn' : 'refusals.online_disabled',
+      ),
+    inStoreEnabled !== undefined &&
+      i18n.t(
+        inStoreEnabled
+          ? 'limitChanges.inStoreOn'
+          : 'refusals.in_store_disabled',
+      ),
+  );
+}
+
+export function describeJarChanges({
+  previousGoalName,
+  targetPaise,
+  isPrimary,
+}: Extract<Notification, {kind: 'jar_updated'}>['values']): string {
+  return joinDetails(
+    previousGoalName && i18n.t('jarChanges.renamed', {previousGoalName}),
+    targetPaise === null && i18n.t('jarChanges.targetRemoved'),
+    typeof targetPaise === 'number' &&
+      i18n.t('jarChanges.target', {targetPaise}),
+    isPrimary && i18n.t('jarChanges.primary'),
+  );
 }

@@ -7,7 +7,7 @@ import {
   formatDay,
   formatInstant,
   formatWeekday,
-  getFirstName,
+  getInitial,
 } from './formatters';
 import {getAmountColor, getEntryTitle} from './ledgerEntries';
 import {NOTIFICATION_STYLES} from './notificationStyles';
@@ -38,12 +38,13 @@ describe('dates and names', () => {
   });
 
   test.each([
-    ['Meera Sharma', 'Meera'],
-    ['K. S. Anita', 'Anita'],
-    ['R Ashwin', 'Ashwin'],
-    ['A. B.', 'A. B.'],
-  ])('the first name of %s is %s', (name, expected) => {
-    expect(getFirstName(name)).toBe(expected);
+    ['Meera Sharma', 'M'],
+    ['🇮🇳 Veer', 'V'],
+    ['"anu"', 'A'],
+    ['प्रिया', 'प'],
+    ['🦊', '🦊'],
+  ])('the initial of %s is %s', (name, expected) => {
+    expect(getInitial(name)).toBe(expected);
   });
 });
 
@@ -54,6 +55,11 @@ describe('error messages', () => {
       429,
       {code: 'too_many_requests', retryAfterSeconds: 61},
       'Too many tries. Try again in 2 minutes',
+    ],
+    [
+      429,
+      {code: 'too_many_requests', retryAfterSeconds: 86_340},
+      'Too many tries. Try again in 24 hours',
     ],
     [
       500,
@@ -75,7 +81,7 @@ describe('ledger entries', () => {
   test.each([
     [
       {kind: 'transfer', amountPaise: 1, counterpartyName: 'Priya Rao'},
-      'From Priya',
+      'From Priya Rao',
     ],
     [{kind: 'transfer', amountPaise: -1, counterpartyName: null}, 'Transfer'],
     [
@@ -127,7 +133,7 @@ describe('notifications', () => {
     };
 
     const text = describeNotification(
-      {kind: 'card_declined', childName: 'Kabir Rao', values},
+      {kind: 'card_declined', childName: 'Kabir', values},
       role,
     );
 

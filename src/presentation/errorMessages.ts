@@ -1,6 +1,17 @@
 import {i18n} from '../i18n/i18n';
 import {ConnectionError, ResponseError} from '../services/api/errors';
 
+const MINUTES_PER_HOUR = 60;
+
+function describeRetryDelay(secondCount = 60): string {
+  const minuteCount = Math.ceil(secondCount / 60);
+  return minuteCount < MINUTES_PER_HOUR
+    ? i18n.t('errors.tooManyRequests', {count: minuteCount})
+    : i18n.t('errors.retryInHours', {
+        count: Math.ceil(minuteCount / MINUTES_PER_HOUR),
+      });
+}
+
 /** Returns what to tell the user about a failed request. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ConnectionError) {
@@ -16,19 +27,23 @@ export function getErrorMessage(error: unknown): string {
     case 'otp_invalid':
       return i18n.t('errors.otpInvalid');
     case 'otp_expired':
-      return i18n.t('errors.otpExpired');
+      return error.body.values?.reason === 'otp_used'
+        ? i18n.t('errors.otpUsed')
+        : i18n.t('errors.otpExpired');
     case 'otp_attempts_exceeded':
       return i18n.t('errors.otpAttempts');
     case 'too_many_requests':
-      return i18n.t('errors.tooManyRequests', {
-        count: Math.ceil((error.body.retryAfterSeconds ?? 60) / 60),
-      });
+      return describeRetryDelay(error.body.retryAfterSeconds);
     case 'quote_expired':
       return i18n.t('errors.quoteExpired');
     case 'price_unavailable':
       return i18n.t('errors.priceUnavailable');
     case 'status_conflict':
-      return i18n.t('errors.statusConflict');
+      return i18n.t('errors.statusConflict', {
+        context: String(error.body.values?.status),
+      });
+    case 'already_in_family':
+      return i18n.t('errors.alreadyInFamily');
     case 'not_found':
       return i18n.t('errors.notFound');
     case 'quiz_already_attempted':

@@ -45,11 +45,6 @@ export function formatWeekday(
   );
 }
 
-/** Returns the first word that is not an initial, so "K. S. Anita" is "Anita". */
-export function getFirstName(name: string): string {
-  return name.split(' ').find(word => !/^([A-Za-z]|.*\.)$/.test(word)) ?? name;
-}
-
 type TextPart = string | false | null | undefined;
 
 /** Joins the parts that are present with a middle dot. */
@@ -60,4 +55,14 @@ export function joinDetails(...parts: TextPart[]): string {
 /** Puts each part that is present on its own line. */
 export function joinLines(...parts: TextPart[]): string {
   return parts.filter(Boolean).join('\n');
+}
+
+/** Returns the first letter of `name`, or its first character if it has no letter. */
+export function getInitial(name: string): string {
+  const [initial = ''] = /\p{L}/u.exec(name) ?? name;
+  return initial.toUpperCase();
+}
+
+export function getEntryDay(entry: {createdAt: Date}): string {
+  return formatDay(getIndiaDate(entry.createdAt));
 }

@@ -2,7 +2,6 @@ import {isVoidStatus, TOTAL_GROUPS, type LedgerEntry} from '@potli/common';
 import {i18n} from '../i18n/i18n';
 import type {ColorRole, IconName, TextColor} from '../theme/theme';
 import {CATEGORY_STYLES} from './categories';
-import {getFirstName} from './formatters';
 
 const KIND_STYLES: Record<
   LedgerEntry['kind'],
@@ -46,7 +45,7 @@ export function getAmountColor(entry: LedgerEntry): TextColor {
 export function getEntryTitle(entry: LedgerEntry): string {
   const isCredit = entry.amountPaise > 0;
   if (entry.kind === 'transfer' && entry.counterpartyName) {
-    const name = getFirstName(entry.counterpartyName);
+    const name = entry.counterpartyName;
     return isCredit
       ? i18n.t('ledger.from', {name})
       : i18n.t('ledger.to', {name});

@@ -9,8 +9,10 @@ import {i18n} from '../i18n/i18n';
 // Each sentence has a variant for each side and metal. A value that this release
 // does not know matches no variant, and gets the general sentence.
 
-type OrderSentence = 'wanted' | 'asked' | 'requested' | 'rejected' | 'reviewed';
-type TradeSentence = 'done' | 'doneByChild' | 'doneForChild' | 'failed';
+type OrderSentence =
+  'wanted' | 'asked' | 'requested' | 'rejected' | 'reviewed' | 'titled';
+type TradeSentence =
+  'done' | 'ordered' | 'doneByChild' | 'doneForChild' | 'failed';
 
 export function describeMetalOrder(
   sentence: OrderSentence,

@@ -1,7 +1,10 @@
 import type {Notification, Role} from '@potli/common';
 import {i18n} from '../i18n/i18n';
-import {describeAllowanceSplit} from './descriptions';
-import {getFirstName} from './formatters';
+import {
+  describeAllowanceSplit,
+  describeJarChanges,
+  describeLimitChanges,
+} from './descriptions';
 import {describeMetalOrder, describeMetalTrade} from './metalText';
 
 /** Returns the part of a notification that a person wrote, or the decline reason. */
@@ -20,28 +23,44 @@ function getNotificationBody(notification: Notification): string | null {
   if (kind === 'allowance_paid' && values.savingsPaise > 0) {
     return describeAllowanceSplit(values);
   }
+  if (kind === 'limits_changed') {
+    return describeLimitChanges(values) || null;
+  }
+  if (kind === 'jar_updated') {
+    return describeJarChanges(values) || null;
+  }
   if (kind === 'allowance_skipped') {
     return i18n.t(`skipReasons.${values.skipReason}`);
   }
-  if (kind === 'quiz_completed' && values.isRewardPending) {
+  if (
+    kind === 'quiz_completed' &&
+    values.isRewardPending &&
+    !notification.outcome
+  ) {
     return i18n.t('inbox.rewardPending', values);
   }
   return getQuotedText(notification);
 }
 
 function getNotificationTitle(
-  {kind, values, childName}: Notification,
+  {kind, values, childName, outcome}: Notification,
   role: Role,
 ): string {
-  const name = childName
-    ? getFirstName(childName)
-    : i18n.t('inbox.formerChild');
+  const name = childName ?? i18n.t('inbox.formerChild');
+  const endedContext = outcome ? 'ended' : undefined;
   switch (kind) {
+    case 'money_request_rejected':
+      return values.requestReason
+        ? i18n.t('notifications.money_request_rejected_named', values)
+        : i18n.t('notifications.money_request_rejected', values);
     case 'metal_requested':
       return describeMetalOrder('requested', values, name);
     case 'metal_request_rejected':
       return describeMetalOrder('rejected', values);
     case 'metal_traded':
+      if (outcome === 'failed') {
+        return describeMetalTrade('ordered', values);
+      }
       return describeMetalTrade(
         role === 'child' ? 'doneForChild' : 'doneByChild',
         values,
@@ -51,8 +70,8 @@ function getNotificationTitle(
       return describeMetalTrade('failed', values);
     default:
       return i18n.t(`notifications.${kind}`, {
-        // The catalogue's `_child` variant, where there is one, addresses the child.
-        context: role === 'child' ? 'child' : undefined,
+        // Where the catalogue has them, `_child` addresses the child, and `_ended` is in the past tense.
+        context: role === 'child' ? 'child' : endedContext,
         replace: {...values, name},
       });
   }

@@ -13,6 +13,7 @@ export const OUTCOME_STYLES: Record<
   sent_back: {icon: 'undo', color: 'warning'},
   cancelled: {icon: 'minus-circle', color: 'secondary'},
   expired: {icon: 'clock-outline', color: 'secondary'},
+  failed: {icon: 'close-circle', color: 'negative'},
   unknown: {icon: 'minus-circle', color: 'secondary'},
 };
 

@@ -1,8 +1,8 @@
 import type {
   DeclineCode,
+  Me,
   Notification,
   NotificationKind,
-  Role,
 } from '@potli/common';
 import {joinDetails} from '../presentation/formatters';
 import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
@@ -12,10 +12,6 @@ import type {ChildTabParamList, Destination} from './types';
 const APPROVALS: Destination = {
   name: 'ParentTabs',
   params: {screen: 'Approvals'},
-};
-const WALLET_ACTIVITY: Destination = {
-  name: 'ParentTabs',
-  params: {screen: 'Activity'},
 };
 
 /** Returns the screen on which the parent can remove the cause of a decline. */
@@ -62,11 +58,12 @@ function getParentDestination(
   const params = {childUserId};
   switch (notification.kind) {
     case 'money_requested':
-    case 'task_submitted':
     case 'metal_requested':
-      return APPROVALS;
+      return notification.outcome ? {name: 'Requests'} : APPROVALS;
+    case 'task_submitted':
+      return notification.outcome ? {name: 'TaskList', params} : APPROVALS;
     case 'quiz_completed':
-      return notification.values.isRewardPending
+      return notification.values.isRewardPending && !notification.outcome
         ? APPROVALS
         : {name: 'ChildQuiz', params};
     case 'allowance_skipped':
@@ -108,16 +105,27 @@ function getChildTab(kind: NotificationKind): keyof ChildTabParamList {
 
 export function getNotificationDestination(
   notification: Notification,
-  role: Role,
+  {parentOverview}: Me,
 ): Destination {
-  const {kind, values, childUserId} = notification;
+  const {id, kind, outcome, childUserId} = notification;
+  const shortfall = parentOverview?.allowanceShortfall;
   if (kind === 'allowance_shortfall') {
-    return {name: 'AddMoney', params: {shortfallPaise: values.shortfallPaise}};
+    return shortfall && !outcome
+      ? {name: 'AddMoney', params: {shortfallPaise: shortfall.shortfallPaise}}
+      : {name: 'ParentTabs', params: {screen: 'ParentHome'}};
+  }
+  if (kind === 'money_request_rejected' || kind === 'metal_request_rejected') {
+    return {name: 'Requests'};
   }
   if (childUserId === null) {
-    return WALLET_ACTIVITY;
+    return parentOverview
+      ? {
+          name: 'ParentTabs',
+          params: {screen: 'Activity', params: {resetKey: id}},
+        }
+      : {name: 'Notifications'};
   }
-  if (role === 'parent') {
+  if (parentOverview) {
     return getParentDestination(notification, childUserId);
   }
   return (

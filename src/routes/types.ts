@@ -5,6 +5,7 @@ import type {
   SavingsJar,
   TaskDefinition,
   TradeSide,
+  User,
 } from '@potli/common';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
@@ -13,7 +14,8 @@ import type {JarDirection} from '../services/api/savings';
 export type ParentTabParamList = {
   ParentHome: undefined;
   Approvals: undefined;
-  Activity: undefined;
+  /** A new `resetKey` clears the filters. */
+  Activity: {resetKey: string} | undefined;
   MetalHoldingsTab: undefined;
   ParentSettings: undefined;
 };
@@ -39,7 +41,7 @@ export type RootStackParamList = {
   // Signed out
   Welcome: undefined;
   Phone: undefined;
-  Otp: {phone: string};
+  Otp: {phone: string; isDeliveryConfirmed: boolean};
   // Signed in, with no family
   Role: undefined;
   CreateFamily: undefined;
@@ -63,7 +65,8 @@ export type RootStackParamList = {
   ChildQuiz: ChildParams;
   ManageChild: ChildParams;
   ProfileForm: Partial<ChildParams>;
-  DeleteAccount: Partial<ChildParams>;
+  /** Not `childUserId`: this screen must outlive the child, to report the deletion. */
+  DeleteAccount: {child?: Pick<User, 'id' | 'name'>};
   // Child
   ChildTabs: NavigatorScreenParams<ChildTabParamList>;
   MoneyRequestForm: undefined;
@@ -73,6 +76,7 @@ export type RootStackParamList = {
   Settings: undefined;
   // Parent and child
   Notifications: undefined;
+  Requests: undefined;
   History: Partial<ChildParams>;
   Transaction: Partial<ChildParams> & {
     transactionId: string;

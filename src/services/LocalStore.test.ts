@@ -14,6 +14,9 @@ const RELEASE_1_ITEMS = {
   'keychain:tokens': '{"accessToken":"access-1","refreshToken":"refresh-1"}',
   'keychain:appPin': '{"pin":"2468","failedAttemptCount":2}',
 };
+const CACHED_ME =
+  '{"json":{"user":{"id":"user-1"}},"fetchedAtMs":1803875400000}';
+
 const PENDING_WRITE = {
   userId: 'user-1',
   key: 'key-1',
@@ -39,11 +42,7 @@ test('loads what release 1.0 stored', async () => {
   expect(state).toEqual({
     tokens: {accessToken: 'access-1', refreshToken: 'refresh-1'},
     appPin: {pin: '2468', failedAttemptCount: 2},
-    preferences: {
-      theme: 'dark',
-      mutedAlertGroups: ['tasks'],
-      hasAnsweredAlertPrompt: true,
-    },
+    preferencesByUserId: {},
     cacheEntries: [
       ['/me', {json: {phone: '+919876543210'}, fetchedAtMs: 1803875400000}],
     ],
@@ -80,11 +79,12 @@ test('keeps the user and the key of a corrupt pending write', async () => {
 test('replaces only the invalid preference with its default', async () => {
   const device = createDevice({
     preferences: '{"theme":"sepia","mutedAlertGroups":["money"]}',
+    'session:session-1:cache:/me': CACHED_ME,
   });
 
-  const {preferences} = await createStore(device).loadState();
+  const {preferencesByUserId} = await createStore(device).loadState();
 
-  expect(preferences).toMatchObject({
+  expect(preferencesByUserId['user-1']).toMatchObject({
     theme: 'system',
     mutedAlertGroups: ['money'],
   });
@@ -108,14 +108,15 @@ test('keeps /me and the 60 newest cache entries', async () => {
 });
 
 test('keeps only preferences and pending writes after the session is cleared', async () => {
-  const device = createDevice();
+  const device = createDevice({'session:session-1:cache:/me': CACHED_ME});
+  await createStore(device).loadState();
 
   await createStore(device).clearSession();
   await createStore(device).loadState();
 
   expect([...device.items.keys()]).toEqual([
-    'preferences',
     'pendingWrite:user-1:key-1',
+    'preferences:user-1',
   ]);
 });
 
@@ -134,4 +135,19 @@ test.each([
   ).rejects.toThrow('write failed');
 
   expect((await createStore(device).loadState()).tokens).toBeNull();
+});
+
+test("gives release 1.0's preferences to the user who is signed in", async () => {
+  const store = createStore(
+    createDevice({'session:session-1:cache:/me': CACHED_ME}),
+  );
+  await store.loadState();
+
+  expect((await store.loadState()).preferencesByUserId).toEqual({
+    'user-1': {
+      theme: 'dark',
+      mutedAlertGroups: ['tasks'],
+      hasAnsweredAlertPrompt: true,
+    },
+  });
 });

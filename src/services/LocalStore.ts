@@ -5,6 +5,7 @@ import {familyApi} from './api/families';
 import type {Keychain, KeyValueStorage} from './deviceServices';
 import {
   appPinSchema,
+  cachedUserSchema,
   cacheEntrySchema,
   moneyActionSchema,
   parseStoredValue,
@@ -16,7 +17,9 @@ import {
 } from './storedFormats';
 
 const SESSION_ID_KEY = 'sessionId';
-const PREFERENCES_KEY = 'preferences';
+const PREFERENCES_PREFIX = 'preferences:';
+/** Release 1.0.0 stored one set of preferences for the phone under this key. */
+const UNOWNED_PREFERENCES_KEY = 'preferences';
 const SESSION_PREFIX = 'session:';
 const PENDING_WRITE_PREFIX = 'pendingWrite:';
 const MAX_CACHE_ENTRY_COUNT = 60;
@@ -26,7 +29,7 @@ type StoredItems = Record<string, string | null>;
 export interface StoredState {
   tokens: Tokens | null;
   appPin: AppPin | null;
-  preferences: Preferences;
+  preferencesByUserId: Record<string, Preferences | undefined>;
   cacheEntries: [url: string, entry: CacheEntry][];
   /** Null until the first notifications after signing in have been seen. */
   announcedIds: string[] | null;
@@ -100,9 +103,7 @@ export class LocalStore {
           appPinSchema,
           await this.keychain.getSecret('appPin'),
         ) ?? null,
-      preferences:
-        parseStoredValue(preferencesSchema, items[PREFERENCES_KEY]) ??
-        preferencesSchema.parse({}),
+      preferencesByUserId: await this.loadPreferences(items),
       cacheEntries: await this.loadCache(items),
       announcedIds:
         parseStoredValue(z.array(z.string()), items[this.announcedIdsKey]) ??
@@ -132,8 +133,11 @@ export class LocalStore {
       : this.keychain.deleteSecret('appPin');
   }
 
-  savePreferences(preferences: Preferences): Promise<void> {
-    return this.storage.setItem(PREFERENCES_KEY, JSON.stringify(preferences));
+  savePreferences(userId: string, preferences: Preferences): Promise<void> {
+    return this.storage.setItem(
+      PREFERENCES_PREFIX + userId,
+      JSON.stringify(preferences),
+    );
   }
 
   saveCacheEntry(url: string, entry: CacheEntry): Promise<void> {
@@ -153,6 +157,34 @@ export class LocalStore {
 
   removePendingWrite(write: PendingWrite): Promise<void> {
     return this.storage.removeItems([getPendingWriteKey(write)]);
+  }
+
+  /** Also migrates unowned preferences to the user who is signed in, if anyone is. */
+  private async loadPreferences(
+    items: StoredItems,
+  ): Promise<StoredState['preferencesByUserId']> {
+    const preferencesByUserId = Object.fromEntries(
+      listItems(items, PREFERENCES_PREFIX).map(([userId, text]) => [
+        userId,
+        parseStoredValue(preferencesSchema, text),
+      ]),
+    );
+    const unownedPreferences = parseStoredValue(
+      preferencesSchema,
+      items[UNOWNED_PREFERENCES_KEY],
+    );
+    if (unownedPreferences) {
+      const userId = parseStoredValue(
+        cachedUserSchema,
+        items[this.cachePrefix + familyApi.getMe().url],
+      )?.json.user.id;
+      if (userId) {
+        preferencesByUserId[userId] = unownedPreferences;
+        await this.savePreferences(userId, unownedPreferences);
+      }
+      await this.storage.removeItems([UNOWNED_PREFERENCES_KEY]);
+    }
+    return preferencesByUserId;
   }
 
   /** Returns this session's newest valid entries, and removes all other cached data. */

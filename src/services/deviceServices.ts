@@ -31,6 +31,8 @@ export interface LocalNotifications {
   requestPermission(): Promise<void>;
   openSettings(): Promise<void>;
   showAlert(alert: LocalAlert): Promise<void>;
+  /** Removes every displayed alert whose id is not in `ids`. */
+  retainAlerts(ids: string[]): Promise<void>;
   /** Schedules `reminders` and cancels all others. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
   clearAll(): Promise<void>;

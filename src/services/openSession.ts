@@ -7,13 +7,16 @@ import {createUnexpectedErrorReporter} from './api/errors';
 import {restoreServerOffset} from './api/serverTime';
 import type {DeviceServices} from './deviceServices';
 
+/** Why the previous session ended. */
+export type SignOutCause = 'user' | 'revoked' | 'accountDeleted';
+
 /** The objects that live from launch, or from a sign-out, until the next sign-out. */
 export interface Session {
   api: ApiClient;
   store: LocalStore;
   moneyWrites: MoneyWriteTracker;
   reportUnexpectedError(error: unknown): void;
-  signOut(): Promise<void>;
+  signOut(cause?: SignOutCause): Promise<void>;
 }
 
 export interface OpenedSession extends Session {
@@ -38,7 +41,7 @@ async function revokeOnServer(
 /** Loads what the phone stored and creates the API client. `onClose` runs after a sign-out. */
 export async function openSession(
   services: DeviceServices,
-  onClose: (wasRevoked: boolean) => void,
+  onClose: (cause: SignOutCause) => void,
 ): Promise<OpenedSession> {
   const store = new LocalStore(services.storage, services.keychain);
   const storedState = await store.loadState();
@@ -52,21 +55,21 @@ export async function openSession(
     baseUrl: services.apiUrl,
     tokens: storedState.tokens,
     saveTokens: tokens => store.saveTokens(tokens),
-    onSessionExpired: () => void closeSession(true),
+    onSessionExpired: () => void closeSession('revoked'),
   });
 
-  async function closeSession(wasRevoked: boolean): Promise<void> {
+  async function closeSession(cause: SignOutCause): Promise<void> {
     if (api.signal.aborted) {
       return;
     }
     api.close();
     await store.clearSession().catch(services.reportError);
-    onClose(wasRevoked);
+    onClose(cause);
   }
 
-  function signOut(): Promise<void> {
+  function signOut(cause: SignOutCause = 'user'): Promise<void> {
     void revokeOnServer(services.apiUrl, api.tokens);
-    return closeSession(false);
+    return closeSession(cause);
   }
 
   const reportUnexpectedError = createUnexpectedErrorReporter(

@@ -28,6 +28,11 @@ export const cacheEntrySchema = z.object({
 });
 export type CacheEntry = z.infer<typeof cacheEntrySchema>;
 
+/** The part of the cached `/me` that names the user. */
+export const cachedUserSchema = z.object({
+  json: z.object({user: z.object({id: z.string()})}),
+});
+
 export const appPinSchema = z.object({
   pin: z.string(),
   failedAttemptCount: z.int().catch(0),

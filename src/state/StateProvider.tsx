@@ -8,7 +8,11 @@ import {RecoilRoot, type MutableSnapshot} from 'recoil';
 import {useServices} from '../context/ServicesContext';
 import {SessionContext} from '../context/SessionContext';
 import type {StoredState} from '../services/LocalStore';
-import {openSession, type OpenedSession} from '../services/openSession';
+import {
+  openSession,
+  type OpenedSession,
+  type SignOutCause,
+} from '../services/openSession';
 import {
   announcedIdsAtom,
   appPinAtom,
@@ -16,12 +20,12 @@ import {
   isSignedInAtom,
   preferencesAtom,
   queryStateAtoms,
-  wasSessionRevokedAtom,
+  signOutCauseAtom,
 } from './atoms';
 
 function initializeAtoms({set}: MutableSnapshot, state: StoredState): void {
   set(isSignedInAtom, state.tokens !== null);
-  set(preferencesAtom, state.preferences);
+  set(preferencesAtom, state.preferencesByUserId);
   set(appPinAtom, state.appPin);
   set(isLockedAtom, state.appPin !== null);
   set(announcedIdsAtom, state.announcedIds);
@@ -37,12 +41,12 @@ export const StateProvider = ({
 }: PropsWithChildren<{fallback: ReactElement}>): ReactElement => {
   const services = useServices();
   const [session, setSession] = useState<OpenedSession>();
-  const [wasSessionRevoked, setWasSessionRevoked] = useState(false);
+  const [signOutCause, setSignOutCause] = useState<SignOutCause>('user');
   const [loadError, setLoadError] = useState<Error>();
 
   useEffect(() => {
-    function loadSession(wasRevoked = false): void {
-      setWasSessionRevoked(wasRevoked);
+    function loadSession(cause: SignOutCause = 'user'): void {
+      setSignOutCause(cause);
       openSession(services, loadSession).then(setSession, setLoadError);
     }
     loadSession();
@@ -60,7 +64,7 @@ export const StateProvider = ({
       key={session.store.sessionId}
       initializeState={snapshot => {
         initializeAtoms(snapshot, session.storedState);
-        snapshot.set(wasSessionRevokedAtom, wasSessionRevoked);
+        snapshot.set(signOutCauseAtom, signOutCause);
       }}>
       <SessionContext value={session}>{children}</SessionContext>
     </RecoilRoot>

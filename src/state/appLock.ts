@@ -8,7 +8,7 @@ import {appPinAtom, isLockedAtom} from './atoms';
 
 export const PIN_LENGTH = 4;
 
-const MAX_PIN_ATTEMPT_COUNT = 5;
+export const MAX_PIN_ATTEMPT_COUNT = 5;
 const BACKGROUND_LOCK_DELAY_MS = 60_000;
 
 export interface AppPinControls {

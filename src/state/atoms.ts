@@ -1,5 +1,7 @@
 import {atom, atomFamily} from 'recoil';
-import type {AppPin, CacheEntry, Preferences} from '../services/storedFormats';
+import type {StoredState} from '../services/LocalStore';
+import type {SignOutCause} from '../services/openSession';
+import type {AppPin, CacheEntry} from '../services/storedFormats';
 
 export interface QueryState extends Partial<CacheEntry> {
   /** Why the latest request failed. The previous `json` stays. */
@@ -7,8 +9,10 @@ export interface QueryState extends Partial<CacheEntry> {
 }
 
 export const isSignedInAtom = atom<boolean>({key: 'isSignedIn'});
-export const wasSessionRevokedAtom = atom<boolean>({key: 'wasSessionRevoked'});
-export const preferencesAtom = atom<Preferences>({key: 'preferences'});
+export const signOutCauseAtom = atom<SignOutCause>({key: 'signOutCause'});
+export const preferencesAtom = atom<StoredState['preferencesByUserId']>({
+  key: 'preferences',
+});
 export const appPinAtom = atom<AppPin | null>({key: 'appPin'});
 export const isLockedAtom = atom<boolean>({key: 'isLocked'});
 export const announcedIdsAtom = atom<string[] | null>({key: 'announcedIds'});
@@ -25,5 +29,11 @@ export const revisionAtom = atom({key: 'revision', default: 0});
 /** One atom for each URL. */
 export const queryStateAtoms = atomFamily<QueryState, string>({
   key: 'queryState',
+  default: {},
+});
+
+/** When each visible response that is no longer current was fetched, by the id of its reader. */
+export const staleFetchTimesAtom = atom<Record<string, number>>({
+  key: 'staleFetchTimes',
   default: {},
 });

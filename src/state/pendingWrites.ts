@@ -2,12 +2,12 @@ import {useSyncExternalStore} from 'react';
 import {useRecoilValue} from 'recoil';
 import {useSession} from '../context/SessionContext';
 import type {TrackedWrite} from '../services/MoneyWriteTracker';
-import {meSelector} from './session';
+import {userIdSelector} from './session';
 
 /** The user's money writes whose outcome they have not been shown yet. */
 export function useTrackedWrites(): TrackedWrite[] {
   const {moneyWrites} = useSession();
-  const userId = useRecoilValue(meSelector)?.user?.id;
+  const userId = useRecoilValue(userIdSelector);
   return useSyncExternalStore(
     moneyWrites.subscribeToWrites,
     moneyWrites.getWrites,

@@ -4,13 +4,17 @@ import * as z from 'zod';
 import {useSession} from '../context/SessionContext';
 import {ApiClient} from '../services/api/ApiClient';
 import {ReadLimiter} from '../services/api/ReadLimiter';
+import {hasErrorCode, isServerError} from '../services/api/errors';
 import {buildQuery, type ApiRequest} from '../services/api/requests';
 import {getServerOffsetMs, getServerTime} from '../services/api/serverTime';
 import {parseJson} from '../utils/parseJson';
+import {useInterval} from '../utils/useInterval';
 import {queryStateAtoms, revisionAtom} from './atoms';
+import {useStalenessReport} from './staleness';
 
 // A screen that opens within this time of a request for its URL shares that request.
 const REQUEST_REUSE_MS = 5_000;
+const RETRY_INTERVAL_MS = 5_000;
 
 export interface QueryResult<Data> {
   /** Undefined until a response, or a cache entry that still matches the schema, is available. */
@@ -130,13 +134,20 @@ export function useCachedQuery<Data>(
     }
   }, [api, fetchIntoCache, isActive, revision, schema, url]);
 
-  return {
-    // A stored entry of an older shape counts as missing.
-    data: parseJson(schema, json).data,
-    error,
-    fetchedAtMs,
-    refetch: () => fetchIntoCache(url, schema),
-  };
+  // A stored entry counts as missing if it has an older shape, or if its resource is gone.
+  const data = hasErrorCode(error, 'not_found')
+    ? undefined
+    : parseJson(schema, json).data;
+  const refetch = (): Promise<void> => fetchIntoCache(url, schema);
+  useStalenessReport(
+    isActive && data ? fetchedAtMs : undefined,
+    Boolean(error),
+  );
+  useInterval(
+    refetch,
+    isActive && isServerError(error) ? RETRY_INTERVAL_MS : null,
+  );
+  return {data, error, fetchedAtMs, refetch};
 }
 
 /** Returns the function that makes the visible queries fetch again. */

@@ -10,9 +10,10 @@ import type {
 import {selector, useRecoilValue, useSetRecoilState} from 'recoil';
 import {useSession} from '../context/SessionContext';
 import {familyApi} from '../services/api/families';
+import type {SignOutCause} from '../services/openSession';
 import {parseJson} from '../utils/parseJson';
 import {requireValue} from '../utils/requireValue';
-import {isSignedInAtom, queryStateAtoms, wasSessionRevokedAtom} from './atoms';
+import {isSignedInAtom, queryStateAtoms, signOutCauseAtom} from './atoms';
 
 const meRequest = familyApi.getMe();
 const meStateAtom = queryStateAtoms(meRequest.url);
@@ -23,13 +24,18 @@ export const meSelector = selector<Me | undefined>({
   cachePolicy_UNSTABLE: {eviction: 'most-recent'},
 });
 
+export const userIdSelector = selector<string | undefined>({
+  key: 'userId',
+  get: ({get}) => get(meSelector)?.user?.id,
+  cachePolicy_UNSTABLE: {eviction: 'most-recent'},
+});
+
 export function useIsSignedIn(): boolean {
   return useRecoilValue(isSignedInAtom);
 }
 
-/** True if the server, and not the user, ended the previous session. */
-export function useWasSessionRevoked(): boolean {
-  return useRecoilValue(wasSessionRevokedAtom);
+export function useSignOutCause(): SignOutCause {
+  return useRecoilValue(signOutCauseAtom);
 }
 
 export function useSignIn(): (tokens: Tokens) => Promise<void> {

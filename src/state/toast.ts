@@ -4,7 +4,8 @@ export interface ToastMessage {
   id: string;
   title: string;
   body?: string;
-  isCelebration?: boolean;
+  /** A success by default. */
+  tone?: 'celebration' | 'warning';
 }
 
 const toastAtom = atom<ToastMessage | null>({key: 'toast', default: null});

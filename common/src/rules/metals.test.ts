@@ -5,6 +5,7 @@ import {MAX_AMOUNT_PAISE} from '../values/money';
 import {formatGrams, parseGrams} from '../values/weights';
 import {
   calculateTrade,
+  findLargestPurchasePaise,
   getTradeSizeRefusal,
   suggestPurchasePaise,
 } from './metals';
@@ -29,7 +30,11 @@ function priceOrder(
     buyPerGramPaise: perGramPaise,
     sellPerGramPaise: perGramPaise,
   };
-  const amounts = calculateTrade({metal: 'gold', side, size, sizeUnit}, prices);
+  const amounts = calculateTrade(
+    {metal: 'gold', side, size, sizeUnit},
+    prices,
+    heldMilligrams,
+  );
   const refusal = getTradeSizeRefusal(side, amounts, prices, heldMilligrams);
   return {...amounts, error: refusal && describeRefusal('en', refusal)};
 }
@@ -194,5 +199,30 @@ test('parses every formatted weight back to its milligrams', () => {
         value: milligrams,
       });
     }),
+  );
+});
+
+test('selling the displayed value of a holding sells all of it', () => {
+  expect(priceOrder('sell', 9_69, 'paise', 87_30, 111)).toMatchObject({
+    milligrams: 111,
+    amountPaise: 9_69,
+  });
+});
+
+test('the largest purchase fits its total with GST', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({min: 50_00, max: 5_000_00}),
+      fc.integer({min: 50_00, max: 20_000_00}),
+      (totalPaise, perGramPaise) => {
+        const {amountPaise, gstPaise} = priceOrder(
+          'buy',
+          findLargestPurchasePaise(totalPaise, perGramPaise),
+          'paise',
+          perGramPaise,
+        );
+        expect(amountPaise + gstPaise).toBeLessThanOrEqual(totalPaise);
+      },
+    ),
   );
 });

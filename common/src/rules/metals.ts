@@ -42,12 +42,20 @@ function getMilligrams(
     : multiplyAndDivide(size, MILLIGRAMS_PER_GRAM, perGramPaise, 'down');
 }
 
+/** A sale for the rounded value of `heldMilligrams` sells all of them. */
 export function calculateTrade(
   order: MetalOrder,
   prices: Prices,
+  heldMilligrams: number,
 ): TradeAmounts {
   if (order.side === 'sell') {
-    const milligrams = getMilligrams(order, prices.sellPerGramPaise);
+    const isWholeValue =
+      order.sizeUnit === 'paise' &&
+      order.size ===
+        getMetalValuePaise(heldMilligrams, prices.sellPerGramPaise);
+    const milligrams = isWholeValue
+      ? heldMilligrams
+      : getMilligrams(order, prices.sellPerGramPaise);
     return {
       milligrams,
       amountPaise: getMetalValuePaise(milligrams, prices.sellPerGramPaise),
@@ -145,4 +153,23 @@ export function suggestPurchasePaise(
   return getCostPaise(
     Math.min(Math.max(nearestMilligrams, minimumMilligrams), maximumMilligrams),
   );
+}
+
+/** Returns the largest purchase of whole milligrams that costs at most `totalPaise` with GST, or null if none does. */
+export function findLargestPurchasePaise(
+  totalPaise: number,
+  buyPerGramPaise: number,
+): number | null {
+  const pricePaise = multiplyAndDivide(
+    totalPaise,
+    100,
+    100 + GST_PERCENT,
+    'down',
+  );
+  const milligrams = getMilligrams(
+    {sizeUnit: 'paise', size: pricePaise},
+    buyPerGramPaise,
+  );
+  const amountPaise = getMetalValuePaise(milligrams, buyPerGramPaise, 'up');
+  return amountPaise >= MIN_PURCHASE_PAISE ? amountPaise : null;
 }

@@ -60,3 +60,19 @@ export function getSpendableTodayPaise(state: SpendingState): number {
 export function getWeeklyCapPaise(dailyCapPaise: number): number {
   return dailyCapPaise * DAYS_PER_WEEK;
 }
+
+/** Returns the largest single payment within both caps and the balance. */
+export function getLargestPaymentPaise({
+  account,
+  limits,
+  dailyCapUsedPaise,
+}: SpendingState): number {
+  return Math.max(
+    Math.min(
+      account.balancePaise,
+      limits.perTxnCapPaise,
+      limits.dailyCapPaise - dailyCapUsedPaise,
+    ),
+    0,
+  );
+}

@@ -13,10 +13,14 @@ export const allowanceRuleSchema = z.object({
   amountPaise: createAmountSchema(1_00),
   weekday: z.int().min(1).max(7),
   enabled: z.boolean(),
-  /** When omitted, the saved share is kept; a new rule starts at 0. */
-  savingsPercent: z.int().min(0).max(100).optional(),
+  savingsPercent: z.int().min(0).max(100),
 });
-export type AllowanceRule = z.infer<typeof allowanceRuleSchema>;
+
+/** A field that is omitted keeps its value. A new rule needs `amountPaise` and `weekday`. */
+export const allowanceChangeSchema = allowanceRuleSchema
+  .partial()
+  .required({childUserId: true});
+export type AllowanceChange = z.infer<typeof allowanceChangeSchema>;
 
 export const allowanceSchema = z.object({
   id: idSchema,

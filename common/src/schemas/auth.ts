@@ -37,3 +37,7 @@ export const tokensSchema = z.object({
   refreshToken: z.string(),
 });
 export type Tokens = z.infer<typeof tokensSchema>;
+
+/** `isDeliveryConfirmed` is false if the SMS gateway did not answer in time. The code is valid either way. */
+export const otpDeliverySchema = z.object({isDeliveryConfirmed: z.boolean()});
+export type OtpDelivery = z.infer<typeof otpDeliverySchema>;

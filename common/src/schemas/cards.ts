@@ -2,26 +2,28 @@ import * as z from 'zod';
 import {channelSchema, declineCodeSchema, ledgerStatusSchema} from './ledger';
 import {
   amountSchema,
-  createAmountSchema,
   createRequiredTextSchema,
   externalIdSchema,
   idSchema,
   MAX_NOTE_LENGTH,
 } from './primitives';
 
-const limitFields = {
-  dailyCapPaise: createAmountSchema(0),
-  perTxnCapPaise: createAmountSchema(0),
+export const limitsSchema = z.object({
+  accountId: idSchema,
+  dailyCapPaise: z.int(),
+  perTxnCapPaise: z.int(),
   onlineEnabled: z.boolean(),
   inStoreEnabled: z.boolean(),
-};
-
-export const limitsSchema = z.object({accountId: idSchema, ...limitFields});
+});
 export type Limits = z.infer<typeof limitsSchema>;
 
+/** A limit that is omitted keeps its value. */
 export const limitsChangeSchema = z.object({
   childUserId: idSchema,
-  ...limitFields,
+  dailyCapPaise: amountSchema.optional(),
+  perTxnCapPaise: amountSchema.optional(),
+  onlineEnabled: z.boolean().optional(),
+  inStoreEnabled: z.boolean().optional(),
 });
 export type LimitsChange = z.infer<typeof limitsChangeSchema>;
 

@@ -3,6 +3,7 @@ import {removeSeparators} from '../values/digits';
 import {
   createOpenEnum,
   dateSchema,
+  displayNameSchema,
   idSchema,
   instantSchema,
   nameSchema,
@@ -14,16 +15,19 @@ export const INVITE_CODE_LENGTH = 8;
 const roleSchema = z.enum(['parent', 'child']);
 export type Role = z.infer<typeof roleSchema>;
 
-export const userSchema = z.object({
-  id: idSchema,
-  role: roleSchema,
-  name: z.string(),
-  dob: dateSchema,
-  /** Null while a re-invited child has not joined again. */
-  phone: z.string().nullable(),
-  familyId: idSchema,
-  createdAt: instantSchema,
-});
+export const userSchema = z
+  .object({
+    id: idSchema,
+    role: roleSchema,
+    name: z.string(),
+    displayName: z.string().default(''),
+    dob: dateSchema,
+    /** Null while a re-invited child has not joined again. */
+    phone: z.string().nullable(),
+    familyId: idSchema,
+    createdAt: instantSchema,
+  })
+  .overwrite(user => ({...user, displayName: user.displayName || user.name}));
 export type User = z.infer<typeof userSchema>;
 
 const accountStatusSchema = z.enum(['active', 'frozen']);
@@ -38,11 +42,20 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const profileSchema = z.object({name: nameSchema, dob: dateSchema});
+export const profileSchema = z.object({
+  name: nameSchema,
+  displayName: displayNameSchema.nullish(),
+  dob: dateSchema,
+});
 export type Profile = z.infer<typeof profileSchema>;
+
+/** A field that is omitted keeps its value. */
+export const profileChangeSchema = profileSchema.partial();
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 export const newInviteSchema = z.object({
   childName: nameSchema,
+  childDisplayName: displayNameSchema.optional(),
   childDob: dateSchema,
   hasConsent: z
     .boolean()

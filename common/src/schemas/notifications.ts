@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import {allowanceShortfallSchema, skipReasonSchema} from './allowances';
+import {limitsSchema} from './cards';
 import {declineCodeSchema} from './ledger';
 import {metalOrderSchema, metalSchema, tradeSideSchema} from './metals';
+import {openOutcomeSchema} from './outcomes';
 import {
   createOpenEnum,
   createPageSchema,
@@ -17,6 +19,8 @@ const envelopeSchema = z.object({
   /** The child whom the notification concerns. */
   childUserId: idSchema.nullable(),
   childName: z.string().nullable(),
+  /** How the item ended, if the notification is about one that waited. */
+  outcome: openOutcomeSchema.nullable().default(null),
   readAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
@@ -54,9 +58,11 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
     amountPaise,
     note: optionalText,
   }),
-  defineKinds(['money_requested', 'money_request_rejected'], {
+  defineKinds(['money_requested'], {amountPaise, reason: optionalText}),
+  defineKinds(['money_request_rejected'], {
     amountPaise,
     reason: optionalText,
+    requestReason: z.string().optional(),
   }),
   defineKinds(['allowance_paid'], {
     transactionId: idSchema,
@@ -82,9 +88,17 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
     {title: z.string(), amountPaise},
   ),
   defineKinds(['task_rejected'], {title: z.string(), reason: z.string()}),
+  defineKinds(['jar_created', 'jar_closed', 'jar_goal_reached'], jarValues),
+  // In these two, an optional value is present if it changed.
+  defineKinds(['jar_updated'], {
+    ...jarValues,
+    previousGoalName: z.string().optional(),
+    targetPaise: z.int().nullish(),
+    isPrimary: z.boolean().optional(),
+  }),
   defineKinds(
-    ['jar_created', 'jar_updated', 'jar_closed', 'jar_goal_reached'],
-    jarValues,
+    ['limits_changed'],
+    limitsSchema.omit({accountId: true}).partial().shape,
   ),
   defineKinds(['jar_deposited', 'jar_withdrawn'], {...jarValues, amountPaise}),
   defineKinds(
@@ -96,7 +110,7 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
     declineCode: createOpenEnum(declineCodeSchema, 'unknown'),
     declineReason: z.string(),
   }),
-  defineKinds(['limits_changed', 'account_frozen', 'account_unfrozen'], {}),
+  defineKinds(['account_frozen', 'account_unfrozen'], {}),
   defineKinds(['metal_traded', 'metal_trade_failed'], {
     metal: metalSchema,
     side: tradeSideSchema,

@@ -10,6 +10,7 @@ const outcomeSchema = z.enum([
   'paid',
   'covered',
   'expired',
+  'failed',
 ]);
 export type Outcome = z.infer<typeof outcomeSchema>;
 

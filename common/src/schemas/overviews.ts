@@ -23,6 +23,7 @@ const childSummarySchema = z.object({
   allowance: allowanceSchema.nullable(),
   weekTotals: totalsSchema,
   spendableTodayPaise: z.int(),
+  dailyCapUsedPaise: z.int().default(0),
 });
 export type ChildSummary = z.infer<typeof childSummarySchema>;
 
@@ -71,5 +72,7 @@ export type Me = z.infer<typeof meSchema>;
 export const deletionCheckSchema = z.object({
   /** What still prevents the deletion, in the user's words. */
   blockers: z.array(z.string()),
+  /** The open requests that the deletion would drop. */
+  openRequestCount: z.int().default(0),
 });
 export type DeletionCheck = z.infer<typeof deletionCheckSchema>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type {RefusalReason} from '../i18n/messages';
+import {isBlankText} from '../values/digits';
 import {MAX_AMOUNT_PAISE} from '../values/money';
 import {createRuleIssue} from './ruleIssues';
 
@@ -8,13 +9,11 @@ export const MAX_NOTE_LENGTH = 140;
 const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 100;
 
-// Whitespace, and characters that have no width.
-const INVISIBLE_TEXT_PATTERN = /^[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
-
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({id: idSchema});
 export const idResponseSchema = idParamsSchema;
 export const emptyResponseSchema = z.object({});
+export type EmptyResponse = z.infer<typeof emptyResponseSchema>;
 
 export const dateSchema = z.iso
   .date()
@@ -81,7 +80,7 @@ function isControlOrLoneSurrogate(character: string): boolean {
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(text => (isBlankText(text) ? '' : text.trim()))
     .refine(
       text => [...text].length <= maxLength,
       createRuleIssue({reason: 'text_too_long', maxLength}),
@@ -98,28 +97,35 @@ export function createRequiredTextSchema(
   emptyReason: RefusalReason,
 ): z.ZodString {
   return createTextSchema(maxLength)
-    .refine(
-      text => !INVISIBLE_TEXT_PATTERN.test(text),
-      createRuleIssue({reason: emptyReason}),
-    )
+    .refine(text => text !== '', createRuleIssue({reason: emptyReason}))
     .meta({minLength: 1, maxLength});
 }
 
-/** A required single line: each run of whitespace becomes one space. */
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
+/** A required single line. */
 export function createLabelSchema(emptyReason: RefusalReason): z.ZodString {
   return createRequiredTextSchema(MAX_NAME_LENGTH, emptyReason).overwrite(
-    text => text.replace(/\s+/g, ' '),
+    collapseWhitespace,
   );
 }
 
 export const nameSchema = createLabelSchema('name_missing');
+/** What the family calls a member. Empty or null means their whole name. */
+export const displayNameSchema =
+  createTextSchema(MAX_NAME_LENGTH).overwrite(collapseWhitespace);
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 /** Names a child. A child may omit it; a parent may not. */
 export const childQuerySchema = z.object({childUserId: idSchema.optional()});
 
 export const pageQuerySchema = z.object({
-  cursor: idSchema.or(z.literal('')).optional(),
+  cursor: z
+    .string()
+    .regex(/^(c\d{1,15}(_\d{1,15})?)?$/, 'expected a nextCursor')
+    .optional(),
   limit: z.coerce
     .number<number>()
     .int()

@@ -24,7 +24,7 @@ export const jarIconSchema = z.enum([
 ]);
 export type JarIcon = z.infer<typeof jarIconSchema>;
 
-export const jarChangeSchema = z.object({
+export const jarFieldsSchema = z.object({
   goalName: createLabelSchema('goal_name_missing'),
   /** Null removes the target; when omitted, it is kept. */
   targetPaise: createAmountSchema(1_00).nullish(),
@@ -32,9 +32,12 @@ export const jarChangeSchema = z.object({
   /** True makes this the primary jar. False changes nothing. */
   isPrimary: z.boolean().optional(),
 });
+
+/** A field that is omitted keeps its value. */
+export const jarChangeSchema = jarFieldsSchema.partial();
 export type JarChange = z.infer<typeof jarChangeSchema>;
 
-export const newJarSchema = jarChangeSchema.extend(childQuerySchema.shape);
+export const newJarSchema = jarFieldsSchema.extend(childQuerySchema.shape);
 export type NewJar = z.infer<typeof newJarSchema>;
 
 export const savingsJarSchema = z.object({

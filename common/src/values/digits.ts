@@ -2,8 +2,9 @@
 const INDIC_DIGIT_PATTERN =
   /[\u0966-\u096f\u09e6-\u09ef\u0a66-\u0a6f\u0ae6-\u0aef\u0b66-\u0b6f\u0be6-\u0bef\u0c66-\u0c6f\u0ce6-\u0cef\u0d66-\u0d6f]/g;
 
-// The zero-width and direction marks that pasted text carries.
-const INVISIBLE_MARK_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+// Characters that draw nothing, such as the direction marks and soft hyphens in pasted text.
+const INVISIBLE_MARK_PATTERN =
+  /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800\u007f-\u009f]/gu;
 
 // Whitespace, hyphens and dashes.
 const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015]/g;
@@ -23,4 +24,9 @@ export function normalizeTypedText(text: string): string {
 /** Normalizes a typed or pasted code: ASCII digits and no separators. */
 export function removeSeparators(text: string): string {
   return normalizeTypedText(text).replace(SEPARATOR_PATTERN, '');
+}
+
+/** True if `text` holds only whitespace and invisible characters. */
+export function isBlankText(text: string): boolean {
+  return normalizeTypedText(text) === '';
 }

@@ -1,8 +1,12 @@
+import {normalizeTypedText} from './digits';
 import {parseDecimal, type ParsedDecimal} from './money';
 
 /** Parses typed grams into milligrams. */
 export function parseGrams(text: string): ParsedDecimal {
-  return parseDecimal(text.trim().replace(/\s*(?:g|gms?|grams?)$/i, ''), 3);
+  return parseDecimal(
+    normalizeTypedText(text).replace(/\s*(?:g|gms?|grams?)$/i, ''),
+    3,
+  );
 }
 
 export function formatGramDigits(milligrams: number): string {

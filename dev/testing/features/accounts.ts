@@ -3,10 +3,12 @@ import type {
   Approval,
   ChildOverview,
   LedgerEntry,
+  MoneyRequest,
   Notification,
   NotificationKind,
   Page,
   Reconciliation,
+  Transfer,
 } from '@potli/common';
 import {requireSuccess, type ApiClient} from '../../client/ApiClient';
 import type {TestFamily} from '../../client/testFamilies';
@@ -66,4 +68,26 @@ export async function getSystemBalance(
 ): Promise<number | undefined> {
   const {systemAccounts} = await getReconciliation(server);
   return systemAccounts.find(({name}) => name === accountName)?.balancePaise;
+}
+
+/** Returns the new request's id. */
+export async function requestMoney(
+  child: ApiClient,
+  amountPaise: number,
+  reason = 'Bus fare',
+): Promise<string> {
+  const {id} = await requireSuccess(
+    child.post<MoneyRequest>('/money-requests', {amountPaise, reason}),
+  );
+  return id;
+}
+
+export function sendTransfer(
+  {parent, child}: TestFamily,
+  amountPaise: number,
+  note?: string,
+): Promise<Transfer> {
+  return requireSuccess(
+    parent.post('/transfers', {childUserId: child.id, amountPaise, note}),
+  );
 }

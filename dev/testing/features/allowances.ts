@@ -1,4 +1,4 @@
-import type {Allowance, AllowanceRule, AllowanceRun} from '@potli/common';
+import type {Allowance, AllowanceChange, AllowanceRun} from '@potli/common';
 import {requireSuccess} from '../../client/ApiClient';
 import type {TestFamily} from '../../client/testFamilies';
 import {listItems} from './accounts';
@@ -8,7 +8,7 @@ export const WEEKDAYS = {monday: 1, tuesday: 2, wednesday: 3, sunday: 7};
 /** Saves ₹100 every Tuesday, unless `overrides` says otherwise. */
 export function saveAllowance(
   {parent, child}: TestFamily,
-  overrides: Partial<AllowanceRule> = {},
+  overrides: Partial<AllowanceChange> = {},
 ): Promise<Allowance> {
   return requireSuccess(
     parent.put('/allowance', {

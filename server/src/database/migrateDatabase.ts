@@ -10,6 +10,7 @@ import {METALS_SQL} from './migrations/007_metals';
 import {QUIZZES_SQL} from './migrations/008_quizzes';
 import {STORED_VALUES_SQL} from './migrations/009_stored_values';
 import {OUTCOMES_SQL} from './migrations/010_outcomes';
+import {DISPLAY_NAMES_SQL} from './migrations/011_display_names';
 
 function createMigration(statements: string): Migration {
   return {
@@ -31,6 +32,7 @@ const MIGRATIONS = {
   '008_quizzes': createMigration(QUIZZES_SQL),
   '009_stored_values': createMigration(STORED_VALUES_SQL),
   '010_outcomes': createMigration(OUTCOMES_SQL),
+  '011_display_names': createMigration(DISPLAY_NAMES_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

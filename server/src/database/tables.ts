@@ -46,8 +46,8 @@ interface SequencedRow {
 }
 
 /** A child's request that waits for the parent. */
-interface RequestRow {
-  id: Generated<string>;
+interface RequestRow extends SequencedRow {
+  rejectReason: string | null;
   childUserId: string;
   status: RequestStatus;
   createdAt: Date;
@@ -75,6 +75,8 @@ export interface Tables {
     familyId: string;
     role: Role;
     name: string;
+    /** Null means `name`. */
+    displayName: string | null;
     dob: string;
     phone: string | null;
     isSmsEnabled: Generated<boolean>;
@@ -106,6 +108,7 @@ export interface Tables {
     code: string;
     familyId: string;
     childName: string;
+    childDisplayName: string | null;
     childDob: string;
     childUserId: string | null;
     consentedAt: Date;
@@ -113,9 +116,10 @@ export interface Tables {
     usedAt: Date | null;
   };
   otpCodes: {
-    phoneHash: Buffer;
+    subjectHash: Buffer;
     codeHash: Buffer;
     attemptCount: number;
+    isUsed: boolean;
     expiresAt: Date;
   };
   rateLimitEvents: {key: string; createdAt: Date};
@@ -209,7 +213,6 @@ export interface Tables {
     /** Null while the rule is off. */
     nextRunOn: string | null;
     lastRunOn: string | null;
-    warningDueAt: Date | null;
   };
   allowanceRuns: SequencedRow & {
     childUserId: string;
@@ -294,6 +297,8 @@ export interface Tables {
     title: string;
     questions: JSONColumnType<NewQuiz['questions']>;
   };
+  /** The quiz that a child last opened, with the reward that it showed. */
+  quizStarts: {userId: string; quizId: string; rewardPerAnswerPaise: number};
   quizAttempts: SequencedRow & {
     quizId: string;
     userId: string;

@@ -42,6 +42,7 @@ export function requireStatus<Status extends string>(
     throw new ApiError(
       'status_conflict',
       `status is ${status}, expected ${expectedStatuses.join(' or ')}`,
+      {values: {status}},
     );
   }
 }
@@ -82,4 +83,19 @@ export function requireCapacity(
   if (itemCount >= maxCount) {
     throw new RefusalError('count_limit_reached', {reason, maxCount});
   }
+}
+
+/** Returns `value`, or throws a 400 for a `field` that only some requests may omit. */
+export function requireField<Value>(
+  field: string,
+  value: Value | undefined,
+): Value {
+  if (value === undefined) {
+    throw new ApiError(
+      'invalid_request',
+      `${field}: required for this request`,
+      {field},
+    );
+  }
+  return value;
 }

@@ -24,8 +24,14 @@ function priceOrder(family: FamilyModel, order, quote) {
   const perGramPaise = isPurchase
     ? quote.buyPerGramPaise
     : quote.sellPerGramPaise;
-  const milligrams =
-    size.milligrams ?? Math.floor((size.amountPaise * 1_000) / perGramPaise);
+  const heldMilligrams = holder.milligrams[order.metal];
+  const isWholeValue =
+    !isPurchase &&
+    size.amountPaise === Math.round((heldMilligrams * perGramPaise) / 1_000);
+  const milligrams = isWholeValue
+    ? heldMilligrams
+    : (size.milligrams ??
+      Math.floor((size.amountPaise * 1_000) / perGramPaise));
   const valuePaise = Math.round((milligrams * perGramPaise) / 1_000);
   const amountPaise = isPurchase
     ? (size.amountPaise ?? valuePaise)

@@ -137,6 +137,7 @@ export function listResourceRequests({ids, inviteId, quoteId}: Fixture) {
         buildIdRequest(ids.cardPayment, {category: 'food'}),
       ],
       ['GET /tasks', childQuery],
+      ['GET /requests', childQuery],
       ['GET /budget', childQuery],
       ['GET /spending-summary', childQuery],
       ['GET /spending-calendar', {query: {childUserId, month: '2027-03'}}],

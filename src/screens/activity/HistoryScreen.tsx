@@ -7,10 +7,10 @@ import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
-import {getFirstName} from '../../presentation/formatters';
+import {getEntryDay} from '../../presentation/formatters';
 import {ledgerApi} from '../../services/api/ledger';
 import {useChildren} from '../../state/session';
-import {getEntryDay, TransactionRow} from './TransactionRow';
+import {TransactionRow} from './TransactionRow';
 
 const WALLET_KINDS: LedgerKind[] = [
   'topup',
@@ -32,13 +32,15 @@ const CHILD_KINDS: LedgerKind[] = [
 ];
 
 /** The history of the parent's wallet, or of one child's account. */
-const HistoryScreen = (): ReactElement => {
+const HistoryList = (): ReactElement => {
   const {t} = useTranslation();
   const userId = useSubjectUserId();
   const children = useChildren();
   useChildTitle('history');
   const [kind, setKind] = useState<LedgerKind>();
-  const [childUserId, setChildUserId] = useState<string>();
+  const [selectedChildId, setChildUserId] = useState<string>();
+  const childUserId = children.find(({user}) => user.id === selectedChildId)
+    ?.user.id;
   const result = usePagedQuery(
     ledgerApi.listEntries({userId, kind, childUserId}),
   );
@@ -50,7 +52,7 @@ const HistoryScreen = (): ReactElement => {
   }));
   const childChoices = children.map(({user}) => ({
     value: user.id,
-    label: getFirstName(user.name),
+    label: user.displayName,
   }));
   const filters = (
     <>
@@ -98,5 +100,11 @@ const HistoryScreen = (): ReactElement => {
     />
   );
 };
+
+const HistoryScreen = ({
+  route,
+}: {
+  route: {params?: {resetKey?: string; childUserId?: string}};
+}): ReactElement => <HistoryList key={route.params?.resetKey} />;
 
 export default HistoryScreen;

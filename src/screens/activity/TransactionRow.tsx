@@ -2,7 +2,6 @@ import {
   formatRupees,
   formatSignedRupees,
   formatTime,
-  getIndiaDate,
   getIndiaTime,
   isVoidStatus,
   ledgerEntrySchema,
@@ -14,11 +13,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {
-  formatDay,
-  getFirstName,
-  joinDetails,
-} from '../../presentation/formatters';
+import {getEntryDay, joinDetails} from '../../presentation/formatters';
 import {
   getAmountColor,
   getEntryStyle,
@@ -32,10 +27,6 @@ interface Props {
   userId: string;
   /** Shows the day in place of the time, for a list with no day headings. */
   hasDate?: boolean;
-}
-
-export function getEntryDay(entry: {createdAt: Date}): string {
-  return formatDay(getIndiaDate(entry.createdAt));
 }
 
 export const EntryAmount = ({
@@ -72,7 +63,7 @@ export const TransactionRow = memo(
           entry.status !== 'posted' &&
             entry.status !== 'unknown' &&
             t(`ledgerStatuses.${entry.status}`),
-          childName && getFirstName(childName),
+          childName,
           entry.declineReason,
           entry.kind === 'reward' ? t('ledgerKinds.reward') : entry.note,
           hasDate

@@ -3,6 +3,7 @@ import {
   formatRupees,
   isVoidStatus,
   ledgerEntrySchema,
+  type Category,
   type DeclineCode,
   type LedgerEntry,
 } from '@potli/common';
@@ -21,8 +22,8 @@ import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {FieldGroup} from '../../components/TextField';
 import {MoneyActionButton, WriteNotice} from '../../components/WriteButton';
+import {useChoiceWrite} from '../../hooks/useChoiceWrite';
 import {useQuery} from '../../hooks/useQuery';
-import {useWrite} from '../../hooks/useWrite';
 import {formatInstant} from '../../presentation/formatters';
 import {getEntryStyle, getEntryTitle} from '../../presentation/ledgerEntries';
 import {getDeclineDestination} from '../../routes/destinations';
@@ -67,9 +68,19 @@ const DeclineAdvice = ({
   );
 };
 
-const CategoryPicker = ({entry}: {entry: LedgerEntry}): ReactElement => {
+const CategoryPicker = ({
+  entry,
+  refetch,
+}: {
+  entry: LedgerEntry;
+  refetch(): Promise<void>;
+}): ReactElement => {
   const {t} = useTranslation();
-  const write = useWrite();
+  const write = useChoiceWrite<Category>(
+    entry.category ?? undefined,
+    category => ledgerApi.setCategory(entry.id, category),
+    refetch,
+  );
   return (
     <Card>
       <FieldGroup label={t('ledger.category')}>
@@ -79,10 +90,8 @@ const CategoryPicker = ({entry}: {entry: LedgerEntry}): ReactElement => {
             value,
             label: t(`categories.${value}`),
           }))}
-          value={entry.category ?? undefined}
-          onChange={category =>
-            write.sendWrite(ledgerApi.setCategory(entry.id, category))
-          }
+          value={write.value}
+          onChange={write.selectValue}
         />
       </FieldGroup>
       <WriteNotice write={write} />
@@ -151,7 +160,7 @@ const TransactionScreen = ({
       ) : null}
       <EntryDetails entry={entry} />
       {entry.kind === 'card_spend' && !isVoidStatus(entry.status) && (
-        <CategoryPicker entry={entry} />
+        <CategoryPicker entry={entry} refetch={result.refetch} />
       )}
     </Screen>
   );

@@ -41,7 +41,7 @@ const PRESETS_PAISE = [50_00, 100_00, 200_00, 500_00];
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const PERCENT_STEP = 5;
 
-const formSchema = allowanceRuleSchema.required().extend({
+const formSchema = allowanceRuleSchema.extend({
   amountPaise: rupeesTextSchema.pipe(allowanceRuleSchema.shape.amountPaise),
 });
 
@@ -88,17 +88,18 @@ const AllowanceFormScreen = ({
   const write = useWrite({isMoneyAction: true});
   const today = getIndiaDate(now);
   useChildTitle('allowance');
-  const {control, handleSubmit, watch, formState} = useZodForm(
-    formSchema,
-    {
-      childUserId,
-      amountPaise: getAmountText(allowance?.amountPaise),
-      weekday: allowance?.weekday ?? getWeekday(addDays(today, 1)),
-      enabled: allowance?.enabled ?? true,
-      savingsPercent: allowance?.savingsPercent ?? 0,
-    },
-    {followsDefaults: true},
-  );
+  const {control, handleSubmit, watch, formState, pickEditedValues} =
+    useZodForm(
+      formSchema,
+      {
+        childUserId,
+        amountPaise: getAmountText(allowance?.amountPaise),
+        weekday: allowance?.weekday ?? getWeekday(addDays(today, 1)),
+        enabled: allowance?.enabled ?? true,
+        savingsPercent: allowance?.savingsPercent ?? 0,
+      },
+      {followsDefaults: true},
+    );
   const enabled = useController({control, name: 'enabled'}).field;
   const weekday = useController({control, name: 'weekday'}).field;
   const savingsPercent = useController({control, name: 'savingsPercent'}).field;
@@ -109,7 +110,12 @@ const AllowanceFormScreen = ({
     ? getNextRunDate(weekday.value, today, allowance?.lastRunOn ?? null)
     : null;
   const submitForm = handleSubmit(rule =>
-    write.sendWrite(allowanceApi.saveRule(rule), () => navigation.goBack()),
+    write.sendWrite(
+      allowanceApi.saveRule(
+        allowance ? {...pickEditedValues(rule), childUserId} : rule,
+      ),
+      () => navigation.goBack(),
+    ),
   );
 
   const footer = (

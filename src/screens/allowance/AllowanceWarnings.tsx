@@ -4,7 +4,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {getFirstName} from '../../presentation/formatters';
 import {
   useAccount,
   useChild,
@@ -16,7 +15,7 @@ import {PayRunButton} from './PayRunButton';
 
 const SkippedRunNotice = ({run}: {run: AllowanceRun}): ReactElement => {
   const {t} = useTranslation();
-  const name = getFirstName(useChild(run.childUserId).user.name);
+  const name = useChild(run.childUserId).user.displayName;
   return (
     <Notice
       tone="warning"
@@ -44,7 +43,7 @@ const SkippedRunsNotice = ({runs}: {runs: AllowanceRun[]}): ReactElement => {
           key={user.id}
           variant="secondary"
           isCompact
-          label={t('allowance.seeRuns', {name: getFirstName(user.name)})}
+          label={t('allowance.seeRuns', {name: user.displayName})}
           onPress={() =>
             navigation.navigate('AllowanceRuns', {childUserId: user.id})
           }

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
-import {getFirstName} from '../../presentation/formatters';
 import {allowanceApi} from '../../services/api/allowances';
 import {useChild} from '../../state/session';
 import {useSetToast} from '../../state/toast';
@@ -16,7 +15,7 @@ export const PayRunButton = ({run}: {run: AllowanceRun}): ReactElement => {
   const {t} = useTranslation();
   const write = useMoneyWrite('allowance_run', run.id, run.childUserId);
   const shortfallPaise = useWalletShortfall(run.amountPaise, write);
-  const name = getFirstName(useChild(run.childUserId).user.name);
+  const name = useChild(run.childUserId).user.displayName;
   const setToast = useSetToast();
 
   const payRun = (): Promise<void> =>

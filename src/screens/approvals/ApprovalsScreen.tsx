@@ -16,10 +16,11 @@ import {Notice} from '../../components/Notice';
 import {SwipeList} from '../../components/SwipeList';
 import {useQuery} from '../../hooks/useQuery';
 import {useStableRows, type StableRow} from '../../hooks/useStableRows';
-import {formatDay, getFirstName} from '../../presentation/formatters';
+import {formatDay} from '../../presentation/formatters';
 import {findOutcome} from '../../presentation/outcomes';
 import {approvalApi} from '../../services/api/approvals';
 import {useAccount, useChild, useChildren} from '../../state/session';
+import {PastRequestsButton} from '../transfers/PastRequestsButton';
 import type {ApprovalRowProps} from './ApprovalRow';
 import {MetalApprovalRow} from './MetalApprovalRow';
 import {PayableApprovalRow} from './PayableApprovalRow';
@@ -49,7 +50,7 @@ const ChildHeading = ({childUserId}: {childUserId: string}): ReactElement => {
     <View className="flex-row items-center gap-3 px-1 pt-2">
       <Avatar user={user} />
       <AppText role="heading" variant="heading" className="flex-1">
-        {getFirstName(user.name)}
+        {user.displayName}
       </AppText>
     </View>
   );
@@ -132,7 +133,12 @@ const ApprovalsScreen = (): ReactElement => {
         items={rows}
         renderCard={renderRow}
         emptyState={emptyState}
-        listFooter={rows.length > 0 && items.length === 0 ? emptyState : null}
+        listFooter={
+          <>
+            {rows.length > 0 && items.length === 0 && emptyState}
+            <PastRequestsButton />
+          </>
+        }
         footer={
           shortfallPaise > 0 && (
             <Notice

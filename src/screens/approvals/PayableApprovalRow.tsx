@@ -1,10 +1,13 @@
 import type {PayableApproval} from '@potli/common';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
+import {getErrorMessage} from '../../presentation/errorMessages';
 import {approvalApi} from '../../services/api/approvals';
+import {hasErrorCode} from '../../services/api/errors';
 import {useChild} from '../../state/session';
+import {useSetToast} from '../../state/toast';
 import {PaymentLimitNotice} from '../spending/PaymentLimitNotice';
 import {AddShortfallButton} from '../wallet/AddShortfallButton';
 import {useWalletShortfall} from '../wallet/useWalletShortfall';
@@ -22,6 +25,20 @@ export const PayableApprovalRow = ({
   const shortfallPaise = useWalletShortfall(amountPaise, write);
   const approveItem = (): Promise<void> =>
     write.sendWrite(approvalApi.approveItem(approval), amountPaise);
+
+  const setToast = useSetToast();
+
+  // A notice in the row would move the rows after it.
+  useEffect(() => {
+    if (hasErrorCode(write.error, 'status_conflict')) {
+      setToast({
+        id,
+        title: getErrorMessage(write.error),
+        body: title,
+        tone: 'warning',
+      });
+    }
+  }, [id, setToast, title, write.error]);
 
   const approveButton =
     shortfallPaise > 0 ? (
@@ -53,7 +70,9 @@ export const PayableApprovalRow = ({
           className="mb-2"
         />
       )}
-      {!outcome && <WriteNotice write={write} className="mb-2" />}
+      {!hasErrorCode(write.error, 'status_conflict') && (
+        <WriteNotice write={write} className="mb-2" />
+      )}
     </ApprovalRow>
   );
 };

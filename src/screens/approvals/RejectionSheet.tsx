@@ -1,4 +1,5 @@
 import {
+  formatRupees,
   noteSchema,
   taskRejectionSchema,
   type KnownApproval,
@@ -6,12 +7,17 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
+import {AppText} from '../../components/AppText';
+import {Avatar} from '../../components/Avatar';
+import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
 import {SubmitButton} from '../../components/WriteButton';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
+import {describeMetalOrder} from '../../presentation/metalText';
 import {approvalApi} from '../../services/api/approvals';
+import {useChild} from '../../state/session';
 
 const optionalReasonSchema = z.object({reason: noteSchema});
 
@@ -24,6 +30,8 @@ export const RejectionSheet = ({
 }): ReactElement => {
   const {t} = useTranslation();
   const write = useWrite();
+  const {user} = useChild(approval.childUserId);
+  const name = user.displayName;
   const isTask = approval.kind === 'task';
   const {control, handleSubmit} = useZodForm(
     isTask ? taskRejectionSchema : optionalReasonSchema,
@@ -34,7 +42,11 @@ export const RejectionSheet = ({
   );
   return (
     <Sheet
-      title={isTask ? t('approvals.rejectTask') : t('approvals.rejectRequest')}
+      title={
+        isTask
+          ? t('approvals.rejectTask', {name})
+          : t('approvals.rejectRequest', {name})
+      }
       footer={
         <SubmitButton
           write={write}
@@ -44,6 +56,20 @@ export const RejectionSheet = ({
         />
       }
       onClose={onClose}>
+      {approval.kind === 'metal_request' ? (
+        <ListRow
+          leading={<Avatar user={user} />}
+          title={describeMetalOrder('titled', approval)}
+        />
+      ) : (
+        <ListRow
+          leading={<Avatar user={user} />}
+          title={approval.title}
+          trailing={
+            <AppText isBold>{formatRupees(approval.amountPaise)}</AppText>
+          }
+        />
+      )}
       <TextField
         control={control}
         name="reason"

@@ -43,7 +43,7 @@ describe('Approvals', () => {
   test('a swipe to the left asks before it rejects', async () => {
     await swipeCard('Bus fare', -120);
 
-    await expectText('Say no to this?');
+    await expectText('Say no to Kabir?');
   });
 
   test('rejecting a request pays nothing', async () => {

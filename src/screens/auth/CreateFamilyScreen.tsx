@@ -1,8 +1,9 @@
-import {nameSchema} from '@potli/common';
+import {displayNameSchema, nameSchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {Card} from '../../components/Card';
+import {DisplayNameField} from '../../components/DisplayNameField';
 import {DobField} from '../../components/DobField';
 import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
@@ -12,12 +13,20 @@ import {useZodForm} from '../../hooks/useZodForm';
 import {familyApi} from '../../services/api/families';
 import {FormIntro} from './FormIntro';
 
-const formSchema = z.object({name: nameSchema, dob: createDobSchema('parent')});
+const formSchema = z.object({
+  name: nameSchema,
+  displayName: displayNameSchema,
+  dob: createDobSchema('parent'),
+});
 
 const CreateFamilyScreen = (): ReactElement => {
   const {t} = useTranslation();
   const write = useWrite();
-  const {control, handleSubmit} = useZodForm(formSchema, {name: '', dob: ''});
+  const {control, handleSubmit} = useZodForm(formSchema, {
+    name: '',
+    displayName: '',
+    dob: '',
+  });
   return (
     <FormScreen
       write={write}
@@ -36,6 +45,11 @@ const CreateFamilyScreen = (): ReactElement => {
           label={t('fields.yourName')}
           autoComplete="name"
           autoCapitalize="words"
+        />
+        <DisplayNameField
+          control={control}
+          name="displayName"
+          memberRole="parent"
         />
         <DobField control={control} name="dob" />
       </Card>

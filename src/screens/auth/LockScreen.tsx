@@ -1,7 +1,8 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
 import {HeaderlessScreen} from '../../components/HeaderlessScreen';
 import {Logo} from '../../components/Logo';
 import {VerifyPinForm} from '../../components/PinForms';
@@ -10,6 +11,7 @@ import {useSession} from '../../context/SessionContext';
 const LockScreen = (): ReactElement => {
   const {t} = useTranslation();
   const {signOut} = useSession();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   useEffect(() => {
     Keyboard.dismiss();
     // Android's Back button would otherwise close the screens under the lock.
@@ -30,8 +32,32 @@ const LockScreen = (): ReactElement => {
         <View className="items-center">
           <Logo size={64} />
         </View>
-        <VerifyPinForm />
-        <Button variant="text" label={t('pin.forgot')} onPress={signOut} />
+        {isConfirmingSignOut ? (
+          <EmptyState
+            icon="logout"
+            title={t('settings.signOutTitle')}
+            message={t('settings.signOutMessage')}>
+            <Button
+              variant="danger"
+              label={t('settings.signOutConfirm')}
+              onPress={signOut}
+            />
+            <Button
+              variant="text"
+              label={t('actions.cancel')}
+              onPress={() => setIsConfirmingSignOut(false)}
+            />
+          </EmptyState>
+        ) : (
+          <>
+            <VerifyPinForm />
+            <Button
+              variant="text"
+              label={t('pin.forgot')}
+              onPress={() => setIsConfirmingSignOut(true)}
+            />
+          </>
+        )}
       </HeaderlessScreen>
     </View>
   );

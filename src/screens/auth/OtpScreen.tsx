@@ -11,6 +11,7 @@ import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {authApi} from '../../services/api/auth';
+import {hasErrorCode} from '../../services/api/errors';
 import {getServerTime} from '../../services/api/serverTime';
 import {useSignIn} from '../../state/session';
 import {FormIntro} from './FormIntro';
@@ -18,8 +19,11 @@ import {FormIntro} from './FormIntro';
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
 const ResendButton = ({
+  isCodeUnusable,
   onResend,
 }: {
+  /** True skips the delay. */
+  isCodeUnusable: boolean;
   onResend(onSent: () => void): void;
 }): ReactElement => {
   const {t} = useTranslation();
@@ -28,7 +32,7 @@ const ResendButton = ({
   const secondCount = Math.ceil(
     (sentAt.getTime() + RESEND_DELAY_MS - now.getTime()) / SECOND_MS,
   );
-  if (secondCount > 0) {
+  if (secondCount > 0 && !isCodeUnusable) {
     return (
       <HintText className="py-3 text-center">
         {t('signIn.resendIn', {secondCount})}
@@ -45,7 +49,7 @@ const ResendButton = ({
 };
 
 const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
-  const {phone} = route.params;
+  const {phone, isDeliveryConfirmed} = route.params;
   const {t} = useTranslation();
   const signIn = useSignIn();
   const write = useWrite();
@@ -67,7 +71,11 @@ const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
       onSubmit={submitForm}>
       <FormIntro
         title={t('signIn.codeTitle')}
-        message={t('signIn.codeMessage', {phone})}
+        message={
+          isDeliveryConfirmed
+            ? t('signIn.codeMessage', {phone})
+            : t('signIn.codeDelayed', {phone})
+        }
       />
       <Card>
         <TextField
@@ -83,9 +91,11 @@ const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
         />
       </Card>
       <ResendButton
-        onResend={onSent =>
-          write.sendWrite(authApi.requestOtp(phone), onSent)
+        isCodeUnusable={
+          hasErrorCode(write.error, 'otp_expired') ||
+          hasErrorCode(write.error, 'otp_attempts_exceeded')
         }
+        onResend={onSent => write.sendWrite(authApi.requestOtp(phone), onSent)}
       />
     </FormScreen>
   );

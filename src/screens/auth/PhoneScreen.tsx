@@ -1,6 +1,7 @@
 import {otpRequestSchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
@@ -15,8 +16,8 @@ const PhoneScreen = ({navigation}: ScreenProps<'Phone'>): ReactElement => {
   const write = useWrite();
   const {control, handleSubmit} = useZodForm(otpRequestSchema, {phone: ''});
   const submitForm = handleSubmit(({phone}) =>
-    write.sendWrite(authApi.requestOtp(phone), () =>
-      navigation.navigate('Otp', {phone}),
+    write.sendWrite(authApi.requestOtp(phone), delivery =>
+      navigation.navigate('Otp', {phone, ...delivery}),
     ),
   );
   return (
@@ -40,6 +41,15 @@ const PhoneScreen = ({navigation}: ScreenProps<'Phone'>): ReactElement => {
           onSubmitEditing={() => submitForm()}
         />
       </Card>
+      {Boolean(write.error) && (
+        <Button
+          variant="text"
+          label={t('signIn.haveCode')}
+          onPress={handleSubmit(({phone}) =>
+            navigation.navigate('Otp', {phone, isDeliveryConfirmed: false}),
+          )}
+        />
+      )}
     </FormScreen>
   );
 };

@@ -9,11 +9,11 @@ import {ListRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
 import {Notice} from '../../components/Notice';
 import type {ScreenProps} from '../../routes/types';
-import {useWasSessionRevoked} from '../../state/session';
+import {useSignOutCause} from '../../state/session';
 
 const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
   const {t} = useTranslation();
-  const wasSessionRevoked = useWasSessionRevoked();
+  const signOutCause = useSignOutCause();
   const {top, bottom} = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-primary" style={{paddingTop: top}}>
@@ -48,7 +48,9 @@ const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
       <View
         className="gap-2 bg-card px-5 pt-3"
         style={{paddingBottom: bottom + 16}}>
-        {wasSessionRevoked && <Notice message={t('welcome.signedOut')} />}
+        {signOutCause !== 'user' && (
+          <Notice message={t(`signOutCauses.${signOutCause}`)} />
+        )}
         <Button
           label={t('welcome.start')}
           onPress={() => navigation.navigate('Phone')}

@@ -59,7 +59,7 @@ test('a parent creates a family with a date typed on a number pad', async () => 
   await fillField('Date of birth', '15081985');
   await pressButton('Create family');
 
-  await expectText('Hi, मीरा');
+  await expectText('Hi, मीरा शर्मा');
 });
 
 test('a child joins with a code typed in lower case', async () => {

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card, RowCard} from '../../components/Card';
+import {DisplayNameField} from '../../components/DisplayNameField';
 import {DobField} from '../../components/DobField';
 import {FormScreen} from '../../components/FormScreen';
 import {SwitchRow} from '../../components/ListRow';
@@ -14,7 +15,9 @@ import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {inviteApi} from '../../services/api/invites';
 
-const formSchema = newInviteSchema.extend({childDob: createDobSchema('child')});
+const formSchema = newInviteSchema
+  .required()
+  .extend({childDob: createDobSchema('child')});
 
 const AddChildScreen = ({
   navigation,
@@ -23,6 +26,7 @@ const AddChildScreen = ({
   const write = useWrite();
   const {control, handleSubmit, formState} = useZodForm(formSchema, {
     childName: '',
+    childDisplayName: '',
     childDob: '',
     hasConsent: false,
   });
@@ -45,6 +49,11 @@ const AddChildScreen = ({
           label={t('fields.childName')}
           autoCapitalize="words"
           autoComplete="off"
+        />
+        <DisplayNameField
+          control={control}
+          name="childDisplayName"
+          memberRole="child"
         />
         <DobField control={control} name="childDob" hint={t('invite.ages')} />
       </Card>

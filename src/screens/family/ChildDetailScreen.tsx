@@ -13,7 +13,7 @@ import {TotalsColumns} from '../../components/SummaryColumns';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {useChildOverview} from '../../hooks/useQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
-import {getFirstName, joinDetails} from '../../presentation/formatters';
+import {joinDetails} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {useChild} from '../../state/session';
 import {RecentActivityCard} from '../activity/RecentActivityCard';
@@ -97,11 +97,11 @@ const ChildDetailScreen = ({
   const {t} = useTranslation();
   const child = useChild(params.childUserId);
   const result = useChildOverview(params.childUserId);
-  useScreenTitle(child.user.name);
+  useScreenTitle(child.user.displayName);
   return (
     <Screen result={result}>
       <BalanceCard
-        label={t('child.namedBalance', {name: getFirstName(child.user.name)})}
+        label={t('child.namedBalance', {name: child.user.displayName})}
         balancePaise={child.account.balancePaise}
         caption={
           child.account.status === 'frozen'
@@ -114,7 +114,7 @@ const ChildDetailScreen = ({
             isCompact
             className="grow"
             icon="send"
-            label={t('titles.sendMoney')}
+            label={t('titles.SendMoney')}
             onPress={() => navigation.navigate('SendMoney', params)}
           />
           <FreezeButton child={child} />

@@ -1,49 +1,58 @@
-import {useState, type ReactElement} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card, GroupHeading} from '../../components/Card';
+import {ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
-import {ConfirmSheet} from '../../components/Sheet';
 import {useSession} from '../../context/SessionContext';
-import {useQuery} from '../../hooks/useQuery';
-import {useWrite} from '../../hooks/useWrite';
-import {getFirstName} from '../../presentation/formatters';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import type {ScreenProps} from '../../routes/types';
 import {familyApi} from '../../services/api/families';
-import {useChildren} from '../../state/session';
+import {useCachedQuery} from '../../state/queries';
+import {useSetToast} from '../../state/toast';
 
-/** Deletes a child's account or, without `childUserId`, the parent's own. */
+/** Deletes a child's account or, without `child`, the parent's own. */
 const DeleteAccountScreen = ({
   navigation,
   route,
 }: ScreenProps<'DeleteAccount'>): ReactElement => {
-  const {childUserId} = route.params;
+  const {child} = route.params;
   const {t} = useTranslation();
   const {signOut} = useSession();
-  const child = useChildren().find(({user}) => user.id === childUserId);
-  const result = useQuery(familyApi.checkDeletion(childUserId));
-  const write = useWrite();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const setToast = useSetToast();
+  const confirmation = useDisclosure();
+  const result = useCachedQuery(
+    familyApi.checkDeletion(child?.id),
+    useIsFocused() && !confirmation.isOpen,
+  );
   if (!result.data) {
     return <PlaceholderScreen result={result} />;
   }
 
-  const {blockers} = result.data;
-  const label = child
-    ? t('deletion.child', {name: getFirstName(child.user.name)})
-    : t('deletion.own');
+  const {blockers, openRequestCount} = result.data;
+
+  function leaveScreen(): void {
+    if (child) {
+      setToast({id: child.id, title: t('deletion.childDeleted', child)});
+      navigation.popToTop();
+    } else {
+      void signOut('accountDeleted');
+    }
+  }
+
   return (
     <Screen
       result={result}
       footer={
         <Button
           variant="danger"
-          label={label}
+          label={child ? t('deletion.child', child) : t('deletion.own')}
           isDisabled={blockers.length > 0}
-          onPress={() => setIsConfirming(true)}
+          onPress={confirmation.openSheet}
         />
       }>
       <Card>
@@ -56,9 +65,9 @@ const DeleteAccountScreen = ({
       {child && blockers.length > 0 && (
         <Button
           variant="secondary"
-          label={t('deletion.openChild', {name: getFirstName(child.user.name)})}
+          label={t('deletion.openChild', child)}
           onPress={() =>
-            navigation.popTo('ChildDetail', {childUserId: child.user.id})
+            navigation.popTo('ChildDetail', {childUserId: child.id})
           }
         />
       )}
@@ -69,23 +78,23 @@ const DeleteAccountScreen = ({
           onPress={() => navigation.navigate('Feedback')}
         />
       )}
-      {isConfirming && (
-        <ConfirmSheet
+      {confirmation.isOpen && (
+        <ConfirmWriteSheet
           title={
-            child
-              ? t('deletion.childTitle', child.user)
-              : t('deletion.ownTitle')
+            child ? t('deletion.childTitle', child) : t('deletion.ownTitle')
           }
           message={t('deletion.final')}
           confirmLabel={t('deletion.confirm')}
-          write={write}
-          onConfirm={() =>
-            write.sendWrite(familyApi.deleteMember(childUserId), () =>
-              child ? navigation.popToTop() : signOut(),
-            )
-          }
-          onClose={() => setIsConfirming(false)}
-        />
+          request={familyApi.deleteMember(child?.id)}
+          onSuccess={leaveScreen}
+          onClose={confirmation.closeSheet}>
+          {openRequestCount > 0 && (
+            <Notice
+              tone="warning"
+              message={t('deletion.openRequests', {count: openRequestCount})}
+            />
+          )}
+        </ConfirmWriteSheet>
       )}
     </Screen>
   );

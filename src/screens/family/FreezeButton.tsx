@@ -1,22 +1,20 @@
 import type {AccountStatus, ChildSummary} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Sheet} from '../../components/Sheet';
-import {SubmitButton} from '../../components/WriteButton';
-import {useWrite} from '../../hooks/useWrite';
-import {getFirstName} from '../../presentation/formatters';
+import {ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {familyApi} from '../../services/api/families';
 
-export const FreezeButton = ({child}: {child: ChildSummary}): ReactElement => {
+export const FreezeButton = ({
+  child: {user, account},
+}: {
+  child: ChildSummary;
+}): ReactElement => {
   const {t} = useTranslation();
-  const write = useWrite();
   const [requestedStatus, setRequestedStatus] = useState<AccountStatus>();
-  const name = getFirstName(child.user.name);
-  const oppositeStatus =
-    child.account.status === 'frozen' ? 'active' : 'frozen';
-  const closeSheet = (): void => setRequestedStatus(undefined);
+  const name = user.displayName;
+  const oppositeStatus = account.status === 'frozen' ? 'active' : 'frozen';
+
   return (
     <>
       <Button
@@ -28,23 +26,14 @@ export const FreezeButton = ({child}: {child: ChildSummary}): ReactElement => {
         onPress={() => setRequestedStatus(oppositeStatus)}
       />
       {requestedStatus && (
-        <Sheet
+        <ConfirmWriteSheet
+          variant="primary"
           title={t(`statusChanges.${requestedStatus}.title`, {name})}
-          footer={
-            <SubmitButton
-              write={write}
-              label={t(`statusChanges.${requestedStatus}.confirm`)}
-              onPress={() =>
-                write.sendWrite(
-                  familyApi.setChildStatus(child.user.id, requestedStatus),
-                  closeSheet,
-                )
-              }
-            />
-          }
-          onClose={closeSheet}>
-          <AppText>{t(`statusChanges.${requestedStatus}.message`)}</AppText>
-        </Sheet>
+          message={t(`statusChanges.${requestedStatus}.message`, {name})}
+          confirmLabel={t(`statusChanges.${requestedStatus}.confirm`)}
+          request={familyApi.setChildStatus(user.id, requestedStatus)}
+          onClose={() => setRequestedStatus(undefined)}
+        />
       )}
     </>
   );

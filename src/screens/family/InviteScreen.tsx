@@ -1,79 +1,29 @@
 import type {Invite} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {AppText, HintText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
-import {ConfirmSheet} from '../../components/Sheet';
 import {SubmitButton} from '../../components/WriteButton';
-import {useServices} from '../../context/ServicesContext';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useQuery} from '../../hooks/useQuery';
 import {useWrite} from '../../hooks/useWrite';
-import {formatInstant, getFirstName} from '../../presentation/formatters';
 import {describeNotification} from '../../presentation/notificationText';
 import type {ScreenProps} from '../../routes/types';
 import {familyApi} from '../../services/api/families';
 import {inviteApi} from '../../services/api/invites';
 import {getServerTime} from '../../services/api/serverTime';
-import {useMe, useParentOverview} from '../../state/session';
-
-const InviteCode = ({invite}: {invite: Invite}): ReactElement => {
-  const {t} = useTranslation();
-  const {shareText, copyText, reportError} = useServices();
-  const [isCopied, setIsCopied] = useState(false);
-  const {code} = invite;
-  const name = getFirstName(invite.childName);
-  return (
-    <Card>
-      <AppText variant="heading" className="text-center">
-        {t('invite.title', {name})}
-      </AppText>
-      <View className="rounded-card bg-link-tint py-4">
-        <AppText
-          selectable
-          variant="balance"
-          color="link"
-          className="text-center tracking-widest">
-          {code}
-        </AppText>
-      </View>
-      <HintText className="text-center">
-        {t('invite.validity', {instant: formatInstant(invite.expiresAt)})}
-      </HintText>
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          className="flex-1"
-          icon={isCopied ? 'check' : 'content-copy'}
-          label={isCopied ? t('invite.copied') : t('invite.copy')}
-          onPress={() => {
-            copyText(code);
-            setIsCopied(true);
-          }}
-        />
-        <Button
-          className="flex-1"
-          icon="share-variant"
-          label={t('invite.share')}
-          onPress={() =>
-            shareText(t('invite.shareText', {code})).catch(reportError)
-          }
-        />
-      </View>
-      <HintText>{t('invite.steps', {name})}</HintText>
-    </Card>
-  );
-};
+import {useChildren, useMe, useParentOverview} from '../../state/session';
+import {InviteCode} from './InviteCode';
 
 const ClosedInvite = ({invite}: {invite: Invite}): ReactElement => {
   const {t} = useTranslation();
+  const child = useChildren().find(({user}) => user.name === invite.childName);
   const joinNotification = useMe().unreadNotifications.find(
-    ({kind, childName}) =>
-      kind === 'child_joined' && childName === invite.childName,
+    ({kind, childUserId}) =>
+      kind === 'child_joined' && childUserId === child?.user.id,
   );
   return joinNotification ? (
     <EmptyState
@@ -99,16 +49,20 @@ const InviteScreen = ({
   const {inviteId} = route.params;
   const {t} = useTranslation();
   const result = useQuery(familyApi.getMe());
-  const invite = useParentOverview().invites.find(({id}) => id === inviteId);
+  const openInvite = useParentOverview().invites.find(
+    ({id}) => id === inviteId,
+  );
   const renewal = useWrite();
-  const cancellation = useWrite();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const renewalSheet = useDisclosure();
+  const cancellationSheet = useDisclosure();
 
   // A new invite is missing until `/me` is fetched again; later, missing means used or cancelled.
-  const [listedInvite, setListedInvite] = useState(invite);
-  if (invite && !listedInvite) {
-    setListedInvite(invite);
+  const [listedInvite, setListedInvite] = useState(openInvite);
+  if (openInvite && openInvite !== listedInvite) {
+    setListedInvite(openInvite);
   }
+  // The event of a cancellation can arrive before its response, which the sheet awaits.
+  const invite = cancellationSheet.isOpen ? listedInvite : openInvite;
   const doneButton = (
     <Button
       variant="secondary"
@@ -144,26 +98,39 @@ const InviteScreen = ({
         write={renewal}
         variant={isExpired ? 'primary' : 'text'}
         label={t('invite.renew')}
-        onPress={() => renewal.sendWrite(inviteApi.renewInvite(inviteId))}
+        onPress={
+          isExpired
+            ? () => renewal.sendWrite(inviteApi.renewInvite(inviteId))
+            : renewalSheet.openSheet
+        }
       />
       <Button
         variant="text"
         label={t('invite.cancel')}
-        onPress={() => setIsConfirming(true)}
+        onPress={cancellationSheet.openSheet}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('invite.cancelTitle')}
-          message={t('invite.cancelMessage')}
+      {renewalSheet.isOpen && (
+        <ConfirmWriteSheet
+          title={t('invite.renewTitle')}
+          message={t('invite.renewMessage', invite)}
+          confirmLabel={t('invite.renewConfirm')}
+          request={inviteApi.renewInvite(inviteId)}
+          onClose={renewalSheet.closeSheet}
+        />
+      )}
+      {cancellationSheet.isOpen && (
+        <ConfirmWriteSheet
+          title={t('invite.cancelTitle', invite)}
+          message={
+            invite.childUserId
+              ? t('invite.cancelAgainMessage', invite)
+              : t('invite.cancelMessage')
+          }
           confirmLabel={t('invite.cancelConfirm')}
           cancelLabel={t('invite.keep')}
-          write={cancellation}
-          onConfirm={() =>
-            cancellation.sendWrite(inviteApi.cancelInvite(inviteId), () =>
-              navigation.popToTop(),
-            )
-          }
-          onClose={() => setIsConfirming(false)}
+          request={inviteApi.cancelInvite(inviteId)}
+          onSuccess={() => navigation.popToTop()}
+          onClose={cancellationSheet.closeSheet}
         />
       )}
     </Screen>

@@ -1,16 +1,15 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
 import {RowCard} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
-import {ConfirmSheet} from '../../components/Sheet';
-import {useWrite} from '../../hooks/useWrite';
-import {getFirstName} from '../../presentation/formatters';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import type {ScreenProps} from '../../routes/types';
-import {inviteApi} from '../../services/api/invites';
 import {useChild} from '../../state/session';
+import {ReinviteSheet} from './ReinviteSheet';
+import {SignedOutNotice} from './SignedOutNotice';
 
 const ManageChildScreen = ({
   navigation,
@@ -18,9 +17,8 @@ const ManageChildScreen = ({
 }: ScreenProps<'ManageChild'>): ReactElement => {
   const {t} = useTranslation();
   const {user} = useChild(params.childUserId);
-  const write = useWrite();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const name = getFirstName(user.name);
+  const confirmation = useDisclosure();
+  const name = user.displayName;
   return (
     <Screen>
       <RowCard>
@@ -28,10 +26,11 @@ const ManageChildScreen = ({
           leading={<Avatar user={user} />}
           title={user.name}
           subtitle={
-            user.phone ? t('settings.profile', user) : t('invite.waiting')
+            user.phone ? t('settings.profile', user) : t('settings.born', user)
           }
         />
       </RowCard>
+      <SignedOutNotice user={user} />
       <RowCard>
         <ListRow
           leading={<IconCircle icon="pencil" />}
@@ -42,27 +41,20 @@ const ManageChildScreen = ({
           leading={<IconCircle icon="cellphone-arrow-down" />}
           title={t('invite.again')}
           subtitle={t('invite.againDetail')}
-          onPress={() => setIsConfirming(true)}
+          onPress={confirmation.openSheet}
         />
         <ListRow
           leading={<IconCircle icon="delete" color="negative" />}
           title={t('deletion.child', {name})}
-          onPress={() => navigation.navigate('DeleteAccount', params)}
+          onPress={() =>
+            navigation.navigate('DeleteAccount', {
+              child: {id: user.id, name: user.name},
+            })
+          }
         />
       </RowCard>
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('invite.againTitle', {name})}
-          message={t('invite.againMessage')}
-          confirmLabel={t('invite.againConfirm')}
-          write={write}
-          onConfirm={() =>
-            write.sendWrite(inviteApi.reinviteChild(user.id), invite =>
-              navigation.replace('Invite', {inviteId: invite.id}),
-            )
-          }
-          onClose={() => setIsConfirming(false)}
-        />
+      {confirmation.isOpen && (
+        <ReinviteSheet user={user} onClose={confirmation.closeSheet} />
       )}
     </Screen>
   );

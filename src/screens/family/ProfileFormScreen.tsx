@@ -1,8 +1,14 @@
-import {dateTextSchema, formatDate, nameSchema} from '@potli/common';
+import {
+  dateTextSchema,
+  displayNameSchema,
+  formatDate,
+  nameSchema,
+} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {Card} from '../../components/Card';
+import {DisplayNameField} from '../../components/DisplayNameField';
 import {DobField} from '../../components/DobField';
 import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
@@ -13,7 +19,11 @@ import {familyApi} from '../../services/api/families';
 import {useChildren, useUser} from '../../state/session';
 
 // The server checks the age, because a child who has turned 18 keeps the account.
-const formSchema = z.object({name: nameSchema, dob: dateTextSchema});
+const formSchema = z.object({
+  name: nameSchema,
+  displayName: displayNameSchema,
+  dob: dateTextSchema,
+});
 
 /** Corrects the parent's own details, or a child's. */
 const ProfileFormScreen = ({
@@ -26,17 +36,19 @@ const ProfileFormScreen = ({
   const user =
     useChildren().find(child => child.user.id === childUserId)?.user ?? parent;
   const write = useWrite();
-  const {control, handleSubmit, formState} = useZodForm(
+  const {control, handleSubmit, formState, pickEditedValues} = useZodForm(
     formSchema,
     {
       name: user.name,
+      displayName: user.displayName === user.name ? '' : user.displayName,
       dob: formatDate(user.dob, 'DD/MM/YYYY'),
     },
     {onEdit: write.clearError},
   );
   const submitForm = handleSubmit(profile =>
-    write.sendWrite(familyApi.updateProfile(profile, childUserId), () =>
-      navigation.goBack(),
+    write.sendWrite(
+      familyApi.updateProfile(pickEditedValues(profile), childUserId),
+      () => navigation.goBack(),
     ),
   );
   return (
@@ -51,6 +63,11 @@ const ProfileFormScreen = ({
           name="name"
           label={childUserId ? t('fields.childName') : t('fields.yourName')}
           autoCapitalize="words"
+        />
+        <DisplayNameField
+          control={control}
+          name="displayName"
+          memberRole={user.role}
         />
         <DobField control={control} name="dob" />
       </Card>

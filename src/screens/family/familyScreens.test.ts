@@ -8,6 +8,7 @@ import {
   selectOption,
   toggleSwitch,
 } from '../../../dev/testing/app/userActions';
+import {requestMoney} from '../../../dev/testing/features/accounts';
 import {createTask, listTasks} from '../../../dev/testing/features/tasks';
 
 const app = setUpTestApp();
@@ -139,6 +140,30 @@ describe('Child Detail', () => {
     await expectText("Kabir's invite code");
   });
 
+  test('a cancelled second invite leaves a way to get a new code', async () => {
+    await pressButton('Manage account');
+    await pressButton('Invite again');
+    await pressButton('Sign out and get a code');
+    await pressButton('Cancel invite');
+    await pressButton('Yes, cancel it');
+    await expectText(/^Kabir is signed out/);
+
+    await pressButton('Get a new code');
+
+    await expectText("Kabir's invite code");
+  });
+
+  test('warns of the requests that a deletion drops', async () => {
+    await requestMoney(family.child, 10_00);
+    await pressButton('Manage account');
+    await pressButton("Delete Kabir's account");
+    await expectText(/^Deleting erases/);
+
+    await pressButton("Delete Kabir's account");
+
+    await expectText(/^1 request is still waiting/);
+  });
+
   test('deletes the child and returns to Home', async () => {
     await pressButton('Manage account');
     await pressButton("Delete Kabir's account");
@@ -146,6 +171,8 @@ describe('Child Detail', () => {
 
     await pressButton("Delete Kabir's account");
     await pressButton('Yes, delete for good');
+
+    await expectText("Kabir's account has been deleted");
 
     await expectText('Add your first child');
   });

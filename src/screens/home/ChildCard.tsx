@@ -20,7 +20,7 @@ export const ChildCard = ({child}: {child: ChildSummary}): ReactElement => {
     <RowCard>
       <ListRow
         leading={<Avatar user={user} />}
-        title={user.name}
+        title={user.displayName}
         subtitle={
           account.status === 'frozen'
             ? t('child.frozen')
@@ -32,7 +32,7 @@ export const ChildCard = ({child}: {child: ChildSummary}): ReactElement => {
             isCompact
             icon="send"
             label={t('transfer.send')}
-            accessibilityLabel={t('transfer.sendTo', {name: user.name})}
+            accessibilityLabel={t('transfer.sendTo', {name: user.displayName})}
             onPress={() => navigation.navigate('SendMoney', params)}
           />
         }

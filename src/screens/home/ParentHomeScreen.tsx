@@ -15,6 +15,7 @@ import {familyApi} from '../../services/api/families';
 import {getServerTime} from '../../services/api/serverTime';
 import {useAccount, useParentOverview} from '../../state/session';
 import {AllowanceWarnings} from '../allowance/AllowanceWarnings';
+import {SignedOutNotice} from '../family/SignedOutNotice';
 import {AlertPrompt} from '../notifications/AlertPrompt';
 import {ChildCard} from './ChildCard';
 
@@ -45,7 +46,7 @@ const ParentHomeScreen = (): ReactElement => {
     <Button
       variant={isNewFamily ? 'primary' : 'secondary'}
       icon="account-plus"
-      label={t('titles.addChild')}
+      label={t('titles.AddChild')}
       onPress={() => navigation.navigate('AddChild')}
     />
   );
@@ -62,11 +63,14 @@ const ParentHomeScreen = (): ReactElement => {
         <MoneyActionButton
           variant="inverse"
           icon="plus"
-          label={t('titles.addMoney')}
+          label={t('titles.AddMoney')}
           onPress={() => navigation.navigate('AddMoney')}
         />
       </BalanceCard>
       <AllowanceWarnings />
+      {children.map(({user}) => (
+        <SignedOutNotice key={user.id} user={user} />
+      ))}
       {approvalCount > 0 && (
         <RowCard>
           <ListRow

@@ -7,7 +7,7 @@ import {
   type MetalTrade,
   type TradeSide,
 } from '@potli/common';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -29,8 +29,10 @@ import {describeMetalTrade} from '../../presentation/metalText';
 import type {RootStackParamList} from '../../routes/types';
 import {metalApi} from '../../services/api/metals';
 import {useChildren, useUser} from '../../state/session';
+import {useInterval} from '../../utils/useInterval';
 import {HoldingRow, MetalIcon} from './MetalSummaryCard';
 import {PriceChartCard} from './PriceChart';
+import {PRICE_POLL_INTERVAL_MS} from './pricePolling';
 
 const HoldingCard = ({holding}: {holding: MetalHolding}): ReactElement => {
   const {t} = useTranslation();
@@ -65,7 +67,10 @@ const TradeRow = ({trade}: {trade: MetalTrade}): ReactElement => {
   return (
     <ListRow
       leading={<MetalIcon metal={trade.metal} />}
-      title={describeMetalTrade('done', trade)}
+      title={describeMetalTrade(
+        trade.status === 'done' ? 'done' : 'ordered',
+        trade,
+      )}
       subtitle={joinDetails(
         trade.status !== 'done' && t(`tradeStatuses.${trade.status}`),
         formatInstant(trade.createdAt),
@@ -97,6 +102,8 @@ const MetalHoldingsScreen = ({
   useChildTitle('holdings');
 
   const holding = holdings.data?.items.find(item => item.metal === metal);
+  // A new price sends no event.
+  useInterval(holdings.refetch, useIsFocused() ? PRICE_POLL_INTERVAL_MS : null);
   if (!holding) {
     return <PlaceholderScreen result={holdings} />;
   }

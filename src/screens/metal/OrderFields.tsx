@@ -1,6 +1,11 @@
 import {
+  calculateTrade,
+  findLargestPurchasePaise,
+  getLargestPaymentPaise,
+  getMetalValuePaise,
   metalOrderSchema,
   suggestPurchasePaise,
+  type ChildSummary,
   type MetalPrice,
   type TradeSide,
 } from '@potli/common';
@@ -16,12 +21,15 @@ import type {OrderForm} from './useOrderForm';
 
 const PRESETS_PAISE = [50_00, 100_00, 200_00, 500_00];
 
-const RoundingSuggestion = ({
+/** `canChange` adds a button with an amount that loses nothing to rounding. */
+export const RoundingNotice = ({
   form,
   quote,
+  canChange,
 }: {
   form: OrderForm;
   quote: MetalPrice;
+  canChange: boolean;
 }): ReactElement | null => {
   const {t} = useTranslation();
   const {order} = form;
@@ -29,15 +37,26 @@ const RoundingSuggestion = ({
     order?.side === 'buy' && order.sizeUnit === 'paise'
       ? suggestPurchasePaise(order.size, quote.buyPerGramPaise)
       : null;
-  return amountPaise === null ? null : (
-    <Notice icon="lightbulb-on" message={t('metal.rounding')}>
-      <Button
-        variant="text"
-        isCompact
-        className="-my-2"
-        label={t('metal.useAmount', {amountPaise})}
-        onPress={() => form.setSize('paise', amountPaise)}
-      />
+  if (!order || amountPaise === null) {
+    return null;
+  }
+
+  const {milligrams} = calculateTrade(order, quote, 0);
+  const message = t('metal.rounding', {
+    amountPaise: order.size,
+    valuePaise: getMetalValuePaise(milligrams, quote.buyPerGramPaise),
+  });
+  return (
+    <Notice icon="lightbulb-on" message={message}>
+      {canChange && (
+        <Button
+          variant="text"
+          isCompact
+          className="-my-2"
+          label={t('metal.useAmount', {amountPaise})}
+          onPress={() => form.setSize('paise', amountPaise)}
+        />
+      )}
     </Notice>
   );
 };
@@ -47,6 +66,25 @@ interface Props {
   side: TradeSide;
   quote: MetalPrice;
   heldMilligrams: number;
+  /** The child whose limits apply to a purchase. */
+  payingChild: ChildSummary | undefined;
+}
+
+/** For a child, the largest amount that their limits allow replaces the presets above it. */
+function listPresets(
+  quote: MetalPrice,
+  payingChild: ChildSummary | undefined,
+): number[] {
+  if (!payingChild) {
+    return PRESETS_PAISE;
+  }
+  const largestPaise = findLargestPurchasePaise(
+    getLargestPaymentPaise(payingChild),
+    quote.buyPerGramPaise,
+  );
+  return largestPaise === null
+    ? []
+    : PRESETS_PAISE.map(presetPaise => Math.min(presetPaise, largestPaise));
 }
 
 export const OrderFields = ({
@@ -54,6 +92,7 @@ export const OrderFields = ({
   side,
   quote,
   heldMilligrams,
+  payingChild,
 }: Props): ReactElement => {
   const {t} = useTranslation();
   const fieldProps = {
@@ -76,7 +115,7 @@ export const OrderFields = ({
         <AmountField
           {...fieldProps}
           label={t('fields.amount')}
-          presetsPaise={side === 'buy' ? PRESETS_PAISE : []}
+          presetsPaise={side === 'buy' ? listPresets(quote, payingChild) : []}
         />
       ) : (
         <TextField
@@ -86,7 +125,7 @@ export const OrderFields = ({
           placeholder="0.000"
         />
       )}
-      <RoundingSuggestion form={form} quote={quote} />
+      <RoundingNotice form={form} quote={quote} canChange />
       {side === 'sell' && (
         <Button
           variant="secondary"

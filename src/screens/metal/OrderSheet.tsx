@@ -2,6 +2,7 @@ import {
   needsTradeApproval,
   type MetalOrder,
   type MetalPrice,
+  type TradeAmounts,
 } from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,6 @@ import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {MoneyActionButton} from '../../components/WriteButton';
-import {getFirstName} from '../../presentation/formatters';
 import {describeMetalOrder} from '../../presentation/metalText';
 import {getServerDate} from '../../services/api/serverTime';
 import {useChild, useUser} from '../../state/session';
@@ -17,6 +17,7 @@ import {OrderPreview} from './TradeBreakdown';
 
 interface Props {
   order: MetalOrder;
+  amounts: TradeAmounts;
   quote: MetalPrice;
   childUserId: string | undefined;
   /** True when the parent confirms a child's request. */
@@ -34,13 +35,19 @@ const ChildTradeNotice = ({
   childUserId: string;
 }): ReactElement => {
   const {t} = useTranslation();
-  const name = getFirstName(useChild(childUserId).user.name);
+  const {displayName: name, dob} = useChild(childUserId).user;
+  const context = needsTradeApproval(dob, getServerDate())
+    ? 'young'
+    : undefined;
   return (
     <Notice
       message={
         isRequest
           ? describeMetalOrder('reviewed', order, name)
-          : t(`tradeSides.${order.side}.childNotice`, {name})
+          : t(`tradeSides.${order.side}.childNotice`, {
+              context,
+              replace: {name},
+            })
       }
     />
   );
@@ -49,6 +56,7 @@ const ChildTradeNotice = ({
 /** Shows the whole breakdown beside the button that commits to it. */
 export const OrderSheet = ({
   order,
+  amounts,
   quote,
   childUserId,
   isRequest,
@@ -73,7 +81,7 @@ export const OrderSheet = ({
   );
   return (
     <Sheet title={t('metal.review')} footer={footer} onClose={onClose}>
-      <OrderPreview order={order} quote={quote} />
+      <OrderPreview side={order.side} amounts={amounts} quote={quote} />
       {role === 'parent' && childUserId ? (
         <ChildTradeNotice
           order={order}

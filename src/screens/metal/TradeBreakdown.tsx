@@ -1,23 +1,16 @@
 import {
-  calculateTrade,
   formatGrams,
   formatRupees,
   getMetalValuePaise,
   getTradeTotalPaise,
   GST_PERCENT,
-  type MetalOrder,
   type MetalPrice,
   type TradeAmounts,
   type TradeSide,
 } from '@potli/common';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/ListRow';
-import {ResultView} from '../../components/ResultView';
-import {describeMetalTrade} from '../../presentation/metalText';
-import type {OrderResult} from '../../services/api/metals';
-import {useAccount, useMe} from '../../state/session';
 
 interface Props extends PropsWithChildren {
   side: TradeSide;
@@ -55,17 +48,14 @@ export const TradeBreakdown = ({
 
 /** The breakdown before confirming. A purchase also shows what it would sell for now. */
 export const OrderPreview = ({
-  order,
+  side,
+  amounts,
   quote,
-}: {
-  order: MetalOrder;
-  quote: MetalPrice;
-}): ReactElement => {
+}: Props & {quote: MetalPrice}): ReactElement => {
   const {t} = useTranslation();
-  const amounts = calculateTrade(order, quote);
   return (
-    <TradeBreakdown side={order.side} amounts={amounts}>
-      {order.side === 'buy' && (
+    <TradeBreakdown side={side} amounts={amounts}>
+      {side === 'buy' && (
         <DetailRow
           label={t('metal.resale')}
           value={formatRupees(
@@ -74,54 +64,5 @@ export const OrderPreview = ({
         />
       )}
     </TradeBreakdown>
-  );
-};
-
-export const OrderReceipt = ({
-  result,
-  side,
-}: {
-  result: OrderResult;
-  side: TradeSide;
-}): ReactElement => {
-  const {t} = useTranslation();
-  if ('requestId' in result) {
-    return (
-      <ResultView
-        title={t('metal.requested')}
-        message={t('metal.requestedMessage')}
-      />
-    );
-  }
-  return (
-    <ResultView
-      title={describeMetalTrade('done', result)}
-      message={t(`tradeSides.${side}.settlement`)}>
-      <Card>
-        <TradeBreakdown side={side} amounts={result} />
-      </Card>
-    </ResultView>
-  );
-};
-
-/** What the user can spend on a purchase. */
-export const PayerCard = (): ReactElement => {
-  const {t} = useTranslation();
-  const {balancePaise} = useAccount();
-  const limits = useMe().childOverview?.limits;
-  return (
-    <Card>
-      <DetailRow
-        label={t('child.ownBalance')}
-        value={formatRupees(balancePaise)}
-        isBold
-      />
-      {limits && (
-        <DetailRow
-          label={t('limits.own')}
-          value={t('limits.summary', limits)}
-        />
-      )}
-    </Card>
   );
 };

@@ -53,7 +53,7 @@ test('the whole holding can be sold', async () => {
   await pressButton('Continue');
   await pressButton('Confirm sale');
 
-  await expectText('Sold 0.123 g of gold');
+  await expectText('Order to sell 0.123 g of gold');
   expect(await getGoldMilligrams(parent)).toBe(0);
 });
 
@@ -83,7 +83,7 @@ test('a parent confirms a child’s request from the child’s balance', async (
   await pressButton('Continue');
   await pressButton('Confirm purchase');
 
-  await expectText('Bought 0.014 g of gold');
+  await expectText('Order to buy 0.014 g of gold');
   expect(await child.getBalance()).toBe(197_00);
 });
 

@@ -111,7 +111,7 @@ function getOrderRefusal(
   order: MetalOrder,
   {quote, heldMilligrams}: OrderContext,
 ): Refusal | null {
-  const amounts = calculateTrade(order, quote);
+  const amounts = calculateTrade(order, quote, heldMilligrams);
   return (
     getHoldingRefusal(order, amounts, heldMilligrams) ??
     getTradeSizeRefusal(order.side, amounts, quote, heldMilligrams)

@@ -10,12 +10,12 @@ import {SubmitButton} from '../../components/WriteButton';
 import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useWrite} from '../../hooks/useWrite';
-import {joinDetails} from '../../presentation/formatters';
+import {getEntryDay, joinDetails} from '../../presentation/formatters';
 import {NOTIFICATION_STYLES} from '../../presentation/notificationStyles';
 import {describeNotification} from '../../presentation/notificationText';
+import {describeOutcome, OUTCOME_STYLES} from '../../presentation/outcomes';
 import {notificationApi} from '../../services/api/notifications';
 import {useMe, useUser} from '../../state/session';
-import {getEntryDay} from '../activity/TransactionRow';
 
 const NotificationRow = ({
   notification,
@@ -25,12 +25,15 @@ const NotificationRow = ({
   const {t} = useTranslation();
   const openNotification = useOpenNotification();
   const {title, body} = describeNotification(notification, useUser().role);
-  const {icon, color} = NOTIFICATION_STYLES[notification.kind];
+  const {icon, color} = notification.outcome
+    ? OUTCOME_STYLES[notification.outcome]
+    : NOTIFICATION_STYLES[notification.kind];
   return (
     <ListRow
       leading={<IconCircle icon={icon} color={color} />}
       title={title}
       subtitle={joinDetails(
+        notification.outcome && describeOutcome(notification.outcome),
         body,
         formatTime(getIndiaTime(notification.createdAt)),
       )}

@@ -6,8 +6,8 @@ import {Card} from '../../components/Card';
 import {ChipGroup} from '../../components/ChoiceControls';
 import {FieldGroup} from '../../components/TextField';
 import {WriteNotice} from '../../components/WriteButton';
+import {useChoiceWrite} from '../../hooks/useChoiceWrite';
 import {useChildOverview} from '../../hooks/useQuery';
-import {useWrite} from '../../hooks/useWrite';
 import type {ScreenProps} from '../../routes/types';
 import {quizApi} from '../../services/api/quizzes';
 import {QuizResultList} from './QuizResultList';
@@ -16,9 +16,12 @@ const REWARDS_PAISE = [0, 1_00, 2_00, 5_00, 10_00];
 
 const QuizRewardCard = ({childUserId}: {childUserId: string}): ReactElement => {
   const {t} = useTranslation();
-  const rewardPaise =
-    useChildOverview(childUserId).data?.quiz.rewardPerAnswerPaise;
-  const write = useWrite();
+  const {data, refetch} = useChildOverview(childUserId);
+  const write = useChoiceWrite(
+    data?.quiz.rewardPerAnswerPaise,
+    rewardPaise => quizApi.setReward(childUserId, rewardPaise),
+    refetch,
+  );
   const label = t('quiz.reward');
   return (
     <Card>
@@ -29,10 +32,8 @@ const QuizRewardCard = ({childUserId}: {childUserId: string}): ReactElement => {
             value,
             label: value === 0 ? t('actions.off') : formatRupees(value),
           }))}
-          value={rewardPaise}
-          onChange={value =>
-            write.sendWrite(quizApi.setReward(childUserId, value))
-          }
+          value={write.value}
+          onChange={write.selectValue}
         />
       </FieldGroup>
       <HintText>{t('quiz.rewardHint')}</HintText>

@@ -6,6 +6,7 @@ import {Button} from '../../components/Button';
 import {RowCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {joinDetails} from '../../presentation/formatters';
+import {getScoreStyle} from './scoreStyle';
 
 export const CurrentQuizCard = ({
   quiz,
@@ -30,9 +31,8 @@ export const CurrentQuizCard = ({
     <RowCard>
       {attempt ? (
         <EmptyState
-          isIllustrated
-          icon="trophy"
-          color="warning"
+          isIllustrated={attempt.score > 0}
+          {...getScoreStyle(attempt)}
           title={t('quiz.youScored', attempt)}
           message={t('quiz.done', {title})}>
           <Button

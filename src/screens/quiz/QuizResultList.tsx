@@ -1,4 +1,4 @@
-import {getIndiaDate, QUESTION_COUNT} from '@potli/common';
+import {getIndiaDate} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +10,7 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {formatDay} from '../../presentation/formatters';
 import {quizApi} from '../../services/api/quizzes';
+import {getScoreStyle} from './scoreStyle';
 
 /** A screen that lists a child's past results under `header`. */
 export const QuizResultList = ({
@@ -30,13 +31,7 @@ export const QuizResultList = ({
       getGroupTitle={() => t('quiz.results')}
       renderRow={attempt => (
         <ListRow
-          leading={
-            attempt.score === QUESTION_COUNT ? (
-              <IconCircle icon="trophy" color="warning" />
-            ) : (
-              <IconCircle icon="school" />
-            )
-          }
+          leading={<IconCircle {...getScoreStyle(attempt)} />}
           title={attempt.title}
           subtitle={formatDay(getIndiaDate(attempt.submittedAt))}
           trailing={<AppText isBold>{t('quiz.score', attempt)}</AppText>}

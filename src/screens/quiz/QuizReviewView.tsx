@@ -13,6 +13,7 @@ import {Screen} from '../../components/Screen';
 import {useQuery} from '../../hooks/useQuery';
 import {joinDetails} from '../../presentation/formatters';
 import {quizApi} from '../../services/api/quizzes';
+import {getScoreStyle} from './scoreStyle';
 
 const AnswerLine = ({
   text,
@@ -57,9 +58,8 @@ export const QuizReviewView = ({
       footer={<Button label={t('actions.done')} onPress={navigation.goBack} />}>
       <RowCard>
         <EmptyState
-          isIllustrated
-          icon="trophy"
-          color="warning"
+          isIllustrated={review.score > 0}
+          {...getScoreStyle(review)}
           title={t('quiz.correctCount', review)}
           message={joinDetails(
             review.title,

@@ -11,7 +11,7 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
-import {useQuery} from '../../hooks/useQuery';
+import {useUncachedQuery} from '../../hooks/useUncachedQuery';
 import {useWrite} from '../../hooks/useWrite';
 import {quizApi} from '../../services/api/quizzes';
 import {requireValue} from '../../utils/requireValue';
@@ -42,11 +42,11 @@ const AnswerOption = ({
 
 const QuizQuestions = ({
   quizId,
-  questions,
+  quiz: {questions, rewardPerAnswerPaise},
   onSubmitted,
 }: {
   quizId: string;
-  questions: CurrentQuiz['questions'];
+  quiz: CurrentQuiz;
   onSubmitted(review: QuizReview): void;
 }): ReactElement => {
   const {t} = useTranslation();
@@ -93,6 +93,9 @@ const QuizQuestions = ({
     <Screen footer={footer}>
       <Card>
         <HintText>{position}</HintText>
+        {rewardPerAnswerPaise > 0 && questionIndex === 0 && (
+          <HintText>{t('quiz.rewardSummary', {rewardPerAnswerPaise})}</HintText>
+        )}
         <ProgressBar
           percent={((questionIndex + 1) * 100) / questions.length}
           label={position}
@@ -120,7 +123,7 @@ const QuizQuestions = ({
 };
 
 const QuizScreen = (): ReactElement => {
-  const result = useQuery(quizApi.getCurrentQuiz());
+  const result = useUncachedQuery(quizApi.startQuiz());
   const [review, setReview] = useState<QuizReview>();
   const quiz = result.data;
   const attemptId = review?.id ?? quiz?.attempt?.id;
@@ -137,14 +140,7 @@ const QuizScreen = (): ReactElement => {
       </Screen>
     );
   }
-  return (
-    <QuizQuestions
-      key={quiz.id}
-      quizId={quiz.id}
-      questions={quiz.questions}
-      onSubmitted={setReview}
-    />
-  );
+  return <QuizQuestions quizId={quiz.id} quiz={quiz} onSubmitted={setReview} />;
 };
 
 export default QuizScreen;

@@ -1,5 +1,5 @@
 import {
-  jarChangeSchema,
+  jarFieldsSchema,
   jarIconSchema,
   type JarIcon,
   type SavingsJar,
@@ -10,10 +10,10 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AmountField} from '../../components/AmountField';
 import {Card, RowCard} from '../../components/Card';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormScreen} from '../../components/FormScreen';
 import {Icon} from '../../components/Icon';
 import {SwitchRow} from '../../components/ListRow';
-import {ConfirmSheet} from '../../components/Sheet';
 import {FieldGroup, TextField} from '../../components/TextField';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {getAmountText, optionalRupeesTextSchema} from '../../forms/amountText';
@@ -25,9 +25,9 @@ import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {savingsApi} from '../../services/api/savings';
 
-const formSchema = jarChangeSchema.required().extend({
+const formSchema = jarFieldsSchema.required().extend({
   targetPaise: optionalRupeesTextSchema.pipe(
-    jarChangeSchema.shape.targetPaise.unwrap(),
+    jarFieldsSchema.shape.targetPaise.unwrap(),
   ),
 });
 
@@ -100,19 +100,22 @@ const JarFormScreen = ({
   const {t} = useTranslation();
   const write = useWrite();
   const [isClosing, setIsClosing] = useState(false);
-  const {control, handleSubmit, formState} = useZodForm(formSchema, {
-    goalName: jar?.goalName ?? '',
-    targetPaise: getAmountText(jar?.targetPaise),
-    icon: jar?.icon ?? 'piggy-bank',
-    isPrimary: jar?.isPrimary ?? false,
-  });
+  const {control, handleSubmit, formState, pickEditedValues} = useZodForm(
+    formSchema,
+    {
+      goalName: jar?.goalName ?? '',
+      targetPaise: getAmountText(jar?.targetPaise),
+      icon: jar?.icon ?? 'piggy-bank',
+      isPrimary: jar?.isPrimary ?? false,
+    },
+  );
   const icon = useController({control, name: 'icon'}).field;
   const isPrimary = useController({control, name: 'isPrimary'}).field;
   useScreenTitle(jar && t('savings.editTitle'));
   const submitForm = handleSubmit(values =>
     write.sendWrite(
       jar
-        ? savingsApi.updateJar(jar.id, values)
+        ? savingsApi.updateJar(jar.id, pickEditedValues(values))
         : savingsApi.createJar({childUserId, ...values}),
       () => navigation.goBack(),
     ),

@@ -15,6 +15,7 @@ import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
 import {amountTextSchema, getTypedPaise} from '../../forms/amountText';
 import {isInProgress} from '../../hooks/useAsyncAction';
+import {useLiveRefusal} from '../../hooks/useLiveRefusal';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {useZodForm} from '../../hooks/useZodForm';
@@ -42,7 +43,7 @@ const JarMoveForm = ({
   const navigation = useNavigation();
   const {account} = useChild(childUserId);
   const write = useMoneyWrite('jar_move', jar.id, childUserId);
-  const {control, handleSubmit, watch, setError} = useZodForm(formSchema, {
+  const {control, handleSubmit, watch} = useZodForm(formSchema, {
     amountPaise: '',
   });
   const isDeposit = direction === 'deposit';
@@ -56,6 +57,9 @@ const JarMoveForm = ({
   const typedPaise = getTypedPaise(watch('amountPaise'));
   const isSpendingGoal = !isDeposit && getProgressPercent(jar) === 100;
 
+  const isOverBalance = typedPaise > availablePaise && !isInProgress(write);
+  useLiveRefusal(write, isOverBalance);
+
   function leaveScreen(changedJar: SavingsJar): void {
     if (isSpendingGoal && getRemainingPaise(changedJar) > 0) {
       navigation.dispatch(
@@ -66,11 +70,7 @@ const JarMoveForm = ({
     }
   }
   const submitForm = handleSubmit(async ({amountPaise}) => {
-    if (amountPaise > availablePaise) {
-      setError('amountPaise', {
-        message: t('savings.tooMuch', {availablePaise}),
-      });
-    } else {
+    if (!isOverBalance) {
       await write.sendWrite(
         savingsApi.moveMoney(jar.id, direction, amountPaise),
         amountPaise,
@@ -116,6 +116,9 @@ const JarMoveForm = ({
           name="amountPaise"
           label={t('fields.amount')}
           hint={t(`jarDirections.${direction}.available`, {availablePaise})}
+          liveError={
+            isOverBalance ? t('savings.tooMuch', {availablePaise}) : undefined
+          }
           isLarge
           presetsPaise={presetsPaise}
         />

@@ -7,7 +7,9 @@ import {Notice} from '../../components/Notice';
 import {WriteNotice} from '../../components/WriteButton';
 import {useServices} from '../../context/ServicesContext';
 import {useAlertPermission} from '../../hooks/useAlertPermission';
-import {useWrite} from '../../hooks/useWrite';
+import {useChoiceWrite} from '../../hooks/useChoiceWrite';
+import {useQuery} from '../../hooks/useQuery';
+import {familyApi} from '../../services/api/families';
 import {notificationApi} from '../../services/api/notifications';
 import {alertGroupSchema} from '../../services/storedFormats';
 import {usePreferences} from '../../state/preferences';
@@ -49,17 +51,19 @@ const PermissionNotice = (): ReactElement | null => {
 const SmsSwitch = (): ReactElement => {
   const {t} = useTranslation();
   const {isSmsEnabled} = useParentOverview();
-  const write = useWrite();
+  const {refetch} = useQuery(familyApi.getMe());
+  const write = useChoiceWrite(
+    isSmsEnabled,
+    notificationApi.setSmsEnabled,
+    refetch,
+  );
   return (
     <>
       <SwitchRow
         title={t('alerts.sms')}
         subtitle={t('alerts.smsDetail')}
-        value={isSmsEnabled}
-        isDisabled={write.isBusy}
-        onChange={value =>
-          write.sendWrite(notificationApi.setSmsEnabled(value))
-        }
+        value={write.value === true}
+        onChange={write.selectValue}
       />
       <WriteNotice write={write} />
     </>

@@ -48,13 +48,13 @@ const SettingsScreen = (): ReactElement => {
       <RowCard>
         <ListRow
           leading={<IconCircle icon="lock" />}
-          title={t('titles.appPin')}
+          title={t('titles.AppPin')}
           subtitle={hasPin ? t('actions.on') : t('actions.off')}
           onPress={() => navigation.navigate('AppPin')}
         />
         <ListRow
           leading={<IconCircle icon="help-circle" />}
-          title={t('titles.help')}
+          title={t('titles.Help')}
           onPress={() => navigation.navigate('Help')}
         />
         <ListRow

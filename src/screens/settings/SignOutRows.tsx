@@ -1,11 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ConfirmSheet, ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {ConfirmSheet} from '../../components/Sheet';
 import {useSession} from '../../context/SessionContext';
-import {useWrite} from '../../hooks/useWrite';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {authApi} from '../../services/api/auth';
+import {useSetToast} from '../../state/toast';
 
 export const SignOutRow = (): ReactElement => {
   const {t} = useTranslation();
@@ -33,29 +34,26 @@ export const SignOutRow = (): ReactElement => {
 
 export const OtherSessionsRow = (): ReactElement => {
   const {t} = useTranslation();
-  const write = useWrite();
-  const [step, setStep] = useState<'idle' | 'confirming' | 'done'>('idle');
+  const confirmation = useDisclosure();
+  const setToast = useSetToast();
+
   return (
     <>
       <ListRow
         leading={<IconCircle icon="cellphone-remove" />}
         title={t('settings.signOutOthers')}
-        subtitle={step === 'done' ? t('settings.othersSignedOut') : undefined}
-        subtitleColor="positive"
-        onPress={() => setStep('confirming')}
+        onPress={confirmation.openSheet}
       />
-      {step === 'confirming' && (
-        <ConfirmSheet
+      {confirmation.isOpen && (
+        <ConfirmWriteSheet
           title={t('settings.signOutOthersTitle')}
           message={t('settings.signOutOthersMessage')}
           confirmLabel={t('settings.signOutOthersConfirm')}
-          write={write}
-          onConfirm={() =>
-            write.sendWrite(authApi.revokeOtherSessions(), () =>
-              setStep('done'),
-            )
+          request={authApi.revokeOtherSessions()}
+          onSuccess={() =>
+            setToast({id: 'sessions', title: t('settings.othersSignedOut')})
           }
-          onClose={() => setStep('idle')}
+          onClose={confirmation.closeSheet}
         />
       )}
     </>

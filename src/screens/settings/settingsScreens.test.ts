@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createParent} from '../../../dev/client/testFamilies';
 import {setUpTestApp} from '../../../dev/testing/app/testApp';
 import {
@@ -31,7 +31,7 @@ test('feedback that failed to send keeps its text and can be sent again', async 
   await fillField('Message', 'Please add Hindi');
   app.network.setFault('POST /feedback', 'dropRequest');
   await pressButton('Send message');
-  await expectText(/We couldn't reach Potli/);
+  await expectText(/Nothing was sent/);
   app.network.restoreNetwork();
 
   await pressButton('Send message');
@@ -46,14 +46,16 @@ test('the SMS switch is saved on the server', async () => {
     name: 'Urgent items by SMS',
     checked: false,
   });
-  expect((await parent.getMe()).parentOverview.isSmsEnabled).toBe(false);
+  await waitFor(async () => {
+    expect((await parent.getMe()).parentOverview.isSmsEnabled).toBe(false);
+  });
 });
 
 test('signing out other phones revokes their sessions', async () => {
   await pressButton('Sign out other phones');
   await pressButton('Yes, sign them out');
 
-  await expectText('Only this phone is signed in now');
+  await expectText('Your other phones were signed out');
   expect((await parent.get('/me')).status).toBe(401);
 });
 

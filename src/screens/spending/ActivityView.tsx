@@ -5,9 +5,10 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
+import {getEntryDay} from '../../presentation/formatters';
 import {ledgerApi} from '../../services/api/ledger';
 import {getServerDate} from '../../services/api/serverTime';
-import {getEntryDay, TransactionRow} from '../activity/TransactionRow';
+import {TransactionRow} from '../activity/TransactionRow';
 import {ActivityCalendar} from './ActivityCalendar';
 import type {SegmentProps} from './segmentProps';
 

@@ -1,4 +1,4 @@
-import {limitsChangeSchema, rupeesTextSchema} from '@potli/common';
+import {limitsChangeSchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -9,19 +9,20 @@ import {FormScreen} from '../../components/FormScreen';
 import {IconCircle} from '../../components/Icon';
 import {ListRow, SwitchRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {getAmountText, getTypedPaise} from '../../forms/amountText';
+import {
+  amountTextSchema,
+  getAmountText,
+  getTypedPaise,
+} from '../../forms/amountText';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {spendingApi} from '../../services/api/spending';
 import {useChild} from '../../state/session';
 
-const formSchema = limitsChangeSchema.extend({
-  dailyCapPaise: rupeesTextSchema.pipe(limitsChangeSchema.shape.dailyCapPaise),
-  perTxnCapPaise: rupeesTextSchema.pipe(
-    limitsChangeSchema.shape.perTxnCapPaise,
-  ),
-});
+const formSchema = limitsChangeSchema
+  .required()
+  .extend({dailyCapPaise: amountTextSchema, perTxnCapPaise: amountTextSchema});
 
 const LimitsFormScreen = ({
   navigation,
@@ -31,25 +32,27 @@ const LimitsFormScreen = ({
   const {t} = useTranslation();
   const {user, limits} = useChild(childUserId);
   const write = useWrite();
-  const {control, handleSubmit, watch, formState} = useZodForm(
-    formSchema,
-    {
-      childUserId,
-      dailyCapPaise: getAmountText(limits.dailyCapPaise),
-      perTxnCapPaise: getAmountText(limits.perTxnCapPaise),
-      onlineEnabled: limits.onlineEnabled,
-      inStoreEnabled: limits.inStoreEnabled,
-    },
-    {followsDefaults: true},
-  );
+  const {control, handleSubmit, watch, formState, pickEditedValues} =
+    useZodForm(
+      formSchema,
+      {
+        childUserId,
+        dailyCapPaise: getAmountText(limits.dailyCapPaise),
+        perTxnCapPaise: getAmountText(limits.perTxnCapPaise),
+        onlineEnabled: limits.onlineEnabled,
+        inStoreEnabled: limits.inStoreEnabled,
+      },
+      {followsDefaults: true},
+    );
   const online = useController({control, name: 'onlineEnabled'}).field;
   const inStore = useController({control, name: 'inStoreEnabled'}).field;
   const isDailyCapLower =
     getTypedPaise(watch('dailyCapPaise')) <
     getTypedPaise(watch('perTxnCapPaise'));
   const submitForm = handleSubmit(change =>
-    write.sendWrite(spendingApi.saveLimits(change), () =>
-      navigation.goBack(),
+    write.sendWrite(
+      spendingApi.saveLimits({...pickEditedValues(change), childUserId}),
+      () => navigation.goBack(),
     ),
   );
   return (
@@ -64,7 +67,7 @@ const LimitsFormScreen = ({
       <RowCard>
         <ListRow
           leading={<Avatar user={user} />}
-          title={user.name}
+          title={user.displayName}
           subtitle={t('limits.scope')}
         />
       </RowCard>

@@ -4,7 +4,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {getFirstName} from '../../presentation/formatters';
 
 /** Warns that the child could not spend `amountPaise` in one payment. */
 export const PaymentLimitNotice = ({
@@ -26,14 +25,14 @@ export const PaymentLimitNotice = ({
     <Notice
       className={className}
       message={t('limits.overNotice', {
-        name: getFirstName(child.user.name),
+        name: child.user.displayName,
         perTxnCapPaise,
       })}>
       <Button
         variant="text"
         isCompact
         className="-my-2"
-        label={t('titles.limitsForm')}
+        label={t('titles.LimitsForm')}
         onPress={() =>
           navigation.navigate('LimitsForm', {childUserId: child.user.id})
         }

@@ -90,7 +90,7 @@ const SpendingScreen = (): ReactElement => {
   const header = (
     <>
       <SegmentedControl
-        label={t('titles.childSpending')}
+        label={t('titles.ChildSpending')}
         choices={SEGMENTS.map(value => ({
           value,
           label: t(`spendingSegments.${value}`),

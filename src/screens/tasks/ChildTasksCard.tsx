@@ -53,7 +53,7 @@ export const ChildTasksCard = ({
         isCompact
         className="mt-1"
         icon="plus"
-        label={t('titles.taskForm')}
+        label={t('titles.TaskForm')}
         onPress={() => navigation.navigate('TaskForm', params)}
       />
     </SectionCard>

@@ -1,13 +1,12 @@
 import type {TaskDefinition} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../components/Sheet';
-import {useWrite} from '../../hooks/useWrite';
+import {ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {taskApi} from '../../services/api/tasks';
 
 interface Props {
   definition: TaskDefinition;
-  onDeleted(): void;
+  onDeleted?(): void;
   onClose(): void;
 }
 
@@ -17,18 +16,13 @@ export const DeleteTaskSheet = ({
   onClose,
 }: Props): ReactElement => {
   const {t} = useTranslation();
-  const write = useWrite();
   return (
-    <ConfirmSheet
+    <ConfirmWriteSheet
       title={t('tasks.deleteTitle', definition)}
       message={t('tasks.deleteMessage')}
       confirmLabel={t('tasks.deleteConfirm')}
-      write={write}
-      onConfirm={() =>
-        write.sendWrite(taskApi.deleteDefinition(definition.id), () =>
-          onDeleted(),
-        )
-      }
+      request={taskApi.deleteDefinition(definition.id)}
+      onSuccess={onDeleted}
       onClose={onClose}
     />
   );

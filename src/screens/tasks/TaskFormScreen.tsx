@@ -47,18 +47,19 @@ const TaskFormScreen = ({
   const {t} = useTranslation();
   const write = useWrite();
   const [isDeleting, setIsDeleting] = useState(false);
-  const {control, handleSubmit, setValue, watch, formState} = useZodForm(
-    formSchema,
-    {
-      childUserId,
-      title: definition?.title ?? '',
-      rewardPaise: getAmountText(definition?.rewardPaise),
-      repeat: taskRepeatSchema.safeParse(definition?.repeat).data ?? 'once',
-      dueTime: definition?.dueTime ?? DEFAULT_DUE_TIME,
-      occurrenceDate: definition?.occurrenceDate ?? getServerDate(),
-    },
-    {onEdit: write.clearError},
-  );
+  const {control, handleSubmit, setValue, watch, formState, pickEditedValues} =
+    useZodForm(
+      formSchema,
+      {
+        childUserId,
+        title: definition?.title ?? '',
+        rewardPaise: getAmountText(definition?.rewardPaise),
+        repeat: taskRepeatSchema.safeParse(definition?.repeat).data ?? 'once',
+        dueTime: definition?.dueTime ?? DEFAULT_DUE_TIME,
+        occurrenceDate: definition?.occurrenceDate ?? getServerDate(),
+      },
+      {onEdit: write.clearError},
+    );
   const repeat = useController({control, name: 'repeat'}).field;
   const dueDate = useController({control, name: 'occurrenceDate'}).field;
   const dueTime = useController({control, name: 'dueTime'}).field;
@@ -80,7 +81,7 @@ const TaskFormScreen = ({
   const submitForm = handleSubmit(task =>
     write.sendWrite(
       definition
-        ? taskApi.updateDefinition(definition.id, task)
+        ? taskApi.updateDefinition(definition.id, pickEditedValues(task))
         : taskApi.createTask(task),
       () => navigation.goBack(),
     ),

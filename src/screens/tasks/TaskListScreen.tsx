@@ -93,17 +93,13 @@ const TaskListScreen = ({
         footer={
           <Button
             icon="plus"
-            label={t('titles.taskForm')}
+            label={t('titles.TaskForm')}
             onPress={() => navigation.navigate('TaskForm', {childUserId})}
           />
         }
       />
       {definitionToDelete && (
-        <DeleteTaskSheet
-          definition={definitionToDelete}
-          onDeleted={closeSheet}
-          onClose={closeSheet}
-        />
+        <DeleteTaskSheet definition={definitionToDelete} onClose={closeSheet} />
       )}
     </>
   );

@@ -8,10 +8,10 @@ import {TextField} from '../../components/TextField';
 import {amountTextSchema} from '../../forms/amountText';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import {getFirstName} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {transferApi} from '../../services/api/transfers';
 import {useOwnOverview} from '../../state/session';
+import {PastRequestsButton} from './PastRequestsButton';
 
 const PRESETS_PAISE = [20_00, 50_00, 100_00, 200_00];
 const formSchema = newMoneyRequestSchema.extend({
@@ -22,7 +22,7 @@ const MoneyRequestFormScreen = ({
   navigation,
 }: ScreenProps<'MoneyRequestForm'>): ReactElement => {
   const {t} = useTranslation();
-  const name = getFirstName(useOwnOverview().parentName);
+  const name = useOwnOverview().parentName;
   const write = useWrite({isMoneyAction: true});
   const {control, handleSubmit, formState} = useZodForm(formSchema, {
     amountPaise: '',
@@ -53,6 +53,7 @@ const MoneyRequestFormScreen = ({
           label={t('request.reason')}
         />
       </Card>
+      <PastRequestsButton />
     </FormScreen>
   );
 };

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionCard} from '../../components/Card';
@@ -61,6 +62,7 @@ const RequestRow = ({
 
 export const OpenRequestsCard = (): ReactElement | null => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {moneyRequests, metalRequests} = useOwnOverview();
   const rows = useStableRows<OpenRequest>([
     ...moneyRequests.map(request => ({
@@ -77,7 +79,12 @@ export const OpenRequestsCard = (): ReactElement | null => {
   ]);
 
   return rows.length === 0 ? null : (
-    <SectionCard title={t('request.own')}>
+    <SectionCard
+      title={t('request.own')}
+      action={{
+        label: t('actions.seeAll'),
+        onPress: () => navigation.navigate('Requests'),
+      }}>
       {rows.map(row => (
         <RequestRow key={row.id} {...row} />
       ))}

@@ -1,10 +1,12 @@
 import type {NewTransfer, Transfer} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormScreen} from '../../components/FormScreen';
-import {ConfirmSheet} from '../../components/Sheet';
+import {getTypedPaise} from '../../forms/amountText';
+import {isInProgress} from '../../hooks/useAsyncAction';
+import {useLiveRefusal} from '../../hooks/useLiveRefusal';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
-import {getFirstName} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {transferApi} from '../../services/api/transfers';
 import {useChild} from '../../state/session';
@@ -22,17 +24,18 @@ const ReturnTransferScreen = ({
   const [unconfirmedTransfer, setUnconfirmedTransfer] = useState<NewTransfer>();
   const [transfer, setTransfer] = useState<Transfer>();
   const {balancePaise} = child.account;
-  const name = getFirstName(child.user.name);
+  const name = child.user.displayName;
+
+  const isOverBalance =
+    getTypedPaise(form.watch('amountPaise')) > balancePaise &&
+    !isInProgress(write);
+  useLiveRefusal(write, isOverBalance);
 
   if (transfer) {
     return <TransferReceipt transfer={transfer} isReturn />;
   }
   const submitForm = form.handleSubmit(values => {
-    if (values.amountPaise > balancePaise) {
-      form.setError('amountPaise', {
-        message: t('transfer.childShort', {name, balancePaise}),
-      });
-    } else {
+    if (!isOverBalance) {
       setUnconfirmedTransfer({childUserId, ...values});
     }
   });
@@ -41,7 +44,16 @@ const ReturnTransferScreen = ({
       write={write}
       submitLabel={t('transfer.returnSubmit')}
       onSubmit={submitForm}>
-      <TransferFields form={form} child={child} presetsPaise={[balancePaise]} />
+      <TransferFields
+        form={form}
+        child={child}
+        presetsPaise={[balancePaise]}
+        liveError={
+          isOverBalance
+            ? t('transfer.childShort', {name, balancePaise})
+            : undefined
+        }
+      />
       {unconfirmedTransfer && (
         <ConfirmSheet
           title={t('transfer.returnTitle', unconfirmedTransfer)}

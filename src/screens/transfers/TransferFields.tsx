@@ -31,10 +31,12 @@ export const TransferFields = ({
   form,
   child,
   presetsPaise,
+  liveError,
 }: {
   form: TransferForm;
   child: ChildSummary;
   presetsPaise: number[];
+  liveError?: string;
 }): ReactElement => {
   const {t} = useTranslation();
   return (
@@ -42,7 +44,7 @@ export const TransferFields = ({
       <View className="-my-2">
         <ListRow
           leading={<Avatar user={child.user} />}
-          title={child.user.name}
+          title={child.user.displayName}
           subtitle={t('transfer.childHas', child.account)}
         />
       </View>
@@ -51,6 +53,7 @@ export const TransferFields = ({
         name="amountPaise"
         label={t('fields.amount')}
         isLarge
+        liveError={liveError}
         presetsPaise={presetsPaise}
       />
       <TextField

@@ -4,11 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/ListRow';
 import {ResultView} from '../../components/ResultView';
-import {
-  formatInstant,
-  getFirstName,
-  joinDetails,
-} from '../../presentation/formatters';
+import {formatInstant, joinDetails} from '../../presentation/formatters';
 import {useChildren} from '../../state/session';
 
 type Balances = Pick<
@@ -19,7 +15,7 @@ type Balances = Pick<
 function useChildName(childUserId: string): string {
   const {t} = useTranslation();
   const child = useChildren().find(({user}) => user.id === childUserId);
-  return child ? getFirstName(child.user.name) : t('inbox.formerChild');
+  return child ? child.user.displayName : t('inbox.formerChild');
 }
 
 export const BalancesAfterCard = ({

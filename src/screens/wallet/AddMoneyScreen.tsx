@@ -1,6 +1,7 @@
 import {
   formatRupees,
   MAX_TOPUP_PAISE,
+  MAX_WALLET_PAISE,
   MIN_TOPUP_PAISE,
   newTopupSchema,
   rupeesTextSchema,
@@ -13,12 +14,13 @@ import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
-import {getAmountText} from '../../forms/amountText';
+import {getAmountText, getTypedPaise} from '../../forms/amountText';
+import {isInProgress} from '../../hooks/useAsyncAction';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {transferApi} from '../../services/api/transfers';
-import {useAccount} from '../../state/session';
+import {useAccount, useParentOverview} from '../../state/session';
 import {useSetToast} from '../../state/toast';
 import {PaymentCardSheet} from './PaymentCardSheet';
 import {getTopupPaise} from './useWalletShortfall';
@@ -37,15 +39,24 @@ const AddMoneyScreen = ({
   const write = useMoneyWrite('topup');
   const setToast = useSetToast();
   const [chargePaise, setChargePaise] = useState<number>();
-  const {control, handleSubmit} = useZodForm(formSchema, {
+  const {control, handleSubmit, watch} = useZodForm(formSchema, {
     amountPaise: getAmountText(
       route.params && getTopupPaise(route.params.shortfallPaise),
     ),
   });
 
+  const capacityPaise = Math.max(
+    MAX_WALLET_PAISE - balancePaise - useParentOverview().pendingTopupPaise,
+    0,
+  );
+  const isOverCapacity =
+    getTypedPaise(watch('amountPaise')) > capacityPaise && !isInProgress(write);
+
   const openCardSheet = handleSubmit(({amountPaise}) => {
-    write.clearError();
-    setChargePaise(amountPaise);
+    if (!isOverCapacity) {
+      write.clearError();
+      setChargePaise(amountPaise);
+    }
   });
   return (
     <Screen
@@ -68,6 +79,14 @@ const AddMoneyScreen = ({
             maximumPaise: MAX_TOPUP_PAISE,
           })}
           isLarge
+          liveError={
+            isOverCapacity
+              ? t('wallet.overCapacity', {
+                  maximumPaise: MAX_WALLET_PAISE,
+                  capacityPaise,
+                })
+              : undefined
+          }
           presetsPaise={PRESETS_PAISE}
         />
       </Card>

@@ -1,5 +1,7 @@
 import {MAX_TOPUP_PAISE, MIN_TOPUP_PAISE} from '@potli/common';
-import {isInProgress, type WriteStatus} from '../../hooks/useAsyncAction';
+import {isInProgress} from '../../hooks/useAsyncAction';
+import {useLiveRefusal} from '../../hooks/useLiveRefusal';
+import type {MoneyWrite} from '../../hooks/useMoneyWrite';
 import {useAccount} from '../../state/session';
 
 /** Returns the allowed top-up that is nearest to `shortfallPaise`. */
@@ -13,8 +15,12 @@ export function getTopupPaise(shortfallPaise: number): number {
  */
 export function useWalletShortfall(
   amountPaise: number,
-  write: WriteStatus,
+  write: MoneyWrite,
 ): number {
   const {balancePaise} = useAccount();
-  return isInProgress(write) ? 0 : Math.max(amountPaise - balancePaise, 0);
+  const shortfallPaise = isInProgress(write)
+    ? 0
+    : Math.max(amountPaise - balancePaise, 0);
+  useLiveRefusal(write, shortfallPaise > 0);
+  return shortfallPaise;
 }

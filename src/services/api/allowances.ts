@@ -2,12 +2,12 @@ import {
   allowanceRunPageSchema,
   allowanceRunSchema,
   allowanceSchema,
-  type AllowanceRule,
+  type AllowanceChange,
 } from '@potli/common';
 import {buildQuery, buildWrite} from './requests';
 
 export const allowanceApi = {
-  saveRule: (rule: AllowanceRule) =>
+  saveRule: (rule: AllowanceChange) =>
     buildWrite('PUT', '/allowance', allowanceSchema, rule),
   listRuns: (childUserId: string) =>
     buildQuery('/allowance-runs', allowanceRunPageSchema, {childUserId}),

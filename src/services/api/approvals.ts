@@ -5,7 +5,7 @@ import {
   type KnownApproval,
   type PayableApproval,
 } from '@potli/common';
-import {buildQuery, buildWrite} from './requests';
+import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 
 const APPROVAL_PATHS: Record<KnownApproval['kind'], string> = {
   task: '/tasks',
@@ -23,7 +23,7 @@ export const approvalApi = {
       idResponseSchema,
     ),
   rejectItem: ({kind, id}: KnownApproval, reason: string) =>
-    buildWrite(
+    buildKeyedWrite(
       'POST',
       `${APPROVAL_PATHS[kind]}/${id}/reject`,
       emptyResponseSchema,

@@ -1,5 +1,6 @@
 import {
   emptyResponseSchema,
+  otpDeliverySchema,
   tokensSchema,
   type OtpVerification,
 } from '@potli/common';
@@ -7,7 +8,7 @@ import {buildWrite} from './requests';
 
 export const authApi = {
   requestOtp: (phone: string) =>
-    buildWrite('POST', '/auth/otp/request', emptyResponseSchema, {phone}),
+    buildWrite('POST', '/auth/otp/request', otpDeliverySchema, {phone}),
   verifyOtp: (verification: OtpVerification) =>
     buildWrite('POST', '/auth/otp/verify', tokensSchema, verification),
   refreshTokens: (refreshToken: string) =>

@@ -18,6 +18,10 @@ export function isRefusal(error: unknown): error is ResponseError {
   return error instanceof ResponseError && error.statusCode < 500;
 }
 
+export function isServerError(error: unknown): boolean {
+  return error instanceof ResponseError && error.statusCode >= 500;
+}
+
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ResponseError && error.body.code === code;
 }

@@ -8,6 +8,7 @@ import {
   statusChangeSchema,
   type AccountStatus,
   type Profile,
+  type ProfileChange,
 } from '@potli/common';
 import {buildQuery, buildWrite} from './requests';
 
@@ -18,12 +19,14 @@ export const familyApi = {
   createFamily: (profile: Profile) =>
     buildWrite('POST', '/families', idResponseSchema, profile),
   /** Without `childUserId`, these three concern the parent. */
-  updateProfile: (profile: Profile, childUserId?: string) =>
+  updateProfile: (profile: ProfileChange, childUserId?: string) =>
     buildWrite('PUT', getMemberPath(childUserId), profileSchema, profile),
   checkDeletion: (childUserId?: string) =>
     buildQuery('/deletion-check', deletionCheckSchema, {userId: childUserId}),
-  deleteMember: (childUserId?: string) =>
-    buildWrite('DELETE', getMemberPath(childUserId), emptyResponseSchema),
+  deleteMember: (childUserId?: string) => ({
+    ...buildWrite('DELETE', getMemberPath(childUserId), emptyResponseSchema),
+    isKeyed: childUserId !== undefined,
+  }),
   setChildStatus: (childUserId: string, status: AccountStatus) =>
     buildWrite('PUT', `/children/${childUserId}/status`, statusChangeSchema, {
       status,

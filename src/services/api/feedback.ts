@@ -1,7 +1,7 @@
 import {idResponseSchema, type NewFeedback} from '@potli/common';
-import {buildWrite} from './requests';
+import {buildKeyedWrite} from './requests';
 
 export const feedbackApi = {
   sendFeedback: (feedback: NewFeedback) =>
-    buildWrite('POST', '/feedback', idResponseSchema, feedback),
+    buildKeyedWrite('POST', '/feedback', idResponseSchema, feedback),
 };

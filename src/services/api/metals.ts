@@ -10,7 +10,7 @@ import {
   type PriceSeriesQuery,
 } from '@potli/common';
 import * as z from 'zod';
-import {buildQuery, buildWrite} from './requests';
+import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 
 const orderResultSchema = z.union([
   metalTradeSchema,
@@ -34,7 +34,7 @@ export const metalApi = {
       quoteId,
     }),
   cancelRequest: (id: string) =>
-    buildWrite(
+    buildKeyedWrite(
       'POST',
       `/metal/requests/${id}/cancel`,
       metalRequestReceiptSchema,

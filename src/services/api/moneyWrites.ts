@@ -32,7 +32,9 @@ export async function attemptMoneyWrite(
   }
 }
 
-function convertToOutcome(resolution: KeyResolution): WriteOutcome | null {
+export function convertToOutcome(
+  resolution: KeyResolution,
+): WriteOutcome | null {
   switch (resolution.status) {
     case 'pending':
       return null;

@@ -5,12 +5,13 @@ import {
   quizRewardSchema,
   type NewQuizAttempt,
 } from '@potli/common';
-import {buildQuery, buildWrite} from './requests';
+import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 
 export const quizApi = {
-  getCurrentQuiz: () => buildQuery('/quiz/current', currentQuizSchema),
+  /** Fixes the reward of the attempt. Send it directly, once for each start. */
+  startQuiz: () => buildQuery('/quiz/current', currentQuizSchema),
   submitAttempt: (attempt: NewQuizAttempt) =>
-    buildWrite('POST', '/quiz/attempts', quizReviewSchema, attempt),
+    buildKeyedWrite('POST', '/quiz/attempts', quizReviewSchema, attempt),
   listAttempts: (childUserId: string) =>
     buildQuery('/quiz/attempts', quizAttemptPageSchema, {childUserId}),
   getReview: (attemptId: string) =>

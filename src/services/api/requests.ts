@@ -6,6 +6,8 @@ export interface ApiRequest<Result> {
   url: string;
   body?: object;
   schema: z.ZodType<Result>;
+  /** True if the route takes an optional idempotency key, so a lost response can be recovered. */
+  isKeyed?: boolean;
 }
 
 type QueryParameters = Record<string, string | undefined>;
@@ -34,4 +36,10 @@ export function buildWrite<Result>(
   body: object = {},
 ): ApiRequest<Result> {
   return {method, url, body, schema};
+}
+
+export function buildKeyedWrite<Result>(
+  ...parameters: Parameters<typeof buildWrite<Result>>
+): ApiRequest<Result> {
+  return {...buildWrite(...parameters), isKeyed: true};
 }

@@ -4,13 +4,13 @@ import {
   type JarChange,
   type NewJar,
 } from '@potli/common';
-import {buildWrite} from './requests';
+import {buildKeyedWrite, buildWrite} from './requests';
 
 export type JarDirection = 'deposit' | 'withdrawal';
 
 export const savingsApi = {
   createJar: (jar: NewJar) =>
-    buildWrite('POST', '/savings-jars', savingsJarSchema, jar),
+    buildKeyedWrite('POST', '/savings-jars', savingsJarSchema, jar),
   updateJar: (id: string, change: JarChange) =>
     buildWrite('PUT', `/savings-jars/${id}`, savingsJarSchema, change),
   moveMoney: (id: string, direction: JarDirection, amountPaise: number) =>

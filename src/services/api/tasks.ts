@@ -7,19 +7,19 @@ import {
   type TaskChange,
   type TaskGroup,
 } from '@potli/common';
-import {buildQuery, buildWrite} from './requests';
+import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 
 export const taskApi = {
   listTasks: (group: TaskGroup) =>
     buildQuery('/tasks', taskPageSchema, {group}),
   submitTask: (id: string) =>
-    buildWrite('POST', `/tasks/${id}/submit`, taskSchema),
+    buildKeyedWrite('POST', `/tasks/${id}/submit`, taskSchema),
   listDefinitions: (childUserId: string) =>
     buildQuery('/task-definitions', taskDefinitionPageSchema, {childUserId}),
   createTask: (task: NewTask) =>
-    buildWrite('POST', '/tasks', idResponseSchema, task),
+    buildKeyedWrite('POST', '/tasks', idResponseSchema, task),
   updateDefinition: (id: string, change: TaskChange) =>
     buildWrite('PATCH', `/task-definitions/${id}`, idResponseSchema, change),
   deleteDefinition: (id: string) =>
-    buildWrite('DELETE', `/task-definitions/${id}`, idResponseSchema),
+    buildKeyedWrite('DELETE', `/task-definitions/${id}`, idResponseSchema),
 };

@@ -1,4 +1,5 @@
 import {
+  childRequestPageSchema,
   moneyRequestSchema,
   topupSchema,
   transferSchema,
@@ -6,7 +7,7 @@ import {
   type NewTopup,
   type NewTransfer,
 } from '@potli/common';
-import {buildWrite} from './requests';
+import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 
 export const transferApi = {
   createTopup: (topup: NewTopup) =>
@@ -16,7 +17,8 @@ export const transferApi = {
   createReturnTransfer: (transfer: NewTransfer) =>
     buildWrite('POST', '/return-transfers', transferSchema, transfer),
   createMoneyRequest: (request: NewMoneyRequest) =>
-    buildWrite('POST', '/money-requests', moneyRequestSchema, request),
+    buildKeyedWrite('POST', '/money-requests', moneyRequestSchema, request),
   cancelMoneyRequest: (id: string) =>
-    buildWrite('POST', `/money-requests/${id}/cancel`, moneyRequestSchema),
+    buildKeyedWrite('POST', `/money-requests/${id}/cancel`, moneyRequestSchema),
+  listRequests: () => buildQuery('/requests', childRequestPageSchema),
 };

@@ -83,6 +83,15 @@ async function replaceReminders(
   }
 }
 
+async function retainAlerts(ids: string[]): Promise<void> {
+  const displayedAlerts = await notifee.getDisplayedNotifications();
+  for (const {id} of displayedAlerts) {
+    if (id && !ids.includes(id)) {
+      await notifee.cancelDisplayedNotification(id);
+    }
+  }
+}
+
 export function createLocalNotifications(
   reportError: (error: Error) => void,
 ): LocalNotifications {
@@ -101,6 +110,7 @@ export function createLocalNotifications(
     },
     openSettings: () => Linking.openSettings(),
     showAlert: alert => enqueueOperation(() => showAlert(alert)),
+    retainAlerts: ids => enqueueOperation(() => retainAlerts(ids)),
     replaceReminders(reminders) {
       const requestedAtMs = Date.now();
       return enqueueOperation(() => replaceReminders(reminders, requestedAtMs));

@@ -22,6 +22,31 @@ const LOCK_BRAND = Symbol('familyLock');
 /** A `QueryContext` whose transaction holds the lock of each family that it changes. */
 export interface LockedTransaction extends QueryContext {
   readonly [LOCK_BRAND]: true;
+  /** The event topics to publish after the commit. */
+  topics: Set<string>;
+}
+
+async function runWithLock<Result>(
+  context: ServerContext,
+  lockFamilies: (database: Database) => Promise<string[]>,
+  write: (
+    transaction: LockedTransaction,
+    familyIds: string[],
+  ) => Promise<Result>,
+): Promise<Result> {
+  const topics = new Set<string>();
+  const result = await context.database
+    .transaction()
+    .execute(async database => {
+      const familyIds = await lockFamilies(database);
+      familyIds.forEach(familyId => topics.add(familyId));
+      return write(
+        {database, now: context.clock.getTime(), topics, [LOCK_BRAND]: true},
+        familyIds,
+      );
+    });
+  context.eventBus.publish([...topics]);
+  return result;
 }
 
 /**
@@ -29,50 +54,36 @@ export interface LockedTransaction extends QueryContext {
  * lock serializes the family's balances, limits and approvals. `write` must not
  * call a gateway.
  */
-export async function runInLockedFamily<Result>(
+export function runInLockedFamily<Result>(
   context: ServerContext,
   familyId: string,
   write: (transaction: LockedTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = await context.database
-    .transaction()
-    .execute(async database => {
-      // Nothing is joined here: such a read would see rows from before the lock.
-      await sql`select from families where id = ${familyId} for no key update`.execute(
-        database,
-      );
-      return write({
-        database,
-        now: context.clock.getTime(),
-        [LOCK_BRAND]: true,
-      });
-    });
-  context.eventBus.publish([familyId]);
-  return result;
+  async function lockFamily(database: Database): Promise<string[]> {
+    // Nothing is joined here: such a read would see rows from before the lock.
+    await sql`select from families where id = ${familyId} for no key update`.execute(
+      database,
+    );
+    return [familyId];
+  }
+  return runWithLock(context, lockFamily, write);
 }
 
 /** Like `runInLockedFamily`, for those of `candidateIds` that no other transaction has locked. */
-export async function runInAvailableFamilies(
+export function runInAvailableFamilies(
   context: ServerContext,
   candidateIds: string[],
   write: (transaction: LockedTransaction, familyIds: string[]) => Promise<void>,
 ): Promise<void> {
-  const familyIds = await context.database
-    .transaction()
-    .execute(async database => {
-      const families = await database
-        .selectFrom('families')
-        .select('id')
-        .where(isAnyOf('id', candidateIds))
-        .forNoKeyUpdate()
-        .skipLocked()
-        .execute();
-      const lockedIds = families.map(family => family.id);
-      await write(
-        {database, now: context.clock.getTime(), [LOCK_BRAND]: true},
-        lockedIds,
-      );
-      return lockedIds;
-    });
-  context.eventBus.publish(familyIds);
+  async function lockFamilies(database: Database): Promise<string[]> {
+    const families = await database
+      .selectFrom('families')
+      .select('id')
+      .where(isAnyOf('id', candidateIds))
+      .forNoKeyUpdate()
+      .skipLocked()
+      .execute();
+    return families.map(family => family.id);
+  }
+  return runWithLock(context, lockFamilies, write);
 }

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type {Database} from '../../database/createDatabase';
 import type {AccountType, Tables} from '../../database/tables';
 import {ApiError, requireFound} from '../../http/ApiError';
+import type {LockedTransaction} from './locking';
 
 export interface Member extends User {
   account: Account & {type: AccountType};
@@ -32,7 +33,7 @@ export async function listMembers(
   familyIds: string[],
 ): Promise<Member[]> {
   const {rows} = await sql<MemberRow>`
-    select users.id, users.family_id, role, name, dob, phone, is_sms_enabled,
+    select users.id, users.family_id, role, name, coalesce(display_name, name) as display_name, dob, phone, is_sms_enabled,
       quiz_reward_paise, created_at, accounts.id as account_id, balance_paise, status
     from users join accounts on accounts.user_id = users.id
     where users.family_id = any(${familyIds})
@@ -129,4 +130,17 @@ export async function insertMember(
     .returning('id')
     .executeTakeFirstOrThrow();
   return account.id;
+}
+
+/** Deletes the member's sessions. Their event streams end after the commit. */
+export async function revokeMemberSessions(
+  {database, topics}: LockedTransaction,
+  member: Member,
+): Promise<void> {
+  const sessions = await database
+    .deleteFrom('sessions')
+    .where('phone', '=', member.phone)
+    .returning('id')
+    .execute();
+  sessions.forEach(session => topics.add(session.id));
 }

@@ -1,5 +1,5 @@
 import type {Locale} from '@potli/common';
-import {ApiError, requireFound} from '../../http/ApiError';
+import {ApiError, requireField, requireFound} from '../../http/ApiError';
 import type {ServerContext} from '../context';
 import type {Caller} from '../sessions/sessions';
 import {
@@ -100,14 +100,10 @@ export function runFamilyWrite<Result>(
 
 /** Returns a child whom the caller may see, or throws a 404. A child may omit `childUserId`. */
 export function getChild(scope: FamilyScope, childUserId?: string): Member {
-  if (childUserId === undefined && scope.member.role === 'parent') {
-    throw new ApiError(
-      'invalid_request',
-      'childUserId: required for a parent',
-      {field: 'childUserId'},
-    );
-  }
-  const id = childUserId ?? scope.member.id;
+  const id =
+    scope.member.role === 'parent'
+      ? requireField('childUserId', childUserId)
+      : (childUserId ?? scope.member.id);
   return requireFound(
     scope.children.find(child => child.id === id),
     'child',

@@ -1,7 +1,7 @@
-import {createHash, randomUUID} from 'node:crypto';
+import {createHash} from 'node:crypto';
 import type {FastifyReply} from 'fastify';
 import type {ServerContext} from '../context';
-import type {LockedScope} from '../family/scope';
+import {runFamilyWrite, type LockedScope} from '../family/scope';
 import {runIdempotentWrite, type IdempotentRequest} from './service';
 import {renderStoredBody, type StoredResponse} from './storedResponses';
 
@@ -17,8 +17,7 @@ export function getIdempotentRequest({
   );
   return {
     caller: request.caller,
-    // Where the header is optional, a request without it is never a replay.
-    key: String(request.headers['idempotency-key'] ?? randomUUID()),
+    key: String(request.headers['idempotency-key']),
     requestHash: createHash('sha256').update(content).digest(),
   };
 }
@@ -43,18 +42,28 @@ export async function sendIdempotentWrite<Body extends Record<string, unknown>>(
   write: (scope: LockedScope) => Promise<Body>,
   getStatusCode: (body: Body) => number = () => 200,
 ): Promise<void> {
+  async function buildResponse(scope: LockedScope): Promise<StoredResponse> {
+    const body = await write(scope);
+    const statusCode = getStatusCode(body);
+    return {
+      statusCode,
+      bodyJson: String(reply.serializeInput(body, String(statusCode))),
+    };
+  }
+
+  const {caller, headers} = reply.request;
+  // Where the header is optional, a request without it is never a replay.
+  if (headers['idempotency-key'] === undefined) {
+    return sendStoredResponse(
+      reply,
+      await runFamilyWrite(context, caller, buildResponse),
+    );
+  }
   const {response} = await runIdempotentWrite(
     context,
     getIdempotentRequest(reply),
     'completed',
-    async scope => {
-      const body = await write(scope);
-      const statusCode = getStatusCode(body);
-      return {
-        statusCode,
-        bodyJson: String(reply.serializeInput(body, String(statusCode))),
-      };
-    },
+    buildResponse,
   );
-  await sendStoredResponse(reply, response);
+  return sendStoredResponse(reply, response);
 }

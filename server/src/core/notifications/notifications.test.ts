@@ -1,6 +1,7 @@
 import {MINUTE_MS, type Notification, type Page} from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
 import {addChild, type TestMember} from '../../../../dev/client/testFamilies';
+import {listItems} from '../../../../dev/testing/features/accounts';
 import {
   setUpTestServer,
   TEST_START_TIME,
@@ -114,3 +115,15 @@ test.each(['/me', '/notifications'])(
     ]);
   },
 );
+
+test('a cursor still continues the list after its row is deleted', async () => {
+  const family = await server.createFamily();
+  const sibling = await addChild(family.parent, {name: 'Tara'});
+  const {body} = await family.parent.get('/notifications?limit=1');
+
+  await family.parent.delete(`/children/${sibling.id}`);
+
+  expect(
+    await listItems(family.parent, `/notifications?cursor=${body.nextCursor}`),
+  ).toMatchObject([{childName: 'Kabir'}]);
+});

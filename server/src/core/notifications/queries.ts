@@ -7,14 +7,15 @@ import {
 } from '@potli/common';
 import type {Selectable} from 'kysely';
 import {countRows} from '../../database/expressions';
-import {fetchPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
+import {fetchPage} from '../../http/pagination';
 import type {FamilyScope} from '../family/scope';
 
 const NOTIFICATION_COLUMNS = [
   'id',
   'childUserId',
   'content',
+  'outcome',
   'readAt',
   'createdAt',
 ] as const;
@@ -32,7 +33,7 @@ function convertToNotification(
   const envelope = {
     ...row,
     childName:
-      children.find(child => child.id === row.childUserId)?.name ?? null,
+      children.find(child => child.id === row.childUserId)?.displayName ?? null,
   };
   if (content.kind !== 'card_declined') {
     return {...envelope, ...content};

@@ -169,16 +169,3 @@ export async function revokeOtherSessions(
     .execute();
   eventBus.publish(sessions.map(session => session.id));
 }
-
-/** Returns the deleted ids. Publishing them after the commit ends their event streams. */
-export async function deletePhoneSessions(
-  database: Database,
-  phone: string | null,
-): Promise<string[]> {
-  const sessions = await database
-    .deleteFrom('sessions')
-    .where('phone', '=', phone)
-    .returning('id')
-    .execute();
-  return sessions.map(session => session.id);
-}

@@ -4,6 +4,21 @@ alter table notifications add column outcome text, add column handled_at timesta
 create index on notifications (child_user_id, handled_at) where handled_at is not null;
 create index on tasks (child_user_id, occurrence_date);
 
+create sequence request_sequence;
+alter table money_requests
+  add column sequence bigint not null default nextval('request_sequence'),
+  add column reject_reason text;
+alter table metal_requests
+  add column sequence bigint not null default nextval('request_sequence'),
+  add column reject_reason text;
+
+-- A shortfall warning's subject is its family.
+alter table allowances drop column warning_due_at;
+update notifications set subject_id = family_id
+from users where users.id = user_id and content ->> 'kind' = 'allowance_shortfall';
+create index notifications_open_shortfalls on notifications (subject_id)
+  where outcome is null and content ->> 'kind' = 'allowance_shortfall';
+
 update notifications set outcome = subjects.outcome, handled_at = coalesce(read_at, created_at)
 from (
   select id, status as outcome from money_requests where status <> 'open'

@@ -3,10 +3,10 @@ import {
   getWeekStart,
   HOUR_MS,
   sumBy,
-  type AllowanceRule,
+  type AllowanceChange,
 } from '@potli/common';
 import fc from 'fast-check';
-import {type TestFamily} from '../../../../dev/client/testFamilies';
+import type {TestFamily} from '../../../../dev/client/testFamilies';
 import {
   getChildOverview,
   getReconciliation,
@@ -24,7 +24,7 @@ const WALLET_BALANCE_PAISE = 600_00;
 interface Step {
   jumpHourCount: number;
   jobRunCount: number;
-  edits: Partial<AllowanceRule>[];
+  edits: Partial<AllowanceChange>[];
 }
 
 const editArbitrary = fc.record({

@@ -12,7 +12,7 @@ import type {Member} from '../../core/family/members';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
-import {fetchPage} from '../../database/pagination';
+import {fetchPage} from '../../http/pagination';
 
 const RECENT_RUN_DAY_COUNT = 14;
 

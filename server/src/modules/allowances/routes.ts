@@ -1,5 +1,5 @@
 import {
-  allowanceRuleSchema,
+  allowanceChangeSchema,
   allowanceRunPageSchema,
   allowanceRunSchema,
   allowanceSchema,
@@ -27,7 +27,7 @@ export function registerAllowanceRoutes(
     config: {access: 'parent'},
     schema: {
       summary: "Save a child's weekly allowance",
-      body: allowanceRuleSchema,
+      body: allowanceChangeSchema,
       response: {200: allowanceSchema},
     },
     handler: ({caller, body}) =>

@@ -18,7 +18,6 @@ import {isAnyOf} from '../../database/expressions';
 import {insertRows} from '../../database/insertRows';
 import type {Tables} from '../../database/tables';
 import {payRuns, type FamilyRun, type RunRow} from './payment';
-import {getWarningInstant} from './queries';
 
 type AllowanceRow = Selectable<Tables['allowances']>;
 
@@ -79,14 +78,12 @@ async function advanceRules(
   await sql`
     update allowances
     set last_run_on = schedule.last_run_on,
-      next_run_on = schedule.next_run_on,
-      warning_due_at = schedule.warning_due_at
+      next_run_on = schedule.next_run_on
     from unnest(
       ${[...lastRunDates.keys()]}::uuid[],
       ${[...lastRunDates.values()]}::date[],
-      ${nextRunDates}::date[],
-      ${nextRunDates.map(getWarningInstant)}::timestamptz[]
-    ) as schedule (child_user_id, last_run_on, next_run_on, warning_due_at)
+      ${nextRunDates}::date[]
+    ) as schedule (child_user_id, last_run_on, next_run_on)
     where allowances.child_user_id = schedule.child_user_id
   `.execute(database);
 }

@@ -2,7 +2,7 @@ import {
   getIndiaDate,
   getNextRunDate,
   type Allowance,
-  type AllowanceRule,
+  type AllowanceChange,
   type AllowanceRun,
 } from '@potli/common';
 import {
@@ -13,40 +13,38 @@ import {
 import {requireBalance} from '../../core/ledger/movements';
 import {recordOutcome} from '../../core/notifications/outcomes';
 import {isAnyOf} from '../../database/expressions';
-import {requireFound, requireStatus} from '../../http/ApiError';
+import {requireField, requireFound, requireStatus} from '../../http/ApiError';
 import {payRuns} from './payment';
-import {findAllowance, getWarningInstant} from './queries';
+import {findAllowance} from './queries';
 import {processDueRuns} from './runs';
 
 export async function saveAllowance(
   scope: LockedScope,
-  rule: AllowanceRule,
+  change: AllowanceChange,
 ): Promise<Allowance> {
   const {database, now} = scope;
-  const child = getChild(scope, rule.childUserId);
+  const child = getChild(scope, change.childUserId);
   // A run that is already due is owed under the previous rule.
   await processDueRuns(scope, [child.familyId]);
 
   const previous = await findAllowance(database, child);
-  const nextRunOn = rule.enabled
+  const rule = {
+    amountPaise: requireField(
+      'amountPaise',
+      change.amountPaise ?? previous?.amountPaise,
+    ),
+    weekday: requireField('weekday', change.weekday ?? previous?.weekday),
+    savingsPercent: change.savingsPercent ?? previous?.savingsPercent ?? 0,
+  };
+  const isEnabled = change.enabled ?? previous?.enabled ?? true;
+  const nextRunOn = isEnabled
     ? getNextRunDate(
         rule.weekday,
         getIndiaDate(now),
         previous?.lastRunOn ?? null,
       )
     : null;
-  const needsNewWarning =
-    nextRunOn !== previous?.nextRunOn ||
-    rule.amountPaise > previous.amountPaise;
-  const changes = {
-    amountPaise: rule.amountPaise,
-    weekday: rule.weekday,
-    savingsPercent: rule.savingsPercent ?? previous?.savingsPercent ?? 0,
-    nextRunOn,
-    ...(needsNewWarning && {
-      warningDueAt: nextRunOn === null ? null : getWarningInstant(nextRunOn),
-    }),
-  };
+  const changes = {...rule, nextRunOn};
   await database
     .insertInto('allowances')
     .values({familyId: child.familyId, childUserId: child.id, ...changes})

@@ -1,6 +1,4 @@
 import {sumBy, type Allowance, type AllowanceShortfall} from '@potli/common';
-import {getParent, listMembers} from '../../core/family/members';
-import type {Database} from '../../database/createDatabase';
 
 /** Returns the shortfall for the rules with the earliest `nextRunOn`, or null if the wallet covers them. */
 export function findShortfall(
@@ -12,17 +10,4 @@ export function findShortfall(
     sumBy(rules, rule => (rule.nextRunOn === dueOn ? rule.amountPaise : 0)) -
     walletBalancePaise;
   return dueOn && shortfallPaise > 0 ? {dueOn, shortfallPaise} : null;
-}
-
-export async function findFamilyShortfall(
-  database: Database,
-  familyId: string,
-): Promise<AllowanceShortfall | null> {
-  const rules = await database
-    .selectFrom('allowances')
-    .select(['amountPaise', 'nextRunOn'])
-    .where('familyId', '=', familyId)
-    .execute();
-  const parent = getParent(await listMembers(database, [familyId]));
-  return findShortfall(rules, parent.account.balancePaise);
 }

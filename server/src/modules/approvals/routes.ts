@@ -2,7 +2,7 @@ import {approvalPageSchema} from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {listChildIds, readFamilyScope} from '../../core/family/scope';
 import {listRecentOutcomes} from '../../core/notifications/outcomes';
-import {createSinglePage} from '../../database/pagination';
+import {createSinglePage} from '../../http/pagination';
 import type {App} from '../../http/types';
 import {listApprovals} from './queries';
 

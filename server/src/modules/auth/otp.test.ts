@@ -35,7 +35,7 @@ describe('requesting a code', () => {
   test('sends six digits by SMS and not in the response', async () => {
     const response = await requestCode();
 
-    expect(response.body).toEqual({});
+    expect(response.body).toEqual({isDeliveryConfirmed: true});
     expect(server.smsGateway.messages).toMatchObject([
       {phone: '+919876543210', code: expect.stringMatching(/^\d{6}$/)},
     ]);

@@ -3,95 +3,129 @@ import {
   addMilliseconds,
   MINUTE_MS,
   OTP_LENGTH,
-  translateMessage,
-  type Locale,
-  type OtpVerification,
-  type Tokens,
+  type OtpDelivery,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {hashWithSecret} from '../../core/sessions/hashing';
 import {
   consumeRateLimit,
   countSecondsUntil,
+  releaseRateLimit,
 } from '../../core/sessions/rateLimits';
-import {createSession} from '../../core/sessions/sessions';
+import type {Database} from '../../database/createDatabase';
+import {GatewayTimeoutError} from '../../gateways/gatewayRequest';
 import {ApiError} from '../../http/ApiError';
 
 const OTP_LIFETIME_MS = 5 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 
+interface OtpMessage {
+  /** What the code proves. It is valid for this subject only. */
+  subject: string;
+  phone: string;
+  composeText(code: string): string;
+}
+
 function hashOtp(
   {config}: ServerContext,
-  {phone, code}: OtpVerification,
-): {phoneHash: Buffer; codeHash: Buffer} {
+  subject: string,
+  code: string,
+): {subjectHash: Buffer; codeHash: Buffer} {
   return {
-    phoneHash: hashWithSecret(config.hashSecret, phone),
-    codeHash: hashWithSecret(config.hashSecret, `${phone}:${code}`),
+    subjectHash: hashWithSecret(config.hashSecret, subject),
+    codeHash: hashWithSecret(config.hashSecret, `${subject}:${code}`),
   };
 }
 
-export async function requestOtp(
+/** A code that the gateway refused does not count toward the limit, and leaves the previous code valid. */
+export async function sendOtp(
   context: ServerContext,
-  phone: string,
-  locale: Locale,
-): Promise<void> {
-  await consumeRateLimit(context, 'otp_request', phone);
+  {subject, phone, composeText}: OtpMessage,
+): Promise<OtpDelivery> {
+  await consumeRateLimit(context, 'otp_request', subject);
   const code = String(randomInt(10 ** OTP_LENGTH)).padStart(OTP_LENGTH, '0');
+  let isDeliveryConfirmed = true;
+  try {
+    await context.smsGateway.sendSms(phone, composeText(code));
+  } catch (error) {
+    if (!(error instanceof GatewayTimeoutError)) {
+      await releaseRateLimit(context, 'otp_request', subject);
+      throw error;
+    }
+    context.logger.warn({err: error}, 'delivery of a code is unconfirmed');
+    isDeliveryConfirmed = false;
+  }
+
   const row = {
-    ...hashOtp(context, {phone, code}),
+    ...hashOtp(context, subject, code),
     attemptCount: 0,
+    isUsed: false,
     expiresAt: addMilliseconds(context.clock.getTime(), OTP_LIFETIME_MS),
   };
   await context.database
     .insertInto('otpCodes')
     .values(row)
-    .onConflict(conflict => conflict.column('phoneHash').doUpdateSet(row))
+    .onConflict(conflict => conflict.column('subjectHash').doUpdateSet(row))
     .execute();
-  await context.smsGateway.sendSms(
-    phone,
-    translateMessage(locale, 'sms.otp', {code}),
-  );
+  return {isDeliveryConfirmed};
 }
 
-export async function verifyOtp(
+function createUsedCodeError(field: string): ApiError {
+  return new ApiError('otp_expired', 'code was already used', {
+    field,
+    values: {reason: 'otp_used'},
+  });
+}
+
+/**
+ * Counts an attempt, and throws unless `code` is right. Returns the function
+ * that marks the code as used, in the transaction of the action that it permits.
+ */
+export async function checkOtp(
   context: ServerContext,
-  verification: OtpVerification,
-): Promise<Tokens> {
-  const {phoneHash, codeHash} = hashOtp(context, verification);
+  subject: string,
+  code: string,
+  field = 'code',
+): Promise<(database: Database) => Promise<void>> {
+  const {subjectHash, codeHash} = hashOtp(context, subject, code);
   const now = context.clock.getTime();
 
   // The attempt commits before the comparison, so concurrent guesses all count.
   const otp = await context.database
     .updateTable('otpCodes')
     .set(eb => ({attemptCount: eb('attemptCount', '+', 1)}))
-    .where('phoneHash', '=', phoneHash)
-    .returning(['attemptCount', 'expiresAt'])
+    .where('subjectHash', '=', subjectHash)
+    .returning(['attemptCount', 'expiresAt', 'codeHash', 'isUsed'])
     .executeTakeFirst();
   if (!otp || otp.expiresAt <= now) {
     throw new ApiError(
       'otp_expired',
-      'code is expired, used or was never requested',
+      'code is expired or was never requested',
+      {field},
     );
+  }
+  if (otp.isUsed) {
+    throw createUsedCodeError(field);
   }
   if (otp.attemptCount > MAX_ATTEMPT_COUNT) {
     throw new ApiError(
       'otp_attempts_exceeded',
       `code allows ${MAX_ATTEMPT_COUNT} attempts`,
-      {
-        retryAfterSeconds: countSecondsUntil(otp.expiresAt, now),
-      },
+      {field, retryAfterSeconds: countSecondsUntil(otp.expiresAt, now)},
     );
   }
+  if (!otp.codeHash.equals(codeHash)) {
+    throw new ApiError('otp_invalid', 'code does not match', {field});
+  }
 
-  return context.database.transaction().execute(async database => {
-    const {numDeletedRows} = await database
-      .deleteFrom('otpCodes')
-      .where('phoneHash', '=', phoneHash)
+  return async database => {
+    await database
+      .updateTable('otpCodes')
+      .set({isUsed: true})
+      .where('subjectHash', '=', subjectHash)
       .where('codeHash', '=', codeHash)
-      .executeTakeFirst();
-    if (numDeletedRows === 0n) {
-      throw new ApiError('otp_invalid', 'code does not match');
-    }
-    return createSession(database, verification.phone, now);
-  });
+      .where('isUsed', '=', false)
+      .returning('isUsed')
+      .executeTakeFirstOrThrow(() => createUsedCodeError(field));
+  };
 }

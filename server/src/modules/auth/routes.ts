@@ -1,6 +1,7 @@
 import {
   emptyResponseSchema,
   MINUTE_MS,
+  otpDeliverySchema,
   otpRequestSchema,
   otpVerificationSchema,
   refreshRequestSchema,
@@ -14,7 +15,7 @@ import {
 } from '../../core/sessions/sessions';
 import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
-import {requestOtp, verifyOtp} from './otp';
+import {sendSignInCode, signInWithCode} from './service';
 
 export function registerAuthRoutes(app: App, context: ServerContext): void {
   const rateLimit = {
@@ -27,12 +28,10 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
     schema: {
       summary: 'Send a one-time code by SMS',
       body: otpRequestSchema,
-      response: {200: emptyResponseSchema},
+      response: {200: otpDeliverySchema},
     },
-    handler: async request => {
-      await requestOtp(context, request.body.phone, getRequestLocale(request));
-      return {};
-    },
+    handler: request =>
+      sendSignInCode(context, request.body.phone, getRequestLocale(request)),
   });
 
   app.post('/auth/otp/verify', {
@@ -42,7 +41,7 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
       body: otpVerificationSchema,
       response: {200: tokensSchema},
     },
-    handler: ({body}) => verifyOtp(context, body),
+    handler: ({body}) => signInWithCode(context, body),
   });
 
   app.post('/auth/refresh', {

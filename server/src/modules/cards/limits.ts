@@ -1,5 +1,7 @@
 import {
   getIndiaDate,
+  hasFields,
+  pickChangedFields,
   sumBy,
   type Limits,
   type LimitsChange,
@@ -25,18 +27,22 @@ export function getLimits(database: Database, child: Member): Promise<Limits> {
 
 export async function saveLimits(
   scope: LockedScope,
-  {childUserId, ...changes}: LimitsChange,
+  {childUserId, ...change}: LimitsChange,
 ): Promise<Limits> {
   const child = getChild(scope, childUserId);
-  await createNotifications(scope, [
-    {recipient: child, child, kind: 'limits_changed', values: {}},
-  ]);
-  return scope.database
-    .updateTable('spendingLimits')
-    .set(changes)
-    .where('accountId', '=', child.account.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const limits = await getLimits(scope.database, child);
+  const changes = pickChangedFields(limits, change);
+  if (hasFields(changes)) {
+    await scope.database
+      .updateTable('spendingLimits')
+      .set(changes)
+      .where('accountId', '=', child.account.id)
+      .execute();
+    await createNotifications(scope, [
+      {recipient: child, child, kind: 'limits_changed', values: changes},
+    ]);
+  }
+  return {...limits, ...changes};
 }
 
 /** Sums the card payments and metal purchases of `date`. A refund does not restore the cap. */

@@ -64,7 +64,7 @@ describe('a capture', () => {
   test('is posted despite a later freeze and lower limits', async () => {
     const family = await server.createFamily({childBalancePaise: 100_00});
     const payment = await issuer.authorizePayment(family.child, 60_00);
-    await saveLimits(family, {dailyCapPaise: 0, inStoreEnabled: false});
+    await saveLimits(family, {dailyCapPaise: 1_00, inStoreEnabled: false});
     await setAccountStatus(family, 'frozen');
 
     const result = await issuer.capturePayment(payment, 70_00);

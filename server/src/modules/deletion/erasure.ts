@@ -1,12 +1,10 @@
 import {sql, type SqlBool} from 'kysely';
 import type {Member} from '../../core/family/members';
 import type {LockedScope} from '../../core/family/scope';
+import {eraseStoredText} from '../../core/idempotency/storedResponses';
 
 // Deleting a user's row cascades to most of their data. This file erases the
 // rest, including free text, which can hold a name or a number.
-
-/** The free-text fields of the responses that idempotency records store. */
-const FREE_TEXT_FIELDS = ['goalName', 'reason', 'rejectReason', 'title'];
 
 async function eraseLedgerNotes(
   {database, parent}: LockedScope,
@@ -21,38 +19,20 @@ async function eraseLedgerNotes(
     .execute();
 }
 
-/** Empties the free text of the stored responses about `child`. Their keys still resolve. */
-async function eraseStoredResponseText(
-  {database, parent}: LockedScope,
-  child: Member,
-): Promise<void> {
-  await sql`
-    update idempotency_records
-    set body_json = (
-      select jsonb_object_agg(name, case when name = any(${FREE_TEXT_FIELDS}) then '""' else value end)
-      from jsonb_each(body_json::jsonb) as field (name, value)
-    )
-    where user_id in (${parent.id}, ${child.id})
-      and body_json::jsonb ?| ${FREE_TEXT_FIELDS}
-      and (
-        body_json::jsonb ->> 'childUserId' = ${child.id}
-        or body_json::jsonb ->> 'childAccountId' = ${child.account.id}
-      )
-  `.execute(database);
-}
-
-/** A child who was invited twice leaves an unused invite that does not reference them. */
+/** A child who was invited twice leaves an unused invite that does not reference them. Returns the deleted ids. */
 async function deleteDuplicateInvites(
   {database}: LockedScope,
   child: Member,
-): Promise<void> {
-  await database
+): Promise<string[]> {
+  const invites = await database
     .deleteFrom('invites')
     .where('familyId', '=', child.familyId)
     .where('childUserId', 'is', null)
     .where('childDob', '=', child.dob)
     .where(sql<SqlBool>`lower(child_name) = lower(${child.name})`)
+    .returning('id')
     .execute();
+  return invites.map(invite => invite.id);
 }
 
 export async function eraseChild(
@@ -60,8 +40,12 @@ export async function eraseChild(
   child: Member,
 ): Promise<void> {
   await eraseLedgerNotes(scope, child);
-  await eraseStoredResponseText(scope, child);
-  await deleteDuplicateInvites(scope, child);
+  const inviteIds = await deleteDuplicateInvites(scope, child);
+  await eraseStoredText(scope, child.familyId, [
+    child.id,
+    child.account.id,
+    ...inviteIds,
+  ]);
   await scope.database.deleteFrom('users').where('id', '=', child.id).execute();
 }
 
@@ -77,6 +61,10 @@ export async function eraseParent({
     .updateTable('families')
     .set({name: null})
     .where('id', '=', parent.familyId)
+    .execute();
+  await database
+    .deleteFrom('idempotencyRecords')
+    .where('userId', '=', parent.id)
     .execute();
   await database.deleteFrom('users').where('id', '=', parent.id).execute();
 }

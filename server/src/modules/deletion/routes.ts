@@ -3,6 +3,7 @@ import {
   describeRefusal,
   emptyResponseSchema,
   idParamsSchema,
+  optionalIdempotencyHeadersSchema,
   userQuerySchema,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
@@ -10,8 +11,11 @@ import {
   getChild,
   getSelfOrChild,
   readFamilyScope,
+  runFamilyWrite,
 } from '../../core/family/scope';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
+import {countOpenRequests} from '../requests/queries';
 import {deleteMember, listDeletionBlockers} from './service';
 
 export function registerDeletionRoutes(app: App, context: ServerContext): void {
@@ -24,11 +28,10 @@ export function registerDeletionRoutes(app: App, context: ServerContext): void {
     },
     handler: async ({caller, query}) => {
       const scope = await readFamilyScope(context, caller);
-      const blockers = await listDeletionBlockers(
-        scope,
-        getSelfOrChild(scope, query.userId),
-      );
+      const member = getSelfOrChild(scope, query.userId);
+      const blockers = await listDeletionBlockers(scope, member);
       return {
+        openRequestCount: await countOpenRequests(scope.database, member.id),
         blockers: blockers.map(blocker =>
           describeRefusal(scope.locale, blocker),
         ),
@@ -40,13 +43,14 @@ export function registerDeletionRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: "Delete a child's account",
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       response: {200: emptyResponseSchema},
     },
-    handler: async ({caller, params}) => {
-      await deleteMember(context, caller, scope => getChild(scope, params.id));
-      return {};
-    },
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        deleteMember(scope, getChild(scope, params.id)),
+      ),
   });
 
   app.delete('/me', {
@@ -55,9 +59,9 @@ export function registerDeletionRoutes(app: App, context: ServerContext): void {
       summary: "Delete the parent's account",
       response: {200: emptyResponseSchema},
     },
-    handler: async ({caller}) => {
-      await deleteMember(context, caller, scope => scope.parent);
-      return {};
-    },
+    handler: ({caller}) =>
+      runFamilyWrite(context, caller, scope =>
+        deleteMember(scope, scope.member),
+      ),
   });
 }

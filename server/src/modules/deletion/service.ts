@@ -1,8 +1,6 @@
-import {sumBy, type Refusal} from '@potli/common';
-import type {ServerContext} from '../../core/context';
-import type {Member} from '../../core/family/members';
-import {runFamilyWrite, type FamilyScope} from '../../core/family/scope';
-import {deletePhoneSessions, type Caller} from '../../core/sessions/sessions';
+import {sumBy, type EmptyResponse, type Refusal} from '@potli/common';
+import {revokeMemberSessions, type Member} from '../../core/family/members';
+import type {FamilyScope, LockedScope} from '../../core/family/scope';
 import {RefusalError} from '../../http/ApiError';
 import {closeCard} from '../cards/issuing';
 import {hasPendingPayment} from '../cards/queries';
@@ -76,24 +74,19 @@ export async function listDeletionBlockers(
 
 /** Erases a member's personal data and revokes their sessions. The ledger's amounts stay. */
 export async function deleteMember(
-  context: ServerContext,
-  caller: Caller,
-  selectMember: (scope: FamilyScope) => Member,
-): Promise<void> {
-  const sessionIds = await runFamilyWrite(context, caller, async scope => {
-    const {database} = scope;
-    const member = selectMember(scope);
-    const [blocker] = await listDeletionBlockers(scope, member);
-    if (blocker) {
-      throw new RefusalError('deletion_blocked', blocker);
-    }
-    if (member.role === 'child') {
-      await closeCard(scope, member.account.id);
-      await eraseChild(scope, member);
-    } else {
-      await eraseParent(scope);
-    }
-    return deletePhoneSessions(database, member.phone);
-  });
-  context.eventBus.publish(sessionIds);
+  scope: LockedScope,
+  member: Member,
+): Promise<EmptyResponse> {
+  const [blocker] = await listDeletionBlockers(scope, member);
+  if (blocker) {
+    throw new RefusalError('deletion_blocked', blocker);
+  }
+  await revokeMemberSessions(scope, member);
+  if (member.role === 'child') {
+    await closeCard(scope, member.account.id);
+    await eraseChild(scope, member);
+  } else {
+    await eraseParent(scope);
+  }
+  return {};
 }

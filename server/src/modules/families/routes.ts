@@ -1,6 +1,7 @@
 import {
   idParamsSchema,
   idResponseSchema,
+  profileChangeSchema,
   profileSchema,
   statusChangeSchema,
 } from '@potli/common';
@@ -24,15 +25,13 @@ export function registerFamilyRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: "Correct the parent's details",
-      body: profileSchema,
+      body: profileChangeSchema,
       response: {200: profileSchema},
     },
-    handler: async ({caller, body}) => {
-      await runFamilyWrite(context, caller, scope =>
-        updateProfile(scope, scope.parent, body),
-      );
-      return body;
-    },
+    handler: ({caller, body}) =>
+      runFamilyWrite(context, caller, scope =>
+        updateProfile(scope, scope.member, body),
+      ),
   });
 
   app.put('/children/:id', {
@@ -40,15 +39,13 @@ export function registerFamilyRoutes(app: App, context: ServerContext): void {
     schema: {
       summary: "Correct a child's details",
       params: idParamsSchema,
-      body: profileSchema,
+      body: profileChangeSchema,
       response: {200: profileSchema},
     },
-    handler: async ({caller, params, body}) => {
-      await runFamilyWrite(context, caller, scope =>
+    handler: ({caller, params, body}) =>
+      runFamilyWrite(context, caller, scope =>
         updateProfile(scope, getChild(scope, params.id), body),
-      );
-      return body;
-    },
+      ),
   });
 
   app.put('/children/:id/status', {

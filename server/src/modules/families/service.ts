@@ -4,8 +4,10 @@ import {
   getIndiaDate,
   type AccountStatus,
   type Profile,
+  type ProfileChange,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
+import {requireUnusedDisplayName} from '../../core/family/displayNames';
 import {insertMember, type Member} from '../../core/family/members';
 import {getChild, type LockedScope} from '../../core/family/scope';
 import {createNotifications} from '../../core/notifications/service';
@@ -15,7 +17,7 @@ import {requireValid} from '../../http/ApiError';
 export async function createFamily(
   context: ServerContext,
   {phone}: Caller,
-  {name, dob}: Profile,
+  {name, displayName, dob}: Profile,
 ): Promise<{id: string}> {
   const createdAt = context.clock.getTime();
   requireValid('dob', getAgeRefusal('parent', dob, getIndiaDate(createdAt)));
@@ -31,6 +33,7 @@ export async function createFamily(
       familyId,
       role: 'parent',
       name,
+      displayName: displayName || null,
       dob,
       phone,
       createdAt,
@@ -40,10 +43,20 @@ export async function createFamily(
 }
 
 export async function updateProfile(
-  {database, now}: LockedScope,
+  scope: LockedScope,
   member: Member,
-  {name, dob}: Profile,
-): Promise<void> {
+  change: ProfileChange,
+): Promise<Profile> {
+  const {database, now} = scope;
+  const {name = member.name, dob = member.dob, displayName} = change;
+  if (displayName && displayName !== member.displayName) {
+    await requireUnusedDisplayName(
+      scope,
+      {familyId: member.familyId, userId: member.id},
+      'displayName',
+      displayName,
+    );
+  }
   // A child who has turned 18 since joining keeps the account.
   const wasEligible =
     dob === member.dob ||
@@ -51,11 +64,12 @@ export async function updateProfile(
   if (!wasEligible) {
     requireValid('dob', getAgeRefusal(member.role, dob, getIndiaDate(now)));
   }
-  await database
+  const user = await database
     .updateTable('users')
-    .set({name, dob})
+    .set({name, dob, displayName: displayName === '' ? null : displayName})
     .where('id', '=', member.id)
-    .execute();
+    .returning('displayName')
+    .executeTakeFirstOrThrow();
   if (member.role === 'parent') {
     await database
       .updateTable('families')
@@ -69,6 +83,7 @@ export async function updateProfile(
       .where('childUserId', '=', member.id)
       .execute();
   }
+  return {name, dob, displayName: user.displayName ?? name};
 }
 
 export async function setChildStatus(

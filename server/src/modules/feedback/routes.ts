@@ -2,9 +2,11 @@ import {
   feedbackPageSchema,
   idResponseSchema,
   newFeedbackSchema,
+  optionalIdempotencyHeadersSchema,
   pageQuerySchema,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
 import {createFeedback, listFeedback} from './service';
 
@@ -13,10 +15,14 @@ export function registerFeedbackRoutes(app: App, context: ServerContext): void {
     config: {access: 'member'},
     schema: {
       summary: 'Send a question or feedback',
+      headers: optionalIdempotencyHeadersSchema,
       body: newFeedbackSchema,
       response: {200: idResponseSchema},
     },
-    handler: ({caller, body}) => createFeedback(context, caller, body),
+    handler: ({body}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        createFeedback(context, scope, body),
+      ),
   });
 
   app.get('/operations/feedback', {

@@ -1,24 +1,20 @@
 import type {Feedback, NewFeedback, Page, PageQuery} from '@potli/common';
 import type {ServerContext} from '../../core/context';
-import {getMembership} from '../../core/family/scope';
-import {consumeRateLimit} from '../../core/sessions/rateLimits';
-import type {Caller} from '../../core/sessions/sessions';
+import type {LockedScope} from '../../core/family/scope';
+import {recordLimitedAction} from '../../core/sessions/rateLimits';
 import type {Database} from '../../database/createDatabase';
-import {fetchPage} from '../../database/pagination';
+import {fetchPage} from '../../http/pagination';
 
 export async function createFeedback(
   context: ServerContext,
-  caller: Caller,
+  scope: LockedScope,
   feedback: NewFeedback,
 ): Promise<{id: string}> {
-  await consumeRateLimit(context, 'feedback', caller.phone);
-  return context.database
+  const {database, member, now} = scope;
+  await recordLimitedAction(context, scope, 'feedback', member.id);
+  return database
     .insertInto('feedback')
-    .values({
-      ...feedback,
-      userId: getMembership(caller).userId,
-      createdAt: context.clock.getTime(),
-    })
+    .values({...feedback, userId: member.id, createdAt: now})
     .returning('id')
     .executeTakeFirstOrThrow();
 }

@@ -12,8 +12,8 @@ import type {FamilyScope} from '../../core/family/scope';
 import {describeDecline} from '../../core/ledger/declines';
 import type {CustomerAccount} from '../../core/ledger/posting';
 import {sumColumn} from '../../database/expressions';
-import {fetchPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
+import {fetchPage} from '../../http/pagination';
 
 type EntryFilter = Omit<LedgerQuery, 'userId' | 'savingsJarId'> & {
   id?: string;
@@ -56,7 +56,7 @@ function convertToEntry(
     counterpartyId,
     counterpartyName:
       [scope.parent, ...scope.children].find(({id}) => id === counterpartyId)
-        ?.name ?? null,
+        ?.displayName ?? null,
     note: row.details
       ? translateMessage(
           scope.locale,

@@ -14,6 +14,7 @@ import {
   linkPhone,
   loadChildLookup,
 } from '../../core/family/members';
+import {eraseStoredText} from '../../core/idempotency/storedResponses';
 import {createNotifications} from '../../core/notifications/service';
 import {consumeRateLimit} from '../../core/sessions/rateLimits';
 import type {Caller} from '../../core/sessions/sessions';
@@ -58,6 +59,7 @@ async function createChild(
     familyId,
     role: 'child',
     name: invite.childName,
+    displayName: invite.childDisplayName,
     dob: invite.childDob,
     phone,
     createdAt: now,
@@ -103,6 +105,8 @@ export async function redeemInvite(
       .set({usedAt: now, childUserId})
       .where('id', '=', invite.id)
       .execute();
+
+    await eraseStoredText(transaction, familyId, [invite.id]);
 
     const getParentAndChild = await loadChildLookup(database, [familyId]);
     const {parent, child} = getParentAndChild(childUserId);

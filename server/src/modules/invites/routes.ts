@@ -4,9 +4,10 @@ import {
   inviteRedemptionSchema,
   inviteSchema,
   newInviteSchema,
+  optionalIdempotencyHeadersSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
-import {runFamilyWrite} from '../../core/family/scope';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
 import {redeemInvite} from './redemption';
 import {
@@ -21,11 +22,12 @@ export function registerInviteRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: 'Invite a child',
+      headers: optionalIdempotencyHeadersSchema,
       body: newInviteSchema,
       response: {200: inviteSchema},
     },
-    handler: ({caller, body}) =>
-      runFamilyWrite(context, caller, scope => createInvite(scope, body)),
+    handler: ({body}, reply) =>
+      sendIdempotentWrite(context, reply, scope => createInvite(scope, body)),
   });
 
   app.post('/invites/redeem', {
@@ -42,31 +44,41 @@ export function registerInviteRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: "Replace an unused invite's code",
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       response: {200: inviteSchema},
     },
-    handler: ({caller, params}) =>
-      runFamilyWrite(context, caller, scope => renewInvite(scope, params.id)),
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        renewInvite(scope, params.id),
+      ),
   });
 
   app.delete('/invites/:id', {
     config: {access: 'parent'},
     schema: {
       summary: 'Cancel an unused invite',
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       response: {200: idResponseSchema},
     },
-    handler: ({caller, params}) =>
-      runFamilyWrite(context, caller, scope => cancelInvite(scope, params.id)),
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        cancelInvite(scope, params.id),
+      ),
   });
 
   app.post('/children/:id/reinvite', {
     config: {access: 'parent'},
     schema: {
       summary: 'Unlink a child from their phone and invite them again',
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       response: {200: inviteSchema},
     },
-    handler: ({caller, params}) => reinviteChild(context, caller, params.id),
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        reinviteChild(scope, params.id),
+      ),
   });
 }

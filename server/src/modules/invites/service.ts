@@ -9,14 +9,14 @@ import {
   type Invite,
   type NewInvite,
 } from '@potli/common';
-import type {ServerContext} from '../../core/context';
+import {requireUnusedDisplayName} from '../../core/family/displayNames';
+import {revokeMemberSessions} from '../../core/family/members';
 import {
   getChild,
-  runFamilyWrite,
   type FamilyScope,
   type LockedScope,
 } from '../../core/family/scope';
-import {deletePhoneSessions, type Caller} from '../../core/sessions/sessions';
+import {eraseStoredText} from '../../core/idempotency/storedResponses';
 import {requireCapacity, requireFound, requireValid} from '../../http/ApiError';
 import {closeCard, requestCard} from '../cards/issuing';
 
@@ -90,7 +90,12 @@ async function requireChildCapacity(scope: LockedScope): Promise<void> {
 
 function insertInvite(
   {database, parent, now}: LockedScope,
-  child: {childName: string; childDob: string; childUserId?: string},
+  child: {
+    childName: string;
+    childDob: string;
+    childDisplayName?: string | null;
+    childUserId?: string;
+  },
 ): Promise<Invite> {
   return database
     .insertInto('invites')
@@ -106,11 +111,23 @@ function insertInvite(
 
 export async function createInvite(
   scope: LockedScope,
-  {childName, childDob}: NewInvite,
+  {childName, childDisplayName, childDob}: NewInvite,
 ): Promise<Invite> {
   requireChildAge(scope, childDob);
   await requireChildCapacity(scope);
-  return insertInvite(scope, {childName, childDob});
+  if (childDisplayName) {
+    await requireUnusedDisplayName(
+      scope,
+      {familyId: scope.member.familyId},
+      'childDisplayName',
+      childDisplayName,
+    );
+  }
+  return insertInvite(scope, {
+    childName,
+    childDisplayName: childDisplayName || null,
+    childDob,
+  });
 }
 
 /** Replaces the code, so the previous one stops working. */
@@ -137,47 +154,37 @@ export async function cancelInvite(
 ): Promise<{id: string}> {
   const {id} = await getUnusedInvite(scope, inviteId);
   await scope.database.deleteFrom('invites').where('id', '=', id).execute();
+  await eraseStoredText(scope, scope.member.familyId, [id]);
   return {id};
 }
 
 /** Signs a child out everywhere, unlinks their number, replaces their card and issues a new code. */
 export async function reinviteChild(
-  context: ServerContext,
-  caller: Caller,
+  scope: LockedScope,
   childUserId: string,
 ): Promise<Invite> {
-  const {invite, sessionIds} = await runFamilyWrite(
-    context,
-    caller,
-    async scope => {
-      const {database} = scope;
-      const child = getChild(scope, childUserId);
-      await database
-        .updateTable('users')
-        .set({phone: null})
-        .where('id', '=', child.id)
-        .execute();
-      await database
-        .deleteFrom('invites')
-        .where('childUserId', '=', child.id)
-        .where('usedAt', 'is', null)
-        .execute();
-      await closeCard(scope, child.account.id);
-      await requestCard(scope, {
-        familyId: child.familyId,
-        childUserId,
-        accountId: child.account.id,
-      });
-      return {
-        invite: await insertInvite(scope, {
-          childName: child.name,
-          childDob: child.dob,
-          childUserId,
-        }),
-        sessionIds: await deletePhoneSessions(database, child.phone),
-      };
-    },
-  );
-  context.eventBus.publish(sessionIds);
-  return invite;
+  const {database} = scope;
+  const child = getChild(scope, childUserId);
+  await revokeMemberSessions(scope, child);
+  await database
+    .updateTable('users')
+    .set({phone: null})
+    .where('id', '=', child.id)
+    .execute();
+  await database
+    .deleteFrom('invites')
+    .where('childUserId', '=', child.id)
+    .where('usedAt', 'is', null)
+    .execute();
+  await closeCard(scope, child.account.id);
+  await requestCard(scope, {
+    familyId: child.familyId,
+    childUserId,
+    accountId: child.account.id,
+  });
+  return insertInvite(scope, {
+    childName: child.name,
+    childDob: child.dob,
+    childUserId,
+  });
 }

@@ -95,6 +95,7 @@ async function closeMetalRequest(
   scope: LockedScope,
   requestId: string,
   status: ClosedRequestStatus,
+  rejectReason?: string,
 ): Promise<{order: MetalOrder; child: Member}> {
   const row = await scope.database
     .selectFrom('metalRequests')
@@ -106,7 +107,7 @@ async function closeMetalRequest(
     row,
     'metal request',
   );
-  await closeRequest(scope, 'metalRequests', request, status);
+  await closeRequest(scope, 'metalRequests', request, status, rejectReason);
   return {
     order: {metal, side, sizeUnit, size},
     child: getChild(scope, request.childUserId),
@@ -140,7 +141,12 @@ export async function rejectMetalRequest(
   requestId: string,
   reason: string | undefined,
 ): Promise<MetalRequestReceipt> {
-  const {order, child} = await closeMetalRequest(scope, requestId, 'rejected');
+  const {order, child} = await closeMetalRequest(
+    scope,
+    requestId,
+    'rejected',
+    reason,
+  );
   await createNotifications(scope, [
     {
       recipient: child,

@@ -1,9 +1,9 @@
 import type {MetalTrade, Page, PageQuery, TradeStatus} from '@potli/common';
 import type {Selectable} from 'kysely';
 import type {Database} from '../../database/createDatabase';
-import {fetchPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
+import {fetchPage} from '../../http/pagination';
 
 export type TradeRow = Selectable<Tables['metalTrades']>;
 

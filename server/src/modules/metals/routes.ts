@@ -11,6 +11,7 @@ import {
   newMetalPriceSchema,
   newMetalTradeSchema,
   operationsTradeQuerySchema,
+  optionalIdempotencyHeadersSchema,
   priceSeriesQuerySchema,
   quoteQuerySchema,
   requestRejectionSchema,
@@ -20,13 +21,9 @@ import {
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {createQueryContext} from '../../core/family/locking';
-import {
-  getSelfOrChild,
-  readFamilyScope,
-  runFamilyWrite,
-} from '../../core/family/scope';
+import {getSelfOrChild, readFamilyScope} from '../../core/family/scope';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
-import {createSinglePage} from '../../database/pagination';
+import {createSinglePage} from '../../http/pagination';
 import type {App} from '../../http/types';
 import {listHoldings} from './holdings';
 import {
@@ -168,12 +165,13 @@ function registerRequestRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: "Reject a child's request",
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       body: requestRejectionSchema,
       response: {200: metalRequestReceiptSchema},
     },
-    handler: ({caller, params, body}) =>
-      runFamilyWrite(context, caller, scope =>
+    handler: ({params, body}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
         rejectMetalRequest(scope, params.id, body.reason),
       ),
   });
@@ -182,11 +180,12 @@ function registerRequestRoutes(app: App, context: ServerContext): void {
     config: {access: 'child'},
     schema: {
       summary: "Cancel the caller's request",
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       response: {200: metalRequestReceiptSchema},
     },
-    handler: ({caller, params}) =>
-      runFamilyWrite(context, caller, scope =>
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
         cancelMetalRequest(scope, params.id),
       ),
   });

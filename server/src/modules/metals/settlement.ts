@@ -9,6 +9,7 @@ import {
   amendLedgerTransaction,
   createLedgerTransactions,
 } from '../../core/ledger/posting';
+import {recordOutcome} from '../../core/notifications/outcomes';
 import {createNotifications} from '../../core/notifications/service';
 import {requireFound, requireStatus} from '../../http/ApiError';
 import {changeHolding} from './holdings';
@@ -55,6 +56,7 @@ export async function resolveTrade(
   }
 
   if (status === 'failed') {
+    await recordOutcome(transaction, trade.id, 'failed');
     const child = holder.role === 'child' ? holder : undefined;
     const recipients = child ? [parent, child] : [parent];
     const values = {

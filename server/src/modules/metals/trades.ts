@@ -48,10 +48,10 @@ export async function validateOrder(
   order: QuotedOrder,
 ): Promise<TradeAmounts> {
   const {metal, side, quote, holder} = order;
-  const amounts = calculateTrade(order, quote);
   const heldMilligrams = (await getHeldMilligrams(scope.database, holder.id))[
     metal
   ];
+  const amounts = calculateTrade(order, quote, heldMilligrams);
   const holdingRefusal = getHoldingRefusal(order, amounts, heldMilligrams);
   if (holdingRefusal) {
     throw new RefusalError('insufficient_holding', holdingRefusal);
@@ -113,6 +113,7 @@ export async function executeOrder(
       {
         recipient: getCounterparty(scope, holder),
         child: holder,
+        subjectId: trade.id,
         kind: 'metal_traded',
         values: {metal, side, milligrams, amountPaise},
       },

@@ -7,7 +7,6 @@ import {
   requestRejectionSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
-import {runFamilyWrite} from '../../core/family/scope';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
 import {
@@ -41,11 +40,12 @@ export function registerMoneyRequestRoutes(
     config: {access: 'child'},
     schema: {
       summary: 'Cancel a money request',
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       response,
     },
-    handler: ({caller, params}) =>
-      runFamilyWrite(context, caller, scope =>
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
         cancelMoneyRequest(scope, params.id),
       ),
   });
@@ -68,12 +68,13 @@ export function registerMoneyRequestRoutes(
     config: {access: 'parent'},
     schema: {
       summary: 'Reject a money request',
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       body: requestRejectionSchema,
       response,
     },
-    handler: ({caller, params, body}) =>
-      runFamilyWrite(context, caller, scope =>
+    handler: ({params, body}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
         rejectMoneyRequest(scope, params.id, body.reason),
       ),
   });

@@ -61,6 +61,7 @@ async function closeMoneyRequest(
   scope: LockedScope,
   requestId: string,
   status: ClosedRequestStatus,
+  rejectReason?: string,
 ): Promise<MoneyRequest> {
   const request = requireFound(
     await scope.database
@@ -71,7 +72,7 @@ async function closeMoneyRequest(
       .executeTakeFirst(),
     'money request',
   );
-  await closeRequest(scope, 'moneyRequests', request, status);
+  await closeRequest(scope, 'moneyRequests', request, status, rejectReason);
   return {...request, status};
 }
 
@@ -100,14 +101,18 @@ export async function rejectMoneyRequest(
   requestId: string,
   reason: string | undefined,
 ): Promise<MoneyRequest> {
-  const request = await closeMoneyRequest(scope, requestId, 'rejected');
+  const request = await closeMoneyRequest(scope, requestId, 'rejected', reason);
   const child = getChild(scope, request.childUserId);
   await createNotifications(scope, [
     {
       recipient: child,
       child,
       kind: 'money_request_rejected',
-      values: {amountPaise: request.amountPaise, reason: reason || null},
+      values: {
+        amountPaise: request.amountPaise,
+        reason: reason || null,
+        requestReason: request.reason,
+      },
     },
   ]);
   return request;

@@ -54,6 +54,7 @@ async function getChildSummary(
     limits,
     allowance: allowance ?? null,
     weekTotals: calculateTotals(activity),
+    dailyCapUsedPaise,
     spendableTodayPaise: getSpendableTodayPaise({
       account,
       limits,
@@ -74,7 +75,7 @@ export async function getChildOverview(
   });
   return {
     ...(await getChildSummary(scope, child)),
-    parentName: scope.parent.name,
+    parentName: scope.parent.displayName,
     cardLastFour: card?.lastFour ?? null,
     latestAllowanceRun: runs.items[0] ?? null,
     savingsJars: await listJars(scope, child),

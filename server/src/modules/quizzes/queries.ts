@@ -13,9 +13,9 @@ import type {Member} from '../../core/family/members';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
-import {fetchPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
+import {fetchPage} from '../../http/pagination';
 
 function selectAttempts(
   database: Database,

@@ -6,6 +6,7 @@ import {
   idResponseSchema,
   newQuizAttemptSchema,
   newQuizSchema,
+  optionalIdempotencyHeadersSchema,
   pageQuerySchema,
   quizAttemptPageSchema,
   quizAttemptSchema,
@@ -22,31 +23,35 @@ import {
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
 import {publishQuiz} from './publishing';
-import {getCurrentQuiz, getQuizReview, listAttempts} from './queries';
-import {resolveQuizReward, setQuizReward, submitAttempt} from './service';
+import {getQuizReview, listAttempts} from './queries';
+import {
+  resolveQuizReward,
+  setQuizReward,
+  startQuiz,
+  submitAttempt,
+} from './service';
 
 export function registerQuizRoutes(app: App, context: ServerContext): void {
   app.get('/quiz/current', {
     config: {access: 'child'},
     schema: {
-      summary: "Get this week's quiz",
+      summary: "Open this week's quiz, which fixes its reward",
       response: {200: currentQuizSchema},
     },
-    handler: async ({caller}) => {
-      const scope = await readFamilyScope(context, caller);
-      return getCurrentQuiz(scope, scope.member);
-    },
+    handler: async ({caller}) =>
+      startQuiz(await readFamilyScope(context, caller)),
   });
 
   app.post('/quiz/attempts', {
     config: {access: 'child'},
     schema: {
       summary: "Submit the answers to this week's quiz",
+      headers: optionalIdempotencyHeadersSchema,
       body: newQuizAttemptSchema,
       response: {200: quizReviewSchema},
     },
-    handler: ({caller, body}) =>
-      runFamilyWrite(context, caller, scope => submitAttempt(scope, body)),
+    handler: ({body}, reply) =>
+      sendIdempotentWrite(context, reply, scope => submitAttempt(scope, body)),
   });
 
   app.get('/quiz/attempts', {
@@ -95,12 +100,13 @@ export function registerQuizRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: 'Reject a pending quiz reward',
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       body: requestRejectionSchema,
       response: {200: quizAttemptSchema},
     },
-    handler: ({caller, params, body}) =>
-      runFamilyWrite(context, caller, scope =>
+    handler: ({params, body}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
         resolveQuizReward(scope, params.id, 'rejected', body.reason),
       ),
   });

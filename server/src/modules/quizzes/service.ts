@@ -1,16 +1,23 @@
 import {
+  addMilliseconds,
   getIndiaDate,
   getWeekStart,
+  HOUR_MS,
+  type CurrentQuiz,
   type NewQuizAttempt,
   type QuizAttempt,
   type QuizReview,
 } from '@potli/common';
-import {getChild, type LockedScope} from '../../core/family/scope';
+import {
+  getChild,
+  type FamilyScope,
+  type LockedScope,
+} from '../../core/family/scope';
 import {payChild} from '../../core/ledger/movements';
 import {recordOutcome} from '../../core/notifications/outcomes';
 import {createNotifications} from '../../core/notifications/service';
 import {ApiError, requireFound, requireStatus} from '../../http/ApiError';
-import {getQuizReview} from './queries';
+import {getCurrentQuiz, getQuizReview} from './queries';
 
 /** Pays or rejects a pending reward. */
 export async function resolveQuizReward(
@@ -52,6 +59,9 @@ export async function resolveQuizReward(
   return {...attempt, rewardStatus};
 }
 
+/** A quiz is still accepted for this long after its week has ended. */
+const GRACE_PERIOD_MS = HOUR_MS;
+
 export async function submitAttempt(
   scope: LockedScope,
   {quizId, answers}: NewQuizAttempt,
@@ -66,7 +76,10 @@ export async function submitAttempt(
       .executeTakeFirst(),
     'quiz',
   );
-  if (quiz.weekStart !== getWeekStart(getIndiaDate(now))) {
+  const openWeekStarts = [now, addMilliseconds(now, -GRACE_PERIOD_MS)].map(
+    instant => getWeekStart(getIndiaDate(instant)),
+  );
+  if (!openWeekStarts.includes(quiz.weekStart)) {
     throw new ApiError(
       'quiz_closed',
       `quiz is for the week of ${quiz.weekStart}`,
@@ -76,7 +89,14 @@ export async function submitAttempt(
   const score = quiz.questions.filter(
     (question, index) => question.correctIndex === answers[index],
   ).length;
-  const rewardPaise = score * child.quizRewardPaise;
+  const start = await database
+    .selectFrom('quizStarts')
+    .select('rewardPerAnswerPaise')
+    .where('userId', '=', child.id)
+    .where('quizId', '=', quizId)
+    .executeTakeFirst();
+  const rewardPaise =
+    score * (start?.rewardPerAnswerPaise ?? child.quizRewardPaise);
   const {id} = await database
     .insertInto('quizAttempts')
     .values({
@@ -102,7 +122,7 @@ export async function submitAttempt(
     {
       recipient: parent,
       child,
-      subjectId: id,
+      subjectId: isRewardPending ? id : undefined,
       kind: 'quiz_completed',
       values: {score, amountPaise: rewardPaise, isRewardPending},
     },
@@ -120,4 +140,21 @@ export async function setQuizReward(
     .set({quizRewardPaise})
     .where('id', '=', getChild(scope, childUserId).id)
     .execute();
+}
+
+/** Returns this week's quiz, and records the reward that it shows. An attempt is paid that reward. */
+export async function startQuiz(scope: FamilyScope): Promise<CurrentQuiz> {
+  const quiz = await getCurrentQuiz(scope, scope.member);
+  if (quiz.id !== null && quiz.attempt === null) {
+    const start = {
+      quizId: quiz.id,
+      rewardPerAnswerPaise: quiz.rewardPerAnswerPaise,
+    };
+    await scope.database
+      .insertInto('quizStarts')
+      .values({...start, userId: scope.member.id})
+      .onConflict(conflict => conflict.column('userId').doUpdateSet(start))
+      .execute();
+  }
+  return quiz;
 }

@@ -1,5 +1,7 @@
 import {
+  hasFields,
   MAX_JAR_COUNT,
+  pickChangedFields,
   type JarChange,
   type NewJar,
   type SavingsJar,
@@ -23,7 +25,7 @@ import {getJar, listJars, type OwnedJar} from './queries';
 function notifyCounterparty(
   scope: LockedScope,
   {id, goalName, child}: OwnedJar,
-  kind: 'jar_created' | 'jar_updated' | 'jar_closed',
+  kind: 'jar_created' | 'jar_closed',
 ): Promise<void> {
   return createNotifications(scope, [
     {
@@ -118,14 +120,21 @@ export async function createJar(
 export async function updateJar(
   scope: LockedScope,
   jarId: string,
-  {goalName, targetPaise, icon, isPrimary}: JarChange,
+  {isPrimary, ...change}: JarChange,
 ): Promise<SavingsJar> {
   const previous = await getJar(scope, jarId);
   const {child} = previous;
+  const changes = pickChangedFields(previous, {
+    ...change,
+    isPrimary: isPrimary || undefined,
+  });
+  if (!hasFields(changes)) {
+    return previous;
+  }
+
+  const {goalName = previous.goalName, targetPaise, icon} = changes;
   // A new target above the balance is a new goal, to be announced when it is reached.
-  const isNewGoal =
-    targetPaise !== previous.targetPaise &&
-    (targetPaise ?? 0) > previous.balancePaise;
+  const isNewGoal = (targetPaise ?? 0) > previous.balancePaise;
   await scope.database
     .updateTable('savingsJars')
     .set({goalName, targetPaise, icon, ...(isNewGoal && {reachedAt: null})})
@@ -135,7 +144,20 @@ export async function updateJar(
     await setPrimaryJar(scope, child, jarId);
   }
   const jar = await getJar(scope, jarId);
-  await notifyCounterparty(scope, jar, 'jar_updated');
+  await createNotifications(scope, [
+    {
+      recipient: getCounterparty(scope, child),
+      child,
+      kind: 'jar_updated',
+      values: {
+        savingsJarId: jarId,
+        goalName,
+        previousGoalName: changes.goalName && previous.goalName,
+        targetPaise,
+        isPrimary: changes.isPrimary,
+      },
+    },
+  ]);
   await recordReachedGoals(scope, [{parent: scope.parent, child}]);
   return jar;
 }

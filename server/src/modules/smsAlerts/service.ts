@@ -4,36 +4,15 @@ import {
   DEFAULT_LOCALE,
   getIndiaDate,
   getIndiaInstant,
-  getLatestDueDate,
   translateMessage,
-  type NotificationContent,
 } from '@potli/common';
+import {sql} from 'kysely';
 import type {QueryContext} from '../../core/family/locking';
 import {getSmsDueTime, isSmsKind} from '../../core/notifications/smsSchedule';
 import {countRows} from '../../database/expressions';
-import {findFamilyShortfall} from '../allowances/shortfall';
 
 const MAX_DAILY_SMS_COUNT = 5;
 const MAX_SMS_AGE_MS = DAY_MS;
-
-/**
- * Returns `content`, with the current amount if it is a shortfall warning.
- * Returns null if that warning's run is covered, rescheduled or already due.
- */
-async function refreshContent(
-  {database, now}: QueryContext,
-  familyId: string,
-  content: NotificationContent,
-): Promise<NotificationContent | null> {
-  if (content.kind !== 'allowance_shortfall') {
-    return content;
-  }
-  const {dueOn} = content.values;
-  const shortfall = await findFamilyShortfall(database, familyId);
-  return shortfall?.dueOn === dueOn && dueOn > getLatestDueDate(now)
-    ? {...content, values: shortfall}
-    : null;
-}
 
 /** Counts the SMS against the daily limit and returns it, or returns null if none should be sent. */
 export async function reserveSms(
@@ -48,9 +27,10 @@ export async function reserveSms(
     .select([
       'userId',
       'content',
-      'users.familyId',
       'users.phone',
-      'children.name as childName',
+      sql<string | null>`coalesce(children.display_name, children.name)`.as(
+        'childName',
+      ),
       'notifications.createdAt',
     ])
     .where('notifications.id', '=', id)
@@ -66,12 +46,8 @@ export async function reserveSms(
   if (!notification?.phone) {
     return null;
   }
-  const content = await refreshContent(
-    {database, now},
-    notification.familyId,
-    notification.content,
-  );
-  if (!content || !isSmsKind(content.kind)) {
+  const {content} = notification;
+  if (!isSmsKind(content.kind)) {
     return null;
   }
   const {sentCount} = await database

@@ -3,6 +3,8 @@ import {
   getFirstOccurrenceDate,
   getIndiaDate,
   getTaskDeadline,
+  hasFields,
+  pickChangedFields,
   type TaskChange,
 } from '@potli/common';
 import type {LockedScope} from '../../core/family/scope';
@@ -127,6 +129,11 @@ export async function updateDefinition(
   const previous = await getDefinition(scope, definitionId);
   const {childUserId, title, rewardPaise, repeat, dueTime} = previous;
   const fields = {childUserId, title, rewardPaise, repeat, dueTime, ...change};
+  const lastOccurrenceOn =
+    fields.repeat === 'once' ? occurrenceDate : undefined;
+  if (!hasFields(pickChangedFields(previous, {...change, lastOccurrenceOn}))) {
+    return {id: definitionId};
+  }
   await notifyChild(scope, fields, 'task_updated');
 
   if (fields.repeat !== previous.repeat) {

@@ -18,9 +18,9 @@ import type {Member} from '../../core/family/members';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
 import {countRows, isAnyOf, sumColumn} from '../../database/expressions';
-import {fetchPage} from '../../database/pagination';
 import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
+import {fetchPage} from '../../http/pagination';
 
 const GROUP_STATUSES: Record<TaskGroup, TaskStatus[]> = {
   actionable: ['open', 'rejected'],

@@ -19,7 +19,7 @@ import {
   runFamilyWrite,
 } from '../../core/family/scope';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
-import {createSinglePage} from '../../database/pagination';
+import {createSinglePage} from '../../http/pagination';
 import type {App} from '../../http/types';
 import {createTask, deleteDefinition} from './definitions';
 import {updateDefinition} from './editing';
@@ -60,11 +60,14 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
     config: {access: 'child'},
     schema: {
       summary: 'Mark a task as done',
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       response: {200: taskSchema},
     },
-    handler: ({caller, params}) =>
-      runFamilyWrite(context, caller, scope => submitTask(scope, params.id)),
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        submitTask(scope, params.id),
+      ),
   });
 
   app.post('/tasks/:id/approve', {
@@ -85,12 +88,13 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: 'Reject a task with a reason',
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       body: taskRejectionSchema,
       response: {200: taskSchema},
     },
-    handler: ({caller, params, body}) =>
-      runFamilyWrite(context, caller, scope =>
+    handler: ({params, body}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
         rejectTask(scope, params.id, body.reason),
       ),
   });
@@ -131,11 +135,12 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
     config: {access: 'parent'},
     schema: {
       summary: "Delete a task's open and future occurrences",
+      headers: optionalIdempotencyHeadersSchema,
       params: idParamsSchema,
       response: {200: idResponseSchema},
     },
-    handler: ({caller, params}) =>
-      runFamilyWrite(context, caller, scope =>
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
         deleteDefinition(scope, params.id),
       ),
   });
