@@ -5,6 +5,7 @@ export const TEST_LOGINS = {
   parent: {name: 'Meera Sharma', phone: '9000000001', age: 41},
   teen: {name: 'Aarav', phone: '9000000002', age: 15},
   tween: {name: 'Diya', phone: '9000000003', age: 11},
+  secondParent: {name: 'Rohan Sharma', phone: '9000000004', age: 43},
 };
 
 function buildTestCard(number: string): PaymentCard {

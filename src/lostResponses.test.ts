@@ -135,5 +135,5 @@ test('approving a request that was just cancelled says so', async () => {
 
   await pressButton('Approve: Bus fare');
 
-  await expectText('This was just cancelled, so nothing was paid');
+  await expectText('Kabir just cancelled this, so nothing was paid');
 });

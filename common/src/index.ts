@@ -33,6 +33,7 @@ export * from './schemas/transfers';
 export * from './schemas/typedInput';
 export * from './values/arithmetic';
 export * from './values/changes';
+export * from './values/collections';
 export * from './values/dates';
 export * from './values/digits';
 export * from './values/money';

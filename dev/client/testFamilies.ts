@@ -5,6 +5,7 @@ import {
   type Invite,
   type Me,
   type Page,
+  type ParentInvite,
   type Tokens,
 } from '@potli/common';
 import type {RecordedSms} from '../fakes/FakeSmsGateway';
@@ -104,7 +105,7 @@ export async function loadMember(client: ApiClient): Promise<TestMember> {
   if (!user) {
     throw new Error(`phone ${phone} has not joined a family`);
   }
-  return new TestMember(client, user.id, phone);
+  return new TestMember(client, user.id, phone ?? '');
 }
 
 /** Creates a family whose parent is the signed-in `client`. */
@@ -118,19 +119,26 @@ export async function registerParent(
   return loadMember(client);
 }
 
-/** Invites a child, and redeems the invite as the signed-in `client`. */
-export async function registerChild(
+export async function createChildInvite(
   parent: TestMember,
-  client: ApiClient,
   {name = 'Kabir', age = 14}: MemberOptions = {},
-): Promise<TestMember> {
-  const {code} = await requireSuccess(
-    parent.post<Invite>('/invites', {
+): Promise<Invite> {
+  return requireSuccess(
+    parent.post('/invites', {
       childName: name,
       childDob: await getDobForAge(parent, age),
       hasConsent: true,
     }),
   );
+}
+
+/** Invites a child, and redeems the invite as the signed-in `client`. */
+export async function registerChild(
+  parent: TestMember,
+  client: ApiClient,
+  options: MemberOptions = {},
+): Promise<TestMember> {
+  const {code} = await createChildInvite(parent, options);
   await requireSuccess(client.post('/invites/redeem', {code}));
   return loadMember(client);
 }
@@ -151,6 +159,38 @@ export async function addChild(
     await signIn(parent.baseUrl, options.phone),
     options,
   );
+}
+
+/** Joins as a child with no number, with the code that `parent` receives. */
+export async function joinWithoutPhone(
+  parent: TestMember,
+  inviteCode: string,
+): Promise<TestMember> {
+  const client = new ApiClient(parent.baseUrl);
+  await requireSuccess(client.post('/auth/invite-otp/request', {inviteCode}));
+  const code = await getLatestOtp(parent.baseUrl, parent.phone);
+  client.tokens = await requireSuccess(
+    client.post<Tokens>('/auth/invite-otp/verify', {inviteCode, code}),
+  );
+  return loadMember(client);
+}
+
+export async function addSecondParent(
+  owner: TestMember,
+  {name = 'Arjun', age = 42, phone = generatePhone()}: MemberOptions = {},
+): Promise<TestMember> {
+  const {code} = await requireSuccess(
+    owner.post<ParentInvite>('/parent-invites', {phone}),
+  );
+  const client = await signIn(owner.baseUrl, phone);
+  await requireSuccess(
+    client.post('/parent-invites/redeem', {
+      code,
+      name,
+      dob: await getDobForAge(client, age),
+    }),
+  );
+  return loadMember(client);
 }
 
 export async function topUpWallet(

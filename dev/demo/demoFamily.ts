@@ -1,6 +1,7 @@
 import {requireSuccess} from '../client/ApiClient';
 import {
   addChild,
+  addSecondParent,
   createParent,
   topUpWallet,
   type TestMember,
@@ -10,6 +11,7 @@ import {getJarPath} from './memberActions';
 
 export interface DemoFamily {
   parent: TestMember;
+  secondParent: TestMember;
   teen: TestMember;
   tween: TestMember;
 }
@@ -18,6 +20,9 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
   const parent = await createParent(baseUrl, TEST_LOGINS.parent);
   const teen = await addChild(parent, TEST_LOGINS.teen);
   const tween = await addChild(parent, TEST_LOGINS.tween);
+  const secondParent = await addSecondParent(parent, TEST_LOGINS.secondParent);
+  await requireSuccess(parent.put('/me', {displayName: 'Mummy'}));
+  await requireSuccess(secondParent.put('/me', {displayName: 'Papa'}));
   await topUpWallet(parent, 4_000_00);
 
   await requireSuccess(
@@ -114,5 +119,5 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
       }),
     );
   }
-  return {parent, teen, tween};
+  return {parent, secondParent, teen, tween};
 }

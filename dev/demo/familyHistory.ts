@@ -67,7 +67,7 @@ function createDeposit(
 
 function listRoutines(
   {context, operator, clock}: DevServer,
-  {parent, teen, tween}: DemoFamily,
+  {parent, secondParent, teen, tween}: DemoFamily,
   end: Date,
 ): Routine[] {
   async function tradeMetals(): Promise<void> {
@@ -148,7 +148,7 @@ function listRoutines(
       weekInterval: 3,
       runAction: () =>
         requireSuccess(
-          parent.post('/transfers', {
+          secondParent.post('/transfers', {
             childUserId: teen.id,
             amountPaise: 150_00,
             note: 'For the school trip',
@@ -200,10 +200,10 @@ export function planFamilyHistory(
 
 /** Clears the old notifications, then leaves the parent something to approve. */
 export async function createOpenItems(
-  {parent, teen, tween}: DemoFamily,
+  {parent, secondParent, teen, tween}: DemoFamily,
   today: string,
 ): Promise<void> {
-  for (const member of [parent, teen, tween]) {
+  for (const member of [parent, secondParent, teen, tween]) {
     await requireSuccess(member.post('/notifications/read', {}));
   }
   const oneTimeTask = {

@@ -45,6 +45,7 @@ export class FakeDevice {
   createServices(apiUrl: string): DeviceServices {
     return {
       apiUrl,
+      deviceName: 'Preview phone',
       storage: {
         getAllItems: async () =>
           Object.fromEntries(

@@ -27,6 +27,7 @@ import {registerApprovalRoutes} from './modules/approvals/routes';
 import {registerAuthRoutes} from './modules/auth/routes';
 import {registerCardRoutes} from './modules/cards/routes';
 import {registerDeletionRoutes} from './modules/deletion/routes';
+import {registerDeviceRoutes} from './modules/devices/routes';
 import {registerFamilyRoutes} from './modules/families/routes';
 import {registerFeedbackRoutes} from './modules/feedback/routes';
 import {registerHealthRoute} from './modules/health/routes';
@@ -36,6 +37,7 @@ import {registerLiveUpdateRoutes} from './modules/liveUpdates/routes';
 import {registerMetalRoutes} from './modules/metals/routes';
 import {registerMoneyRequestRoutes} from './modules/moneyRequests/routes';
 import {registerOverviewRoutes} from './modules/overviews/routes';
+import {registerParentRoutes} from './modules/parents/routes';
 import {registerQuizRoutes} from './modules/quizzes/routes';
 import {registerRequestRoutes} from './modules/requests/routes';
 import {registerSavingsRoutes} from './modules/savings/routes';
@@ -50,6 +52,8 @@ const ROUTE_REGISTRARS = [
   registerAuthRoutes,
   registerOverviewRoutes,
   registerFamilyRoutes,
+  registerParentRoutes,
+  registerDeviceRoutes,
   registerInviteRoutes,
   registerTopupRoutes,
   registerTransferRoutes,

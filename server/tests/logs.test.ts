@@ -61,8 +61,9 @@ async function causeDatabaseErrors(server: ServerProcess, {child}: TestFamily) {
     'drop constraint rejection, add check (phone::uuid is null)',
   ];
   for (const alteration of alterations) {
+    // A session holds a number only while no user has it.
     await deployment.databaseClient.query(
-      `delete from sessions; alter table sessions ${alteration}`,
+      `update users set phone = null; delete from sessions; alter table sessions ${alteration}`,
     );
     await expect(deployment.signIn(server, child.phone)).rejects.toThrow(
       'received 500',

@@ -22,6 +22,8 @@ export interface FieldProps<
   prefix?: string;
   isLarge?: boolean;
   maskText?(text: string): string;
+  /** Makes the return key move to the next field. */
+  onNext?(): void;
 }
 
 export const FieldError = ({
@@ -56,6 +58,7 @@ export const TextField = <Values extends FieldValues, Output>({
   prefix,
   isLarge = false,
   maskText,
+  onNext,
   ...inputProps
 }: FieldProps<Values, Output>): ReactElement => {
   const colors = useColors();
@@ -92,6 +95,11 @@ export const TextField = <Values extends FieldValues, Output>({
           maxFontSizeMultiplier={isLarge ? 1.25 : 2}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 py-2.5 text-foreground ${isLarge ? 'text-input-lg font-bold' : 'text-input'} ${inputProps.multiline ? 'min-h-32' : 'min-h-12'}`}
+          {...(onNext && {
+            returnKeyType: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: onNext,
+          })}
           {...inputProps}
         />
       </View>

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import CreateFamilyScreen from '../screens/auth/CreateFamilyScreen';
+import InviteSignInScreen from '../screens/auth/InviteSignInScreen';
+import JoinAsParentScreen from '../screens/auth/JoinAsParentScreen';
 import JoinFamilyScreen from '../screens/auth/JoinFamilyScreen';
 import OtpScreen from '../screens/auth/OtpScreen';
 import PhoneScreen from '../screens/auth/PhoneScreen';
@@ -21,6 +23,11 @@ export const SignInNavigator = (): ReactElement => {
         name="Phone"
         component={PhoneScreen}
         options={{title: t('titles.SignIn')}}
+      />
+      <RootStack.Screen
+        name="InviteSignIn"
+        component={InviteSignInScreen}
+        options={{title: t('titles.JoinFamily')}}
       />
       <RootStack.Screen
         name="Otp"
@@ -44,6 +51,11 @@ export const OnboardingNavigator = (): ReactElement => {
         name="CreateFamily"
         component={CreateFamilyScreen}
         options={{title: t('titles.CreateFamily')}}
+      />
+      <RootStack.Screen
+        name="JoinAsParent"
+        component={JoinAsParentScreen}
+        options={{title: t('titles.JoinFamily')}}
       />
       <RootStack.Screen
         name="JoinFamily"

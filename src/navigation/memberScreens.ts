@@ -10,6 +10,7 @@ import ChildDetailScreen from '../screens/family/ChildDetailScreen';
 import DeleteAccountScreen from '../screens/family/DeleteAccountScreen';
 import InviteScreen from '../screens/family/InviteScreen';
 import ManageChildScreen from '../screens/family/ManageChildScreen';
+import ParentsScreen from '../screens/family/ParentsScreen';
 import ProfileFormScreen from '../screens/family/ProfileFormScreen';
 import MetalHoldingsScreen from '../screens/metal/MetalHoldingsScreen';
 import MetalTradeScreen from '../screens/metal/MetalTradeScreen';
@@ -22,8 +23,10 @@ import JarMoveScreen from '../screens/savings/JarMoveScreen';
 import JarScreen from '../screens/savings/JarScreen';
 import SavingsScreen from '../screens/savings/SavingsScreen';
 import AppPinScreen from '../screens/settings/AppPinScreen';
+import DevicesScreen from '../screens/settings/DevicesScreen';
 import FeedbackScreen from '../screens/settings/FeedbackScreen';
 import HelpScreen from '../screens/settings/HelpScreen';
+import PhoneFormScreen from '../screens/settings/PhoneFormScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import BudgetFormScreen from '../screens/spending/BudgetFormScreen';
 import CardScreen from '../screens/spending/CardScreen';
@@ -32,6 +35,7 @@ import SpendingScreen from '../screens/spending/SpendingScreen';
 import TaskFormScreen from '../screens/tasks/TaskFormScreen';
 import TaskListScreen from '../screens/tasks/TaskListScreen';
 import MoneyRequestFormScreen from '../screens/transfers/MoneyRequestFormScreen';
+import RequestsScreen from '../screens/transfers/RequestsScreen';
 import ReturnTransferScreen from '../screens/transfers/ReturnTransferScreen';
 import SendMoneyScreen from '../screens/transfers/SendMoneyScreen';
 import WriteOutcomeScreen from '../screens/transfers/WriteOutcomeScreen';
@@ -48,6 +52,7 @@ export type ScreenTable = {
 export const PARENT_SCREENS = {
   AddMoney: AddMoneyScreen,
   AddChild: AddChildScreen,
+  Parents: ParentsScreen,
   Invite: InviteScreen,
   ChildDetail: ChildDetailScreen,
   SendMoney: SendMoneyScreen,
@@ -85,6 +90,9 @@ export const SHARED_SCREENS = {
   MetalTrade: MetalTradeScreen,
   QuizReview: QuizReviewScreen,
   AppPin: AppPinScreen,
+  Devices: DevicesScreen,
+  PhoneForm: PhoneFormScreen,
+  Requests: RequestsScreen,
   Help: HelpScreen,
   Feedback: FeedbackScreen,
 } satisfies ScreenTable;

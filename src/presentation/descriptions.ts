@@ -1,9 +1,11 @@
 import {
   forecastGoalDate,
   getRemainingPaise,
+  type ChildOverview,
   type Limits,
   type Notification,
   type SavingsProgress,
+  type User,
 } from '@potli/common';
 import {i18n} from '../i18n/i18n';
 import {getServerDate} from '../services/api/serverTime';
@@ -72,4 +74,21 @@ export function describeJarChanges({
       i18n.t('jarChanges.target', {targetPaise}),
     isPrimary && i18n.t('jarChanges.primary'),
   );
+}
+
+export function describeNextSignIn(
+  user: Pick<User, 'phone'> | undefined,
+): string {
+  return user?.phone === null
+    ? i18n.t('settings.nextSignInByInvite')
+    : i18n.t('settings.nextSignInBySms');
+}
+
+export function describeAskAction({
+  parentName,
+  otherParentName,
+}: ChildOverview): string {
+  return otherParentName
+    ? i18n.t('request.askBoth', {parentName, otherParentName})
+    : i18n.t('request.askOne', {parentName});
 }

@@ -1,3 +1,4 @@
+import type {ErrorResponse} from '@potli/common';
 import {i18n} from '../i18n/i18n';
 import {ConnectionError, ResponseError} from '../services/api/errors';
 
@@ -10,6 +11,16 @@ function describeRetryDelay(secondCount = 60): string {
     : i18n.t('errors.retryInHours', {
         count: Math.ceil(minuteCount / MINUTES_PER_HOUR),
       });
+}
+
+function describeConflict({
+  status,
+  actorName,
+}: ErrorResponse['values'] = {}): string {
+  const options = {context: String(status), replace: {actorName}};
+  return actorName
+    ? i18n.t('errors.handledBy', options)
+    : i18n.t('errors.statusConflict', options);
 }
 
 /** Returns what to tell the user about a failed request. */
@@ -39,9 +50,7 @@ export function getErrorMessage(error: unknown): string {
     case 'price_unavailable':
       return i18n.t('errors.priceUnavailable');
     case 'status_conflict':
-      return i18n.t('errors.statusConflict', {
-        context: String(error.body.values?.status),
-      });
+      return describeConflict(error.body.values);
     case 'already_in_family':
       return i18n.t('errors.alreadyInFamily');
     case 'not_found':

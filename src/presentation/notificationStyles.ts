@@ -12,6 +12,16 @@ export const NOTIFICATION_STYLES: Record<NotificationKind, NotificationStyle> =
   {
     unknown: {icon: 'bell', color: 'link', group: 'money'},
     child_joined: {icon: 'account-check', color: 'positive', group: 'money'},
+    child_device_joined: {
+      icon: 'account-check',
+      color: 'positive',
+      group: 'money',
+    },
+    parent_joined: {icon: 'account-check', color: 'positive', group: 'money'},
+    family_joined: {icon: 'account-check', color: 'positive', group: 'money'},
+    parent_left: {icon: 'account-minus', color: 'warning', group: 'money'},
+    parent_signed_in: {icon: 'cellphone-key', color: 'warning', group: 'money'},
+    phone_changed: {icon: 'phone', color: 'warning', group: 'money'},
     topup_succeeded: {icon: 'wallet-plus', color: 'positive', group: 'money'},
     topup_failed: {icon: 'alert-circle', color: 'negative', group: 'money'},
     transfer_received: {icon: 'cash-plus', color: 'positive', group: 'money'},

@@ -5,6 +5,7 @@ import {
   describeJarChanges,
   describeLimitChanges,
 } from './descriptions';
+import {joinDetails} from './formatters';
 import {describeMetalOrder, describeMetalTrade} from './metalText';
 
 /** Returns the part of a notification that a person wrote, or the decline reason. */
@@ -22,6 +23,15 @@ function getNotificationBody(notification: Notification): string | null {
   const {kind, values} = notification;
   if (kind === 'allowance_paid' && values.savingsPaise > 0) {
     return describeAllowanceSplit(values);
+  }
+  if (kind === 'parent_joined') {
+    return i18n.t('parents.termsForOwner');
+  }
+  if (kind === 'family_joined') {
+    return i18n.t('parents.termsForGuest');
+  }
+  if (kind === 'parent_signed_in' || kind === 'child_device_joined') {
+    return values.deviceName;
   }
   if (kind === 'limits_changed') {
     return describeLimitChanges(values) || null;
@@ -43,7 +53,7 @@ function getNotificationBody(notification: Notification): string | null {
 }
 
 function getNotificationTitle(
-  {kind, values, childName, outcome}: Notification,
+  {kind, values, childName, actorName, outcome}: Notification,
   role: Role,
 ): string {
   const name = childName ?? i18n.t('inbox.formerChild');
@@ -72,9 +82,35 @@ function getNotificationTitle(
       return i18n.t(`notifications.${kind}`, {
         // Where the catalogue has them, `_child` addresses the child, and `_ended` is in the past tense.
         context: role === 'child' ? 'child' : endedContext,
-        replace: {...values, name},
+        replace: {
+          ...values,
+          name,
+          actorName: actorName ?? i18n.t('inbox.unnamedParent'),
+        },
       });
   }
+}
+
+/** Tells a child which parent acted, where the title does not. */
+function describeActor(
+  {kind, actorName, childName}: Notification,
+  role: Role,
+): string | null {
+  const isNamedInTitle =
+    kind === 'transfer_returned' ||
+    kind === 'account_frozen' ||
+    kind.startsWith('jar_');
+  if (
+    role !== 'child' ||
+    !actorName ||
+    actorName === childName ||
+    isNamedInTitle
+  ) {
+    return null;
+  }
+  return kind === 'transfer_received'
+    ? i18n.t('ledger.from', {name: actorName})
+    : i18n.t('ledger.by', {actorName});
 }
 
 /** Writes a notification's sentence for its recipient, whose role is `role`. */
@@ -84,6 +120,10 @@ export function describeNotification(
 ): {title: string; body?: string} {
   return {
     title: getNotificationTitle(notification, role),
-    body: getNotificationBody(notification) ?? undefined,
+    body:
+      joinDetails(
+        describeActor(notification, role),
+        getNotificationBody(notification),
+      ) || undefined,
   };
 }

@@ -17,13 +17,22 @@ export const OUTCOME_STYLES: Record<
   unknown: {icon: 'minus-circle', color: 'secondary'},
 };
 
-export function describeOutcome(outcome: Outcome | 'unknown'): string {
-  return i18n.t(`outcomes.${outcome}`);
+export function describeOutcome({
+  outcome,
+  actorName,
+}: Omit<ItemOutcome, 'id'>): string {
+  return i18n.t(`outcomes.${outcome}`, {
+    context: actorName ? 'named' : undefined,
+    replace: {actorName},
+  });
 }
 
-export function findOutcome(
-  outcomes: ItemOutcome[],
-  itemId: string,
-): ItemOutcome['outcome'] {
-  return outcomes.find(({id}) => id === itemId)?.outcome ?? 'unknown';
+export function findOutcome(outcomes: ItemOutcome[], id: string): ItemOutcome {
+  return (
+    outcomes.find(outcome => outcome.id === id) ?? {
+      id,
+      outcome: 'unknown',
+      actorName: null,
+    }
+  );
 }

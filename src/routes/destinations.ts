@@ -105,7 +105,7 @@ function getChildTab(kind: NotificationKind): keyof ChildTabParamList {
 
 export function getNotificationDestination(
   notification: Notification,
-  {parentOverview}: Me,
+  {user, parentOverview}: Me,
 ): Destination {
   const {id, kind, outcome, childUserId} = notification;
   const shortfall = parentOverview?.allowanceShortfall;
@@ -116,6 +116,23 @@ export function getNotificationDestination(
   }
   if (kind === 'money_request_rejected' || kind === 'metal_request_rejected') {
     return {name: 'Requests'};
+  }
+  if (kind === 'parent_signed_in') {
+    return notification.actorName === user?.displayName
+      ? {name: 'Devices', params: {}}
+      : {name: 'Parents'};
+  }
+  if (
+    kind === 'parent_joined' ||
+    kind === 'family_joined' ||
+    kind === 'parent_left'
+  ) {
+    return {name: 'Parents'};
+  }
+  if (kind === 'phone_changed') {
+    return childUserId
+      ? {name: 'ManageChild', params: {childUserId}}
+      : {name: 'ParentTabs', params: {screen: 'ParentSettings'}};
   }
   if (childUserId === null) {
     return parentOverview

@@ -2,6 +2,7 @@ import type {
   Budget,
   Metal,
   MetalOrder,
+  OtpDelivery,
   SavingsJar,
   TaskDefinition,
   TradeSide,
@@ -41,15 +42,18 @@ export type RootStackParamList = {
   // Signed out
   Welcome: undefined;
   Phone: undefined;
-  Otp: {phone: string; isDeliveryConfirmed: boolean};
+  InviteSignIn: undefined;
+  Otp: OtpDelivery & ({phone: string} | {inviteCode: string});
   // Signed in, with no family
   Role: undefined;
   CreateFamily: undefined;
   JoinFamily: undefined;
+  JoinAsParent: undefined;
   // Parent
   ParentTabs: NavigatorScreenParams<ParentTabParamList>;
   AddMoney: {shortfallPaise: number} | undefined;
   AddChild: undefined;
+  Parents: undefined;
   Invite: {inviteId: string};
   ChildDetail: ChildParams;
   SendMoney: ChildParams;
@@ -94,7 +98,9 @@ export type RootStackParamList = {
   };
   QuizReview: {attemptId: string};
   AppPin: undefined;
-  Help: undefined;
+  Devices: Partial<ChildParams>;
+  PhoneForm: undefined;
+  Help: {topic: string} | undefined;
   Feedback: undefined;
 };
 

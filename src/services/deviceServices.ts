@@ -43,6 +43,8 @@ export interface LocalNotifications {
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface DeviceServices {
   apiUrl: string;
+  /** The make or model, for the list of signed-in devices. */
+  deviceName: string;
   storage: KeyValueStorage;
   keychain: Keychain;
   notifications: LocalNotifications;

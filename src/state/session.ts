@@ -47,9 +47,13 @@ export function useSignIn(): (tokens: Tokens) => Promise<void> {
   };
 }
 
+export function useOptionalMe(): Me | undefined {
+  return useRecoilValue(meSelector);
+}
+
 /** The cached `/me`. The navigator keeps it fresh, and shows no signed-in screen without it. */
 export function useMe(): Me {
-  return requireValue(useRecoilValue(meSelector), 'me');
+  return requireValue(useOptionalMe(), 'me');
 }
 
 export function useUser(): User {

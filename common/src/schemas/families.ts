@@ -11,6 +11,7 @@ import {
 import {createRuleIssue} from './ruleIssues';
 
 export const INVITE_CODE_LENGTH = 8;
+export const MAX_PARENT_COUNT = 2;
 
 const roleSchema = z.enum(['parent', 'child']);
 export type Role = z.infer<typeof roleSchema>;
@@ -22,7 +23,7 @@ export const userSchema = z
     name: z.string(),
     displayName: z.string().default(''),
     dob: dateSchema,
-    /** Null while a re-invited child has not joined again. */
+    /** Null for a child who has no number, or who was invited again. */
     phone: z.string().nullable(),
     familyId: idSchema,
     createdAt: instantSchema,
@@ -73,15 +74,26 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-export const inviteRedemptionSchema = z.object({
-  code: z
-    .string()
-    .overwrite(removeSeparators)
-    .toUpperCase()
-    .refine(
-      text => /^[A-Z\d]{8}$/.test(text),
-      createRuleIssue({reason: 'invite_code_malformed'}),
-    ),
+export const inviteCodeSchema = z
+  .string()
+  .overwrite(removeSeparators)
+  .toUpperCase()
+  .refine(
+    text => /^[A-Z\d]{8}$/.test(text),
+    createRuleIssue({reason: 'invite_code_malformed'}),
+  );
+
+export const inviteRedemptionSchema = z.object({code: inviteCodeSchema});
+
+export const parentInviteSchema = z.object({
+  code: z.string(),
+  expiresAt: instantSchema,
 });
+export type ParentInvite = z.infer<typeof parentInviteSchema>;
+
+export const parentRedemptionSchema = profileSchema.extend({
+  code: inviteCodeSchema,
+});
+export type ParentRedemption = z.infer<typeof parentRedemptionSchema>;
 
 export const statusChangeSchema = z.object({status: accountStatusSchema});

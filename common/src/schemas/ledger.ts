@@ -65,6 +65,9 @@ export const ledgerEntrySchema = z.object({
   status: createOpenEnum(ledgerStatusSchema, 'unknown'),
   counterpartyId: idSchema.nullable(),
   counterpartyName: z.string().nullable(),
+  /** The member who made it. The name is null once they have left the family. */
+  actorUserId: idSchema.nullable().default(null),
+  actorName: z.string().nullable().default(null),
   savingsJarName: z.string().nullable(),
   note: z.string().nullable(),
   merchantName: z.string().nullable(),

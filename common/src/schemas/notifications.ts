@@ -19,8 +19,11 @@ const envelopeSchema = z.object({
   /** The child whom the notification concerns. */
   childUserId: idSchema.nullable(),
   childName: z.string().nullable(),
+  /** The member whose action caused it. */
+  actorName: z.string().nullable().default(null),
   /** How the item ended, if the notification is about one that waited. */
   outcome: openOutcomeSchema.nullable().default(null),
+  outcomeActorName: z.string().nullable().default(null),
   readAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
@@ -51,7 +54,11 @@ const paymentValues = {
 };
 
 const knownNotificationSchema = z.discriminatedUnion('kind', [
-  defineKinds(['child_joined'], {phone: z.string()}),
+  defineKinds(['child_joined', 'phone_changed'], {phone: z.string()}),
+  defineKinds(['child_device_joined', 'parent_signed_in'], {
+    deviceName: optionalText,
+  }),
+  defineKinds(['parent_joined', 'family_joined', 'parent_left'], {}),
   defineKinds(['topup_succeeded', 'topup_failed'], {amountPaise}),
   defineKinds(['transfer_received', 'transfer_returned'], {
     transactionId: idSchema,

@@ -16,7 +16,11 @@ export type Outcome = z.infer<typeof outcomeSchema>;
 
 export const openOutcomeSchema = createOpenEnum(outcomeSchema, 'unknown');
 
-const itemOutcomeSchema = z.object({id: idSchema, outcome: openOutcomeSchema});
+const itemOutcomeSchema = z.object({
+  id: idSchema,
+  outcome: openOutcomeSchema,
+  actorName: z.string().nullable(),
+});
 export type ItemOutcome = z.infer<typeof itemOutcomeSchema>;
 
 /** The outcomes of the last 24 hours, the newest first. */

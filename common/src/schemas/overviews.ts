@@ -5,11 +5,17 @@ import {
   allowanceShortfallSchema,
 } from './allowances';
 import {limitsSchema} from './cards';
-import {accountSchema, inviteSchema, userSchema} from './families';
+import {
+  accountSchema,
+  inviteSchema,
+  parentInviteSchema,
+  userSchema,
+} from './families';
 import {ledgerEntrySchema} from './ledger';
 import {metalHoldingSchema, metalRequestSchema} from './metals';
 import {notificationSchema} from './notifications';
 import {recentOutcomesSchema} from './outcomes';
+import {idSchema} from './primitives';
 import {currentQuizSchema} from './quizzes';
 import {savingsJarSchema} from './savings';
 import {totalsSchema} from './spending';
@@ -30,6 +36,7 @@ export type ChildSummary = z.infer<typeof childSummarySchema>;
 /** What Child Home and Child Detail show. */
 export const childOverviewSchema = childSummarySchema.extend({
   parentName: z.string(),
+  otherParentName: z.string().nullable().default(null),
   /** Null until the issuer has issued the card. */
   cardLastFour: z.string().nullable(),
   latestAllowanceRun: allowanceRunSchema.omit({skipReason: true}).nullable(),
@@ -47,6 +54,14 @@ export type ChildOverview = z.infer<typeof childOverviewSchema>;
 const parentOverviewSchema = z.object({
   children: z.array(childSummarySchema),
   invites: z.array(inviteSchema),
+  parents: z.array(userSchema).default([]),
+  isOwner: z.boolean().default(true),
+  parentInvite: parentInviteSchema
+    .extend({phone: z.string()})
+    .nullable()
+    .default(null),
+  /** The children who have neither a number nor a session, and so need an invite. */
+  signedOutChildIds: z.array(idSchema).default([]),
   approvalCount: z.int(),
   allowanceShortfall: allowanceShortfallSchema.nullable(),
   skippedAllowanceRuns: z.array(allowanceRunSchema),
@@ -57,7 +72,7 @@ export type ParentOverview = z.infer<typeof parentOverviewSchema>;
 
 /** Everything that the home screen shows. All but `phone` is empty before joining a family. */
 export const meSchema = z.object({
-  phone: z.string(),
+  phone: z.string().nullable(),
   user: userSchema.nullable(),
   account: accountSchema.nullable(),
   parentOverview: parentOverviewSchema.nullable(),

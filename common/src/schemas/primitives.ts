@@ -4,7 +4,7 @@ import {isBlankText} from '../values/digits';
 import {MAX_AMOUNT_PAISE} from '../values/money';
 import {createRuleIssue} from './ruleIssues';
 
-const MAX_NAME_LENGTH = 60;
+export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 140;
 const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 100;

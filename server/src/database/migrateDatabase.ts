@@ -11,6 +11,7 @@ import {QUIZZES_SQL} from './migrations/008_quizzes';
 import {STORED_VALUES_SQL} from './migrations/009_stored_values';
 import {OUTCOMES_SQL} from './migrations/010_outcomes';
 import {DISPLAY_NAMES_SQL} from './migrations/011_display_names';
+import {TWO_PARENTS_SQL} from './migrations/012_two_parents';
 
 function createMigration(statements: string): Migration {
   return {
@@ -33,6 +34,7 @@ const MIGRATIONS = {
   '009_stored_values': createMigration(STORED_VALUES_SQL),
   '010_outcomes': createMigration(OUTCOMES_SQL),
   '011_display_names': createMigration(DISPLAY_NAMES_SQL),
+  '012_two_parents': createMigration(TWO_PARENTS_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -86,7 +86,7 @@ export interface Tables {
   accounts: {
     id: Generated<string>;
     familyId: string;
-    /** Null for a jar, and after the user is deleted. */
+    /** Set for a child's account, until the child is deleted. */
     userId: string | null;
     type: AccountType;
     balancePaise: Generated<number>;
@@ -112,8 +112,15 @@ export interface Tables {
     childDob: string;
     childUserId: string | null;
     consentedAt: Date;
+    inviterUserId: string | null;
     expiresAt: Date;
     usedAt: Date | null;
+  };
+  parentInvites: {
+    familyId: string;
+    code: string;
+    phone: string;
+    expiresAt: Date;
   };
   otpCodes: {
     subjectHash: Buffer;
@@ -125,7 +132,10 @@ export interface Tables {
   rateLimitEvents: {key: string; createdAt: Date};
   sessions: {
     id: Generated<string>;
-    phone: string;
+    /** Until its number joins a family, a session has `phone` in place of `userId`. */
+    userId: string | null;
+    phone: string | null;
+    deviceName: string | null;
     lastUsedTokenId: string | null;
     refreshedAt: Date;
   };
@@ -160,6 +170,8 @@ export interface Tables {
     category: Category | null;
     declineCode: DeclineCode | null;
     refundedTransactionId: string | null;
+    /** The member who made the transaction. Null for a job or a card event. */
+    actorUserId: string | null;
     createdAt: Date;
   };
   ledgerEntries: {
@@ -183,6 +195,8 @@ export interface Tables {
   topups: {
     id: string;
     familyId: string;
+    /** The parent who pays. */
+    userId: string;
     idempotencyKey: string;
     amountPaise: number;
     status: 'pending' | 'succeeded' | 'failed';
@@ -197,7 +211,9 @@ export interface Tables {
     subjectId: string | null;
     content: JSONColumnType<NotificationContent>;
     readAt: Date | null;
+    actorUserId: string | null;
     outcome: Outcome | null;
+    outcomeUserId: string | null;
     handledAt: Date | null;
     /** When to send the SMS of an urgent notification. */
     nextAttemptAt: Date | null;
@@ -281,6 +297,7 @@ export interface Tables {
     userId: string;
     /** The user whose account pays for a purchase or receives a sale. */
     accountUserId: string;
+    actorUserId: string | null;
     metal: Metal;
     side: TradeSide;
     milligrams: number;

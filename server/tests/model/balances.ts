@@ -4,9 +4,16 @@ import type {FamilyModel} from './familyModel';
 // Both functions map an account id to paise, and a metal with its holder's id
 // to milligrams. Both omit zeros.
 
-export function getExpectedBalances({parent, children}: FamilyModel) {
-  const memberEntries = [parent, ...children].flatMap(member => [
-    [member.accountId, member.balancePaise],
+export function getExpectedBalances({
+  parent,
+  otherParent,
+  children,
+}: FamilyModel) {
+  const accountEntries = [parent, ...children].map(member => [
+    member.accountId,
+    member.balancePaise,
+  ]);
+  const metalEntries = [parent, otherParent, ...children].flatMap(member => [
     [`gold ${member.client.id}`, member.milligrams.gold],
     [`silver ${member.client.id}`, member.milligrams.silver],
   ]);
@@ -14,7 +21,9 @@ export function getExpectedBalances({parent, children}: FamilyModel) {
     .flatMap(child => child.jars)
     .map(jar => [jar.id, jar.balancePaise]);
   return Object.fromEntries(
-    [...memberEntries, ...jarEntries].filter(([, value]) => value !== 0),
+    [...accountEntries, ...metalEntries, ...jarEntries].filter(
+      ([, value]) => value !== 0,
+    ),
   );
 }
 

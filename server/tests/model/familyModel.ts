@@ -1,7 +1,10 @@
 import type {Metal} from '@potli/common';
 import {
   addChild,
+  addSecondParent,
+  createChildInvite,
   createParent,
+  joinWithoutPhone,
   type TestMember,
 } from '../../../dev/client/testFamilies';
 import {getOpenCardId} from '../../../dev/testing/features/cards';
@@ -47,7 +50,14 @@ async function createChildModel(
   parent: TestMember,
   age: number,
 ): Promise<ChildModel> {
-  const client = await addChild(parent, {age});
+  // The younger child has no number.
+  const client =
+    age < 13
+      ? await joinWithoutPhone(
+          parent,
+          (await createChildInvite(parent, {age})).code,
+        )
+      : await addChild(parent, {age});
   const {account, savingsJars} = (await client.getMe()).childOverview;
   return {
     client,
@@ -80,7 +90,12 @@ export async function createFamilyModel(server: TestServer) {
   return {
     server,
     id: user.familyId,
+    /** The wallet, with the client and the holdings of the parent who acts. */
     parent,
+    otherParent: {
+      client: await addSecondParent(client),
+      milligrams: {gold: 0, silver: 0},
+    },
     children: [
       await createChildModel(server, client, 15),
       await createChildModel(server, client, 10),

@@ -39,6 +39,7 @@ function priceOrder(family: FamilyModel, order, quote) {
   const gstPaise = isPurchase ? Math.round((amountPaise * 3) / 100) : 0;
   return {
     ...order,
+    holdings: holder.milligrams,
     milligrams,
     amountPaise,
     totalPaise: amountPaise + gstPaise,
@@ -89,7 +90,7 @@ function getTradeRefusal(trade) {
 /** Takes a purchase's money or a sale's metal. With `sign` -1, returns it. */
 function applyHold(trade, sign: 1 | -1) {
   if (!trade.isPurchase) {
-    trade.holder.milligrams[trade.metal] -= sign * trade.milligrams;
+    trade.holdings[trade.metal] -= sign * trade.milligrams;
     return;
   }
   trade.payer.balancePaise -= sign * trade.totalPaise;
@@ -103,7 +104,7 @@ function applySettlement(trade, status: 'done' | 'failed') {
   if (status === 'failed') {
     applyHold(trade, -1);
   } else if (trade.isPurchase) {
-    trade.holder.milligrams[trade.metal] += trade.milligrams;
+    trade.holdings[trade.metal] += trade.milligrams;
   } else {
     trade.holder.balancePaise += trade.totalPaise;
   }

@@ -136,6 +136,7 @@ export async function runRound(
   // These reads also refresh each session, which would expire over several jumps.
   const members = families.flatMap(family => [
     family.parent,
+    {...family.parent, ...family.otherParent},
     ...family.children,
   ]);
   expect(

@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
+import {requireSuccess} from '../../../dev/client/ApiClient';
+import {addSecondParent} from '../../../dev/client/testFamilies';
 import {TEST_CARDS} from '../../../dev/testCredentials';
 import {getBalanceRefusal, moveMoney, type FamilyModel} from './familyModel';
 import {
@@ -75,6 +77,30 @@ async function replayWrite({acknowledgedWrites}: FamilyModel, {index}) {
   );
 }
 
+function switchActingParent(family: FamilyModel) {
+  const {client, milligrams} = family.parent;
+  Object.assign(family.parent, family.otherParent);
+  family.otherParent = {client, milligrams};
+}
+
+/** The other parent deletes their account, and a new one joins. */
+async function replaceOtherParent(family: FamilyModel) {
+  const {parent, otherParent} = family;
+  await requireSuccess(otherParent.client.delete('/me'));
+  parent.milligrams.gold += otherParent.milligrams.gold;
+  parent.milligrams.silver += otherParent.milligrams.silver;
+  for (const trade of family.trades.filter(
+    ({holdings}) => holdings === otherParent.milligrams,
+  )) {
+    trade.holdings = parent.milligrams;
+  }
+  family.acknowledgedWrites = [];
+  family.otherParent = {
+    client: await addSecondParent(parent.client),
+    milligrams: {gold: 0, silver: 0},
+  };
+}
+
 export function applyTopupJob(family: FamilyModel) {
   family.parent.balancePaise += family.pendingTopupPaise;
   family.pendingTopupPaise = 0;
@@ -93,5 +119,7 @@ export const WALLET_OPERATIONS = [
   defineOperation(1, transferWithCancelledKey, {
     childIndex: childIndexArbitrary,
   }),
+  defineOperation(4, switchActingParent, {}),
+  defineOperation(1, replaceOtherParent, {}),
   defineOperation(5, replayWrite, {index: indexArbitrary}),
 ];

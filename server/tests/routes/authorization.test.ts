@@ -1,6 +1,13 @@
 import {MINUTE_MS} from '@potli/common';
 import {ApiClient, requireSuccess} from '../../../dev/client/ApiClient';
-import {addChild, signIn} from '../../../dev/client/testFamilies';
+import {
+  addChild,
+  addSecondParent,
+  createChildInvite,
+  createParent,
+  joinWithoutPhone,
+  signIn,
+} from '../../../dev/client/testFamilies';
 import {setUpTestServer} from '../../../dev/testing/testServer';
 import {createFixture, type Fixture} from './fixture';
 import {
@@ -37,6 +44,13 @@ async function createReinvitedChild() {
   return fixture.child;
 }
 
+async function createRemovedParent() {
+  await requireSuccess(
+    fixture.parent.delete(`/parents/${fixture.secondParent.id}`),
+  );
+  return fixture.secondParent;
+}
+
 function expireParentToken() {
   server.clock.advanceTime(15 * MINUTE_MS);
   return fixture.parent;
@@ -55,6 +69,15 @@ const CALLERS = {
   'the child': () => fixture.child,
   'a sibling': () => addChild(fixture.parent),
   'a deleted child': createDeletedChild,
+  'the second parent': () => fixture.secondParent,
+  'a removed parent': createRemovedParent,
+  'a sibling with no number': async () =>
+    joinWithoutPhone(
+      fixture.parent,
+      (await createChildInvite(fixture.parent)).code,
+    ),
+  "another family's second parent": async () =>
+    addSecondParent(await createParent(server.url)),
   "a re-invited child's old phone": createReinvitedChild,
   "another family's parent": async () => (await server.createFamily()).parent,
   "another family's child": async () => (await server.createFamily()).child,
@@ -102,6 +125,9 @@ test.each([
   ['the parent', 401, ['operations']],
   ['the parent', 403, ['child']],
   ['the child', 403, ['parent']],
+  ['a sibling with no number', 403, ['parent']],
+  ['the second parent', 403, ['child']],
+  ['a removed parent', 401, TOKEN_ACCESS_LEVELS],
   ['a phone with no family', 403, ['member', 'child', 'parent']],
 ])(
   '%s gets %i on every route with access %j',
@@ -121,6 +147,8 @@ test.each([
   ["another family's parent", ['member', 'parent']],
   ["another family's child", ['member', 'child']],
   ['a sibling', ['member', 'child']],
+  ['a sibling with no number', ['member', 'child']],
+  ["another family's second parent", ['member', 'parent']],
 ])(
   "%s gets 404 for each of a child's resources",
   async (callerName, accessLevels) => {
@@ -135,3 +163,16 @@ test.each([
     expect(responses.filter(({status}) => status !== 404)).toEqual([]);
   },
 );
+
+test('the second parent has every parent action but inviting another parent', async () => {
+  const leavingRoutes = ['DELETE /me', 'DELETE /parents/{id}'];
+  const requests = filterByAccess(listAllRequests(fixture), ['parent']).filter(
+    ({route}) => !leavingRoutes.includes(route),
+  );
+
+  const responses = await sendRouteRequests(fixture.secondParent, requests);
+
+  expect(
+    responses.filter(({status}) => ![200, 202, 409, 422].includes(status)),
+  ).toMatchObject([{route: 'POST /parent-invites', status: 403}]);
+});

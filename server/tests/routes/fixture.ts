@@ -2,9 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {requireSuccess, type ApiClient} from '../../../dev/client/ApiClient';
 import {
   addChild,
+  addSecondParent,
   createParent,
+  signIn,
   type TestMember,
 } from '../../../dev/client/testFamilies';
+import {listItems} from '../../../dev/testing/features/accounts';
 import {getOpenCardId} from '../../../dev/testing/features/cards';
 import type {TestServer} from '../../../dev/testing/testServer';
 
@@ -77,6 +80,13 @@ async function createEarningResources(
   };
 }
 
+/** Returns the id of a session other than the member's own. */
+async function createSecondSession(member: TestMember) {
+  await signIn(member.baseUrl, member.phone);
+  const sessions = await listItems(member, '/sessions');
+  return sessions.find(session => !session.isCurrent).id;
+}
+
 /** Adds a child under 13 who owns one resource of each kind. Every free text is `name`. */
 export async function addChildWithResources(
   parent: TestMember,
@@ -103,6 +113,7 @@ export async function addChildWithResources(
   const ids = {
     child: childUserId,
     account: account.id,
+    session: await createSecondSession(child),
     notification: unreadNotifications[0].id,
     transfer,
     jar,
@@ -139,7 +150,18 @@ export async function createFixture(server: TestServer) {
   const {id: quizId} = await requireSuccess(child.get('/quiz/current'));
   const cardId = await getOpenCardId(server, child);
   await server.runJobs();
-  return {parent, child, ids, identifiers, inviteId, quoteId, quizId, cardId};
+  const secondParent = await addSecondParent(parent);
+  return {
+    parent,
+    secondParent,
+    child,
+    ids,
+    identifiers,
+    inviteId,
+    quoteId,
+    quizId,
+    cardId,
+  };
 }
 
 export type Fixture = Awaited<ReturnType<typeof createFixture>>;

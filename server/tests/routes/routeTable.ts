@@ -23,18 +23,24 @@ function buildIdRequest(id: string, body?: object) {
 }
 
 /** The requests that any caller with the required access may send. */
-function listGeneralRequests({ids, quizId, cardId}: Fixture) {
+function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
   const payment = {authorizationId: 'authorization-1', ...AMOUNT};
   return flattenTable({
     public: [
       ['GET /health'],
       ['POST /auth/otp/verify', {body: {phone: '9876543210', code: '123456'}}],
       ['POST /auth/otp/request', {body: {phone: '9876543210'}}],
+      ['POST /auth/invite-otp/request', {body: {inviteCode: 'ABCDEFGH'}}],
+      [
+        'POST /auth/invite-otp/verify',
+        {body: {inviteCode: 'ABCDEFGH', code: '123456'}},
+      ],
       ['POST /auth/refresh', {body: {refreshToken: 'unknown'}}],
     ],
     session: [
       ['GET /me'],
       ['POST /invites/redeem', {body: {code: 'ABCDEFGH'}}],
+      ['POST /parent-invites/redeem', {body: {code: 'ABCDEFGH', ...PROFILE}}],
       ['POST /families', {body: PROFILE}],
       ['POST /auth/logout-others'],
       ['POST /auth/logout'],
@@ -43,6 +49,16 @@ function listGeneralRequests({ids, quizId, cardId}: Fixture) {
       ['GET /events'],
       ['GET /ledger-entries'],
       ['GET /notifications'],
+      [
+        'PUT /me/phone',
+        {
+          body: {
+            phone: child.phone,
+            currentPhoneCode: '123456',
+            newPhoneCode: '123456',
+          },
+        },
+      ],
       ['GET /metal/quote', {query: {metal: 'gold'}}],
       ['GET /metal/prices', {query: {metal: 'gold', days: 7}}],
       ['POST /feedback', {body: {topic: 'Question', message: 'Hello'}}],
@@ -61,6 +77,8 @@ function listGeneralRequests({ids, quizId, cardId}: Fixture) {
     ],
     parent: [
       ['GET /approvals'],
+      ['POST /parent-invites', {body: {phone: '9876543210'}}],
+      ['DELETE /parent-invites'],
       ['POST /topups', {body: {...AMOUNT, card: TEST_CARDS.succeeds}}],
       [
         'POST /invites',
@@ -68,7 +86,6 @@ function listGeneralRequests({ids, quizId, cardId}: Fixture) {
       ],
       ['PUT /notification-settings', {body: {isSmsEnabled: false}}],
       ['PUT /me', {body: PROFILE}],
-      ['DELETE /me'],
     ],
     operations: [
       ['GET /operations/feedback'],
@@ -121,7 +138,12 @@ function listGeneralRequests({ids, quizId, cardId}: Fixture) {
 }
 
 /** The requests that name the fixture's resources. A request that removes one follows those that use it. */
-export function listResourceRequests({ids, inviteId, quoteId}: Fixture) {
+export function listResourceRequests({
+  secondParent,
+  ids,
+  inviteId,
+  quoteId,
+}: Fixture) {
   const childUserId = ids.child;
   const childQuery = {query: {childUserId}};
   const userQuery = {query: {userId: childUserId}};
@@ -144,6 +166,7 @@ export function listResourceRequests({ids, inviteId, quoteId}: Fixture) {
       ['GET /quiz/attempts', childQuery],
       ['GET /quiz/attempts/{id}', buildIdRequest(ids.quizAttempt)],
       ['GET /metal/holdings', userQuery],
+      ['GET /sessions', userQuery],
       ['GET /metal/trades', userQuery],
       [
         'POST /metal/trades',
@@ -154,6 +177,7 @@ export function listResourceRequests({ids, inviteId, quoteId}: Fixture) {
       ['POST /savings-jars/{id}/deposits', buildIdRequest(ids.jar, AMOUNT)],
       ['POST /savings-jars/{id}/withdrawals', buildIdRequest(ids.jar, AMOUNT)],
       ['POST /savings-jars/{id}/close', buildIdRequest(ids.jar)],
+      ['DELETE /sessions/{id}', buildIdRequest(ids.session)],
     ],
     child: [
       ['POST /tasks/{id}/submit', buildIdRequest(ids.task)],
@@ -203,6 +227,7 @@ export function listResourceRequests({ids, inviteId, quoteId}: Fixture) {
       ['POST /invites/{id}/renew', buildIdRequest(inviteId)],
       ['DELETE /invites/{id}', buildIdRequest(inviteId)],
       ['GET /deletion-check', userQuery],
+      ['DELETE /parents/{id}', buildIdRequest(secondParent.id)],
       [
         'PUT /children/{id}',
         buildIdRequest(childUserId, {name: 'Ishan', dob: '2015-06-01'}),
@@ -222,7 +247,12 @@ export function listResourceRequests({ids, inviteId, quoteId}: Fixture) {
 }
 
 export function listAllRequests(fixture: Fixture) {
-  return [...listGeneralRequests(fixture), ...listResourceRequests(fixture)];
+  return [
+    ...listGeneralRequests(fixture),
+    ...listResourceRequests(fixture),
+    // Last, because it succeeds while the second parent remains.
+    {route: 'DELETE /me', access: 'parent'},
+  ];
 }
 
 export function filterByAccess(

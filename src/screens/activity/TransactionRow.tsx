@@ -47,6 +47,22 @@ export const EntryAmount = ({
   </AppText>
 );
 
+/** True unless the actor is the reader, the account's own child, or already named in the row. */
+function shouldNameActor(
+  {kind, actorUserId, actorName, counterpartyId}: LedgerEntry,
+  readerId: string,
+  accountUserId: string,
+): boolean {
+  if (
+    actorName === null ||
+    actorUserId === readerId ||
+    actorUserId === accountUserId
+  ) {
+    return false;
+  }
+  return kind !== 'transfer' || actorUserId !== counterpartyId;
+}
+
 export const TransactionRow = memo(
   ({entry, userId, hasDate = false}: Props): ReactElement => {
     const {t} = useTranslation();
@@ -64,6 +80,7 @@ export const TransactionRow = memo(
             entry.status !== 'unknown' &&
             t(`ledgerStatuses.${entry.status}`),
           childName,
+          shouldNameActor(entry, user.id, userId) && t('ledger.by', entry),
           entry.declineReason,
           entry.kind === 'reward' ? t('ledgerKinds.reward') : entry.note,
           hasDate

@@ -108,6 +108,10 @@ const EntryDetails = ({entry}: {entry: LedgerEntry}): ReactElement => {
       entry.amountPaise > 0 ? t('ledger.sender') : t('ledger.recipient'),
       entry.counterpartyName,
     ],
+    [
+      t('ledger.actor'),
+      entry.actorUserId && (entry.actorName ?? t('ledger.formerMember')),
+    ],
     [t('ledger.channel'), entry.channel && t(`channels.${entry.channel}`)],
     [t('ledger.note'), entry.note],
     [t('ledger.time'), formatInstant(entry.createdAt)],

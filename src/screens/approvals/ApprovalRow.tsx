@@ -10,7 +10,7 @@ import {SwipeCard} from '../../components/SwipeList';
 
 export interface ApprovalRowProps {
   /** Set once the item has been handled, on this phone or another. */
-  outcome: ItemOutcome['outcome'] | undefined;
+  outcome: ItemOutcome | undefined;
   onReject(): void;
 }
 
@@ -58,7 +58,7 @@ export const ApprovalRow = ({
         <ListRow
           title={title}
           subtitle={subtitle}
-          control={outcome ? <OutcomeLabel outcome={outcome} /> : buttons}
+          control={outcome ? <OutcomeLabel {...outcome} /> : buttons}
         />
         {children}
       </StableHeight>

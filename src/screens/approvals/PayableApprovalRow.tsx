@@ -57,7 +57,11 @@ export const PayableApprovalRow = ({
     <ApprovalRow
       title={title}
       subtitle={t(`approvalKinds.${kind}`, {amountPaise})}
-      outcome={write.hasSucceeded ? 'approved' : outcome}
+      outcome={
+        write.hasSucceeded
+          ? {id, outcome: 'approved', actorName: null}
+          : outcome
+      }
       approveButton={approveButton}
       onApprove={
         shortfallPaise > 0 || write.blockReason ? undefined : approveItem

@@ -2,8 +2,8 @@ import {inviteRedemptionSchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {InviteCodeField} from '../../components/CodeFields';
 import {FormScreen} from '../../components/FormScreen';
-import {TextField} from '../../components/TextField';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import {inviteApi} from '../../services/api/invites';
@@ -32,15 +32,9 @@ const JoinFamilyScreen = (): ReactElement => {
         message={t('family.joinMessage')}
       />
       <Card>
-        <TextField
+        <InviteCodeField
           control={control}
           name="code"
-          label={t('invite.code')}
-          isLarge
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoComplete="off"
-          autoFocus
           onSubmitEditing={() => submitForm()}
         />
       </Card>

@@ -7,10 +7,13 @@ import {HeaderlessScreen} from '../../components/HeaderlessScreen';
 import {Logo} from '../../components/Logo';
 import {VerifyPinForm} from '../../components/PinForms';
 import {useSession} from '../../context/SessionContext';
+import {describeNextSignIn} from '../../presentation/descriptions';
+import {useOptionalMe} from '../../state/session';
 
 const LockScreen = (): ReactElement => {
   const {t} = useTranslation();
   const {signOut} = useSession();
+  const me = useOptionalMe();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   useEffect(() => {
     Keyboard.dismiss();
@@ -36,7 +39,7 @@ const LockScreen = (): ReactElement => {
           <EmptyState
             icon="logout"
             title={t('settings.signOutTitle')}
-            message={t('settings.signOutMessage')}>
+            message={describeNextSignIn(me)}>
             <Button
               variant="danger"
               label={t('settings.signOutConfirm')}

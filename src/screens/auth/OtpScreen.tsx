@@ -1,15 +1,18 @@
-import {otpVerificationSchema, SECOND_MS} from '@potli/common';
+import {otpSchema, SECOND_MS} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
 import {HintText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {OtpField} from '../../components/CodeFields';
 import {FormScreen} from '../../components/FormScreen';
-import {TextField} from '../../components/TextField';
+import {useServices} from '../../context/ServicesContext';
 import {useServerTime} from '../../hooks/useServerTime';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
-import type {ScreenProps} from '../../routes/types';
+import {i18n} from '../../i18n/i18n';
+import type {RootStackParamList, ScreenProps} from '../../routes/types';
 import {authApi} from '../../services/api/auth';
 import {hasErrorCode} from '../../services/api/errors';
 import {getServerTime} from '../../services/api/serverTime';
@@ -48,22 +51,45 @@ const ResendButton = ({
   );
 };
 
-const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
-  const {phone, isDeliveryConfirmed} = route.params;
+function describeDelivery(params: RootStackParamList['Otp']): string {
+  if ('inviteCode' in params) {
+    return i18n.t('signIn.codeAtParent');
+  }
+  return params.isDeliveryConfirmed
+    ? i18n.t('signIn.codeMessage', params)
+    : i18n.t('signIn.codeDelayed', params);
+}
+
+const formSchema = z.object({code: otpSchema});
+
+const OtpScreen = ({route: {params}}: ScreenProps<'Otp'>): ReactElement => {
   const {t} = useTranslation();
+  const {deviceName} = useServices();
   const signIn = useSignIn();
   const write = useWrite();
   const {control, handleSubmit} = useZodForm(
-    otpVerificationSchema,
-    {
-      phone,
-      code: '',
-    },
+    formSchema,
+    {code: ''},
     {onEdit: write.clearError},
   );
-  const submitForm = handleSubmit(verification =>
-    write.sendWrite(authApi.verifyOtp(verification), signIn),
+
+  const submitForm = handleSubmit(({code}) =>
+    write.sendWrite(
+      'phone' in params
+        ? authApi.verifyOtp({phone: params.phone, code, deviceName})
+        : authApi.verifyInviteOtp({
+            inviteCode: params.inviteCode,
+            code,
+            deviceName,
+          }),
+      signIn,
+    ),
   );
+  const codeRequest =
+    'phone' in params
+      ? authApi.requestOtp(params.phone)
+      : authApi.requestInviteOtp(params.inviteCode);
+
   return (
     <FormScreen
       write={write}
@@ -71,21 +97,12 @@ const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
       onSubmit={submitForm}>
       <FormIntro
         title={t('signIn.codeTitle')}
-        message={
-          isDeliveryConfirmed
-            ? t('signIn.codeMessage', {phone})
-            : t('signIn.codeDelayed', {phone})
-        }
+        message={describeDelivery(params)}
       />
       <Card>
-        <TextField
+        <OtpField
           control={control}
           name="code"
-          label={t('signIn.code')}
-          isLarge
-          keyboardType="number-pad"
-          autoComplete="sms-otp"
-          textContentType="oneTimeCode"
           autoFocus
           onSubmitEditing={() => submitForm()}
         />
@@ -95,7 +112,7 @@ const OtpScreen = ({route}: ScreenProps<'Otp'>): ReactElement => {
           hasErrorCode(write.error, 'otp_expired') ||
           hasErrorCode(write.error, 'otp_attempts_exceeded')
         }
-        onResend={onSent => write.sendWrite(authApi.requestOtp(phone), onSent)}
+        onResend={onSent => write.sendWrite(codeRequest, onSent)}
       />
     </FormScreen>
   );

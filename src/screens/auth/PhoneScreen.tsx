@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {PhoneField} from '../../components/CodeFields';
 import {FormScreen} from '../../components/FormScreen';
-import {TextField} from '../../components/TextField';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
@@ -30,13 +30,9 @@ const PhoneScreen = ({navigation}: ScreenProps<'Phone'>): ReactElement => {
         message={t('signIn.phoneMessage')}
       />
       <Card>
-        <TextField
+        <PhoneField
           control={control}
           name="phone"
-          label={t('signIn.phone')}
-          prefix="+91"
-          keyboardType="phone-pad"
-          autoComplete="tel"
           autoFocus
           onSubmitEditing={() => submitForm()}
         />
@@ -50,6 +46,11 @@ const PhoneScreen = ({navigation}: ScreenProps<'Phone'>): ReactElement => {
           )}
         />
       )}
+      <Button
+        variant="text"
+        label={t('signIn.noNumber')}
+        onPress={() => navigation.navigate('InviteSignIn')}
+      />
     </FormScreen>
   );
 };

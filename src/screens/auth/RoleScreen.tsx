@@ -33,6 +33,16 @@ const RoleScreen = ({navigation}: ScreenProps<'Role'>): ReactElement => {
           onPress={() => navigation.navigate('JoinFamily')}
         />
       </Card>
+      <Card>
+        <ListRow
+          leading={
+            <IconCircle icon="account-multiple" color="series-4" size={56} />
+          }
+          title={t('role.secondParent')}
+          subtitle={t('role.secondParentDetail')}
+          onPress={() => navigation.navigate('JoinAsParent')}
+        />
+      </Card>
       <Button variant="text" label={t('role.switchNumber')} onPress={signOut} />
     </Screen>
   );

@@ -13,6 +13,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import type {ScreenProps} from '../../routes/types';
 import {familyApi} from '../../services/api/families';
 import {useCachedQuery} from '../../state/queries';
+import {useParentOverview, useUser} from '../../state/session';
 import {useSetToast} from '../../state/toast';
 
 /** Deletes a child's account or, without `child`, the parent's own. */
@@ -24,6 +25,10 @@ const DeleteAccountScreen = ({
   const {t} = useTranslation();
   const {signOut} = useSession();
   const setToast = useSetToast();
+  const {id} = useUser();
+  const remainingParent = useParentOverview().parents.find(
+    parent => parent.id !== id,
+  );
   const confirmation = useDisclosure();
   const result = useCachedQuery(
     familyApi.checkDeletion(child?.id),
@@ -57,6 +62,9 @@ const DeleteAccountScreen = ({
       }>
       <Card>
         <AppText>{t('deletion.explained')}</AppText>
+        {!child && remainingParent && (
+          <AppText>{t('deletion.otherParentRemains', remainingParent)}</AppText>
+        )}
       </Card>
       {blockers.length > 0 && <GroupHeading title={t('deletion.blockers')} />}
       {blockers.map(blocker => (

@@ -8,16 +8,27 @@ import {Card} from '../../components/Card';
 import {useServices} from '../../context/ServicesContext';
 import {formatInstant} from '../../presentation/formatters';
 
-export const InviteCode = ({invite}: {invite: Invite}): ReactElement => {
+interface Props {
+  invite: Pick<Invite, 'code' | 'expiresAt'>;
+  title: string;
+  shareMessage: string;
+  instructions: string;
+}
+
+export const InviteCode = ({
+  invite,
+  title,
+  shareMessage,
+  instructions,
+}: Props): ReactElement => {
   const {t} = useTranslation();
   const {shareText, copyText, reportError} = useServices();
   const [isCopied, setIsCopied] = useState(false);
   const {code} = invite;
-  const name = invite.childName;
   return (
     <Card>
       <AppText variant="heading" className="text-center">
-        {t('invite.title', {name})}
+        {title}
       </AppText>
       <View className="rounded-card bg-link-tint py-4">
         <AppText
@@ -46,12 +57,10 @@ export const InviteCode = ({invite}: {invite: Invite}): ReactElement => {
           className="flex-1"
           icon="share-variant"
           label={t('invite.share')}
-          onPress={() =>
-            shareText(t('invite.shareText', {code})).catch(reportError)
-          }
+          onPress={() => shareText(shareMessage).catch(reportError)}
         />
       </View>
-      <HintText>{t('invite.steps', {name})}</HintText>
+      <HintText>{instructions}</HintText>
     </Card>
   );
 };

@@ -23,7 +23,8 @@ const ClosedInvite = ({invite}: {invite: Invite}): ReactElement => {
   const child = useChildren().find(({user}) => user.name === invite.childName);
   const joinNotification = useMe().unreadNotifications.find(
     ({kind, childUserId}) =>
-      kind === 'child_joined' && childUserId === child?.user.id,
+      (kind === 'child_joined' || kind === 'child_device_joined') &&
+      childUserId === child?.user.id,
   );
   return joinNotification ? (
     <EmptyState
@@ -92,7 +93,13 @@ const InviteScreen = ({
           title={t('invite.expired')}
         />
       ) : (
-        <InviteCode key={invite.code} invite={invite} />
+        <InviteCode
+          key={invite.code}
+          invite={invite}
+          title={t('invite.title', invite)}
+          shareMessage={t('invite.shareText', invite)}
+          instructions={t('invite.steps', invite)}
+        />
       )}
       <SubmitButton
         write={renewal}

@@ -38,6 +38,11 @@ const ManageChildScreen = ({
           onPress={() => navigation.navigate('ProfileForm', params)}
         />
         <ListRow
+          leading={<IconCircle icon="cellphone" />}
+          title={t('titles.Devices')}
+          onPress={() => navigation.navigate('Devices', params)}
+        />
+        <ListRow
           leading={<IconCircle icon="cellphone-arrow-down" />}
           title={t('invite.again')}
           subtitle={t('invite.againDetail')}

@@ -8,15 +8,14 @@ import {useWrite} from '../../hooks/useWrite';
 import {inviteApi} from '../../services/api/invites';
 import {useParentOverview} from '../../state/session';
 
-/** For a child whose new invite was cancelled, and who therefore cannot sign in. */
+/** For a child who has no number, no session and no invite, and so cannot sign in. */
 export const SignedOutNotice = ({user}: {user: User}): ReactElement | null => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const write = useWrite();
-  const hasInvite = useParentOverview().invites.some(
-    invite => invite.childUserId === user.id,
-  );
-  if (user.phone !== null || hasInvite) {
+  const {invites, signedOutChildIds} = useParentOverview();
+  const hasInvite = invites.some(invite => invite.childUserId === user.id);
+  if (!signedOutChildIds.includes(user.id) || hasInvite) {
     return null;
   }
 

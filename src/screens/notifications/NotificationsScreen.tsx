@@ -10,7 +10,11 @@ import {SubmitButton} from '../../components/WriteButton';
 import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useWrite} from '../../hooks/useWrite';
-import {getEntryDay, joinDetails} from '../../presentation/formatters';
+import {
+  getEntryDay,
+  joinDetails,
+  joinLines,
+} from '../../presentation/formatters';
 import {NOTIFICATION_STYLES} from '../../presentation/notificationStyles';
 import {describeNotification} from '../../presentation/notificationText';
 import {describeOutcome, OUTCOME_STYLES} from '../../presentation/outcomes';
@@ -25,17 +29,20 @@ const NotificationRow = ({
   const {t} = useTranslation();
   const openNotification = useOpenNotification();
   const {title, body} = describeNotification(notification, useUser().role);
-  const {icon, color} = notification.outcome
-    ? OUTCOME_STYLES[notification.outcome]
-    : NOTIFICATION_STYLES[notification.kind];
+  const {kind, outcome, outcomeActorName} = notification;
+  const {icon, color} = outcome
+    ? OUTCOME_STYLES[outcome]
+    : NOTIFICATION_STYLES[kind];
   return (
     <ListRow
       leading={<IconCircle icon={icon} color={color} />}
       title={title}
-      subtitle={joinDetails(
-        notification.outcome && describeOutcome(notification.outcome),
+      subtitle={joinLines(
         body,
-        formatTime(getIndiaTime(notification.createdAt)),
+        joinDetails(
+          outcome && describeOutcome({outcome, actorName: outcomeActorName}),
+          formatTime(getIndiaTime(notification.createdAt)),
+        ),
       )}
       trailing={
         notification.readAt === null && (

@@ -15,11 +15,13 @@ const TOPICS = {
     'pending',
     'allowance',
     'mistake',
+    'secondParent',
     'declinedParent',
     'lostPhoneParent',
     'metal',
     'alerts',
     'withdrawal',
+    'lostNumber',
     'codes',
   ],
   child: [
@@ -29,14 +31,15 @@ const TOPICS = {
     'lostPhoneChild',
     'metal',
     'visibility',
+    'lostNumber',
     'codes',
   ],
 } as const;
 
-const HelpScreen = ({navigation}: ScreenProps<'Help'>): ReactElement => {
+const HelpScreen = ({navigation, route}: ScreenProps<'Help'>): ReactElement => {
   const {t} = useTranslation();
   const {role} = useUser();
-  const [openTopic, setOpenTopic] = useState<string>();
+  const [openTopic, setOpenTopic] = useState(route.params?.topic);
   return (
     <Screen
       footer={

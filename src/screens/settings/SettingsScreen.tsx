@@ -1,3 +1,4 @@
+import {formatPhone} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,14 +8,33 @@ import {SegmentedControl} from '../../components/ChoiceControls';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
+import {joinDetails} from '../../presentation/formatters';
 import type {ThemePreference} from '../../services/deviceServices';
 import {useAppPin} from '../../state/appLock';
 import {usePreferences} from '../../state/preferences';
-import {useMe, useUser} from '../../state/session';
+import {useMe, useParentOverview, useUser} from '../../state/session';
 import {NotificationSettingsCard} from './NotificationSettingsCard';
-import {OtherSessionsRow, SignOutRow} from './SignOutRows';
+import {SignOutRow} from './SignOutRows';
 
 const THEMES: ThemePreference[] = ['system', 'light', 'dark'];
+
+const ParentsRow = (): ReactElement => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {id} = useUser();
+  const {parents, parentInvite} = useParentOverview();
+  const inviteText = parentInvite ? t('invite.waiting') : t('parents.invite');
+  return (
+    <ListRow
+      leading={<IconCircle icon="account-multiple" />}
+      title={t('parents.other')}
+      subtitle={
+        parents.find(parent => parent.id !== id)?.displayName ?? inviteText
+      }
+      onPress={() => navigation.navigate('Parents')}
+    />
+  );
+};
 
 const SettingsScreen = (): ReactElement => {
   const {t} = useTranslation();
@@ -30,11 +50,21 @@ const SettingsScreen = (): ReactElement => {
         <ListRow
           leading={<Avatar user={user} />}
           title={user.name}
-          subtitle={t('settings.profile', {phone, dob: user.dob})}
+          subtitle={joinDetails(
+            user.displayName !== user.name && user.displayName,
+            t('settings.born', user),
+          )}
           onPress={
             isParent ? () => navigation.navigate('ProfileForm', {}) : undefined
           }
         />
+        <ListRow
+          leading={<IconCircle icon="phone" />}
+          title={t('signIn.phone')}
+          subtitle={phone ? formatPhone(phone) : t('phoneChange.add')}
+          onPress={() => navigation.navigate('PhoneForm')}
+        />
+        {isParent && <ParentsRow />}
       </RowCard>
       <SectionCard title={t('settings.theme')}>
         <SegmentedControl
@@ -53,6 +83,11 @@ const SettingsScreen = (): ReactElement => {
           onPress={() => navigation.navigate('AppPin')}
         />
         <ListRow
+          leading={<IconCircle icon="cellphone" />}
+          title={t('titles.Devices')}
+          onPress={() => navigation.navigate('Devices', {})}
+        />
+        <ListRow
           leading={<IconCircle icon="help-circle" />}
           title={t('titles.Help')}
           onPress={() => navigation.navigate('Help')}
@@ -65,7 +100,6 @@ const SettingsScreen = (): ReactElement => {
       </RowCard>
       <RowCard>
         <SignOutRow />
-        {isParent && <OtherSessionsRow />}
         {isParent && (
           <ListRow
             leading={<IconCircle icon="delete" color="negative" />}

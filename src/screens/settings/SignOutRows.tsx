@@ -5,12 +5,15 @@ import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {useSession} from '../../context/SessionContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {describeNextSignIn} from '../../presentation/descriptions';
 import {authApi} from '../../services/api/auth';
+import {useOptionalMe} from '../../state/session';
 import {useSetToast} from '../../state/toast';
 
 export const SignOutRow = (): ReactElement => {
   const {t} = useTranslation();
   const {signOut} = useSession();
+  const me = useOptionalMe();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -22,7 +25,7 @@ export const SignOutRow = (): ReactElement => {
       {isConfirming && (
         <ConfirmSheet
           title={t('settings.signOutTitle')}
-          message={t('settings.signOutMessage')}
+          message={describeNextSignIn(me)}
           confirmLabel={t('settings.signOutConfirm')}
           onConfirm={signOut}
           onClose={() => setIsConfirming(false)}

@@ -52,6 +52,7 @@ test('the SMS switch is saved on the server', async () => {
 });
 
 test('signing out other phones revokes their sessions', async () => {
+  await pressButton('Devices');
   await pressButton('Sign out other phones');
   await pressButton('Yes, sign them out');
 

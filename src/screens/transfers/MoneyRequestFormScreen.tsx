@@ -8,6 +8,7 @@ import {TextField} from '../../components/TextField';
 import {amountTextSchema} from '../../forms/amountText';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
+import {describeAskAction} from '../../presentation/descriptions';
 import type {ScreenProps} from '../../routes/types';
 import {transferApi} from '../../services/api/transfers';
 import {useOwnOverview} from '../../state/session';
@@ -22,7 +23,7 @@ const MoneyRequestFormScreen = ({
   navigation,
 }: ScreenProps<'MoneyRequestForm'>): ReactElement => {
   const {t} = useTranslation();
-  const name = useOwnOverview().parentName;
+  const overview = useOwnOverview();
   const write = useWrite({isMoneyAction: true});
   const {control, handleSubmit, formState} = useZodForm(formSchema, {
     amountPaise: '',
@@ -36,7 +37,7 @@ const MoneyRequestFormScreen = ({
   return (
     <FormScreen
       write={write}
-      submitLabel={t('request.submit', {name})}
+      submitLabel={describeAskAction(overview)}
       hasUnsavedChanges={formState.isDirty}
       onSubmit={submitForm}>
       <Card>

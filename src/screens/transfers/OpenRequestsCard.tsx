@@ -49,7 +49,7 @@ const RequestRow = ({
         subtitle={subtitle}
         control={
           isRemoved ? (
-            <OutcomeLabel outcome={findOutcome(recentOutcomes, id)} />
+            <OutcomeLabel {...findOutcome(recentOutcomes, id)} />
           ) : (
             cancelButton
           )

@@ -10,7 +10,7 @@ import {
   type Profile,
   type ProfileChange,
 } from '@potli/common';
-import {buildQuery, buildWrite} from './requests';
+import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 
 export const familyApi = {
   getMe: () => buildQuery('/me', meSchema),
@@ -27,6 +27,8 @@ export const familyApi = {
     ...buildWrite('DELETE', getMemberPath(childUserId), emptyResponseSchema),
     isKeyed: childUserId !== undefined,
   }),
+  removeParent: (userId: string) =>
+    buildKeyedWrite('DELETE', `/parents/${userId}`, emptyResponseSchema),
   setChildStatus: (childUserId: string, status: AccountStatus) =>
     buildWrite('PUT', `/children/${childUserId}/status`, statusChangeSchema, {
       status,

@@ -1,4 +1,11 @@
-import {idResponseSchema, inviteSchema, type NewInvite} from '@potli/common';
+import {
+  emptyResponseSchema,
+  idResponseSchema,
+  inviteSchema,
+  parentInviteSchema,
+  type NewInvite,
+  type ParentRedemption,
+} from '@potli/common';
 import {buildKeyedWrite, buildWrite} from './requests';
 
 export const inviteApi = {
@@ -6,6 +13,12 @@ export const inviteApi = {
     buildKeyedWrite('POST', '/invites', inviteSchema, invite),
   redeemInvite: (code: string) =>
     buildWrite('POST', '/invites/redeem', idResponseSchema, {code}),
+  inviteParent: (phone: string) =>
+    buildKeyedWrite('POST', '/parent-invites', parentInviteSchema, {phone}),
+  cancelParentInvite: () =>
+    buildWrite('DELETE', '/parent-invites', emptyResponseSchema),
+  redeemParentInvite: (redemption: ParentRedemption) =>
+    buildWrite('POST', '/parent-invites/redeem', idResponseSchema, redemption),
   renewInvite: (id: string) =>
     buildKeyedWrite('POST', `/invites/${id}/renew`, inviteSchema),
   cancelInvite: (id: string) =>

@@ -3,6 +3,7 @@ import {requireValue} from '../../utils/requireValue';
 import type {DeviceServices} from '../deviceServices';
 import {startCrashReporter} from './crashReporter';
 import {authenticateWithDeviceLock} from './deviceLock';
+import {getDeviceName} from './deviceName';
 import {keychain} from './keychain';
 import {createLocalNotifications} from './localNotifications';
 import {subscribeToNetwork} from './network';
@@ -21,6 +22,7 @@ export function createDeviceServices(): DeviceServices {
         (__DEV__ ? 'http://127.0.0.1:3000' : undefined),
       'POTLI_API_URL',
     ),
+    deviceName: getDeviceName(),
     reportError,
     storage: createStorage(),
     keychain,

@@ -24,6 +24,8 @@ export interface LockedTransaction extends QueryContext {
   readonly [LOCK_BRAND]: true;
   /** The event topics to publish after the commit. */
   topics: Set<string>;
+  /** The member whose request this is. Transactions and notifications record them. */
+  actorUserId: string | null;
 }
 
 async function runWithLock<Result>(
@@ -41,7 +43,13 @@ async function runWithLock<Result>(
       const familyIds = await lockFamilies(database);
       familyIds.forEach(familyId => topics.add(familyId));
       return write(
-        {database, now: context.clock.getTime(), topics, [LOCK_BRAND]: true},
+        {
+          database,
+          now: context.clock.getTime(),
+          topics,
+          actorUserId: null,
+          [LOCK_BRAND]: true,
+        },
         familyIds,
       );
     });

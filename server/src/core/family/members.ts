@@ -1,146 +1,110 @@
-import type {Account, User} from '@potli/common';
-import {sql, type Insertable} from 'kysely';
-import pg from 'pg';
+import {groupBy, type Account, type User} from '@potli/common';
+import {sql} from 'kysely';
 import type {Database} from '../../database/createDatabase';
-import type {AccountType, Tables} from '../../database/tables';
-import {ApiError, requireFound} from '../../http/ApiError';
-import type {LockedTransaction} from './locking';
+import type {AccountType} from '../../database/tables';
+import {requireFound} from '../../http/ApiError';
+
+export type MemberAccount = Account & {type: AccountType};
 
 export interface Member extends User {
-  account: Account & {type: AccountType};
+  /** A child's own account, or for a parent the family's wallet. */
+  account: MemberAccount;
+  isOwner: boolean;
   isSmsEnabled: boolean;
   quizRewardPaise: number;
 }
 
-export interface ParentAndChild {
-  parent: Member;
+export interface Family {
+  familyId: string;
+  wallet: MemberAccount;
+  owner: Member;
+  /** The owner, and the other parent if there is one. */
+  parents: Member[];
+  children: Member[];
+}
+
+export interface FamilyChild extends Family {
   child: Member;
 }
 
-const UNIQUE_VIOLATION_CODE = '23505';
-
 type MemberRow = Omit<Member, 'account'> &
-  Pick<Account, 'balancePaise' | 'status'> & {accountId: string};
+  Pick<MemberAccount, 'type' | 'balancePaise' | 'status'> & {accountId: string};
 
-const ACCOUNT_TYPES = {
-  parent: 'parent_wallet',
-  child: 'child_account',
-} as const;
-
-/** Lists the members of `familyIds` in the order in which they joined. */
+/** Lists the members of `familyIds` in the order in which they joined. With `sessionId`, lists none if that session has ended. */
 export async function listMembers(
   database: Database,
   familyIds: string[],
+  sessionId?: string,
 ): Promise<Member[]> {
   const {rows} = await sql<MemberRow>`
-    select users.id, users.family_id, role, name, coalesce(display_name, name) as display_name, dob, phone, is_sms_enabled,
-      quiz_reward_paise, created_at, accounts.id as account_id, balance_paise, status
-    from users join accounts on accounts.user_id = users.id
+    select users.id, users.family_id, role, users.name, coalesce(display_name, users.name) as display_name,
+      dob, phone, is_sms_enabled, quiz_reward_paise, users.created_at, users.id = owner_user_id as is_owner,
+      account.id as account_id, type, balance_paise, status
+    from users
+    join families on families.id = users.family_id
+    cross join lateral (
+      select id, type, balance_paise, status from accounts where role = 'child' and user_id = users.id
+      union all
+      select id, type, balance_paise, status from accounts
+      where role = 'parent' and family_id = users.family_id and type = 'parent_wallet'
+    ) as account
     where users.family_id = any(${familyIds})
+      ${sessionId ? sql`and exists (select from sessions where id = ${sessionId})` : sql``}
     order by sequence
   `.execute(database);
-  return rows.map(({accountId, balancePaise, status, ...user}) => ({
+  return rows.map(({accountId, type, balancePaise, status, ...user}) => ({
     ...user,
-    account: {
-      id: accountId,
-      userId: user.id,
-      type: ACCOUNT_TYPES[user.role],
-      balancePaise,
-      status,
-    },
+    account: {id: accountId, userId: user.id, type, balancePaise, status},
   }));
 }
 
-export function getParent(members: Member[]): Member {
-  return requireFound(
-    members.find(member => member.role === 'parent'),
-    'parent',
+/** Groups the members of one family. */
+export function buildFamily(members: Member[]): Family {
+  const owner = requireFound(
+    members.find(member => member.isOwner),
+    'owner',
   );
-}
-
-/** Loads `familyIds` for a batch job. Returns the lookup of a child and their parent. */
-export async function loadChildLookup(
-  database: Database,
-  familyIds: string[],
-): Promise<(childUserId: string) => ParentAndChild> {
-  const members = await listMembers(database, familyIds);
-  const membersById = new Map(members.map(member => [member.id, member]));
-  const parentsByFamilyId = new Map(
-    members
-      .filter(member => member.role === 'parent')
-      .map(parent => [parent.familyId, parent]),
-  );
-  return childUserId => {
-    const child = requireFound(membersById.get(childUserId), 'child');
-    return {
-      child,
-      parent: requireFound(parentsByFamilyId.get(child.familyId), 'parent'),
-    };
+  return {
+    familyId: owner.familyId,
+    wallet: owner.account,
+    owner,
+    parents: members.filter(member => member.role === 'parent'),
+    children: members.filter(member => member.role === 'child'),
   };
 }
 
-export function createAlreadyInFamilyError(): ApiError {
-  return new ApiError(
-    'already_in_family',
-    'phone already belongs to a family member',
-  );
-}
-
-/** Links `phone` to an existing user, or throws a 409 if another user has it. */
-export async function linkPhone(
+export async function loadFamily(
   database: Database,
-  userId: string,
-  phone: string,
-): Promise<void> {
-  try {
-    await database
-      .updateTable('users')
-      .set({phone})
-      .where('id', '=', userId)
-      .execute();
-  } catch (error) {
-    if (
-      error instanceof pg.DatabaseError &&
-      error.code === UNIQUE_VIOLATION_CODE
-    ) {
-      throw createAlreadyInFamilyError();
-    }
-    throw error;
-  }
+  familyId: string,
+): Promise<Family> {
+  return buildFamily(await listMembers(database, [familyId]));
 }
 
-/** Inserts a user with an empty account. Returns the account's id. */
-export async function insertMember(
+export function findMember(
+  {parents, children}: Family,
+  userId: string | null,
+): Member | undefined {
+  return [...parents, ...children].find(member => member.id === userId);
+}
+
+/** Returns null if `userId` is not, or is no longer, in the family. */
+export function findDisplayName(
+  family: Family,
+  userId: string | null,
+): string | null {
+  return findMember(family, userId)?.displayName ?? null;
+}
+
+/** Loads `familyIds` for a batch job. Returns the lookup of a child and their family. */
+export async function loadChildLookup(
   database: Database,
-  user: Insertable<Tables['users']>,
-): Promise<string> {
-  const insertedUser = await database
-    .insertInto('users')
-    .values(user)
-    .onConflict(conflict => conflict.column('phone').doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(() => createAlreadyInFamilyError());
-  const account = await database
-    .insertInto('accounts')
-    .values({
-      familyId: user.familyId,
-      userId: insertedUser.id,
-      type: ACCOUNT_TYPES[user.role],
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return account.id;
-}
-
-/** Deletes the member's sessions. Their event streams end after the commit. */
-export async function revokeMemberSessions(
-  {database, topics}: LockedTransaction,
-  member: Member,
-): Promise<void> {
-  const sessions = await database
-    .deleteFrom('sessions')
-    .where('phone', '=', member.phone)
-    .returning('id')
-    .execute();
-  sessions.forEach(session => topics.add(session.id));
+  familyIds: string[],
+): Promise<(childUserId: string) => FamilyChild> {
+  const members = await listMembers(database, familyIds);
+  const membersById = new Map(members.map(member => [member.id, member]));
+  const membersByFamilyId = groupBy(members, member => member.familyId);
+  return childUserId => {
+    const child = requireFound(membersById.get(childUserId), 'child');
+    return {...buildFamily(membersByFamilyId.get(child.familyId) ?? []), child};
+  };
 }

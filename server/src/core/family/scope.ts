@@ -8,15 +8,15 @@ import {
   type LockedTransaction,
   type QueryContext,
 } from './locking';
-import {getParent, listMembers, type Member} from './members';
+import {buildFamily, listMembers, type Family, type Member} from './members';
 
 /** The caller's family, as far as the caller may see it. Services reach users only through it. */
-export interface FamilyScope extends QueryContext {
+export interface FamilyScope extends QueryContext, Family {
   /** The caller. */
   member: Member;
-  parent: Member;
   /** Every child for a parent; only the caller for a child. */
   children: Member[];
+  sessionId: string;
   locale: Locale;
 }
 
@@ -37,28 +37,21 @@ async function loadFamilyScope<Context extends QueryContext>(
   queryContext: Context,
   caller: Caller,
 ): Promise<FamilyScope & Context> {
+  const {sessionId, locale} = caller;
   const {userId, familyId} = getMembership(caller);
-  const members = await listMembers(queryContext.database, [familyId]);
-  const member = members.find(
-    ({id, phone}) => id === userId && phone === caller.phone,
+  const members = await listMembers(
+    queryContext.database,
+    [familyId],
+    sessionId,
   );
+  const member = members.find(({id}) => id === userId);
   if (!member) {
-    throw new ApiError(
-      'unauthenticated',
-      'user was deleted or unlinked from this phone',
-    );
+    throw new ApiError('unauthenticated', 'session ended during the request');
   }
-  const children =
-    member.role === 'parent'
-      ? members.filter(({role}) => role === 'child')
-      : [member];
-  return {
-    ...queryContext,
-    member,
-    parent: getParent(members),
-    children,
-    locale: caller.locale,
-  };
+
+  const family = buildFamily(members);
+  const children = member.role === 'parent' ? family.children : [member];
+  return {...queryContext, ...family, member, children, sessionId, locale};
 }
 
 /** Loads the scope without a lock, for reading. */
@@ -94,7 +87,13 @@ export function runFamilyWrite<Result>(
   return runInLockedFamily(
     context,
     getMembership(caller).familyId,
-    async transaction => write(await loadFamilyScope(transaction, caller)),
+    async transaction =>
+      write(
+        await loadFamilyScope(
+          {...transaction, actorUserId: caller.userId},
+          caller,
+        ),
+      ),
   );
 }
 
@@ -122,7 +121,10 @@ export function listChildIds(scope: FamilyScope): string[] {
   return scope.children.map(child => child.id);
 }
 
-/** Returns `child` if the caller is the parent, and the parent otherwise. */
-export function getCounterparty(scope: FamilyScope, child: Member): Member {
-  return scope.member.role === 'parent' ? child : scope.parent;
+/** Returns `child` if the caller is a parent, and the parents otherwise. */
+export function listCounterparties(
+  scope: FamilyScope,
+  child: Member,
+): Member[] {
+  return scope.member.role === 'parent' ? [child] : scope.parents;
 }

@@ -61,9 +61,9 @@ export async function payChild(
   scope: LockedScope,
   movement: Movement,
 ): Promise<string> {
-  requireBalance(scope.parent.account, movement.amountPaise);
+  requireBalance(scope.wallet, movement.amountPaise);
   const transaction = buildMovement(
-    scope.parent.account,
+    scope.wallet,
     movement.child.account,
     movement,
   );

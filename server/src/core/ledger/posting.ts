@@ -94,7 +94,7 @@ function convertToRow(transaction: NewTransaction): object {
  * applies only one matching row to each account.
  */
 async function writeLedger(
-  {database, now}: LockedTransaction,
+  {database, now, actorUserId}: LockedTransaction,
   transactions: NewTransaction[],
   entries: EntryRow[],
 ): Promise<void> {
@@ -103,12 +103,12 @@ async function writeLedger(
       insert into ledger_transactions (
         id, family_id, kind, status, amount_paise, child_user_id,
         wallet_account_id, child_account_id, jar_account_id, note, details, merchant_name,
-        channel, category, decline_code, refunded_transaction_id, created_at
+        channel, category, decline_code, refunded_transaction_id, actor_user_id, created_at
       )
       select
         id, family_id, kind, status, amount_paise, child_user_id,
         wallet_account_id, child_account_id, jar_account_id, note, details, merchant_name,
-        channel, category, decline_code, refunded_transaction_id, ${now}
+        channel, category, decline_code, refunded_transaction_id, ${actorUserId}, ${now}
       from json_populate_recordset(
         null::ledger_transactions,
         ${JSON.stringify(transactions.map(convertToRow))}

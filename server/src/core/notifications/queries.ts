@@ -5,23 +5,34 @@ import {
   type Page,
   type PageQuery,
 } from '@potli/common';
-import type {Selectable} from 'kysely';
+import {sql, type RawBuilder, type Selectable, type SqlBool} from 'kysely';
 import {countRows} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
 import {fetchPage} from '../../http/pagination';
+import {findDisplayName} from '../family/members';
 import type {FamilyScope} from '../family/scope';
 
 const NOTIFICATION_COLUMNS = [
   'id',
   'childUserId',
   'content',
+  'actorUserId',
   'outcome',
+  'outcomeUserId',
   'readAt',
   'createdAt',
 ] as const;
 
+/** Matches the caller's notifications. A session can neither see nor read the one about its own sign-in. */
+export function isInInbox({
+  member,
+  sessionId,
+}: FamilyScope): RawBuilder<SqlBool> {
+  return sql`user_id = ${member.id} and subject_id is distinct from ${sessionId}`;
+}
+
 function convertToNotification(
-  {children, locale}: FamilyScope,
+  scope: FamilyScope,
   {
     content,
     ...row
@@ -32,13 +43,14 @@ function convertToNotification(
 ): Notification {
   const envelope = {
     ...row,
-    childName:
-      children.find(child => child.id === row.childUserId)?.displayName ?? null,
+    childName: findDisplayName(scope, row.childUserId),
+    actorName: findDisplayName(scope, row.actorUserId),
+    outcomeActorName: findDisplayName(scope, row.outcomeUserId),
   };
   if (content.kind !== 'card_declined') {
     return {...envelope, ...content};
   }
-  const declineReason = describeRefusal(locale, {
+  const declineReason = describeRefusal(scope.locale, {
     reason: content.values.declineCode,
   });
   return {...envelope, ...content, values: {...content.values, declineReason}};
@@ -52,7 +64,7 @@ export async function listNotifications(
     scope.database
       .selectFrom('notifications')
       .select(NOTIFICATION_COLUMNS)
-      .where('userId', '=', scope.member.id)
+      .where(isInInbox(scope))
       .$if(query.isUnreadOnly === true, builder =>
         builder.where('readAt', 'is', null),
       ),
@@ -63,14 +75,14 @@ export async function listNotifications(
   return {...page, items};
 }
 
-export async function countUnreadNotifications({
-  database,
-  member,
-}: FamilyScope): Promise<number> {
+export async function countUnreadNotifications(
+  scope: FamilyScope,
+): Promise<number> {
+  const {database} = scope;
   const unreadRows = database
     .selectFrom('notifications')
     .select('sequence')
-    .where('userId', '=', member.id)
+    .where(isInInbox(scope))
     .where('readAt', 'is', null)
     .orderBy('sequence')
     .limit(MAX_PAGE_SIZE);

@@ -4,43 +4,46 @@ import {insertRows} from '../../database/insertRows';
 import type {LockedTransaction} from '../family/locking';
 import type {Member} from '../family/members';
 import type {LockedScope} from '../family/scope';
+import {isInInbox} from './queries';
 import {getSmsDueTime, isSmsKind} from './smsSchedule';
 
 export type NewNotification = NotificationContent & {
-  recipient: Member;
+  recipients: Member[];
   /** The child whom it concerns. Names are joined on reading and never stored here. */
   child?: Member;
-  /** The item that waits for the recipient. See `recordOutcome`. */
+  /** The item that it is about. See `recordOutcome`. */
   subjectId?: string;
 };
 
 export async function createNotifications(
-  {database, now}: LockedTransaction,
+  {database, now, actorUserId}: LockedTransaction,
   notifications: NewNotification[],
 ): Promise<void> {
-  const rows = notifications.map(
-    ({recipient, child, subjectId, ...content}) => ({
-      userId: recipient.id,
-      childUserId: child?.id ?? null,
-      subjectId: subjectId ?? null,
-      content: JSON.stringify(content),
-      nextAttemptAt: isSmsKind(content.kind)
-        ? getSmsDueTime(content.kind, now)
-        : null,
-      createdAt: now,
-    }),
+  const rows = notifications.flatMap(
+    ({recipients, child, subjectId, ...content}) =>
+      recipients.map(recipient => ({
+        userId: recipient.id,
+        childUserId: child?.id ?? null,
+        subjectId: subjectId ?? null,
+        actorUserId,
+        content: JSON.stringify(content),
+        nextAttemptAt: isSmsKind(content.kind)
+          ? getSmsDueTime(content.kind, now)
+          : null,
+        createdAt: now,
+      })),
   );
   await insertRows(database, 'notifications', rows);
 }
 
 export async function markNotificationsRead(
-  {database, member, now}: LockedScope,
+  scope: LockedScope,
   ids: string[] | undefined,
 ): Promise<void> {
-  const query = database
+  const query = scope.database
     .updateTable('notifications')
-    .set({readAt: now})
-    .where('userId', '=', member.id)
+    .set({readAt: scope.now})
+    .where(isInInbox(scope))
     .where('readAt', 'is', null);
   await (ids ? query.where(isAnyOf('id', ids)) : query).execute();
 }

@@ -1,5 +1,6 @@
 import {timingSafeEqual} from 'node:crypto';
-import type {FastifyRequest} from 'fastify';
+import {MINUTE_MS} from '@potli/common';
+import type {FastifyContextConfig, FastifyRequest} from 'fastify';
 import {ApiError} from '../../http/ApiError';
 import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
@@ -65,4 +66,14 @@ export function registerAccessControl(app: App, context: ServerContext): void {
     }
   });
   app.addHook('onRequest', request => authorizeRequest(context, request));
+}
+
+/** The `config` of a route that needs no token, and is therefore limited by address. */
+export function buildPublicConfig({
+  config,
+}: ServerContext): FastifyContextConfig {
+  return {
+    access: 'public',
+    rateLimit: {max: config.publicRequestsPerMinute, timeWindow: MINUTE_MS},
+  };
 }

@@ -11,15 +11,16 @@ import {sql} from 'kysely';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
 import type {ServerContext} from '../context';
+import type {QueryContext} from '../family/locking';
 import {hashToken} from './hashing';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 export const REFRESH_TOKEN_LIFETIME_MS = 60 * DAY_MS;
 
-/** A signed-in phone. The user's fields are null until it joins a family. */
+/** A session. Until its number joins a family it has only `phone`, and afterwards only the user's fields. */
 export interface Caller {
   sessionId: string;
-  phone: string;
+  phone: string | null;
   userId: string | null;
   familyId: string | null;
   role: Role | null;
@@ -49,16 +50,16 @@ async function issueTokens(
 }
 
 export async function createSession(
-  database: Database,
-  phone: string,
-  now: Date,
-): Promise<Tokens> {
-  const session = await database
+  {database, now}: QueryContext,
+  owner: {userId: string} | {phone: string},
+  deviceName: string | undefined,
+): Promise<Tokens & {sessionId: string}> {
+  const {id} = await database
     .insertInto('sessions')
-    .values({phone, refreshedAt: now})
+    .values({...owner, deviceName, refreshedAt: now})
     .returning('id')
     .executeTakeFirstOrThrow();
-  return issueTokens(database, session.id, null, now);
+  return {...(await issueTokens(database, id, null, now)), sessionId: id};
 }
 
 export async function findCaller(
@@ -74,7 +75,7 @@ export async function findCaller(
     select session_id, sessions.phone, users.id as user_id, family_id, role
     from session_tokens
     join sessions on sessions.id = session_id
-    left join users on users.phone = sessions.phone
+    left join users on users.id = sessions.user_id
     where access_token_hash = ${hashToken(accessToken)}
       and session_tokens.created_at > ${issuedAfter}
   `.execute(database);
@@ -97,8 +98,21 @@ export async function revokeSession(
   {database, eventBus}: ServerContext,
   sessionId: string,
 ): Promise<void> {
-  await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
-  eventBus.publish([sessionId]);
+  const session = await database
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId)
+    .returning(eb =>
+      eb
+        .selectFrom('users')
+        .select('familyId')
+        .whereRef('users.id', '=', 'sessions.userId')
+        .as('familyId'),
+    )
+    .executeTakeFirst();
+  // The family's device lists have changed too.
+  eventBus.publish(
+    session?.familyId ? [sessionId, session.familyId] : [sessionId],
+  );
 }
 
 /**
@@ -157,15 +171,12 @@ export async function refreshSession(
   return tokens;
 }
 
-export async function revokeOtherSessions(
-  {database, eventBus}: ServerContext,
-  caller: Caller,
+/** Serializes signing in with `phone` against giving it to a user, until the transaction ends. */
+export async function lockPhone(
+  database: Database,
+  phone: string,
 ): Promise<void> {
-  const sessions = await database
-    .deleteFrom('sessions')
-    .where('phone', '=', caller.phone)
-    .where('id', '!=', caller.sessionId)
-    .returning('id')
-    .execute();
-  eventBus.publish(sessions.map(session => session.id));
+  await sql`select pg_advisory_xact_lock(hashtextextended(${phone}, 0))`.execute(
+    database,
+  );
 }

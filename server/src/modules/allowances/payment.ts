@@ -1,6 +1,6 @@
 import type {Selectable} from 'kysely';
 import type {LockedTransaction} from '../../core/family/locking';
-import type {ParentAndChild} from '../../core/family/members';
+import type {FamilyChild} from '../../core/family/members';
 import {buildMovement} from '../../core/ledger/movements';
 import {
   createLedgerTransactions,
@@ -17,7 +17,7 @@ import {getPrimaryJarAccounts} from '../savings/queries';
 
 export type RunRow = Omit<Selectable<Tables['allowanceRuns']>, 'sequence'>;
 
-export interface FamilyRun extends ParentAndChild {
+export interface FamilyRun extends FamilyChild {
   run: RunRow;
 }
 
@@ -34,9 +34,9 @@ export async function payRuns(
 
   const ledgerTransactions: NewTransaction[] = [];
   const notifications: NewNotification[] = [];
-  for (const {run, parent, child} of familyRuns) {
+  for (const {run, wallet, parents, child} of familyRuns) {
     const {amountPaise, savingsPaise} = run;
-    const payment = buildMovement(parent.account, child.account, {
+    const payment = buildMovement(wallet, child.account, {
       kind: 'allowance',
       child,
       amountPaise,
@@ -53,14 +53,12 @@ export async function payRuns(
         }),
       );
     }
-    for (const recipient of [parent, child]) {
-      notifications.push({
-        recipient,
-        child,
-        kind: 'allowance_paid',
-        values: {transactionId: payment.id, amountPaise, savingsPaise},
-      });
-    }
+    notifications.push({
+      recipients: [...parents, child],
+      child,
+      kind: 'allowance_paid',
+      values: {transactionId: payment.id, amountPaise, savingsPaise},
+    });
   }
 
   await createLedgerTransactions(transaction, ledgerTransactions);

@@ -42,7 +42,7 @@ function buildRun(
 /** The child's notification omits the reason, which would disclose the wallet's balance. */
 function buildSkipNotifications({
   run,
-  parent,
+  parents,
   child,
 }: FamilyRun): NewNotification[] {
   const {amountPaise, dueOn, skipReason} = run;
@@ -51,14 +51,14 @@ function buildSkipNotifications({
   }
   return [
     {
-      recipient: parent,
+      recipients: parents,
       child,
       subjectId: run.id,
       kind: 'allowance_skipped',
       values: {amountPaise, dueOn, skipReason},
     },
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind: 'allowance_delayed',
       values: {amountPaise, dueOn},
@@ -94,9 +94,11 @@ async function advanceRules(
  * missed in downtime, are skipped.
  */
 export async function processDueRuns(
-  transaction: LockedTransaction,
+  lockedTransaction: LockedTransaction,
   familyIds: string[],
 ): Promise<void> {
+  // The rule makes these payments, even when a member's request triggers it.
+  const transaction = {...lockedTransaction, actorUserId: null};
   const {database, now} = transaction;
   const latestDueDate = getLatestDueDate(now);
   const rules = await database
@@ -111,16 +113,16 @@ export async function processDueRuns(
     return;
   }
 
-  const getParentAndChild = await loadChildLookup(database, familyIds);
+  const getFamilyChild = await loadChildLookup(database, familyIds);
   const walletBalances = new Map<string, number>();
   const familyRuns: FamilyRun[] = [];
   for (const rule of rules) {
-    const {parent, child} = getParentAndChild(rule.childUserId);
+    const familyChild = getFamilyChild(rule.childUserId);
     const walletBalancePaise =
-      walletBalances.get(parent.id) ?? parent.account.balancePaise;
+      walletBalances.get(rule.familyId) ?? familyChild.wallet.balancePaise;
     const isCovered = walletBalancePaise >= rule.amountPaise;
     if (isCovered) {
-      walletBalances.set(parent.id, walletBalancePaise - rule.amountPaise);
+      walletBalances.set(rule.familyId, walletBalancePaise - rule.amountPaise);
     }
     const latestSkipReason = isCovered ? null : 'insufficient_balance';
     const dueDates = listRunDates(rule.nextRunOn, latestDueDate);
@@ -128,9 +130,8 @@ export async function processDueRuns(
       const skipReason =
         dueOn === dueDates.at(-1) ? latestSkipReason : 'downtime';
       familyRuns.push({
+        ...familyChild,
         run: buildRun(rule, dueOn, skipReason, now),
-        parent,
-        child,
       });
     }
   }

@@ -11,9 +11,12 @@ import {
   type LockedScope,
 } from '../../core/family/scope';
 import {requireBalance} from '../../core/ledger/movements';
-import {recordOutcome} from '../../core/notifications/outcomes';
+import {
+  recordOutcome,
+  requireUnhandled,
+} from '../../core/notifications/outcomes';
 import {isAnyOf} from '../../database/expressions';
-import {requireField, requireFound, requireStatus} from '../../http/ApiError';
+import {requireField, requireFound} from '../../http/ApiError';
 import {payRuns} from './payment';
 import {findAllowance} from './queries';
 import {processDueRuns} from './runs';
@@ -60,7 +63,7 @@ export async function paySkippedRun(
   scope: LockedScope,
   runId: string,
 ): Promise<AllowanceRun> {
-  const {database, parent, now} = scope;
+  const {database, wallet, now} = scope;
   const skippedRun = requireFound(
     await database
       .selectFrom('allowanceRuns')
@@ -70,8 +73,8 @@ export async function paySkippedRun(
       .executeTakeFirst(),
     'allowance run',
   );
-  requireStatus(skippedRun.status, ['skipped']);
-  requireBalance(parent.account, skippedRun.amountPaise);
+  await requireUnhandled(scope, skippedRun, ['skipped']);
+  requireBalance(wallet, skippedRun.amountPaise);
 
   const run = await database
     .updateTable('allowanceRuns')
@@ -81,7 +84,7 @@ export async function paySkippedRun(
     .executeTakeFirstOrThrow();
   await recordOutcome(scope, runId, 'paid');
   await payRuns(scope, [
-    {run, parent, child: getChild(scope, run.childUserId)},
+    {...scope, run, child: getChild(scope, run.childUserId)},
   ]);
   return run;
 }

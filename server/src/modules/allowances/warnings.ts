@@ -105,7 +105,7 @@ export async function updateWarnings(
       return values && recipient.role === 'parent'
         ? [
             {
-              recipient,
+              recipients: [recipient],
               subjectId: recipient.familyId,
               kind: 'allowance_shortfall',
               values,

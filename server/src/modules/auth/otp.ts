@@ -22,6 +22,8 @@ const MAX_ATTEMPT_COUNT = 5;
 interface OtpMessage {
   /** What the code proves. It is valid for this subject only. */
   subject: string;
+  /** Whose request limit it counts against. It defaults to `subject`. */
+  limitSubject?: string;
   phone: string;
   composeText(code: string): string;
 }
@@ -40,16 +42,16 @@ function hashOtp(
 /** A code that the gateway refused does not count toward the limit, and leaves the previous code valid. */
 export async function sendOtp(
   context: ServerContext,
-  {subject, phone, composeText}: OtpMessage,
+  {subject, limitSubject = subject, phone, composeText}: OtpMessage,
 ): Promise<OtpDelivery> {
-  await consumeRateLimit(context, 'otp_request', subject);
+  await consumeRateLimit(context, 'otp_request', limitSubject);
   const code = String(randomInt(10 ** OTP_LENGTH)).padStart(OTP_LENGTH, '0');
   let isDeliveryConfirmed = true;
   try {
     await context.smsGateway.sendSms(phone, composeText(code));
   } catch (error) {
     if (!(error instanceof GatewayTimeoutError)) {
-      await releaseRateLimit(context, 'otp_request', subject);
+      await releaseRateLimit(context, 'otp_request', limitSubject);
       throw error;
     }
     context.logger.warn({err: error}, 'delivery of a code is unconfirmed');

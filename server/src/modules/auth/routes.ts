@@ -1,30 +1,25 @@
 import {
   emptyResponseSchema,
-  MINUTE_MS,
+  optionalIdempotencyHeadersSchema,
   otpDeliverySchema,
   otpRequestSchema,
   otpVerificationSchema,
+  phoneChangeSchema,
   refreshRequestSchema,
   tokensSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
-import {
-  refreshSession,
-  revokeOtherSessions,
-  revokeSession,
-} from '../../core/sessions/sessions';
+import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
+import {buildPublicConfig} from '../../core/sessions/accessControl';
+import {refreshSession, revokeSession} from '../../core/sessions/sessions';
 import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
+import {preparePhoneChange} from './phoneChange';
 import {sendSignInCode, signInWithCode} from './service';
 
 export function registerAuthRoutes(app: App, context: ServerContext): void {
-  const rateLimit = {
-    max: context.config.publicRequestsPerMinute,
-    timeWindow: MINUTE_MS,
-  };
-
   app.post('/auth/otp/request', {
-    config: {access: 'public', rateLimit},
+    config: buildPublicConfig(context),
     schema: {
       summary: 'Send a one-time code by SMS',
       body: otpRequestSchema,
@@ -35,7 +30,7 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
   });
 
   app.post('/auth/otp/verify', {
-    config: {access: 'public', rateLimit},
+    config: buildPublicConfig(context),
     schema: {
       summary: 'Exchange a one-time code for tokens',
       body: otpVerificationSchema,
@@ -45,7 +40,7 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
   });
 
   app.post('/auth/refresh', {
-    config: {access: 'public', rateLimit},
+    config: buildPublicConfig(context),
     schema: {
       summary: 'Rotate a refresh token',
       body: refreshRequestSchema,
@@ -66,15 +61,19 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
     },
   });
 
-  app.post('/auth/logout-others', {
-    config: {access: 'session'},
+  app.put('/me/phone', {
+    config: {access: 'member'},
     schema: {
-      summary: "Revoke this number's other sessions",
+      summary: "Change or add the caller's number",
+      headers: optionalIdempotencyHeadersSchema,
+      body: phoneChangeSchema,
       response: {200: emptyResponseSchema},
     },
-    handler: async ({caller}) => {
-      await revokeOtherSessions(context, caller);
-      return {};
-    },
+    handler: async ({caller, body}, reply) =>
+      sendIdempotentWrite(
+        context,
+        reply,
+        await preparePhoneChange(context, caller, body),
+      ),
   });
 }

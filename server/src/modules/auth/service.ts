@@ -6,7 +6,14 @@ import {
   type Tokens,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
-import {createSession} from '../../core/sessions/sessions';
+import {
+  runInLockedFamily,
+  type LockedTransaction,
+} from '../../core/family/locking';
+import {loadFamily} from '../../core/family/members';
+import {createNotifications} from '../../core/notifications/service';
+import {createSession, lockPhone} from '../../core/sessions/sessions';
+import type {Database} from '../../database/createDatabase';
 import {checkOtp, sendOtp} from './otp';
 
 export function sendSignInCode(
@@ -21,13 +28,61 @@ export function sendSignInCode(
   });
 }
 
+async function announceSignIn(
+  transaction: LockedTransaction,
+  user: {id: string; familyId: string},
+  sessionId: string,
+  deviceName: string | undefined,
+): Promise<void> {
+  const {parents} = await loadFamily(transaction.database, user.familyId);
+  if (parents.some(parent => parent.id === user.id)) {
+    await createNotifications({...transaction, actorUserId: user.id}, [
+      {
+        recipients: parents,
+        subjectId: sessionId,
+        kind: 'parent_signed_in',
+        values: {deviceName: deviceName ?? null},
+      },
+    ]);
+  }
+}
+
+function findUserByPhone(
+  database: Database,
+  phone: string,
+): Promise<{id: string; familyId: string} | undefined> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'familyId'])
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+}
+
 export async function signInWithCode(
   context: ServerContext,
-  {phone, code}: OtpVerification,
+  {phone, code, deviceName}: OtpVerification,
 ): Promise<Tokens> {
   const markCodeAsUsed = await checkOtp(context, phone, code);
-  return context.database.transaction().execute(async database => {
-    await markCodeAsUsed(database);
-    return createSession(database, phone, context.clock.getTime());
-  });
+  const {user, session} = await context.database
+    .transaction()
+    .execute(async database => {
+      await lockPhone(database, phone);
+      await markCodeAsUsed(database);
+      const phoneUser = await findUserByPhone(database, phone);
+      const owner = phoneUser ? {userId: phoneUser.id} : {phone};
+      return {
+        user: phoneUser,
+        session: await createSession(
+          {database, now: context.clock.getTime()},
+          owner,
+          deviceName,
+        ),
+      };
+    });
+  if (user) {
+    await runInLockedFamily(context, user.familyId, transaction =>
+      announceSignIn(transaction, user, session.sessionId, deviceName),
+    );
+  }
+  return session;
 }

@@ -106,7 +106,7 @@ export async function runPaymentEvent(
   );
 }
 
-/** Notifies the parent and the card's child, unless they have been deleted. */
+/** Notifies the parents and the card's child, unless they have been deleted. */
 export async function notifyOfPayment(
   transaction: LockedTransaction,
   card: {familyId: string; childUserId: string},
@@ -117,8 +117,5 @@ export async function notifyOfPayment(
   const recipients = members.filter(
     member => member.role === 'parent' || member === child,
   );
-  await createNotifications(
-    transaction,
-    recipients.map(recipient => ({recipient, child, ...content})),
-  );
+  await createNotifications(transaction, [{recipients, child, ...content}]);
 }

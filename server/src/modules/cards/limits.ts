@@ -39,7 +39,7 @@ export async function saveLimits(
       .where('accountId', '=', child.account.id)
       .execute();
     await createNotifications(scope, [
-      {recipient: child, child, kind: 'limits_changed', values: changes},
+      {recipients: [child], child, kind: 'limits_changed', values: changes},
     ]);
   }
   return {...limits, ...changes};

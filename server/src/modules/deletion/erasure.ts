@@ -2,18 +2,20 @@ import {sql, type SqlBool} from 'kysely';
 import type {Member} from '../../core/family/members';
 import type {LockedScope} from '../../core/family/scope';
 import {eraseStoredText} from '../../core/idempotency/storedResponses';
+import {isAnyOf} from '../../database/expressions';
+import {cancelParentInvite} from '../parents/service';
 
 // Deleting a user's row cascades to most of their data. This file erases the
 // rest, including free text, which can hold a name or a number.
 
 async function eraseLedgerNotes(
-  {database, parent}: LockedScope,
+  {database, wallet}: LockedScope,
   child: Member,
 ): Promise<void> {
   await database
     .updateTable('ledgerTransactions')
     .set({note: null})
-    .where('walletAccountId', '=', parent.account.id)
+    .where('walletAccountId', '=', wallet.id)
     .where('childUserId', '=', child.id)
     .where('note', 'is not', null)
     .execute();
@@ -49,22 +51,41 @@ export async function eraseChild(
   await scope.database.deleteFrom('users').where('id', '=', child.id).execute();
 }
 
-export async function eraseParent({
-  database,
-  parent,
-}: LockedScope): Promise<void> {
+export async function eraseParent(
+  {database, parents}: LockedScope,
+  parent: Member,
+): Promise<void> {
+  // These hold the parent's number and device names in the other parent's inbox.
   await database
-    .deleteFrom('invites')
-    .where('familyId', '=', parent.familyId)
-    .execute();
-  await database
-    .updateTable('families')
-    .set({name: null})
-    .where('id', '=', parent.familyId)
+    .deleteFrom('notifications')
+    .where(
+      isAnyOf(
+        'userId',
+        parents.map(({id}) => id),
+      ),
+    )
+    .where('actorUserId', '=', parent.id)
+    .where(
+      sql<SqlBool>`content ->> 'kind' in ('parent_signed_in', 'phone_changed')`,
+    )
     .execute();
   await database
     .deleteFrom('idempotencyRecords')
     .where('userId', '=', parent.id)
     .execute();
   await database.deleteFrom('users').where('id', '=', parent.id).execute();
+}
+
+export async function eraseFamily(scope: LockedScope): Promise<void> {
+  const {database, familyId} = scope;
+  await database
+    .deleteFrom('invites')
+    .where('familyId', '=', familyId)
+    .execute();
+  await cancelParentInvite(scope, familyId);
+  await database
+    .updateTable('families')
+    .set({name: null})
+    .where('id', '=', familyId)
+    .execute();
 }

@@ -16,6 +16,7 @@ import {
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
 import {countOpenRequests} from '../requests/queries';
+import {removeSecondParent} from './parentRemoval';
 import {deleteMember, listDeletionBlockers} from './service';
 
 export function registerDeletionRoutes(app: App, context: ServerContext): void {
@@ -50,6 +51,20 @@ export function registerDeletionRoutes(app: App, context: ServerContext): void {
     handler: ({params}, reply) =>
       sendIdempotentWrite(context, reply, scope =>
         deleteMember(scope, getChild(scope, params.id)),
+      ),
+  });
+
+  app.delete('/parents/:id', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Remove the second parent, or leave as that parent',
+      headers: optionalIdempotencyHeadersSchema,
+      params: idParamsSchema,
+      response: {200: emptyResponseSchema},
+    },
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        removeSecondParent(scope, params.id),
       ),
   });
 

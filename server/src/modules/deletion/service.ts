@@ -1,5 +1,6 @@
 import {sumBy, type EmptyResponse, type Refusal} from '@potli/common';
-import {revokeMemberSessions, type Member} from '../../core/family/members';
+import type {Member} from '../../core/family/members';
+import {revokeMemberSessions} from '../../core/family/membership';
 import type {FamilyScope, LockedScope} from '../../core/family/scope';
 import {RefusalError} from '../../http/ApiError';
 import {closeCard} from '../cards/issuing';
@@ -9,7 +10,8 @@ import {hasPendingTrade} from '../metals/queries';
 import {listJars} from '../savings/queries';
 import {getTaskSummary} from '../tasks/queries';
 import {sumPendingTopups} from '../topups/queries';
-import {eraseChild, eraseParent} from './erasure';
+import {eraseChild, eraseFamily, eraseParent} from './erasure';
+import {removeParent} from './parentRemoval';
 
 async function listChildBlockers(
   scope: FamilyScope,
@@ -33,14 +35,15 @@ async function listChildBlockers(
 
 async function listParentBlockers({
   database,
-  parent,
+  familyId,
+  wallet,
   children,
 }: FamilyScope): Promise<(Refusal | false)[]> {
-  const {balancePaise} = parent.account;
+  const {balancePaise} = wallet;
   return [
     children.length > 0 && {reason: 'family_has_children'},
     balancePaise > 0 && {reason: 'wallet_has_balance', balancePaise},
-    (await sumPendingTopups(database, parent.familyId)) > 0 && {
+    (await sumPendingTopups(database, familyId)) > 0 && {
       reason: 'topup_pending',
     },
   ];
@@ -58,11 +61,23 @@ async function listMetalBlockers(
   ];
 }
 
+function findRemainingParent(
+  {parents}: FamilyScope,
+  member: Member,
+): Member | undefined {
+  return member.role === 'parent'
+    ? parents.find(parent => parent !== member)
+    : undefined;
+}
+
 /** Lists what prevents deleting `member`. */
 export async function listDeletionBlockers(
   scope: FamilyScope,
   member: Member,
 ): Promise<Refusal[]> {
+  if (findRemainingParent(scope, member)) {
+    return [];
+  }
   const blockers = [
     ...(member.role === 'child'
       ? await listChildBlockers(scope, member)
@@ -77,6 +92,11 @@ export async function deleteMember(
   scope: LockedScope,
   member: Member,
 ): Promise<EmptyResponse> {
+  const remainingParent = findRemainingParent(scope, member);
+  if (remainingParent) {
+    return removeParent(scope, member, remainingParent);
+  }
+
   const [blocker] = await listDeletionBlockers(scope, member);
   if (blocker) {
     throw new RefusalError('deletion_blocked', blocker);
@@ -86,7 +106,8 @@ export async function deleteMember(
     await closeCard(scope, member.account.id);
     await eraseChild(scope, member);
   } else {
-    await eraseParent(scope);
+    await eraseFamily(scope);
+    await eraseParent(scope, member);
   }
   return {};
 }

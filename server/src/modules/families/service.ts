@@ -8,7 +8,11 @@ import {
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {requireUnusedDisplayName} from '../../core/family/displayNames';
-import {insertMember, type Member} from '../../core/family/members';
+import type {Member} from '../../core/family/members';
+import {
+  insertParent,
+  requireUnattachedPhone,
+} from '../../core/family/membership';
 import {getChild, type LockedScope} from '../../core/family/scope';
 import {createNotifications} from '../../core/notifications/service';
 import type {Caller} from '../../core/sessions/sessions';
@@ -16,28 +20,29 @@ import {requireValid} from '../../http/ApiError';
 
 export async function createFamily(
   context: ServerContext,
-  {phone}: Caller,
-  {name, displayName, dob}: Profile,
+  caller: Caller,
+  profile: Profile,
 ): Promise<{id: string}> {
-  const createdAt = context.clock.getTime();
-  requireValid('dob', getAgeRefusal('parent', dob, getIndiaDate(createdAt)));
+  const phone = requireUnattachedPhone(caller);
+  const now = context.clock.getTime();
+  requireValid('dob', getAgeRefusal('parent', profile.dob, getIndiaDate(now)));
+
   const familyId = randomUUID();
-  const userId = randomUUID();
+  const ownerUserId = randomUUID();
   await context.database.transaction().execute(async database => {
     await database
       .insertInto('families')
-      .values({id: familyId, name, ownerUserId: userId, createdAt})
+      .values({id: familyId, name: profile.name, ownerUserId, createdAt: now})
       .execute();
-    await insertMember(database, {
-      id: userId,
-      familyId,
-      role: 'parent',
-      name,
-      displayName: displayName || null,
-      dob,
-      phone,
-      createdAt,
-    });
+    await database
+      .insertInto('accounts')
+      .values({familyId, type: 'parent_wallet'})
+      .execute();
+    await insertParent(
+      {database, now},
+      {id: ownerUserId, familyId, phone},
+      profile,
+    );
   });
   return {id: familyId};
 }
@@ -70,7 +75,7 @@ export async function updateProfile(
     .where('id', '=', member.id)
     .returning('displayName')
     .executeTakeFirstOrThrow();
-  if (member.role === 'parent') {
+  if (member.isOwner) {
     await database
       .updateTable('families')
       .set({name})
@@ -102,7 +107,7 @@ export async function setChildStatus(
     .execute();
   await createNotifications(scope, [
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind: status === 'frozen' ? 'account_frozen' : 'account_unfrozen',
       values: {},

@@ -8,6 +8,7 @@ import {
   type Page,
 } from '@potli/common';
 import {sql, type Selectable} from 'kysely';
+import {findDisplayName} from '../../core/family/members';
 import type {FamilyScope} from '../../core/family/scope';
 import {describeDecline} from '../../core/ledger/declines';
 import type {CustomerAccount} from '../../core/ledger/posting';
@@ -30,15 +31,22 @@ const ACCOUNT_COLUMNS = {
   savings_jar: 'jarAccountId',
 } as const;
 
+/** For a child, the wallet's side is the parent who acted, or else the only parent. */
 function getCounterpartyId(
-  {parent}: FamilyScope,
+  {parents, owner}: FamilyScope,
   account: CustomerAccount,
   row: EntryRow,
 ): string | null {
   if (account.type === 'parent_wallet') {
     return row.childUserId;
   }
-  return row.walletAccountId === null ? null : parent.id;
+  if (row.walletAccountId === null) {
+    return null;
+  }
+  if (row.actorUserId !== null && row.actorUserId !== row.childUserId) {
+    return row.actorUserId;
+  }
+  return parents.length === 1 ? owner.id : null;
 }
 
 function convertToEntry(
@@ -54,9 +62,8 @@ function convertToEntry(
     amountPaise: isVoid ? -row.amountPaise : row.netPaise,
     balanceAfterPaise: isVoid ? null : row.balanceAfterPaise,
     counterpartyId,
-    counterpartyName:
-      [scope.parent, ...scope.children].find(({id}) => id === counterpartyId)
-        ?.displayName ?? null,
+    counterpartyName: findDisplayName(scope, counterpartyId),
+    actorName: findDisplayName(scope, row.actorUserId),
     note: row.details
       ? translateMessage(
           scope.locale,

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {DEFAULT_LIMITS} from '@potli/common';
+import {DEFAULT_LIMITS, type NotificationContent} from '@potli/common';
 import type {Selectable} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import {
@@ -8,12 +8,11 @@ import {
   type LockedTransaction,
   type QueryContext,
 } from '../../core/family/locking';
+import {findMember, loadFamily} from '../../core/family/members';
 import {
-  createAlreadyInFamilyError,
-  insertMember,
-  linkPhone,
-  loadChildLookup,
-} from '../../core/family/members';
+  attachPhone,
+  requireUnattachedPhone,
+} from '../../core/family/membership';
 import {eraseStoredText} from '../../core/idempotency/storedResponses';
 import {createNotifications} from '../../core/notifications/service';
 import {consumeRateLimit} from '../../core/sessions/rateLimits';
@@ -25,7 +24,7 @@ import {insertJar} from '../savings/service';
 
 type InviteRow = Selectable<Tables['invites']>;
 
-async function getRedeemableInvite(
+export async function getRedeemableInvite(
   {database, now}: QueryContext,
   code: string,
 ): Promise<InviteRow> {
@@ -50,20 +49,26 @@ async function createChild(
   transaction: LockedTransaction,
   invite: InviteRow,
   childUserId: string,
-  phone: string,
 ): Promise<void> {
   const {database, now} = transaction;
   const {familyId} = invite;
-  const accountId = await insertMember(database, {
-    id: childUserId,
-    familyId,
-    role: 'child',
-    name: invite.childName,
-    displayName: invite.childDisplayName,
-    dob: invite.childDob,
-    phone,
-    createdAt: now,
-  });
+  await database
+    .insertInto('users')
+    .values({
+      id: childUserId,
+      familyId,
+      role: 'child',
+      name: invite.childName,
+      displayName: invite.childDisplayName,
+      dob: invite.childDob,
+      createdAt: now,
+    })
+    .execute();
+  const {id: accountId} = await database
+    .insertInto('accounts')
+    .values({familyId, userId: childUserId, type: 'child_account'})
+    .returning('id')
+    .executeTakeFirstOrThrow();
   await database
     .insertInto('spendingLimits')
     .values({accountId, ...DEFAULT_LIMITS})
@@ -77,14 +82,47 @@ async function createChild(
   await requestCard(transaction, {familyId, childUserId, accountId});
 }
 
+export async function announceJoinedChild(
+  transaction: LockedTransaction,
+  familyId: string,
+  childUserId: string,
+  content: NotificationContent,
+): Promise<void> {
+  const family = await loadFamily(transaction.database, familyId);
+  await createNotifications(transaction, [
+    {
+      recipients: family.parents,
+      child: findMember(family, childUserId),
+      ...content,
+    },
+  ]);
+}
+
+/** Marks the invite as used, and creates its child unless they exist. Returns the child's id. */
+export async function consumeInvite(
+  transaction: LockedTransaction,
+  code: string,
+): Promise<string> {
+  const invite = await getRedeemableInvite(transaction, code);
+  const childUserId = invite.childUserId ?? randomUUID();
+  if (invite.childUserId === null) {
+    await createChild(transaction, invite, childUserId);
+  }
+  await transaction.database
+    .updateTable('invites')
+    .set({usedAt: transaction.now, childUserId})
+    .where('id', '=', invite.id)
+    .execute();
+  await eraseStoredText(transaction, invite.familyId, [invite.id]);
+  return childUserId;
+}
+
 export async function redeemInvite(
   context: ServerContext,
-  {userId, phone}: Caller,
+  caller: Caller,
   code: string,
 ): Promise<{id: string}> {
-  if (userId !== null) {
-    throw createAlreadyInFamilyError();
-  }
+  const phone = requireUnattachedPhone(caller);
   await consumeRateLimit(context, 'invite_redemption', phone);
   const {familyId} = await getRedeemableInvite(
     createQueryContext(context),
@@ -92,27 +130,12 @@ export async function redeemInvite(
   );
 
   return runInLockedFamily(context, familyId, async transaction => {
-    const {database, now} = transaction;
-    const invite = await getRedeemableInvite(transaction, code);
-    const childUserId = invite.childUserId ?? randomUUID();
-    if (invite.childUserId === null) {
-      await createChild(transaction, invite, childUserId, phone);
-    } else {
-      await linkPhone(database, childUserId, phone);
-    }
-    await database
-      .updateTable('invites')
-      .set({usedAt: now, childUserId})
-      .where('id', '=', invite.id)
-      .execute();
-
-    await eraseStoredText(transaction, familyId, [invite.id]);
-
-    const getParentAndChild = await loadChildLookup(database, [familyId]);
-    const {parent, child} = getParentAndChild(childUserId);
-    await createNotifications(transaction, [
-      {recipient: parent, child, kind: 'child_joined', values: {phone}},
-    ]);
-    return {id: childUserId};
+    const id = await consumeInvite(transaction, code);
+    await attachPhone(transaction.database, id, phone);
+    await announceJoinedChild(transaction, familyId, id, {
+      kind: 'child_joined',
+      values: {phone},
+    });
+    return {id};
   });
 }

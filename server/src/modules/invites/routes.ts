@@ -1,14 +1,21 @@
 import {
   idParamsSchema,
   idResponseSchema,
+  inviteOtpRequestSchema,
+  inviteOtpVerificationSchema,
   inviteRedemptionSchema,
   inviteSchema,
   newInviteSchema,
   optionalIdempotencyHeadersSchema,
+  otpDeliverySchema,
+  tokensSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
+import {buildPublicConfig} from '../../core/sessions/accessControl';
+import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
+import {sendInviteOtp, signInWithInvite} from './deviceSignIn';
 import {redeemInvite} from './redemption';
 import {
   cancelInvite,
@@ -38,6 +45,32 @@ export function registerInviteRoutes(app: App, context: ServerContext): void {
       response: {200: idResponseSchema},
     },
     handler: ({caller, body}) => redeemInvite(context, caller, body.code),
+  });
+
+  app.post('/auth/invite-otp/request', {
+    config: buildPublicConfig(context),
+    schema: {
+      summary: 'Send a code to the inviting parent, for a child with no number',
+      body: inviteOtpRequestSchema,
+      response: {200: otpDeliverySchema},
+    },
+    handler: request =>
+      sendInviteOtp(
+        context,
+        request.body.inviteCode,
+        getRequestLocale(request),
+      ),
+  });
+
+  app.post('/auth/invite-otp/verify', {
+    config: buildPublicConfig(context),
+    schema: {
+      summary:
+        "Exchange an invite code and its one-time code for the child's tokens",
+      body: inviteOtpVerificationSchema,
+      response: {200: tokensSchema},
+    },
+    handler: ({body}) => signInWithInvite(context, body),
   });
 
   app.post('/invites/:id/renew', {

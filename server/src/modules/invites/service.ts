@@ -1,16 +1,12 @@
-import {randomInt} from 'node:crypto';
 import {
-  addMilliseconds,
   getAgeRefusal,
   getIndiaDate,
-  HOUR_MS,
-  INVITE_CODE_LENGTH,
   MAX_PAGE_SIZE,
   type Invite,
   type NewInvite,
 } from '@potli/common';
 import {requireUnusedDisplayName} from '../../core/family/displayNames';
-import {revokeMemberSessions} from '../../core/family/members';
+import {revokeMemberSessions} from '../../core/family/membership';
 import {
   getChild,
   type FamilyScope,
@@ -19,11 +15,10 @@ import {
 import {eraseStoredText} from '../../core/idempotency/storedResponses';
 import {requireCapacity, requireFound, requireValid} from '../../http/ApiError';
 import {closeCard, requestCard} from '../cards/issuing';
+import {generateInviteCode} from './codes';
 
-const INVITE_LIFETIME_MS = 48 * HOUR_MS;
 const MAX_CHILD_COUNT = 10;
-// Omits 0 and O, and 1, I and L, which look alike.
-const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
 const INVITE_COLUMNS = [
   'id',
   'code',
@@ -32,26 +27,15 @@ const INVITE_COLUMNS = [
   'expiresAt',
 ] as const;
 
-function generateCode(now: Date): {code: string; expiresAt: Date} {
-  const characters = Array.from(
-    {length: INVITE_CODE_LENGTH},
-    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-  );
-  return {
-    code: characters.join(''),
-    expiresAt: addMilliseconds(now, INVITE_LIFETIME_MS),
-  };
-}
-
 /** Includes expired invites, which the parent can renew. */
 export function listUnusedInvites({
   database,
-  parent,
+  familyId,
 }: FamilyScope): Promise<Invite[]> {
   return database
     .selectFrom('invites')
     .select(INVITE_COLUMNS)
-    .where('familyId', '=', parent.familyId)
+    .where('familyId', '=', familyId)
     .where('usedAt', 'is', null)
     .orderBy('expiresAt', 'desc')
     .limit(MAX_PAGE_SIZE)
@@ -59,14 +43,14 @@ export function listUnusedInvites({
 }
 
 async function getUnusedInvite(
-  {database, parent}: LockedScope,
+  {database, familyId}: LockedScope,
   inviteId: string,
 ): Promise<Invite & {childDob: string}> {
   const invite = await database
     .selectFrom('invites')
     .select([...INVITE_COLUMNS, 'childDob'])
     .where('id', '=', inviteId)
-    .where('familyId', '=', parent.familyId)
+    .where('familyId', '=', familyId)
     .where('usedAt', 'is', null)
     .executeTakeFirst();
   return requireFound(invite, 'invite');
@@ -89,7 +73,7 @@ async function requireChildCapacity(scope: LockedScope): Promise<void> {
 }
 
 function insertInvite(
-  {database, parent, now}: LockedScope,
+  {database, familyId, member, now}: LockedScope,
   child: {
     childName: string;
     childDob: string;
@@ -101,8 +85,9 @@ function insertInvite(
     .insertInto('invites')
     .values({
       ...child,
-      ...generateCode(now),
-      familyId: parent.familyId,
+      ...generateInviteCode(now),
+      familyId,
+      inviterUserId: member.id,
       consentedAt: now,
     })
     .returning(INVITE_COLUMNS)
@@ -118,7 +103,7 @@ export async function createInvite(
   if (childDisplayName) {
     await requireUnusedDisplayName(
       scope,
-      {familyId: scope.member.familyId},
+      {familyId: scope.familyId},
       'childDisplayName',
       childDisplayName,
     );
@@ -142,7 +127,7 @@ export async function renewInvite(
   }
   return scope.database
     .updateTable('invites')
-    .set(generateCode(scope.now))
+    .set({...generateInviteCode(scope.now), inviterUserId: scope.member.id})
     .where('id', '=', invite.id)
     .returning(INVITE_COLUMNS)
     .executeTakeFirstOrThrow();
@@ -154,7 +139,7 @@ export async function cancelInvite(
 ): Promise<{id: string}> {
   const {id} = await getUnusedInvite(scope, inviteId);
   await scope.database.deleteFrom('invites').where('id', '=', id).execute();
-  await eraseStoredText(scope, scope.member.familyId, [id]);
+  await eraseStoredText(scope, scope.familyId, [id]);
   return {id};
 }
 

@@ -5,6 +5,7 @@ import {
   type MetalHolding,
 } from '@potli/common';
 import type {LockedTransaction, QueryContext} from '../../core/family/locking';
+import type {Member} from '../../core/family/members';
 import type {Database} from '../../database/createDatabase';
 import {findFreshPrice} from './prices';
 
@@ -60,5 +61,28 @@ export async function changeHolding(
     .onConflict(conflict =>
       conflict.columns(['userId', 'metal']).doUpdateSet({milligrams}),
     )
+    .execute();
+}
+
+/** Gives a parent's metal to the other parent, with the trades that it came from and any that are pending. */
+export async function transferHoldings(
+  transaction: LockedTransaction,
+  source: Member,
+  destination: Member,
+): Promise<void> {
+  const {database} = transaction;
+  const heldMilligrams = await getHeldMilligrams(database, source.id);
+  for (const metal of metalSchema.options) {
+    await changeHolding(
+      transaction,
+      destination.id,
+      metal,
+      heldMilligrams[metal],
+    );
+  }
+  await database
+    .updateTable('metalTrades')
+    .set({userId: destination.id, accountUserId: destination.id})
+    .where('userId', '=', source.id)
     .execute();
 }

@@ -29,7 +29,7 @@ async function createMetalRequest(
   scope: LockedScope,
   order: MetalOrder,
 ): Promise<MetalRequestReceipt> {
-  const {database, member: child, parent, now} = scope;
+  const {database, member: child, parents, now} = scope;
   await requireRequestCapacity(scope);
   const {id} = await database
     .insertInto('metalRequests')
@@ -38,7 +38,7 @@ async function createMetalRequest(
     .executeTakeFirstOrThrow();
   await createNotifications(scope, [
     {
-      recipient: parent,
+      recipients: parents,
       child,
       subjectId: id,
       kind: 'metal_requested',
@@ -149,7 +149,7 @@ export async function rejectMetalRequest(
   );
   await createNotifications(scope, [
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind: 'metal_request_rejected',
       values: {...order, reason: reason || null},

@@ -4,7 +4,7 @@ import {
   runInLockedFamily,
   type LockedTransaction,
 } from '../../core/family/locking';
-import {getParent, listMembers} from '../../core/family/members';
+import {findMember, loadFamily} from '../../core/family/members';
 import {
   amendLedgerTransaction,
   createLedgerTransactions,
@@ -25,15 +25,11 @@ export async function resolveTrade(
   status: Outcome,
 ): Promise<MetalTrade> {
   const {metal, side, milligrams} = trade;
-  const members = await listMembers(transaction.database, [trade.familyId]);
-  const parent = getParent(members);
-  const holder = requireFound(
-    members.find(member => member.id === trade.userId),
-    'holder',
-  );
+  const family = await loadFamily(transaction.database, trade.familyId);
+  const holder = requireFound(findMember(family, trade.userId), 'holder');
   const parties = {
     holder,
-    accountOwner: trade.accountUserId === holder.id ? holder : parent,
+    accountOwner: trade.accountUserId === holder.id ? holder : family.owner,
   };
 
   if (side === 'buy' && status === 'done') {
@@ -48,9 +44,10 @@ export async function resolveTrade(
       buildTradePosting(trade, parties, 'purchase_failed'),
     );
   } else if (status === 'done') {
-    await createLedgerTransactions(transaction, [
-      buildTradePosting(trade, parties, 'sale_settled'),
-    ]);
+    await createLedgerTransactions(
+      {...transaction, actorUserId: trade.actorUserId},
+      [buildTradePosting(trade, parties, 'sale_settled')],
+    );
   } else {
     await changeHolding(transaction, holder.id, metal, milligrams);
   }
@@ -58,22 +55,16 @@ export async function resolveTrade(
   if (status === 'failed') {
     await recordOutcome(transaction, trade.id, 'failed');
     const child = holder.role === 'child' ? holder : undefined;
-    const recipients = child ? [parent, child] : [parent];
+    const recipients = child ? [...family.parents, child] : [holder];
     const values = {
       metal,
       side,
       milligrams,
       amountPaise: getTradeTotalPaise(trade),
     };
-    await createNotifications(
-      transaction,
-      recipients.map(recipient => ({
-        recipient,
-        child,
-        kind: 'metal_trade_failed',
-        values,
-      })),
-    );
+    await createNotifications(transaction, [
+      {recipients, child, kind: 'metal_trade_failed', values},
+    ]);
   }
   await transaction.database
     .updateTable('metalTrades')

@@ -11,7 +11,7 @@ import {
   type TradeAmounts,
 } from '@potli/common';
 import type {Member} from '../../core/family/members';
-import {getCounterparty, type LockedScope} from '../../core/family/scope';
+import {listCounterparties, type LockedScope} from '../../core/family/scope';
 import {requireBalance} from '../../core/ledger/movements';
 import {createLedgerTransactions} from '../../core/ledger/posting';
 import {createNotifications} from '../../core/notifications/service';
@@ -68,7 +68,7 @@ export async function validateOrder(
     throw new RefusalError(declineCode);
   }
   if (!order.isChildOrder && side === 'buy') {
-    requireBalance(scope.parent.account, totalPaise);
+    requireBalance(scope.wallet, totalPaise);
   }
   return amounts;
 }
@@ -83,7 +83,7 @@ export async function executeOrder(
   const {milligrams} = amounts;
   // A sale always pays the holder, so a child's metal never becomes wallet money.
   const accountOwner =
-    side === 'buy' && !order.isChildOrder ? scope.parent : holder;
+    side === 'buy' && !order.isChildOrder ? scope.member : holder;
   const trade = await scope.database
     .insertInto('metalTrades')
     .values({
@@ -91,6 +91,7 @@ export async function executeOrder(
       familyId: holder.familyId,
       userId: holder.id,
       accountUserId: accountOwner.id,
+      actorUserId: scope.actorUserId,
       metal,
       side,
       quoteId: quote.quoteId,
@@ -111,7 +112,7 @@ export async function executeOrder(
     const amountPaise = getTradeTotalPaise(trade);
     await createNotifications(scope, [
       {
-        recipient: getCounterparty(scope, holder),
+        recipients: listCounterparties(scope, holder),
         child: holder,
         subjectId: trade.id,
         kind: 'metal_traded',

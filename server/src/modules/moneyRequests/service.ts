@@ -32,7 +32,7 @@ export async function createMoneyRequest(
   scope: LockedScope,
   {amountPaise, reason}: NewMoneyRequest,
 ): Promise<MoneyRequest> {
-  const {database, member: child, parent, now} = scope;
+  const {database, member: child, parents, now} = scope;
   await requireRequestCapacity(scope);
   const request = await database
     .insertInto('moneyRequests')
@@ -47,7 +47,7 @@ export async function createMoneyRequest(
     .executeTakeFirstOrThrow();
   await createNotifications(scope, [
     {
-      recipient: parent,
+      recipients: parents,
       child,
       subjectId: request.id,
       kind: 'money_requested',
@@ -105,7 +105,7 @@ export async function rejectMoneyRequest(
   const child = getChild(scope, request.childUserId);
   await createNotifications(scope, [
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind: 'money_request_rejected',
       values: {

@@ -25,11 +25,13 @@ import {findShortfall} from '../allowances/shortfall';
 import {countApprovals} from '../approvals/queries';
 import {findOpenCard} from '../cards/issuing';
 import {getLimits, sumDailyCapUsage} from '../cards/limits';
+import {listSignedOutChildIds} from '../devices/queries';
 import {listLedgerEntries} from '../history/queries';
 import {listUnusedInvites} from '../invites/service';
 import {listHoldings} from '../metals/holdings';
 import {listOpenMetalRequests} from '../metals/orders';
 import {listOpenMoneyRequests} from '../moneyRequests/service';
+import {findParentInvite} from '../parents/queries';
 import {getCurrentQuiz} from '../quizzes/queries';
 import {listJars} from '../savings/queries';
 import {listWeekActivity} from '../spending/service';
@@ -75,7 +77,9 @@ export async function getChildOverview(
   });
   return {
     ...(await getChildSummary(scope, child)),
-    parentName: scope.parent.displayName,
+    parentName: scope.owner.displayName,
+    otherParentName:
+      scope.parents.find(parent => !parent.isOwner)?.displayName ?? null,
     cardLastFour: card?.lastFour ?? null,
     latestAllowanceRun: runs.items[0] ?? null,
     savingsJars: await listJars(scope, child),
@@ -90,7 +94,7 @@ export async function getChildOverview(
 }
 
 async function getParentOverview(scope: FamilyScope): Promise<ParentOverview> {
-  const {parent} = scope;
+  const {familyId, wallet, member, parents} = scope;
   const children: ChildSummary[] = [];
   for (const child of scope.children) {
     children.push(await getChildSummary(scope, child));
@@ -100,10 +104,14 @@ async function getParentOverview(scope: FamilyScope): Promise<ParentOverview> {
     children,
     invites: await listUnusedInvites(scope),
     approvalCount: await countApprovals(scope),
-    allowanceShortfall: findShortfall(allowances, parent.account.balancePaise),
+    allowanceShortfall: findShortfall(allowances, wallet.balancePaise),
     skippedAllowanceRuns: await listRecentSkippedRuns(scope),
-    pendingTopupPaise: await sumPendingTopups(scope.database, parent.familyId),
-    isSmsEnabled: parent.isSmsEnabled,
+    pendingTopupPaise: await sumPendingTopups(scope.database, familyId),
+    isSmsEnabled: member.isSmsEnabled,
+    parents,
+    isOwner: member.isOwner,
+    parentInvite: await findParentInvite(scope),
+    signedOutChildIds: await listSignedOutChildIds(scope),
   };
 }
 
@@ -123,19 +131,17 @@ export async function getMe(
       unreadNotifications: [],
     };
   }
-  return readFamilySnapshot(context, caller, scope =>
-    getMemberHome(scope, phone),
-  );
+  return readFamilySnapshot(context, caller, getMemberHome);
 }
 
-async function getMemberHome(scope: FamilyScope, phone: string): Promise<Me> {
+async function getMemberHome(scope: FamilyScope): Promise<Me> {
   const {member} = scope;
   const unreadPage = await listNotifications(scope, {
     isUnreadOnly: true,
     limit: ALERT_NOTIFICATION_COUNT,
   });
   return {
-    phone,
+    phone: member.phone,
     user: member,
     account: member.account,
     parentOverview:

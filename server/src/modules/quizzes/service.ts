@@ -14,9 +14,12 @@ import {
   type LockedScope,
 } from '../../core/family/scope';
 import {payChild} from '../../core/ledger/movements';
-import {recordOutcome} from '../../core/notifications/outcomes';
+import {
+  recordOutcome,
+  requireUnhandled,
+} from '../../core/notifications/outcomes';
 import {createNotifications} from '../../core/notifications/service';
-import {ApiError, requireFound, requireStatus} from '../../http/ApiError';
+import {ApiError, requireFound} from '../../http/ApiError';
 import {getCurrentQuiz, getQuizReview} from './queries';
 
 /** Pays or rejects a pending reward. */
@@ -27,7 +30,9 @@ export async function resolveQuizReward(
   reason?: string,
 ): Promise<QuizAttempt> {
   const attempt = await getQuizReview(scope, attemptId);
-  requireStatus(attempt.rewardStatus, ['pending']);
+  await requireUnhandled(scope, {id: attemptId, status: attempt.rewardStatus}, [
+    'pending',
+  ]);
   const child = getChild(scope, attempt.userId);
   const amountPaise = attempt.rewardPaise;
   if (rewardStatus === 'paid') {
@@ -50,7 +55,7 @@ export async function resolveQuizReward(
   );
   await createNotifications(scope, [
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind: `quiz_reward_${rewardStatus}`,
       values: {amountPaise, reason: reason || null},
@@ -66,7 +71,7 @@ export async function submitAttempt(
   scope: LockedScope,
   {quizId, answers}: NewQuizAttempt,
 ): Promise<QuizReview> {
-  const {database, member: child, parent, now} = scope;
+  const {database, member: child, parents, now} = scope;
   const quiz = requireFound(
     await database
       .selectFrom('quizzes')
@@ -114,13 +119,13 @@ export async function submitAttempt(
       () => new ApiError('quiz_already_attempted', 'quiz allows one attempt'),
     );
 
-  const isRewardPending = rewardPaise > parent.account.balancePaise;
+  const isRewardPending = rewardPaise > scope.wallet.balancePaise;
   if (rewardPaise > 0 && !isRewardPending) {
     await resolveQuizReward(scope, id, 'paid');
   }
   await createNotifications(scope, [
     {
-      recipient: parent,
+      recipients: parents,
       child,
       subjectId: isRewardPending ? id : undefined,
       kind: 'quiz_completed',

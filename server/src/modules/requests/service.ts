@@ -1,7 +1,10 @@
 import type {RequestStatus} from '@potli/common';
 import type {LockedScope} from '../../core/family/scope';
-import {recordOutcome} from '../../core/notifications/outcomes';
-import {requireCapacity, requireStatus} from '../../http/ApiError';
+import {
+  recordOutcome,
+  requireUnhandled,
+} from '../../core/notifications/outcomes';
+import {requireCapacity} from '../../http/ApiError';
 import {countOpenRequests} from './queries';
 
 // The rules that money requests and metal requests share.
@@ -31,7 +34,7 @@ export async function closeRequest(
   status: ClosedRequestStatus,
   rejectReason?: string,
 ): Promise<void> {
-  requireStatus(request.status, ['open']);
+  await requireUnhandled(scope, request, ['open']);
   await scope.database
     .updateTable(table)
     .set({status, rejectReason: rejectReason || null})

@@ -1,15 +1,15 @@
 import type {LockedTransaction} from '../../core/family/locking';
-import type {ParentAndChild} from '../../core/family/members';
+import type {FamilyChild} from '../../core/family/members';
 import {
   createNotifications,
   type NewNotification,
 } from '../../core/notifications/service';
 import {isAnyOf} from '../../database/expressions';
 
-/** Tells child and parent, once per target, about each of the children's jars that has reached it. */
+/** Tells child and parents, once per target, about each of the children's jars that has reached it. */
 export async function recordReachedGoals(
   transaction: LockedTransaction,
-  owners: ParentAndChild[],
+  owners: FamilyChild[],
 ): Promise<void> {
   const childIds = owners.map(({child}) => child.id);
   const jars = await transaction.database
@@ -24,15 +24,17 @@ export async function recordReachedGoals(
     .execute();
 
   const notifications: NewNotification[] = [];
-  for (const {parent, child} of owners) {
+  for (const {parents, child} of owners) {
     for (const jar of jars.filter(
       ({childUserId}) => childUserId === child.id,
     )) {
       const values = {savingsJarId: jar.id, goalName: jar.goalName};
-      notifications.push(
-        {recipient: child, child, kind: 'jar_goal_reached', values},
-        {recipient: parent, child, kind: 'jar_goal_reached', values},
-      );
+      notifications.push({
+        recipients: [child, ...parents],
+        child,
+        kind: 'jar_goal_reached',
+        values,
+      });
     }
   }
   await createNotifications(transaction, notifications);

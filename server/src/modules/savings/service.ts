@@ -10,7 +10,7 @@ import type {Insertable} from 'kysely';
 import type {Member} from '../../core/family/members';
 import {
   getChild,
-  getCounterparty,
+  listCounterparties,
   type LockedScope,
 } from '../../core/family/scope';
 import {buildMovement, requireBalance} from '../../core/ledger/movements';
@@ -29,7 +29,7 @@ function notifyCounterparty(
 ): Promise<void> {
   return createNotifications(scope, [
     {
-      recipient: getCounterparty(scope, child),
+      recipients: listCounterparties(scope, child),
       child,
       kind,
       values: {savingsJarId: id, goalName},
@@ -53,7 +53,7 @@ async function postJarMove(
   ]);
   await createNotifications(scope, [
     {
-      recipient: getCounterparty(scope, child),
+      recipients: listCounterparties(scope, child),
       child,
       kind,
       values: {savingsJarId: jar.id, goalName: jar.goalName, amountPaise},
@@ -146,7 +146,7 @@ export async function updateJar(
   const jar = await getJar(scope, jarId);
   await createNotifications(scope, [
     {
-      recipient: getCounterparty(scope, child),
+      recipients: listCounterparties(scope, child),
       child,
       kind: 'jar_updated',
       values: {
@@ -158,7 +158,7 @@ export async function updateJar(
       },
     },
   ]);
-  await recordReachedGoals(scope, [{parent: scope.parent, child}]);
+  await recordReachedGoals(scope, [{...scope, child}]);
   return jar;
 }
 
@@ -170,7 +170,7 @@ export async function depositIntoJar(
   const jar = await getJar(scope, jarId);
   requireBalance(jar.child.account, amountPaise);
   await postJarMove(scope, jar, 'jar_deposited', amountPaise);
-  await recordReachedGoals(scope, [{parent: scope.parent, child: jar.child}]);
+  await recordReachedGoals(scope, [{...scope, child: jar.child}]);
   return getJar(scope, jarId);
 }
 

@@ -47,7 +47,7 @@ export async function reconcileLedger(
       ),
       sql<number>`(
         select coalesce(sum(balance_paise), 0)::bigint from accounts
-        where user_id is null and type = 'parent_wallet'
+        where type = 'parent_wallet' and not exists (select from users where family_id = accounts.family_id)
       )`.as('unclaimedBalancePaise'),
       sql<Reconciliation['systemAccounts']>`(
         select coalesce(json_agg(totals), '[]') from (

@@ -98,7 +98,7 @@ export function notifyChild(
   const child = getChild(scope, definition.childUserId);
   return createNotifications(scope, [
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind,
       values: {title: definition.title, amountPaise: definition.rewardPaise},
@@ -108,7 +108,7 @@ export function notifyChild(
 
 /** Inserts a definition with its first occurrence, on `firstDate`. */
 export async function insertDefinition(
-  {database, parent, now}: LockedScope,
+  {database, familyId, now}: LockedScope,
   fields: DefinitionFields,
   firstDate: string,
 ): Promise<{id: string; definitionId: string}> {
@@ -117,7 +117,7 @@ export async function insertDefinition(
     .insertInto('taskDefinitions')
     .values({
       ...fields,
-      familyId: parent.familyId,
+      familyId,
       seriesStartOn: firstDate,
       lastOccurrenceOn: firstDate,
     })

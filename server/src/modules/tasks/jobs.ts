@@ -68,15 +68,15 @@ async function processOverdueTasks(
     .execute();
   await endOneTimeDefinitions(transaction, tasks);
 
-  const getParentAndChild = await loadChildLookup(database, familyIds);
-  const notifications = tasks.flatMap(task => {
-    const {parent, child} = getParentAndChild(task.childUserId);
-    return [parent, child].map((recipient): NewNotification => ({
-      recipient,
+  const getFamilyChild = await loadChildLookup(database, familyIds);
+  const notifications = tasks.map((task): NewNotification => {
+    const {parents, child} = getFamilyChild(task.childUserId);
+    return {
+      recipients: [...parents, child],
       child,
       kind: 'task_expired',
       values: {title: task.title, amountPaise: task.rewardPaise},
-    }));
+    };
   });
   await createNotifications(transaction, notifications);
 }

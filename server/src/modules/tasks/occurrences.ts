@@ -7,7 +7,10 @@ import type {Updateable} from 'kysely';
 import type {LockedTransaction} from '../../core/family/locking';
 import {getChild, type LockedScope} from '../../core/family/scope';
 import {payChild} from '../../core/ledger/movements';
-import {recordOutcome} from '../../core/notifications/outcomes';
+import {
+  recordOutcome,
+  requireUnhandled,
+} from '../../core/notifications/outcomes';
 import {createNotifications} from '../../core/notifications/service';
 import {isAnyOf} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
@@ -45,7 +48,7 @@ export async function submitTask(
   scope: LockedScope,
   taskId: string,
 ): Promise<Task> {
-  const {member: child, parent, now} = scope;
+  const {member: child, parents, now} = scope;
   const task = await getTask(scope, taskId);
   // The deadline holds even if the expiry job has not run yet.
   const isOverdue = task.expiresAt !== null && task.expiresAt <= now;
@@ -55,7 +58,7 @@ export async function submitTask(
   }
   await createNotifications(scope, [
     {
-      recipient: parent,
+      recipients: parents,
       child,
       subjectId: taskId,
       kind: 'task_submitted',
@@ -75,7 +78,7 @@ export async function approveTask(
   taskId: string,
 ): Promise<Task> {
   const task = await getTask(scope, taskId);
-  requireStatus(task.status, ['submitted']);
+  await requireUnhandled(scope, task, ['submitted']);
   const {title, rewardPaise: amountPaise} = task;
   const child = getChild(scope, task.childUserId);
   await payChild(scope, {kind: 'reward', child, amountPaise, note: title});
@@ -83,7 +86,7 @@ export async function approveTask(
   await recordOutcome(scope, taskId, 'approved');
   await createNotifications(scope, [
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind: 'task_approved',
       values: {title, amountPaise},
@@ -98,12 +101,12 @@ export async function rejectTask(
   reason: string,
 ): Promise<Task> {
   const task = await getTask(scope, taskId);
-  requireStatus(task.status, ['submitted']);
+  await requireUnhandled(scope, task, ['submitted']);
   const child = getChild(scope, task.childUserId);
   await recordOutcome(scope, taskId, 'sent_back');
   await createNotifications(scope, [
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind: 'task_rejected',
       values: {title: task.title, reason},

@@ -8,7 +8,7 @@ import {
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {runInLockedFamily} from '../../core/family/locking';
-import {getParent, listMembers, type Member} from '../../core/family/members';
+import {loadFamily, type Member} from '../../core/family/members';
 import type {LockedScope} from '../../core/family/scope';
 import {
   getStoredResponse,
@@ -48,7 +48,7 @@ function buildResponse(
 
 export function buildTopupTransaction(
   id: string,
-  {familyId, account}: Member,
+  {familyId, account}: Pick<Member, 'familyId' | 'account'>,
   amountPaise: number,
 ): NewTransaction {
   return {
@@ -65,14 +65,11 @@ export function buildTopupTransaction(
 }
 
 async function requireWalletCapacity(
-  {database, parent}: LockedScope,
+  {database, familyId, wallet}: LockedScope,
   amountPaise: number,
 ): Promise<void> {
-  const pendingPaise = await sumPendingTopups(database, parent.familyId);
-  if (
-    parent.account.balancePaise + pendingPaise + amountPaise >
-    MAX_WALLET_PAISE
-  ) {
+  const pendingPaise = await sumPendingTopups(database, familyId);
+  if (wallet.balancePaise + pendingPaise + amountPaise > MAX_WALLET_PAISE) {
     throw new RefusalError('wallet_limit_exceeded', {
       reason: 'wallet_limit_exceeded',
       maximumPaise: MAX_WALLET_PAISE,
@@ -91,7 +88,7 @@ export async function settleTopup(
     return;
   }
   const status = charge.status === 'succeeded' ? 'succeeded' : 'failed';
-  const {familyId, amountPaise, idempotencyKey} = await context.database
+  const {familyId, userId, amountPaise, idempotencyKey} = await context.database
     .selectFrom('topups')
     .selectAll()
     .where('id', '=', id)
@@ -108,21 +105,25 @@ export async function settleTopup(
     if (numUpdatedRows === 0n) {
       return;
     }
-    const parent = getParent(await listMembers(database, [familyId]));
+    const {wallet, parents} = await loadFamily(database, familyId);
     if (status === 'succeeded') {
-      await createLedgerTransactions(transaction, [
-        buildTopupTransaction(id, parent, amountPaise),
+      await createLedgerTransactions({...transaction, actorUserId: userId}, [
+        buildTopupTransaction(id, {familyId, account: wallet}, amountPaise),
       ]);
     }
     await storeResponse(
       database,
-      {userId: parent.id, key: idempotencyKey},
+      {userId, key: idempotencyKey},
       'completed',
       buildResponse(id, status),
     );
     if (options.shouldNotify) {
       await createNotifications(transaction, [
-        {recipient: parent, kind: `topup_${status}`, values: {amountPaise}},
+        {
+          recipients: parents.filter(parent => parent.id === userId),
+          kind: `topup_${status}`,
+          values: {amountPaise},
+        },
       ]);
     }
   });
@@ -145,7 +146,8 @@ export async function createTopup(
         .insertInto('topups')
         .values({
           id,
-          familyId: scope.parent.familyId,
+          familyId: scope.familyId,
+          userId: scope.member.id,
           idempotencyKey: request.key,
           amountPaise,
           status: 'pending',

@@ -14,7 +14,7 @@ export async function createTransfer(
   const {childUserId, amountPaise} = transfer;
   const note = transfer.note || null;
   const child = getChild(scope, childUserId);
-  const wallet = scope.parent.account;
+  const wallet = scope.wallet;
   const isToChild = direction === 'to_child';
   const [source, destination] = isToChild
     ? [wallet, child.account]
@@ -30,7 +30,7 @@ export async function createTransfer(
   await createLedgerTransactions(scope, [transaction]);
   await createNotifications(scope, [
     {
-      recipient: child,
+      recipients: [child],
       child,
       kind: isToChild ? 'transfer_received' : 'transfer_returned',
       values: {transactionId: transaction.id, amountPaise, note},

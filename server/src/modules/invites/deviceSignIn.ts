@@ -1,0 +1,71 @@
+import {
+  translateMessage,
+  type InviteOtpVerification,
+  type Locale,
+  type OtpDelivery,
+  type Tokens,
+} from '@potli/common';
+import type {ServerContext} from '../../core/context';
+import {createQueryContext, runInLockedFamily} from '../../core/family/locking';
+import {findMember, loadFamily} from '../../core/family/members';
+import {createSession} from '../../core/sessions/sessions';
+import {requireFound} from '../../http/ApiError';
+import {checkOtp, sendOtp} from '../auth/otp';
+import {
+  announceJoinedChild,
+  consumeInvite,
+  getRedeemableInvite,
+} from './redemption';
+
+// A child with no number joins with the invite code and a one-time code that the parent receives.
+
+/** It differs from every phone number, so the code cannot open the parent's account. */
+function getOtpSubject(inviteCode: string): string {
+  return `invite:${inviteCode}`;
+}
+
+export async function sendInviteOtp(
+  context: ServerContext,
+  inviteCode: string,
+  locale: Locale,
+): Promise<OtpDelivery> {
+  const {familyId, inviterUserId, childName} = await getRedeemableInvite(
+    createQueryContext(context),
+    inviteCode,
+  );
+  const family = await loadFamily(context.database, familyId);
+  const {phone} = findMember(family, inviterUserId) ?? family.owner;
+  return sendOtp(context, {
+    subject: getOtpSubject(inviteCode),
+    // A renewed invite does not reset the limit, and the parent's own sign-in does not share it.
+    limitSubject: familyId,
+    phone: requireFound(phone ?? undefined, "parent's phone"),
+    composeText: code =>
+      translateMessage(locale, 'sms.invite_otp', {code, childName}),
+  });
+}
+
+export async function signInWithInvite(
+  context: ServerContext,
+  {inviteCode, code, deviceName}: InviteOtpVerification,
+): Promise<Tokens> {
+  const {familyId} = await getRedeemableInvite(
+    createQueryContext(context),
+    inviteCode,
+  );
+  const markCodeAsUsed = await checkOtp(
+    context,
+    getOtpSubject(inviteCode),
+    code,
+  );
+
+  return runInLockedFamily(context, familyId, async transaction => {
+    await markCodeAsUsed(transaction.database);
+    const userId = await consumeInvite(transaction, inviteCode);
+    await announceJoinedChild(transaction, familyId, userId, {
+      kind: 'child_device_joined',
+      values: {deviceName: deviceName ?? null},
+    });
+    return createSession(transaction, {userId}, deviceName);
+  });
+}
