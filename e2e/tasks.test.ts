@@ -47,7 +47,7 @@ test.describe('check 8: an approved daily task', () => {
   });
 
   test('is open again the next day', async ({server}) => {
-    await expect(childPhone.getText('Nothing is due today.')).toBeVisible();
+    await expect(childPhone.getText('All done for today!')).toBeVisible();
 
     await server.runJobs('2027-03-02T00:00:00+05:30');
 
@@ -128,5 +128,5 @@ test('a swipe to the left deletes a task from both phones', async ({
   await parentPhone.tapButton('Yes, delete it');
 
   await expect(parentPhone.getText('No tasks yet')).toBeVisible();
-  await expect(childPhone.getText('Nothing is due today.')).toBeVisible();
+  await expect(childPhone.getText('Nothing more is due today.')).toBeVisible();
 });

@@ -15,6 +15,32 @@ interface Props<Value> {
   onChange(value: Value): void;
 }
 
+interface ChipProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  isSelected: boolean;
+  className?: string;
+  onPress(): void;
+}
+
+const Chip = ({
+  role,
+  label,
+  isSelected,
+  className = '',
+  onPress,
+}: ChipProps): ReactElement => (
+  <Pressable
+    role={role}
+    aria-checked={isSelected}
+    onPress={onPress}
+    className={`min-h-11 min-w-14 max-w-full items-center justify-center rounded-full border px-3 active:opacity-60 ${className} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}>
+    <AppText variant="label" color={isSelected ? 'inverse' : 'foreground'}>
+      {label}
+    </AppText>
+  </Pressable>
+);
+
 export const ChipGroup = <Value,>({
   label,
   choices,
@@ -31,23 +57,16 @@ export const ChipGroup = <Value,>({
       role="radiogroup"
       aria-label={label}
       className={`flex-row gap-2 ${isScrollable ? '' : 'flex-wrap'}`}>
-      {choices.map((choice, index) => {
-        const isSelected = choice.value === value;
-        return (
-          <Pressable
-            key={index}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-14 items-center justify-center rounded-full border px-3 active:opacity-60 ${chipClassName} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}>
-            <AppText
-              variant="label"
-              color={isSelected ? 'inverse' : 'foreground'}>
-              {choice.label}
-            </AppText>
-          </Pressable>
-        );
-      })}
+      {choices.map((choice, index) => (
+        <Chip
+          key={index}
+          role="radio"
+          label={choice.label}
+          isSelected={choice.value === value}
+          className={chipClassName}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
     </View>
   );
   return isScrollable ? (
@@ -94,5 +113,34 @@ export const SegmentedControl = <Value,>({
         </Pressable>
       );
     })}
+  </View>
+);
+
+/** Chips of which any number can be selected. */
+export const ToggleChips = <Value,>({
+  choices,
+  values,
+  onChange,
+}: {
+  choices: Choice<Value>[];
+  values: Value[];
+  onChange(values: Value[]): void;
+}): ReactElement => (
+  <View className="flex-row flex-wrap gap-2">
+    {choices.map(({value, label}, index) => (
+      <Chip
+        key={index}
+        role="checkbox"
+        label={label}
+        isSelected={values.includes(value)}
+        onPress={() =>
+          onChange(
+            values.includes(value)
+              ? values.filter(other => other !== value)
+              : [...values, value],
+          )
+        }
+      />
+    ))}
   </View>
 );

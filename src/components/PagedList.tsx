@@ -14,6 +14,8 @@ interface Props<Item> {
   /** Consecutive items with one title share a card under that heading. */
   getGroupTitle?(item: NoInfer<Item>): string;
   header?: ReactNode;
+  /** Shown after the last row. */
+  listFooter?: ReactNode;
   emptyState: ReactElement | null;
   footer?: ReactNode;
 }
@@ -44,6 +46,7 @@ export const PagedList = <Item extends {id: string}>({
   renderRow,
   getGroupTitle,
   header,
+  listFooter,
   emptyState,
   footer,
 }: Props<Item>): ReactElement => {
@@ -92,7 +95,12 @@ export const PagedList = <Item extends {id: string}>({
             {result.data ? emptyState : <QueryPlaceholder result={result} />}
           </View>
         }
-        ListFooterComponent={<NextPageStatus result={result} />}
+        ListFooterComponent={
+          <View>
+            <NextPageStatus result={result} />
+            {listFooter}
+          </View>
+        }
       />
     </ScreenFrame>
   );

@@ -1,6 +1,6 @@
 import {formatDate} from '@potli/common';
-import {useContext, type ReactElement} from 'react';
-import {Pressable, View} from 'react-native';
+import {createContext, useContext, type ReactElement} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
 import type {CalendarProps, DateData} from 'react-native-calendars';
 import Calendar from 'react-native-calendars/src/calendar';
 import {getServerDate} from '../services/api/serverTime';
@@ -9,17 +9,28 @@ import {requireValue} from '../utils/requireValue';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
+// It extends into its card's padding, so that a day is 44 points wide on a narrow phone.
+const styles = StyleSheet.create({
+  calendar: {paddingLeft: 0, paddingRight: 0, marginHorizontal: -12},
+});
+
 interface DayProps {
   date?: DateData;
   marking?: {selected?: boolean};
   onPress?(date?: DateData): void;
 }
 
+const RangeContext = createContext<Pick<CalendarProps, 'minDate' | 'maxDate'>>(
+  {},
+);
+
 /** Replaces the library's cell, which is 32 points and takes today from the phone's clock. */
-const FutureDay = ({date, marking, onPress}: DayProps): ReactElement => {
+const SelectableDay = ({date, marking, onPress}: DayProps): ReactElement => {
   const {dateString, day} = requireValue(date, 'date');
   const isSelected = marking?.selected === true;
-  const isPast = dateString < getServerDate();
+  const {minDate = getServerDate(), maxDate} = useContext(RangeContext);
+  const isDisabled =
+    dateString < minDate || (maxDate !== undefined && dateString > maxDate);
   const isToday = dateString === getServerDate();
   const unselectedColor = isToday ? 'link' : 'foreground';
   return (
@@ -27,8 +38,8 @@ const FutureDay = ({date, marking, onPress}: DayProps): ReactElement => {
       role="button"
       aria-label={formatDate(dateString, 'dddd D MMMM YYYY')}
       aria-selected={isSelected}
-      disabled={isPast}
-      className={`-my-1.5 h-11 w-full items-center justify-center active:opacity-60 ${isPast ? 'opacity-40' : ''}`}
+      disabled={isDisabled}
+      className={`-my-1.5 h-11 w-full items-center justify-center active:opacity-60 ${isDisabled ? 'opacity-40' : ''}`}
       onPress={() => onPress?.(date)}>
       <View
         className={`h-9 w-9 items-center justify-center rounded-full ${isSelected ? 'bg-primary' : 'bg-card'}`}>
@@ -47,22 +58,25 @@ const FutureDay = ({date, marking, onPress}: DayProps): ReactElement => {
 export const ThemedCalendar = (calendarProps: CalendarProps): ReactElement => {
   const colors = useColors();
   return (
-    <Calendar
-      // The library reads `theme` only when it mounts.
-      key={useContext(ColorSchemeContext)}
-      firstDay={1}
-      hideExtraDays
-      dayComponent={FutureDay}
-      renderArrow={direction => (
-        <Icon name={`chevron-${direction}`} color="link" />
-      )}
-      theme={{
-        calendarBackground: colors.card,
-        monthTextColor: colors.link,
-        textMonthFontWeight: 'bold',
-        textSectionTitleColor: colors.secondary,
-      }}
-      {...calendarProps}
-    />
+    <RangeContext value={calendarProps}>
+      <Calendar
+        style={styles.calendar}
+        // The library reads `theme` only when it mounts.
+        key={useContext(ColorSchemeContext)}
+        firstDay={1}
+        hideExtraDays
+        dayComponent={SelectableDay}
+        renderArrow={direction => (
+          <Icon name={`chevron-${direction}`} color="link" />
+        )}
+        theme={{
+          calendarBackground: colors.card,
+          monthTextColor: colors.link,
+          textMonthFontWeight: 'bold',
+          textSectionTitleColor: colors.secondary,
+        }}
+        {...calendarProps}
+      />
+    </RangeContext>
   );
 };

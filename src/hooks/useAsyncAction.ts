@@ -52,7 +52,10 @@ export function useAsyncAction(): AsyncAction {
     hasSucceeded,
     isUnconfirmed,
     runAction,
-    clearError: () => setError(undefined),
+    clearError() {
+      setError(undefined);
+      setHasSucceeded(false);
+    },
   };
 }
 

@@ -5,6 +5,7 @@ import {
   useForm,
   type DefaultValues,
   type FieldValues,
+  type Path,
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
@@ -23,6 +24,8 @@ interface ZodForm<Input extends FieldValues, Output> extends UseFormReturn<
 > {
   /** Returns the submitted `values` whose fields the user edited. */
   pickEditedValues(values: Output & object): Partial<Output>;
+  /** Sets fields as if the user had edited them. */
+  changeValues(values: Partial<Input>): void;
 }
 
 /** A form that validates a field once it has been touched, and submits the schema's output. */
@@ -46,6 +49,14 @@ export function useZodForm<Input extends FieldValues, Output>(
   const {dirtyFields} = form.formState;
   return {
     ...form,
+    changeValues(values) {
+      for (const [name, value] of Object.entries(values)) {
+        form.setValue(name as Path<Input>, value, {
+          shouldDirty: true,
+          shouldValidate: true,
+        });
+      }
+    },
     pickEditedValues: values =>
       Object.fromEntries(
         Object.entries(values).filter(([name]) => name in dirtyFields),

@@ -16,6 +16,7 @@ import {useTaskReminders} from '../hooks/useTaskReminders';
 import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
 import {describeNotification} from '../presentation/notificationText';
 import {REMINDER_ID_PREFIX} from '../presentation/taskReminders';
+import {useTaskCelebration} from '../screens/tasks/useTaskCelebration';
 import {useNewNotifications} from '../state/announcements';
 import {useTrackedWrites} from '../state/pendingWrites';
 import {usePreferences} from '../state/preferences';
@@ -96,6 +97,7 @@ export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
   useMidnightRefetch();
   useLateOutcomes();
   useTaskReminders();
+  useTaskCelebration();
   useAlertPresses();
   useAlertRemoval();
 

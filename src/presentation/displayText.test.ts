@@ -111,7 +111,9 @@ describe('ledger entries', () => {
 
 describe('notifications', () => {
   test.each(Object.keys(NOTIFICATION_STYLES))('%s has a sentence', kind => {
-    const keys = Object.keys(english.notifications);
+    const keys = Object.keys(english.notifications).map(key =>
+      key.replace(/_other$/, ''),
+    );
 
     expect([
       ...keys,

@@ -1,6 +1,8 @@
 import {
   addDays,
+  ALL_WEEKDAYS,
   countDaysBetween,
+  DAYS_PER_WEEK,
   formatDate,
   getIndiaDate,
   getIndiaTime,
@@ -65,4 +67,25 @@ export function getInitial(name: string): string {
 
 export function getEntryDay(entry: {createdAt: Date}): string {
   return formatDay(getIndiaDate(entry.createdAt));
+}
+
+export function listWeekdayChoices(): {value: number; label: string}[] {
+  return ALL_WEEKDAYS.map(value => ({
+    value,
+    label: formatWeekday(value, 'ddd'),
+  }));
+}
+
+export function formatWeek(weekStart: string): string {
+  const weekCount =
+    countDaysBetween(weekStart, getWeekStart(getServerDate())) / DAYS_PER_WEEK;
+  if (weekCount === 0) {
+    return i18n.t('totals.thisWeek');
+  }
+  return weekCount === 1
+    ? i18n.t('dates.lastWeek')
+    : i18n.t('dates.range', {
+        firstDate: weekStart,
+        lastDate: addDays(weekStart, DAYS_PER_WEEK - 1),
+      });
 }

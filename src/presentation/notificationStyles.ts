@@ -51,6 +51,8 @@ export const NOTIFICATION_STYLES: Record<NotificationKind, NotificationStyle> =
     task_approved: {icon: 'star', color: 'positive', group: 'tasks'},
     task_rejected: {icon: 'clipboard-alert', color: 'warning', group: 'tasks'},
     task_expired: {icon: 'clock-alert', color: 'warning', group: 'tasks'},
+    tasks_paused: {icon: 'beach', color: 'warning', group: 'tasks'},
+    tasks_resumed: {icon: 'clipboard-text', color: 'link', group: 'tasks'},
     quiz_completed: {icon: 'school', color: 'link', group: 'tasks'},
     quiz_reward_paid: {icon: 'star', color: 'positive', group: 'tasks'},
     quiz_reward_rejected: {icon: 'school', color: 'warning', group: 'tasks'},

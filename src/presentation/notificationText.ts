@@ -33,6 +33,12 @@ function getNotificationBody(notification: Notification): string | null {
   if (kind === 'parent_signed_in' || kind === 'child_device_joined') {
     return values.deviceName;
   }
+  if (kind === 'task_expired' && values.otherTitles?.length) {
+    return joinDetails(values.title, ...values.otherTitles);
+  }
+  if (kind === 'task_updated' && values.rejectedWorkPaise) {
+    return i18n.t('tasks.rejectedWorkReward', values);
+  }
   if (kind === 'limits_changed') {
     return describeLimitChanges(values) || null;
   }
@@ -52,6 +58,19 @@ function getNotificationBody(notification: Notification): string | null {
   return getQuotedText(notification);
 }
 
+function describeMisses(
+  {title, otherTitles = []}: {title: string; otherTitles?: string[]},
+  role: Role,
+  name: string,
+): string {
+  return i18n.t('notifications.task_expired', {
+    count: 1 + otherTitles.length,
+    context: role === 'child' ? 'child' : undefined,
+    title,
+    name,
+  });
+}
+
 function getNotificationTitle(
   {kind, values, childName, actorName, outcome}: Notification,
   role: Role,
@@ -63,6 +82,8 @@ function getNotificationTitle(
       return values.requestReason
         ? i18n.t('notifications.money_request_rejected_named', values)
         : i18n.t('notifications.money_request_rejected', values);
+    case 'task_expired':
+      return describeMisses(values, role, name);
     case 'metal_requested':
       return describeMetalOrder('requested', values, name);
     case 'metal_request_rejected':

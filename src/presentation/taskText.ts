@@ -1,13 +1,18 @@
 import {
   addMilliseconds,
+  ALL_WEEKDAYS,
+  countDaysBetween,
   getIndiaDate,
   getIndiaTime,
   hasTaskStarted,
+  isDatePaused,
   MINUTE_MS,
   type Task,
+  type TaskPause,
 } from '@potli/common';
 import {i18n} from '../i18n/i18n';
-import {formatDay, joinDetails} from './formatters';
+import {getServerDate} from '../services/api/serverTime';
+import {formatDay, formatWeekday, joinDetails} from './formatters';
 
 function describeDeadline(expiresAt: Date, now: Date): string {
   const dueAt = addMilliseconds(expiresAt, -MINUTE_MS);
@@ -29,7 +34,9 @@ function describeDeadline(expiresAt: Date, now: Date): string {
 /** Returns the time left for a task that can be submitted, or else its status and day. */
 export function describeTaskState(task: Task, now: Date): string {
   if (!hasTaskStarted(task, now)) {
-    return i18n.t('tasks.startsTomorrow');
+    return countDaysBetween(getIndiaDate(now), task.occurrenceDate) === 1
+      ? i18n.t('tasks.startsTomorrow')
+      : i18n.t('tasks.startsOn', task);
   }
   return task.expiresAt
     ? describeDeadline(task.expiresAt, now)
@@ -37,4 +44,36 @@ export function describeTaskState(task: Task, now: Date): string {
         i18n.t(`taskStatuses.${task.status}`),
         formatDay(task.occurrenceDate),
       );
+}
+
+export const WEEKDAY_SETS = {
+  everyDay: ALL_WEEKDAYS,
+  schoolDays: [1, 2, 3, 4, 5],
+  weekends: [6, 7],
+};
+export const WEEKDAY_SET_NAMES = [
+  'everyDay',
+  'schoolDays',
+  'weekends',
+] as const;
+
+export function findWeekdaySetName(
+  weekdays: number[],
+): keyof typeof WEEKDAY_SETS | undefined {
+  return WEEKDAY_SET_NAMES.find(
+    name => WEEKDAY_SETS[name].join() === [...weekdays].sort().join(),
+  );
+}
+
+export function describeWeekdays(weekdays: number[]): string {
+  const setName = findWeekdaySetName(weekdays);
+  return setName
+    ? i18n.t(`taskRepeats.${setName}`)
+    : weekdays.map(weekday => formatWeekday(weekday, 'ddd')).join(', ');
+}
+
+export function describePause(pause: TaskPause): string {
+  return isDatePaused(pause, getServerDate())
+    ? i18n.t('pause.current', pause)
+    : i18n.t('pause.coming', pause);
 }

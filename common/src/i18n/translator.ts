@@ -40,6 +40,7 @@ export function createTranslator(
   formatter?.add('time', formatTime);
   formatter?.add('weekday', date => formatDate(date, 'dddd'));
   formatter?.add('day', date => formatDate(date, 'ddd, D MMM'));
+  formatter?.add('shortDate', date => formatDate(date, 'D MMM'));
   formatter?.add('date', date => formatDate(date, 'D MMM YYYY'));
   return translator;
 }

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
-import {DAY_MS, getIndiaTime} from '../values/dates';
+import {ALL_WEEKDAYS} from '../schemas/tasks';
 import {
-  getFirstOccurrenceDate,
+  addDays,
+  DAY_MS,
+  getIndiaTime,
+  getWeekday,
+  listDates,
+} from '../values/dates';
+import {
+  getEarliestDueDate,
+  getNextOccurrenceDate,
   getResubmissionDeadline,
   getTaskDeadline,
 } from './tasks';
@@ -27,7 +35,7 @@ test.each([
 ])(
   'a daily task due at 18:00 and created at %s starts on %s',
   (now, expected) => {
-    expect(getFirstOccurrenceDate('18:00', new Date(now))).toBe(expected);
+    expect(getEarliestDueDate('18:00', new Date(now))).toBe(expected);
   },
 );
 
@@ -38,7 +46,7 @@ test("a daily task's first deadline is within the next 24 hours", () => {
       instantArbitrary.map(getIndiaTime),
       (now, dueTime) => {
         const deadline = getTaskDeadline(
-          getFirstOccurrenceDate(dueTime, now),
+          getEarliestDueDate(dueTime, now),
           dueTime,
         );
 
@@ -73,4 +81,31 @@ test('a rejection does not shorten the deadline of a task that is due later', ()
   );
 
   expect(deadline).toEqual(new Date('2027-03-10T18:01+05:30'));
+});
+
+test('the next occurrence is the first date that has a chosen weekday and is not paused', () => {
+  const dateArbitrary = fc
+    .nat(60)
+    .map(dayCount => addDays('2027-03-01', dayCount));
+  fc.assert(
+    fc.property(
+      fc.subarray(ALL_WEEKDAYS, {minLength: 1}),
+      dateArbitrary,
+      dateArbitrary,
+      fc.nat(20),
+      (weekdays, firstDate, startsOn, dayCount) => {
+        const pausedDates = listDates(startsOn, dayCount + 1);
+        const expectedDate = listDates(firstDate, 40).find(
+          date =>
+            weekdays.includes(getWeekday(date)) && !pausedDates.includes(date),
+        );
+        expect(
+          getNextOccurrenceDate(
+            {weekdays, pause: {startsOn, endsOn: pausedDates.at(-1)}},
+            firstDate,
+          ),
+        ).toBe(expectedDate);
+      },
+    ),
+  );
 });

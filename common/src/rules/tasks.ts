@@ -1,9 +1,12 @@
-import type {Task} from '../schemas/tasks';
+import type {Task, TaskPause} from '../schemas/tasks';
 import {
   addDays,
   addMilliseconds,
+  countDaysBetween,
+  DAYS_PER_WEEK,
   getIndiaDate,
   getIndiaInstant,
+  getWeekday,
   MINUTE_MS,
 } from '../values/dates';
 
@@ -15,7 +18,7 @@ export function getTaskDeadline(occurrenceDate: string, dueTime: string): Date {
 }
 
 /** Returns today, or tomorrow if `dueTime` has passed. */
-export function getFirstOccurrenceDate(dueTime: string, now: Date): string {
+export function getEarliestDueDate(dueTime: string, now: Date): string {
   const today = getIndiaDate(now);
   return getTaskDeadline(today, dueTime) > now ? today : addDays(today, 1);
 }
@@ -36,4 +39,41 @@ export function hasTaskStarted(
   now: Date,
 ): boolean {
   return repeat === 'once' || occurrenceDate <= getIndiaDate(now);
+}
+
+export interface TaskSchedule {
+  weekdays: number[];
+  pause: TaskPause | null;
+}
+
+export function isDatePaused(pause: TaskPause | null, date: string): boolean {
+  return pause !== null && pause.startsOn <= date && date <= pause.endsOn;
+}
+
+/** Returns the first date from `firstDate` on that has an occurrence. `weekdays` must not be empty. */
+export function getNextOccurrenceDate(
+  {weekdays, pause}: TaskSchedule,
+  firstDate: string,
+): string {
+  let date = firstDate;
+  while (!weekdays.includes(getWeekday(date)) || isDatePaused(pause, date)) {
+    date = addDays(date, 1);
+  }
+  return date;
+}
+
+export function hasOccurrenceOn(schedule: TaskSchedule, date: string): boolean {
+  return getNextOccurrenceDate(schedule, date) === date;
+}
+
+/** True if a parent can still pay for `task` although it is not submitted. */
+export function canApproveUnsubmitted(
+  task: Pick<Task, 'status' | 'repeat' | 'occurrenceDate'>,
+  now: Date,
+): boolean {
+  return (
+    ['open', 'rejected', 'expired'].includes(task.status) &&
+    hasTaskStarted(task, now) &&
+    countDaysBetween(task.occurrenceDate, getIndiaDate(now)) <= DAYS_PER_WEEK
+  );
 }

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import {metalOrderSchema} from './metals';
 import {recentOutcomesSchema} from './outcomes';
-import {idSchema, instantSchema, unknownKindSchema} from './primitives';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  unknownKindSchema,
+} from './primitives';
 
 const approvalFields = {
   /** The id of the task, request or quiz attempt. */
@@ -16,6 +21,9 @@ const payableApprovalSchema = z.object({
   kind: z.enum(['task', 'money_request', 'quiz_reward']),
   title: z.string(),
   amountPaise: z.int(),
+  /** For a task, the day that the work is for. */
+  occurrenceDate: dateSchema.nullable().default(null),
+  isResubmission: z.boolean().default(false),
 });
 export type PayableApproval = z.infer<typeof payableApprovalSchema>;
 

@@ -12,6 +12,7 @@ import {createRuleIssue} from './ruleIssues';
 
 export const INVITE_CODE_LENGTH = 8;
 export const MAX_PARENT_COUNT = 2;
+export const MAX_CHILD_COUNT = 10;
 
 const roleSchema = z.enum(['parent', 'child']);
 export type Role = z.infer<typeof roleSchema>;

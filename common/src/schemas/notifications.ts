@@ -13,6 +13,7 @@ import {
   MAX_PAGE_SIZE,
   unknownKindSchema,
 } from './primitives';
+import {taskPauseSchema} from './tasks';
 
 const envelopeSchema = z.object({
   id: idSchema,
@@ -46,6 +47,7 @@ function defineKinds<const Kind extends string, Values extends z.ZodRawShape>(
 
 const amountPaise = z.int();
 const optionalText = z.string().nullable();
+const taskValues = {title: z.string(), amountPaise};
 const jarValues = {savingsJarId: idSchema, goalName: z.string()};
 const paymentValues = {
   transactionId: idSchema,
@@ -84,16 +86,20 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
   defineKinds(['allowance_delayed'], {amountPaise, dueOn: dateSchema}),
   defineKinds(['allowance_shortfall'], allowanceShortfallSchema.shape),
   defineKinds(
-    [
-      'task_created',
-      'task_updated',
-      'task_deleted',
-      'task_submitted',
-      'task_approved',
-      'task_expired',
-    ],
-    {title: z.string(), amountPaise},
+    ['task_created', 'task_deleted', 'task_submitted', 'task_approved'],
+    taskValues,
   ),
+  defineKinds(['task_updated'], {
+    ...taskValues,
+    rejectedWorkPaise: z.int().optional(),
+  }),
+  // One notification reports all of a day's misses.
+  defineKinds(['task_expired'], {
+    ...taskValues,
+    otherTitles: z.array(z.string()).optional(),
+  }),
+  defineKinds(['tasks_paused'], taskPauseSchema.shape),
+  defineKinds(['tasks_resumed'], {}),
   defineKinds(['task_rejected'], {title: z.string(), reason: z.string()}),
   defineKinds(['jar_created', 'jar_closed', 'jar_goal_reached'], jarValues),
   // In these two, an optional value is present if it changed.

@@ -7,6 +7,7 @@ const outcomeSchema = z.enum([
   'rejected',
   'sent_back',
   'cancelled',
+  'undone',
   'paid',
   'covered',
   'expired',

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {MAX_CHILD_COUNT} from './families';
 import {
   childQuerySchema,
   createAmountSchema,
@@ -10,9 +11,11 @@ import {
   idSchema,
   instantSchema,
   MAX_NOTE_LENGTH,
+  MAX_PAGE_SIZE,
   pageQuerySchema,
   timeSchema,
 } from './primitives';
+import {createRuleIssue} from './ruleIssues';
 
 export const taskRepeatSchema = z.enum(['once', 'daily']);
 export type TaskRepeat = z.infer<typeof taskRepeatSchema>;
@@ -26,38 +29,80 @@ const taskStatusSchema = z.enum([
 ]);
 export type TaskStatus = z.infer<typeof taskStatusSchema>;
 
-export const newTaskSchema = z.object({
-  childUserId: idSchema,
+export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const taskIconSchema = z.enum([
+  'clipboard-text',
+  'bed',
+  'book-open-variant',
+  'bag-personal',
+  'sprout',
+  'silverware-fork-knife',
+  'broom',
+  'dog',
+  'run',
+  'music',
+]);
+export type TaskIcon = z.infer<typeof taskIconSchema>;
+const openTaskIconSchema = createOpenEnum(taskIconSchema, 'clipboard-text');
+
+export const taskFieldsSchema = z.object({
   title: createLabelSchema('title_missing'),
   rewardPaise: createAmountSchema(1_00),
   repeat: taskRepeatSchema,
   dueTime: timeSchema.optional(),
   /** The due date of a one-time task. A daily task ignores it. */
   occurrenceDate: dateSchema.optional(),
+  /** The days of a daily task: all seven by default. */
+  weekdays: z
+    .array(z.int().min(1).max(7))
+    .max(7)
+    .overwrite(weekdays => [...new Set(weekdays)].sort())
+    .refine(
+      weekdays => weekdays.length > 0,
+      createRuleIssue({reason: 'weekdays_missing'}),
+    )
+    .optional(),
+  icon: taskIconSchema.optional(),
+});
+
+export const newTaskSchema = z.object({
+  childUserId: idSchema,
+  ...taskFieldsSchema.shape,
+  /** These children each get a task of their own too. */
+  siblingUserIds: z.array(idSchema).max(MAX_CHILD_COUNT).optional(),
 });
 export type NewTask = z.infer<typeof newTaskSchema>;
 
-export const taskChangeSchema = newTaskSchema
-  .omit({childUserId: true})
-  .partial();
+export const taskChangeSchema = taskFieldsSchema.partial().extend({
+  /** True applies a lower `rewardPaise` also to work that was rejected. */
+  isLowerRewardConfirmed: z.boolean().optional(),
+});
 export type TaskChange = z.infer<typeof taskChangeSchema>;
 
-/** A task definition, with the date and status of its latest occurrence. */
-const taskDefinitionSchema = z.object({
+const taskBaseSchema = z.object({
   id: idSchema,
   childUserId: idSchema,
   title: z.string(),
+  icon: openTaskIconSchema.default('clipboard-text'),
   rewardPaise: z.int(),
   repeat: createOpenEnum(taskRepeatSchema, 'unknown'),
   dueTime: timeSchema,
   occurrenceDate: dateSchema,
   status: createOpenEnum(taskStatusSchema, 'unknown'),
 });
+
+/** A task definition, with the date and status of its latest occurrence. */
+const taskDefinitionSchema = taskBaseSchema.extend({
+  weekdays: z.array(z.int()).default(ALL_WEEKDAYS),
+  /** The largest reward at which work that is now rejected was submitted. */
+  rejectedRewardPaise: z.int().nullable().default(null),
+});
 export type TaskDefinition = z.infer<typeof taskDefinitionSchema>;
 export const taskDefinitionPageSchema = createPageSchema(taskDefinitionSchema);
 
 /** One occurrence of a task definition. */
-export const taskSchema = taskDefinitionSchema.extend({
+export const taskSchema = taskBaseSchema.extend({
   definitionId: idSchema,
   rejectReason: z.string().nullable(),
   /** Set while the child can still submit the task. */
@@ -68,7 +113,13 @@ export const taskSchema = taskDefinitionSchema.extend({
 export type Task = z.infer<typeof taskSchema>;
 export const taskPageSchema = createPageSchema(taskSchema);
 
-export const taskGroupSchema = z.enum(['actionable', 'submitted', 'closed']);
+/** `closed` is `approved` together with the expired tasks. */
+const taskGroupSchema = z.enum([
+  'actionable',
+  'submitted',
+  'approved',
+  'closed',
+]);
 export type TaskGroup = z.infer<typeof taskGroupSchema>;
 
 export const taskQuerySchema = pageQuerySchema.extend({
@@ -81,7 +132,41 @@ export const taskRejectionSchema = z.object({
   reason: createRequiredTextSchema(MAX_NOTE_LENGTH, 'rejection_reason_missing'),
 });
 
+export const taskApprovalSchema = z.object({
+  taskIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE),
+});
+export const taskApprovalResultSchema = z.object({totalPaise: z.int()});
+
+/** Both dates are included. */
+export const taskPauseSchema = z.object({
+  startsOn: dateSchema,
+  endsOn: dateSchema,
+});
+export type TaskPause = z.infer<typeof taskPauseSchema>;
+
+/** `date` is any day of the week, and defaults to today. */
+export const taskWeekQuerySchema = childQuerySchema.extend({
+  date: dateSchema.optional(),
+});
+
+const taskWeekRowSchema = z.object({
+  definitionId: idSchema,
+  title: z.string(),
+  icon: openTaskIconSchema,
+  tasks: z.array(taskBaseSchema),
+  /** The later days of the week that will have an occurrence. */
+  upcomingDates: z.array(dateSchema),
+});
+export type TaskWeekRow = z.infer<typeof taskWeekRowSchema>;
+export const taskWeekSchema = z.object({
+  weekStart: dateSchema,
+  rows: z.array(taskWeekRowSchema),
+});
+export type TaskWeek = z.infer<typeof taskWeekSchema>;
+
 export const taskSummarySchema = z.object({
+  /** The current or coming pause. */
+  pause: taskPauseSchema.nullable().default(null),
   /** Open and rejected tasks, the nearest deadline first. */
   actionableTasks: z.array(taskSchema),
   /** The other tasks that are submitted, or were due or approved today. */

@@ -51,7 +51,7 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getWeekday(date: string): number {
-  return dayjs.utc(date).day() || DAYS_PER_WEEK;
+  return new Date(date).getUTCDay() || DAYS_PER_WEEK;
 }
 
 /** Returns the Monday of the week that contains `date`. */
@@ -87,4 +87,10 @@ export function parseTypedDate(text: string): string | null {
   const [, day = '', month = '', year] = match;
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return formatDate(date, DATE_FORMAT) === date ? date : null;
+}
+
+export function listDates(firstDate: string, dayCount: number): string[] {
+  return Array.from({length: dayCount}, (_, index) =>
+    addDays(firstDate, index),
+  );
 }

@@ -10,11 +10,15 @@ export async function insertRows<Table extends keyof Tables>(
   database: Database,
   table: Table,
   rows: InsertObject<Tables, Table>[],
+  {shouldSkipExisting = false} = {},
 ): Promise<void> {
   for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
     await database
       .insertInto(table)
       .values(rows.slice(index, index + ROWS_PER_STATEMENT))
+      .$if(shouldSkipExisting, query =>
+        query.onConflict(conflict => conflict.doNothing()),
+      )
       .execute();
   }
 }

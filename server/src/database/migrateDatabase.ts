@@ -12,6 +12,7 @@ import {STORED_VALUES_SQL} from './migrations/009_stored_values';
 import {OUTCOMES_SQL} from './migrations/010_outcomes';
 import {DISPLAY_NAMES_SQL} from './migrations/011_display_names';
 import {TWO_PARENTS_SQL} from './migrations/012_two_parents';
+import {TASK_SCHEDULES_SQL} from './migrations/013_task_schedules';
 
 function createMigration(statements: string): Migration {
   return {
@@ -35,6 +36,7 @@ const MIGRATIONS = {
   '010_outcomes': createMigration(OUTCOMES_SQL),
   '011_display_names': createMigration(DISPLAY_NAMES_SQL),
   '012_two_parents': createMigration(TWO_PARENTS_SQL),
+  '013_task_schedules': createMigration(TASK_SCHEDULES_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -17,6 +17,8 @@ import type {
   RequestStatus,
   Role,
   SkipReason,
+  TaskIcon,
+  TaskPause,
   TaskRepeat,
   TaskStatus,
   TradeSide,
@@ -60,8 +62,7 @@ interface TaskFields extends SequencedRow {
   rewardPaise: number;
   repeat: TaskRepeat;
   dueTime: string;
-  /** Since this date there has been an occurrence every day. */
-  seriesStartOn: string;
+  icon: TaskIcon;
 }
 
 export interface Tables {
@@ -239,7 +240,12 @@ export interface Tables {
     skipReason: SkipReason | null;
     paidAt: Date | null;
   };
-  taskDefinitions: TaskFields & {lastOccurrenceOn: string};
+  taskDefinitions: TaskFields & {
+    weekdays: number[];
+    /** The occurrences up to this date have been created. */
+    scheduledThroughOn: string;
+  };
+  taskPauses: TaskPause & {childUserId: string};
   tasks: TaskFields & {
     definitionId: string;
     occurrenceDate: string;
@@ -248,6 +254,11 @@ export interface Tables {
     expiresAt: Date | null;
     submittedAt: Date | null;
     approvedAt: Date | null;
+    /** These two describe the latest rejection, and stay set after a resubmission. */
+    rejectedAt: Date | null;
+    rejectedRewardPaise: number | null;
+    /** The day whose notification reports the miss. */
+    missedOn: string | null;
   };
   cards: {
     id: Generated<string>;

@@ -106,6 +106,7 @@ export async function createFamilyModel(server: TestServer) {
     allowances: [],
     skippedRuns: [],
     dailyTasks: [],
+    editedTask: undefined,
     unsubmittedTasks: [],
     cardPayments: [],
     trades: [],

@@ -18,6 +18,7 @@ import {applyHoldReleaseJob, CARD_OPERATIONS} from './cardOperations';
 import type {FamilyModel} from './familyModel';
 import {JAR_OPERATIONS} from './jarOperations';
 import {applyStaleTradeJob, METAL_OPERATIONS} from './metalOperations';
+import {TASK_EDIT_OPERATIONS} from './taskEditOperations';
 import {applyTopupJob, WALLET_OPERATIONS} from './walletOperations';
 
 export const FAMILY_COUNT = 3;
@@ -35,6 +36,7 @@ const operationArbitrary = fc.oneof(
   ...WALLET_OPERATIONS,
   ...JAR_OPERATIONS,
   ...APPROVAL_OPERATIONS,
+  ...TASK_EDIT_OPERATIONS,
   ...ALLOWANCE_OPERATIONS,
   ...CARD_OPERATIONS,
   ...METAL_OPERATIONS,

@@ -159,6 +159,7 @@ export function listResourceRequests({
         buildIdRequest(ids.cardPayment, {category: 'food'}),
       ],
       ['GET /tasks', childQuery],
+      ['GET /task-week', childQuery],
       ['GET /requests', childQuery],
       ['GET /budget', childQuery],
       ['GET /spending-summary', childQuery],
@@ -180,6 +181,7 @@ export function listResourceRequests({
       ['DELETE /sessions/{id}', buildIdRequest(ids.session)],
     ],
     child: [
+      ['POST /tasks/{id}/unsubmit', buildIdRequest(ids.task)],
       ['POST /tasks/{id}/submit', buildIdRequest(ids.task)],
       ['POST /money-requests/{id}/cancel', buildIdRequest(ids.moneyRequest)],
       ['POST /metal/requests/{id}/cancel', buildIdRequest(ids.metalRequest)],
@@ -196,14 +198,32 @@ export function listResourceRequests({
       ['POST /allowance-runs/{id}/pay', buildIdRequest(ids.allowanceRun)],
       [
         'POST /tasks',
-        {body: {childUserId, title: 'Read', rewardPaise: 5_00, repeat: 'once'}},
+        {
+          body: {
+            childUserId,
+            title: 'Read',
+            rewardPaise: 5_00,
+            repeat: 'once',
+            weekdays: [1],
+            siblingUserIds: [childUserId],
+          },
+        },
       ],
       ['POST /tasks/{id}/approve', buildIdRequest(ids.task)],
       ['POST /tasks/{id}/reject', buildIdRequest(ids.task, REJECTION)],
       ['GET /task-definitions', childQuery],
+      ['POST /task-approvals', {body: {taskIds: [ids.task]}}],
+      [
+        'PUT /children/{id}/task-pause',
+        buildIdRequest(childUserId, {
+          startsOn: '2027-03-05',
+          endsOn: '2027-03-06',
+        }),
+      ],
+      ['DELETE /children/{id}/task-pause', buildIdRequest(childUserId)],
       [
         'PATCH /task-definitions/{id}',
-        buildIdRequest(ids.taskDefinition, {title: 'Write'}),
+        buildIdRequest(ids.taskDefinition, {title: 'Write', weekdays: [1]}),
       ],
       ['DELETE /task-definitions/{id}', buildIdRequest(ids.taskDefinition)],
       ['POST /money-requests/{id}/approve', buildIdRequest(ids.moneyRequest)],

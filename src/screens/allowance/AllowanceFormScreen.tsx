@@ -13,16 +13,14 @@ import {
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {AmountField} from '../../components/AmountField';
-import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
-import {IconButton} from '../../components/Button';
 import {Card, GroupHeading, RowCard} from '../../components/Card';
-import {SegmentedControl} from '../../components/ChoiceControls';
+import {ChipGroup} from '../../components/ChoiceControls';
 import {DiscardGuard} from '../../components/DiscardGuard';
 import {ListRow, SwitchRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
+import {Stepper} from '../../components/Stepper';
 import {SubmitButton} from '../../components/WriteButton';
 import {getAmountText, getTypedPaise} from '../../forms/amountText';
 import {useChildTitle} from '../../hooks/useScreenTitle';
@@ -30,7 +28,7 @@ import {useServerTime} from '../../hooks/useServerTime';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import {describeAllowanceSplit} from '../../presentation/descriptions';
-import {formatWeekday} from '../../presentation/formatters';
+import {listWeekdayChoices} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {allowanceApi} from '../../services/api/allowances';
 import {useChild} from '../../state/session';
@@ -38,7 +36,7 @@ import {ImmediateRunNotice, RunCalendar} from './AllowancePreview';
 import {RecentRunsCard} from './AllowanceRunRow';
 
 const PRESETS_PAISE = [50_00, 100_00, 200_00, 500_00];
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 const PERCENT_STEP = 5;
 
 const formSchema = allowanceRuleSchema.extend({
@@ -54,26 +52,16 @@ const PercentStepper = ({
 }): ReactElement => {
   const {t} = useTranslation();
   return (
-    <View className="-mr-2 flex-row items-center">
-      <IconButton
-        icon="minus-circle-outline"
-        label={t('allowance.saveLess')}
-        isDisabled={percent === 0}
-        onPress={() => onChange(Math.max(percent - PERCENT_STEP, 0))}
-      />
-      <AppText
-        isBold
-        accessibilityLiveRegion="polite"
-        className="min-w-11 text-center">
-        {t('fields.percent', {percent})}
-      </AppText>
-      <IconButton
-        icon="plus-circle-outline"
-        label={t('allowance.saveMore')}
-        isDisabled={percent === 100}
-        onPress={() => onChange(Math.min(percent + PERCENT_STEP, 100))}
-      />
-    </View>
+    <Stepper
+      text={t('fields.percent', {percent})}
+      decreaseLabel={t('allowance.saveLess')}
+      increaseLabel={t('allowance.saveMore')}
+      canDecrease={percent > 0}
+      canIncrease={percent < 100}
+      onStep={direction =>
+        onChange(Math.min(Math.max(percent + direction * PERCENT_STEP, 0), 100))
+      }
+    />
   );
 };
 
@@ -163,12 +151,10 @@ const AllowanceFormScreen = ({
         />
       </Card>
       <GroupHeading title={t('allowance.weekday')} />
-      <SegmentedControl
+      <ChipGroup
         label={t('allowance.weekday')}
-        choices={WEEKDAYS.map(value => ({
-          value,
-          label: formatWeekday(value, 'ddd'),
-        }))}
+        chipClassName="w-[22%]"
+        choices={listWeekdayChoices()}
         value={weekday.value}
         onChange={weekday.onChange}
       />

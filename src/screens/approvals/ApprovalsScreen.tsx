@@ -3,12 +3,11 @@ import {
   sumBy,
   type Approval,
   type ChildSummary,
+  type PayableApproval,
 } from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Avatar} from '../../components/Avatar';
 import {GroupHeading, RowCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
@@ -19,15 +18,19 @@ import {useStableRows, type StableRow} from '../../hooks/useStableRows';
 import {formatDay} from '../../presentation/formatters';
 import {findOutcome} from '../../presentation/outcomes';
 import {approvalApi} from '../../services/api/approvals';
-import {useAccount, useChild, useChildren} from '../../state/session';
+import {useAccount, useChildren} from '../../state/session';
 import {PastRequestsButton} from '../transfers/PastRequestsButton';
 import type {ApprovalRowProps} from './ApprovalRow';
+import {ChildHeading} from './ChildHeading';
 import {MetalApprovalRow} from './MetalApprovalRow';
 import {PayableApprovalRow} from './PayableApprovalRow';
 import {RejectionSheet} from './RejectionSheet';
 
 function getApprovalDate(approval: Approval): string {
-  return getIndiaDate(approval.createdAt);
+  return (
+    (approval.kind === 'task' && approval.occurrenceDate) ||
+    getIndiaDate(approval.createdAt)
+  );
 }
 
 /** Orders `approvals` by child, then by day with the oldest first. */
@@ -43,18 +46,6 @@ function groupApprovals(
       ),
   );
 }
-
-const ChildHeading = ({childUserId}: {childUserId: string}): ReactElement => {
-  const {user} = useChild(childUserId);
-  return (
-    <View className="flex-row items-center gap-3 px-1 pt-2">
-      <Avatar user={user} />
-      <AppText role="heading" variant="heading" className="flex-1">
-        {user.displayName}
-      </AppText>
-    </View>
-  );
-};
 
 const ApprovalItem = ({
   approval,
@@ -103,7 +94,15 @@ const ApprovalsScreen = (): ReactElement => {
     const date = getApprovalDate(item);
     return (
       <View className="gap-1.5">
-        {isNewChild && <ChildHeading childUserId={item.childUserId} />}
+        {isNewChild && (
+          <ChildHeading
+            childUserId={item.childUserId}
+            tasks={items.filter(
+              (other): other is PayableApproval =>
+                other.kind === 'task' && other.childUserId === item.childUserId,
+            )}
+          />
+        )}
         {(isNewChild || getApprovalDate(previousItem) !== date) && (
           <GroupHeading title={formatDay(date)} />
         )}

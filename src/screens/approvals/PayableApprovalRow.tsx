@@ -1,13 +1,12 @@
 import type {PayableApproval} from '@potli/common';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {WriteButton, WriteNotice} from '../../components/WriteButton';
+import {WriteButton} from '../../components/WriteButton';
+import {useErrorToast} from '../../hooks/useErrorToast';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
-import {getErrorMessage} from '../../presentation/errorMessages';
+import {joinDetails} from '../../presentation/formatters';
 import {approvalApi} from '../../services/api/approvals';
-import {hasErrorCode} from '../../services/api/errors';
 import {useChild} from '../../state/session';
-import {useSetToast} from '../../state/toast';
 import {PaymentLimitNotice} from '../spending/PaymentLimitNotice';
 import {AddShortfallButton} from '../wallet/AddShortfallButton';
 import {useWalletShortfall} from '../wallet/useWalletShortfall';
@@ -26,19 +25,7 @@ export const PayableApprovalRow = ({
   const approveItem = (): Promise<void> =>
     write.sendWrite(approvalApi.approveItem(approval), amountPaise);
 
-  const setToast = useSetToast();
-
-  // A notice in the row would move the rows after it.
-  useEffect(() => {
-    if (hasErrorCode(write.error, 'status_conflict')) {
-      setToast({
-        id,
-        title: getErrorMessage(write.error),
-        body: title,
-        tone: 'warning',
-      });
-    }
-  }, [id, setToast, title, write.error]);
+  useErrorToast(write.error, title);
 
   const approveButton =
     shortfallPaise > 0 ? (
@@ -56,7 +43,10 @@ export const PayableApprovalRow = ({
   return (
     <ApprovalRow
       title={title}
-      subtitle={t(`approvalKinds.${kind}`, {amountPaise})}
+      subtitle={joinDetails(
+        t(`approvalKinds.${kind}`, {amountPaise}),
+        approval.isResubmission && t('approvals.secondTry'),
+      )}
       outcome={
         write.hasSucceeded
           ? {id, outcome: 'approved', actorName: null}
@@ -73,9 +63,6 @@ export const PayableApprovalRow = ({
           amountPaise={amountPaise}
           className="mb-2"
         />
-      )}
-      {!hasErrorCode(write.error, 'status_conflict') && (
-        <WriteNotice write={write} className="mb-2" />
       )}
     </ApprovalRow>
   );

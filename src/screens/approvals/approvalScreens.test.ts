@@ -5,6 +5,7 @@ import {
   pressButton,
   swipeCard,
 } from '../../../dev/testing/app/userActions';
+import {createSubmittedTask} from '../../../dev/testing/features/tasks';
 
 const app = setUpTestApp();
 let family;
@@ -52,5 +53,28 @@ describe('Approvals', () => {
 
     await expectText("You're all caught up");
     expect(await family.child.getBalance()).toBe(80_00);
+  });
+});
+
+describe('three ₹20 tasks', () => {
+  beforeEach(async () => {
+    for (const title of ['Read', 'Sweep', 'Run']) {
+      await createSubmittedTask(family, {title});
+    }
+    await app.launchAs(family.parent);
+    await openTab('Approvals');
+  });
+
+  test('are paid with one tap', async () => {
+    await pressButton("Approve all 3 of Kabir's tasks for ₹60");
+
+    await expectText("You're all caught up");
+    expect(await family.child.getBalance()).toBe(140_00);
+  });
+
+  test('offer "Add ₹10" with ₹50 in the wallet', async () => {
+    await family.parent.setBalance(50_00);
+
+    await expectText('Add ₹10');
   });
 });

@@ -85,7 +85,12 @@ describe('Child Detail', () => {
     await pressButton('Due date');
     await pressButton('17');
     await pressButton('Due time');
-    await selectOption('7:30 pm');
+    await selectOption(/^Bedtime/);
+    await pressButton('Due time');
+    await pressButton('An hour earlier');
+    await pressButton('15 minutes earlier');
+    await pressButton('15 minutes earlier');
+    await pressButton('Done');
     await pressButton('Save task');
 
     await expectText('Due Wed, 17 Mar, 7:30 pm');

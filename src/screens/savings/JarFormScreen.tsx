@@ -1,20 +1,14 @@
-import {
-  jarFieldsSchema,
-  jarIconSchema,
-  type JarIcon,
-  type SavingsJar,
-} from '@potli/common';
+import {jarFieldsSchema, jarIconSchema, type SavingsJar} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
 import {AmountField} from '../../components/AmountField';
 import {Card, RowCard} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormScreen} from '../../components/FormScreen';
-import {Icon} from '../../components/Icon';
+import {IconPicker} from '../../components/IconPicker';
 import {SwitchRow} from '../../components/ListRow';
-import {FieldGroup, TextField} from '../../components/TextField';
+import {TextField} from '../../components/TextField';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {getAmountText, optionalRupeesTextSchema} from '../../forms/amountText';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
@@ -30,42 +24,6 @@ const formSchema = jarFieldsSchema.required().extend({
     jarFieldsSchema.shape.targetPaise.unwrap(),
   ),
 });
-
-const IconPicker = ({
-  value,
-  onChange,
-}: {
-  value: JarIcon;
-  onChange(icon: JarIcon): void;
-}): ReactElement => {
-  const {t} = useTranslation();
-  return (
-    <FieldGroup label={t('savings.icon')}>
-      <View
-        role="radiogroup"
-        aria-label={t('savings.icon')}
-        className="flex-row flex-wrap gap-y-2">
-        {jarIconSchema.options.map(icon => (
-          <Pressable
-            key={icon}
-            role="radio"
-            aria-label={t(`jarIcons.${icon}`)}
-            aria-checked={icon === value}
-            className="w-1/5 items-center active:opacity-60"
-            onPress={() => onChange(icon)}>
-            <View
-              className={`h-12 w-12 items-center justify-center rounded-full ${icon === value ? 'bg-accent' : 'bg-page'}`}>
-              <Icon
-                name={icon}
-                color={icon === value ? 'accent-foreground' : 'secondary'}
-              />
-            </View>
-          </Pressable>
-        ))}
-      </View>
-    </FieldGroup>
-  );
-};
 
 const CloseJarSheet = ({
   jar,
@@ -143,7 +101,12 @@ const JarFormScreen = ({
           name="targetPaise"
           label={t('savings.target')}
         />
-        <IconPicker value={icon.value} onChange={icon.onChange} />
+        <IconPicker
+          label={t('savings.icon')}
+          icons={jarIconSchema.options}
+          value={icon.value}
+          onChange={icon.onChange}
+        />
       </Card>
       {!jar?.isPrimary && (
         <RowCard>

@@ -1,43 +1,67 @@
 import {
+  ALL_WEEKDAYS,
   DEFAULT_DUE_TIME,
-  getFirstOccurrenceDate,
-  newTaskSchema,
+  getEarliestDueDate,
+  getNextOccurrenceDate,
   rupeesTextSchema,
-  taskRepeatSchema,
+  taskFieldsSchema,
+  taskIconSchema,
+  type TaskDefinition,
 } from '@potli/common';
 import {useState, type ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import * as z from 'zod';
 import {AmountField} from '../../components/AmountField';
 import {Button} from '../../components/Button';
-import {Card, GroupHeading, RowCard} from '../../components/Card';
-import {ChipGroup, SegmentedControl} from '../../components/ChoiceControls';
-import {FormScreen} from '../../components/FormScreen';
+import {Card, RowCard} from '../../components/Card';
+import {ToggleChips} from '../../components/ChoiceControls';
+import {DatePickerRow} from '../../components/DatePickerRow';
+import {DiscardGuard} from '../../components/DiscardGuard';
+import {IconPicker} from '../../components/IconPicker';
+import {SwitchRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
-import {TextField} from '../../components/TextField';
-import {getAmountText} from '../../forms/amountText';
+import {PickerRow} from '../../components/PickerRow';
+import {Screen} from '../../components/Screen';
+import {FieldGroup, TextField} from '../../components/TextField';
+import {WriteButton, WriteNotice} from '../../components/WriteButton';
+import {getAmountText, getTypedPaise} from '../../forms/amountText';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {getServerDate, getServerTime} from '../../services/api/serverTime';
 import {taskApi} from '../../services/api/tasks';
+import {useChildren} from '../../state/session';
+import {useSetToast} from '../../state/toast';
 import {DeleteTaskSheet} from './DeleteTaskSheet';
-import {DueDatePicker, DueTimePicker} from './DuePickers';
+import {DueTimeRow} from './DueTimeRow';
+import {RepeatPicker} from './RepeatPicker';
+import {TaskSuggestions} from './TaskSuggestions';
 
-const SUGGESTIONS = [
-  {name: 'bed', rewardPaise: 5_00, repeat: 'daily'},
-  {name: 'reading', rewardPaise: 10_00, repeat: 'daily'},
-  {name: 'plants', rewardPaise: 5_00, repeat: 'daily'},
-  {name: 'dinner', rewardPaise: 20_00, repeat: 'once'},
-  {name: 'cupboard', rewardPaise: 50_00, repeat: 'once'},
-] as const;
-
-type Suggestion = (typeof SUGGESTIONS)[number];
-
-const formSchema = newTaskSchema.required().extend({
-  rewardPaise: rupeesTextSchema.pipe(newTaskSchema.shape.rewardPaise),
+const formSchema = taskFieldsSchema.required().extend({
+  rewardPaise: rupeesTextSchema.pipe(taskFieldsSchema.shape.rewardPaise),
+  isLowerRewardConfirmed: z.boolean(),
 });
+
+function buildDefaultValues(
+  definition: TaskDefinition | undefined,
+): z.input<typeof formSchema> {
+  return {
+    title: definition?.title ?? '',
+    icon: definition?.icon ?? 'clipboard-text',
+    rewardPaise: getAmountText(definition?.rewardPaise),
+    repeat: definition?.repeat === 'daily' ? 'daily' : 'once',
+    weekdays: definition?.weekdays ?? ALL_WEEKDAYS,
+    dueTime: definition?.dueTime ?? DEFAULT_DUE_TIME,
+    occurrenceDate:
+      definition?.repeat === 'once'
+        ? definition.occurrenceDate
+        : getServerDate(),
+    isLowerRewardConfirmed: false,
+  };
+}
 
 const TaskFormScreen = ({
   navigation,
@@ -45,113 +69,194 @@ const TaskFormScreen = ({
 }: ScreenProps<'TaskForm'>): ReactElement => {
   const {childUserId, definition} = route.params;
   const {t} = useTranslation();
+  const setToast = useSetToast();
   const write = useWrite();
-  const [isDeleting, setIsDeleting] = useState(false);
-  const {control, handleSubmit, setValue, watch, formState, pickEditedValues} =
-    useZodForm(
-      formSchema,
-      {
-        childUserId,
-        title: definition?.title ?? '',
-        rewardPaise: getAmountText(definition?.rewardPaise),
-        repeat: taskRepeatSchema.safeParse(definition?.repeat).data ?? 'once',
-        dueTime: definition?.dueTime ?? DEFAULT_DUE_TIME,
-        occurrenceDate: definition?.occurrenceDate ?? getServerDate(),
-      },
-      {onEdit: write.clearError},
-    );
-  const repeat = useController({control, name: 'repeat'}).field;
-  const dueDate = useController({control, name: 'occurrenceDate'}).field;
-  const dueTime = useController({control, name: 'dueTime'}).field;
+  const deletion = useDisclosure();
+  const siblings = useChildren().filter(({user}) => user.id !== childUserId);
+  const [siblingUserIds, setSiblingUserIds] = useState<string[]>([]);
+  const {
+    control,
+    handleSubmit,
+    changeValues,
+    reset,
+    setFocus,
+    watch,
+    formState,
+    pickEditedValues,
+  } = useZodForm(formSchema, buildDefaultValues(definition), {
+    onEdit: write.clearError,
+  });
   useChildTitle(definition ? 'editTask' : 'newTask');
 
-  const suggestionChoices = SUGGESTIONS.map(value => ({
-    value,
-    label: t(`taskSuggestions.${value.name}`),
-  }));
-  function applySuggestion(suggestion: Suggestion): void {
-    setValue('title', t(`taskSuggestions.${suggestion.name}`), {
-      shouldValidate: true,
-    });
-    setValue('rewardPaise', getAmountText(suggestion.rewardPaise), {
-      shouldValidate: true,
-    });
-    repeat.onChange(suggestion.repeat);
-  }
-  const submitForm = handleSubmit(task =>
-    write.sendWrite(
+  const values = watch();
+  const rewardPaise = getTypedPaise(values.rewardPaise);
+  const rejectedRewardPaise = definition?.rejectedRewardPaise ?? 0;
+  const today = getServerDate();
+  const firstDate = getNextOccurrenceDate(
+    {weekdays: values.weekdays, pause: null},
+    getEarliestDueDate(values.dueTime, getServerTime()),
+  );
+
+  function saveTask(
+    task: z.output<typeof formSchema>,
+    onSaved: () => void,
+  ): Promise<void> {
+    const editedValues = pickEditedValues(task);
+    // The date on screen applies when a task becomes one-time, even if it was not edited.
+    const change = editedValues.repeat
+      ? {...editedValues, occurrenceDate: task.occurrenceDate}
+      : editedValues;
+    return write.sendWrite(
       definition
-        ? taskApi.updateDefinition(definition.id, pickEditedValues(task))
-        : taskApi.createTask(task),
-      () => navigation.goBack(),
-    ),
+        ? taskApi.updateDefinition(definition.id, change)
+        : taskApi.createTask({...task, childUserId, siblingUserIds}),
+      onSaved,
+    );
+  }
+
+  const saveAndClear = handleSubmit(task =>
+    saveTask(task, () => {
+      setToast({id: task.title, title: t('tasks.saved', task)});
+      reset();
+    }),
+  );
+
+  const footer = (
+    <>
+      <WriteNotice write={write} />
+      <View className="flex-row gap-2">
+        {!definition && (
+          <Button
+            variant="secondary"
+            className="flex-1"
+            isCompact
+            isDisabled={write.isBusy}
+            label={t('tasks.saveAndAdd')}
+            onPress={saveAndClear}
+          />
+        )}
+        <WriteButton
+          write={write}
+          className="flex-1"
+          label={t('tasks.save')}
+          onPress={handleSubmit(task => saveTask(task, navigation.goBack))}
+        />
+      </View>
+    </>
   );
 
   return (
-    <FormScreen
-      write={write}
-      submitLabel={t('tasks.save')}
-      hasUnsavedChanges={formState.isDirty && !isDeleting}
-      onSubmit={submitForm}>
-      {!definition && <GroupHeading title={t('tasks.suggestions')} />}
+    <Screen footer={footer}>
       {!definition && (
-        <ChipGroup
-          isScrollable
-          label={t('tasks.suggestions')}
-          choices={suggestionChoices}
-          value={
-            suggestionChoices.find(({label}) => label === watch('title'))?.value
+        <TaskSuggestions
+          title={values.title}
+          onSelect={({title, icon, repeat, weekdays, ...suggestion}) =>
+            changeValues({
+              title,
+              icon,
+              repeat,
+              weekdays,
+              rewardPaise: getAmountText(suggestion.rewardPaise),
+            })
           }
-          onChange={applySuggestion}
         />
       )}
-      {definition?.repeat === 'daily' && definition.status !== 'open' && (
+      {definition?.repeat === 'daily' && definition.status === 'submitted' && (
         <Notice message={t('tasks.editNotice')} />
       )}
       <Card>
-        <TextField control={control} name="title" label={t('tasks.title')} />
+        <TextField
+          control={control}
+          name="title"
+          label={t('tasks.title')}
+          onNext={() => setFocus('rewardPaise')}
+        />
         <AmountField
           control={control}
           name="rewardPaise"
           label={t('tasks.reward')}
           hint={t('tasks.rewardHint')}
         />
+        {rewardPaise > 0 && rewardPaise < rejectedRewardPaise && (
+          <SwitchRow
+            title={t('tasks.lowerRejected', {rewardPaise})}
+            subtitle={t('tasks.lowerRejectedDetail', {rejectedRewardPaise})}
+            value={values.isLowerRewardConfirmed}
+            onChange={isLowerRewardConfirmed =>
+              changeValues({isLowerRewardConfirmed})
+            }
+          />
+        )}
+        {!definition && siblings.length > 0 && (
+          <FieldGroup label={t('tasks.alsoFor')}>
+            <ToggleChips
+              choices={siblings.map(({user}) => ({
+                value: user.id,
+                label: user.displayName,
+              }))}
+              values={siblingUserIds}
+              onChange={setSiblingUserIds}
+            />
+          </FieldGroup>
+        )}
       </Card>
-      <SegmentedControl
-        label={t('tasks.repeat')}
-        choices={taskRepeatSchema.options.map(value => ({
-          value,
-          label: t(`taskRepeats.${value}`),
-        }))}
-        value={repeat.value}
-        onChange={repeat.onChange}
+      <RepeatPicker
+        repeat={values.repeat}
+        weekdays={values.weekdays}
+        onChange={(repeat, weekdays) => changeValues({repeat, weekdays})}
       />
       <RowCard>
-        {repeat.value === 'once' && (
-          <DueDatePicker value={dueDate.value} onChange={dueDate.onChange} />
+        {values.repeat === 'once' && (
+          <DatePickerRow
+            label={t('tasks.dueDate')}
+            value={values.occurrenceDate}
+            onChange={occurrenceDate => changeValues({occurrenceDate})}
+          />
         )}
-        <DueTimePicker value={dueTime.value} onChange={dueTime.onChange} />
+        <DueTimeRow
+          value={values.dueTime}
+          onChange={dueTime => changeValues({dueTime})}
+        />
+        <PickerRow
+          icon={values.icon}
+          label={t('savings.icon')}
+          valueText={t(`icons.${values.icon}`)}
+          renderPicker={closeSheet => (
+            <IconPicker
+              label={t('tasks.iconHint')}
+              icons={taskIconSchema.options}
+              value={values.icon}
+              onChange={icon => {
+                changeValues({icon});
+                closeSheet();
+              }}
+            />
+          )}
+        />
       </RowCard>
-      {!definition &&
-        repeat.value === 'daily' &&
-        getFirstOccurrenceDate(dueTime.value, getServerTime()) >
-          getServerDate() && <Notice message={t('tasks.lateStart')} />}
+      {!definition && values.repeat === 'daily' && firstDate > today && (
+        <Notice message={t('tasks.firstDay', {firstDate})} />
+      )}
       {definition && (
         <Button
           variant="danger"
           icon="delete-outline"
           label={t('tasks.delete')}
-          onPress={() => setIsDeleting(true)}
+          onPress={deletion.openSheet}
         />
       )}
-      {definition && isDeleting && (
+      {definition && deletion.isOpen && (
         <DeleteTaskSheet
           definition={definition}
           onDeleted={navigation.goBack}
-          onClose={() => setIsDeleting(false)}
+          onClose={deletion.closeSheet}
         />
       )}
-    </FormScreen>
+      <DiscardGuard
+        hasUnsavedChanges={formState.isDirty && !deletion.isOpen}
+        write={write}
+      />
+    </Screen>
   );
 };
 

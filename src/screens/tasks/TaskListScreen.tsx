@@ -1,18 +1,29 @@
-import {formatRupees, type TaskDefinition} from '@potli/common';
+import {
+  DEFAULT_DUE_TIME,
+  formatRupees,
+  type TaskDefinition,
+  type TaskWeekRow,
+} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {SwipeCard, SwipeList} from '../../components/SwipeList';
-import {useQuery} from '../../hooks/useQuery';
+import {useChildOverview, useQuery} from '../../hooks/useQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {joinDetails} from '../../presentation/formatters';
+import {describeWeekdays} from '../../presentation/taskText';
 import type {ScreenProps} from '../../routes/types';
+import {getServerDate} from '../../services/api/serverTime';
 import {taskApi} from '../../services/api/tasks';
 import {DeleteTaskSheet} from './DeleteTaskSheet';
+import {LateApprovalSheet} from './LateApprovalSheet';
+import {PauseRow} from './PauseRow';
+import {TaskWeekCard} from './TaskWeekCard';
 
 const DefinitionCard = ({
   definition,
@@ -26,7 +37,11 @@ const DefinitionCard = ({
   const {childUserId, title, repeat, status} = definition;
   const schedule =
     repeat === 'daily'
-      ? t('tasks.dailyBy', definition)
+      ? joinDetails(
+          describeWeekdays(definition.weekdays),
+          definition.dueTime !== DEFAULT_DUE_TIME &&
+            t('tasks.dueBy', definition),
+        )
       : t('tasks.dueOn', {
           date: definition.occurrenceDate,
           time: definition.dueTime,
@@ -35,14 +50,15 @@ const DefinitionCard = ({
     <SwipeCard
       negativeAction={{label: t('actions.delete'), onActivate: onDelete}}>
       <ListRow
-        leading={
-          <IconCircle icon={repeat === 'daily' ? 'repeat' : 'clipboard-text'} />
-        }
+        leading={<IconCircle icon={definition.icon} />}
         title={title}
         subtitle={joinDetails(
           formatRupees(definition.rewardPaise),
           schedule,
-          t(`taskStatuses.${status}`),
+          (repeat === 'once' ||
+            definition.occurrenceDate === getServerDate()) &&
+            status !== 'open' &&
+            t(`taskStatuses.${status}`),
         )}
         control={
           <IconButton
@@ -70,6 +86,8 @@ const TaskListScreen = ({
   const [definitionToDelete, setDefinitionToDelete] =
     useState<TaskDefinition>();
   const closeSheet = (): void => setDefinitionToDelete(undefined);
+  const overview = useChildOverview(childUserId).data;
+  const [taskToPay, setTaskToPay] = useState<TaskWeekRow['tasks'][number]>();
   useChildTitle('tasks');
   return (
     <>
@@ -82,6 +100,20 @@ const TaskListScreen = ({
             onDelete={() => setDefinitionToDelete(definition)}
           />
         )}
+        listFooter={
+          <View className="gap-3 pt-1.5">
+            <TaskWeekCard
+              childUserId={childUserId}
+              onSelectTask={setTaskToPay}
+            />
+            {overview && (
+              <PauseRow
+                childUserId={childUserId}
+                pause={overview.taskSummary.pause}
+              />
+            )}
+          </View>
+        }
         emptyState={
           <EmptyState
             isIllustrated
@@ -98,6 +130,12 @@ const TaskListScreen = ({
           />
         }
       />
+      {taskToPay && (
+        <LateApprovalSheet
+          task={taskToPay}
+          onClose={() => setTaskToPay(undefined)}
+        />
+      )}
       {definitionToDelete && (
         <DeleteTaskSheet definition={definitionToDelete} onClose={closeSheet} />
       )}

@@ -2,6 +2,7 @@ import {
   formatRupees,
   formatSignedRupees,
   getIndiaDate,
+  getTaskDeadline,
   hasTaskStarted,
   MINUTE_MS,
   type Task,
@@ -9,11 +10,14 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {StableHeight} from '../../components/StableHeight';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useServerTime} from '../../hooks/useServerTime';
 import type {StableRow} from '../../hooks/useStableRows';
 import {useWrite} from '../../hooks/useWrite';
@@ -21,19 +25,7 @@ import {joinDetails, joinLines} from '../../presentation/formatters';
 import {describeTaskState} from '../../presentation/taskText';
 import {taskApi} from '../../services/api/tasks';
 import {useOwnOverview} from '../../state/session';
-import type {ColorRole, IconName} from '../../theme/theme';
-
-const STATUS_STYLES: Record<
-  Task['status'],
-  {icon: IconName; color: ColorRole}
-> = {
-  unknown: {icon: 'clipboard-text', color: 'secondary'},
-  open: {icon: 'clipboard-text', color: 'link'},
-  rejected: {icon: 'clipboard-alert', color: 'warning'},
-  submitted: {icon: 'timer-sand', color: 'warning'},
-  approved: {icon: 'check-bold', color: 'positive'},
-  expired: {icon: 'clock-alert', color: 'secondary'},
-};
+import type {ColorRole} from '../../theme/theme';
 
 const MIN_STREAK_DAY_COUNT = 2;
 
@@ -51,48 +43,76 @@ const RewardAmount = ({task}: {task: Task}): ReactElement =>
     </AppText>
   );
 
+const STATUS_COLORS: Record<Task['status'], ColorRole> = {
+  open: 'link',
+  rejected: 'warning',
+  submitted: 'positive',
+  approved: 'positive',
+  expired: 'secondary',
+  unknown: 'secondary',
+};
+
 export const TaskRow = ({task}: {task: Task}): ReactElement => {
   const {t} = useTranslation();
   const now = useServerTime(MINUTE_MS / 2);
   const write = useWrite();
+  const undoSheet = useDisclosure();
   const {title, status, streakDayCount} = task;
   const canSubmit =
     task.expiresAt !== null &&
     task.expiresAt > now &&
     hasTaskStarted(task, now);
-  const streak =
-    streakDayCount >= MIN_STREAK_DAY_COUNT &&
-    t('tasks.streak', {streakDayCount});
   const label = status === 'rejected' ? t('tasks.resubmit') : t('tasks.submit');
+  const isPastDeadline =
+    getTaskDeadline(task.occurrenceDate, task.dueTime) <= now;
+
+  function renderControl(): ReactElement {
+    if (canSubmit) {
+      return (
+        <WriteButton
+          write={write}
+          isCompact
+          icon="check"
+          label={label}
+          accessibilityLabel={t('actions.named', {action: label, title})}
+          onPress={() => write.sendWrite(taskApi.submitTask(task.id))}
+        />
+      );
+    }
+    return status === 'submitted' ? (
+      <Button
+        variant="text"
+        isCompact
+        label={t('tasks.undo')}
+        accessibilityLabel={t('actions.named', {
+          action: t('tasks.undo'),
+          title,
+        })}
+        onPress={undoSheet.openSheet}
+      />
+    ) : (
+      <RewardAmount task={task} />
+    );
+  }
+
   return (
     <StableHeight>
       <ListRow
-        leading={<IconCircle {...STATUS_STYLES[status]} />}
+        leading={<IconCircle icon={task.icon} color={STATUS_COLORS[status]} />}
         title={title}
         subtitle={joinLines(
           canSubmit &&
             task.occurrenceDate < getIndiaDate(now) &&
             t('tasks.fromDay', task),
           joinDetails(
-            canSubmit && formatRupees(task.rewardPaise),
+            (canSubmit || status === 'submitted') &&
+              formatRupees(task.rewardPaise),
             describeTaskState(task, now),
           ),
-          streak,
+          streakDayCount >= MIN_STREAK_DAY_COUNT &&
+            t('tasks.streak', {streakDayCount}),
         )}
-        control={
-          canSubmit ? (
-            <WriteButton
-              write={write}
-              isCompact
-              icon="check"
-              label={label}
-              accessibilityLabel={t('actions.named', {action: label, title})}
-              onPress={() => write.sendWrite(taskApi.submitTask(task.id))}
-            />
-          ) : (
-            <RewardAmount task={task} />
-          )
-        }
+        control={renderControl()}
       />
       {status === 'rejected' && (
         <Notice
@@ -103,6 +123,18 @@ export const TaskRow = ({task}: {task: Task}): ReactElement => {
         />
       )}
       {canSubmit && <WriteNotice write={write} className="mb-2" />}
+      {/* Undo replaces Done, so it asks first: a double tap must not undo. */}
+      {undoSheet.isOpen && (
+        <ConfirmWriteSheet
+          title={t('tasks.undoTitle', task)}
+          message={
+            isPastDeadline ? t('tasks.undoLateMessage') : t('tasks.undoMessage')
+          }
+          confirmLabel={t('tasks.undoConfirm')}
+          request={taskApi.unsubmitTask(task.id)}
+          onClose={undoSheet.closeSheet}
+        />
+      )}
     </StableHeight>
   );
 };
@@ -120,7 +152,7 @@ export const StableTaskRow = ({
     <TaskRow task={task} />
   ) : (
     <ListRow
-      leading={<IconCircle {...STATUS_STYLES.unknown} />}
+      leading={<IconCircle icon={item.icon} color="secondary" />}
       title={item.title}
       subtitle={t('taskStatuses.unknown')}
     />

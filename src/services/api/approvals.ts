@@ -16,7 +16,7 @@ const APPROVAL_PATHS: Record<KnownApproval['kind'], string> = {
 
 export const approvalApi = {
   listApprovals: () => buildQuery('/approvals', approvalPageSchema),
-  approveItem: ({kind, id}: PayableApproval) =>
+  approveItem: ({kind, id}: Pick<PayableApproval, 'kind' | 'id'>) =>
     buildWrite(
       'POST',
       `${APPROVAL_PATHS[kind]}/${id}/approve`,

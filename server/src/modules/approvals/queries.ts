@@ -7,17 +7,19 @@ function selectApprovals(scope: FamilyScope): RawBuilder<Approval> {
   const childIds = listChildIds(scope);
   return sql`(
     select 'task' as kind, id, child_user_id, submitted_at as created_at, title,
-      reward_paise as amount_paise, null as metal, null as side, null as size_unit, null::bigint as size
+      reward_paise as amount_paise, null as metal, null as side, null as size_unit, null::bigint as size,
+      least(occurrence_date, (submitted_at at time zone 'Asia/Kolkata')::date) as occurrence_date,
+      rejected_at is not null as is_resubmission
     from tasks where child_user_id = any(${childIds}) and status = 'submitted'
     union all
-    select 'money_request', id, child_user_id, created_at, reason, amount_paise, null, null, null, null
+    select 'money_request', id, child_user_id, created_at, reason, amount_paise, null, null, null, null, null, false
     from money_requests where child_user_id = any(${childIds}) and status = 'open'
     union all
-    select 'quiz_reward', quiz_attempts.id, user_id, submitted_at, title, reward_paise, null, null, null, null
+    select 'quiz_reward', quiz_attempts.id, user_id, submitted_at, title, reward_paise, null, null, null, null, null, false
     from quiz_attempts join quizzes on quizzes.id = quiz_id
     where user_id = any(${childIds}) and reward_status = 'pending'
     union all
-    select 'metal_request', id, child_user_id, created_at, null, null, metal, side, size_unit, size
+    select 'metal_request', id, child_user_id, created_at, null, null, metal, side, size_unit, size, null, false
     from metal_requests where child_user_id = any(${childIds}) and status = 'open'
   )`;
 }

@@ -1,6 +1,7 @@
 import {
   getAgeRefusal,
   getIndiaDate,
+  MAX_CHILD_COUNT,
   MAX_PAGE_SIZE,
   type Invite,
   type NewInvite,
@@ -16,8 +17,6 @@ import {eraseStoredText} from '../../core/idempotency/storedResponses';
 import {requireCapacity, requireFound, requireValid} from '../../http/ApiError';
 import {closeCard, requestCard} from '../cards/issuing';
 import {generateInviteCode} from './codes';
-
-const MAX_CHILD_COUNT = 10;
 
 const INVITE_COLUMNS = [
   'id',

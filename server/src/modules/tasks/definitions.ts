@@ -1,99 +1,30 @@
 import {
+  ALL_WEEKDAYS,
   DEFAULT_DUE_TIME,
-  getFirstOccurrenceDate,
+  getEarliestDueDate,
   getIndiaDate,
-  getTaskDeadline,
+  getNextOccurrenceDate,
   type NewTask,
   type Task,
 } from '@potli/common';
-import type {Insertable, Selectable} from 'kysely';
-import {
-  getChild,
-  listChildIds,
-  type LockedScope,
-} from '../../core/family/scope';
+import {getChild, type LockedScope} from '../../core/family/scope';
 import {createNotifications} from '../../core/notifications/service';
-import {isAnyOf} from '../../database/expressions';
-import type {Tables} from '../../database/tables';
-import {RefusalError, requireCapacity, requireFound} from '../../http/ApiError';
-import {getTask, listDefinitions} from './queries';
+import {requireCapacity, requireFound} from '../../http/ApiError';
+import {openOccurrence, requireFutureDeadline} from './occurrences';
+import {
+  findDefinition,
+  findPause,
+  getTask,
+  listDefinitions,
+  type DefinitionRow,
+} from './queries';
 
 const MAX_ACTIVE_TASK_COUNT = 50;
 
-export type DefinitionRow = Selectable<Tables['taskDefinitions']>;
-export type DefinitionFields = Required<Omit<NewTask, 'occurrenceDate'>>;
-
-/** Builds the open occurrence for the definition's `lastOccurrenceOn`. */
-export function buildOccurrence(
+function notifyChild(
+  scope: LockedScope,
   definition: DefinitionRow,
-): Insertable<Tables['tasks']> {
-  const {
-    familyId,
-    childUserId,
-    title,
-    rewardPaise,
-    repeat,
-    dueTime,
-    seriesStartOn,
-    lastOccurrenceOn,
-  } = definition;
-  return {
-    definitionId: definition.id,
-    familyId,
-    childUserId,
-    title,
-    rewardPaise,
-    repeat,
-    dueTime,
-    seriesStartOn,
-    occurrenceDate: lastOccurrenceOn,
-    status: 'open',
-    expiresAt: getTaskDeadline(lastOccurrenceOn, dueTime),
-  };
-}
-
-export function requireFutureDeadline(
-  occurrenceDate: string,
-  dueTime: string,
-  now: Date,
-): void {
-  if (occurrenceDate < getIndiaDate(now)) {
-    throw new RefusalError(
-      'invalid_value',
-      {reason: 'date_passed'},
-      {
-        field: 'occurrenceDate',
-      },
-    );
-  }
-  if (getTaskDeadline(occurrenceDate, dueTime) <= now) {
-    throw new RefusalError(
-      'invalid_value',
-      {reason: 'time_passed'},
-      {
-        field: 'dueTime',
-      },
-    );
-  }
-}
-
-export async function getDefinition(
-  scope: LockedScope,
-  definitionId: string,
-): Promise<DefinitionRow> {
-  const definition = await scope.database
-    .selectFrom('taskDefinitions')
-    .selectAll()
-    .where('id', '=', definitionId)
-    .where(isAnyOf('childUserId', listChildIds(scope)))
-    .executeTakeFirst();
-  return requireFound(definition, 'task definition');
-}
-
-export function notifyChild(
-  scope: LockedScope,
-  definition: DefinitionFields,
-  kind: 'task_created' | 'task_updated' | 'task_deleted',
+  kind: 'task_created' | 'task_deleted',
 ): Promise<void> {
   const child = getChild(scope, definition.childUserId);
   return createNotifications(scope, [
@@ -106,78 +37,85 @@ export function notifyChild(
   ]);
 }
 
-/** Inserts a definition with its first occurrence, on `firstDate`. */
-export async function insertDefinition(
-  {database, familyId, now}: LockedScope,
-  fields: DefinitionFields,
-  firstDate: string,
-): Promise<{id: string; definitionId: string}> {
-  requireFutureDeadline(firstDate, fields.dueTime, now);
+async function createDefinition(
+  scope: LockedScope,
+  {occurrenceDate, ...fields}: Omit<NewTask, 'siblingUserIds'>,
+): Promise<Task> {
+  const {database, familyId, now} = scope;
+  const child = getChild(scope, fields.childUserId);
+  const activeDefinitions = (await listDefinitions(scope, child)).filter(
+    ({repeat, status}) => repeat === 'daily' || status !== 'expired',
+  );
+  requireCapacity(
+    activeDefinitions.length,
+    MAX_ACTIVE_TASK_COUNT,
+    'too_many_tasks',
+  );
+
+  const today = getIndiaDate(now);
   const definition = await database
     .insertInto('taskDefinitions')
     .values({
+      dueTime: DEFAULT_DUE_TIME,
+      weekdays: ALL_WEEKDAYS,
+      icon: 'clipboard-text',
       ...fields,
       familyId,
-      seriesStartOn: firstDate,
-      lastOccurrenceOn: firstDate,
+      scheduledThroughOn: today,
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return database
-    .insertInto('tasks')
-    .values(buildOccurrence(definition))
-    .returning(['id', 'definitionId'])
-    .executeTakeFirstOrThrow();
+  const {repeat, weekdays, dueTime} = definition;
+  const firstDate =
+    repeat === 'daily'
+      ? getNextOccurrenceDate(
+          {weekdays, pause: await findPause(scope, child.id)},
+          getEarliestDueDate(dueTime, now),
+        )
+      : (occurrenceDate ?? today);
+  requireFutureDeadline(firstDate, dueTime, now);
+
+  await notifyChild(scope, definition, 'task_created');
+  return getTask(database, await openOccurrence(scope, definition, firstDate));
 }
 
-/** Creates a definition and returns its first occurrence. */
+/** Creates a definition for each child. Returns the first occurrence of `childUserId`. */
 export async function createTask(
   scope: LockedScope,
-  {occurrenceDate, dueTime = DEFAULT_DUE_TIME, ...newTask}: NewTask,
+  {siblingUserIds = [], ...newTask}: NewTask,
 ): Promise<Task> {
-  const {database, now} = scope;
-  const child = getChild(scope, newTask.childUserId);
-  const definitions = await listDefinitions(database, child);
-  requireCapacity(definitions.length, MAX_ACTIVE_TASK_COUNT, 'too_many_tasks');
-
-  const fields = {...newTask, dueTime};
-  const firstDate =
-    fields.repeat === 'daily'
-      ? getFirstOccurrenceDate(dueTime, now)
-      : (occurrenceDate ?? getIndiaDate(now));
-  const task = await insertDefinition(scope, fields, firstDate);
-  await notifyChild(scope, fields, 'task_created');
-  return getTask(scope, task.id);
+  for (const childUserId of new Set(siblingUserIds)) {
+    if (childUserId !== newTask.childUserId) {
+      await createDefinition(scope, {...newTask, childUserId});
+    }
+  }
+  return createDefinition(scope, newTask);
 }
 
-/** Removes a definition and its open occurrence. A submitted occurrence stays payable. */
-export async function removeDefinition(
-  {database}: LockedScope,
+/** Ends a task. A submitted occurrence stays payable, and a rejected one expires. */
+export async function deleteDefinition(
+  scope: LockedScope,
   definitionId: string,
-): Promise<void> {
+): Promise<{id: string}> {
+  const {database} = scope;
+  const definition = requireFound(
+    await findDefinition(scope, definitionId),
+    'task definition',
+  );
   await database
     .deleteFrom('tasks')
     .where('definitionId', '=', definitionId)
     .where('status', '=', 'open')
     .execute();
   await database
-    .deleteFrom('taskDefinitions')
-    .where('id', '=', definitionId)
-    .execute();
-}
-
-/** Ends a task, and expires the occurrences that are currently rejected. */
-export async function deleteDefinition(
-  scope: LockedScope,
-  definitionId: string,
-): Promise<{id: string}> {
-  const definition = await getDefinition(scope, definitionId);
-  await removeDefinition(scope, definitionId);
-  await scope.database
     .updateTable('tasks')
     .set({status: 'expired', expiresAt: null})
     .where('definitionId', '=', definitionId)
     .where('status', '=', 'rejected')
+    .execute();
+  await database
+    .deleteFrom('taskDefinitions')
+    .where('id', '=', definitionId)
     .execute();
   await notifyChild(scope, definition, 'task_deleted');
   return {id: definitionId};

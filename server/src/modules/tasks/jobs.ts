@@ -1,19 +1,14 @@
-import {addDays, getIndiaDate} from '@potli/common';
+import {getIndiaDate, hasOccurrenceOn, type TaskPause} from '@potli/common';
 import {sql} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
 import type {LockedTransaction} from '../../core/family/locking';
-import {loadChildLookup} from '../../core/family/members';
-import {
-  createNotifications,
-  type NewNotification,
-} from '../../core/notifications/service';
 import {isAnyOf} from '../../database/expressions';
 import {insertRows} from '../../database/insertRows';
-import {buildOccurrence} from './definitions';
-import {endOneTimeDefinitions} from './occurrences';
+import {reportMissedTasks} from './missNotifications';
+import {buildOccurrence} from './occurrences';
 
-/** Creates only today's occurrence. Days missed in downtime start a new series. */
+/** Creates only today's occurrences, also after downtime. */
 async function processDueDefinitions(
   {database, now}: LockedTransaction,
   familyIds: string[],
@@ -21,16 +16,23 @@ async function processDueDefinitions(
   const today = getIndiaDate(now);
   const definitions = await database
     .updateTable('taskDefinitions')
-    .set({
-      lastOccurrenceOn: today,
-      seriesStartOn: sql`case when last_occurrence_on = ${addDays(today, -1)} then series_start_on else ${today} end`,
-    })
+    .set({scheduledThroughOn: today})
     .where(isAnyOf('familyId', familyIds))
     .where('repeat', '=', 'daily')
-    .where('lastOccurrenceOn', '<', today)
+    .where('scheduledThroughOn', '<', today)
     .returningAll()
+    .returning(
+      sql<TaskPause | null>`(
+      select json_build_object('startsOn', starts_on, 'endsOn', ends_on) from task_pauses
+      where task_pauses.child_user_id = task_definitions.child_user_id
+    )`.as('pause'),
+    )
     .execute();
-  await insertRows(database, 'tasks', definitions.map(buildOccurrence));
+  const occurrences = definitions
+    .filter(definition => hasOccurrenceOn(definition, today))
+    .map(definition => buildOccurrence(definition, today));
+  // Creating or editing a task may have opened this occurrence in advance.
+  await insertRows(database, 'tasks', occurrences, {shouldSkipExisting: true});
 }
 
 export function createDailyOccurrences(context: ServerContext): Promise<void> {
@@ -42,7 +44,7 @@ export function createDailyOccurrences(context: ServerContext): Promise<void> {
         .select('familyId')
         .distinct()
         .where('repeat', '=', 'daily')
-        .where('lastOccurrenceOn', '<', today)
+        .where('scheduledThroughOn', '<', today)
         .execute(),
     processFamilies: processDueDefinitions,
   });
@@ -55,30 +57,12 @@ async function processOverdueTasks(
   const {database, now} = transaction;
   const tasks = await database
     .updateTable('tasks')
-    .set({status: 'expired', expiresAt: null})
+    .set({status: 'expired', expiresAt: null, missedOn: getIndiaDate(now)})
     .where(isAnyOf('familyId', familyIds))
     .where('expiresAt', '<=', now)
-    .returning([
-      'definitionId',
-      'childUserId',
-      'title',
-      'rewardPaise',
-      'repeat',
-    ])
+    .returning(['childUserId', 'title', 'rewardPaise'])
     .execute();
-  await endOneTimeDefinitions(transaction, tasks);
-
-  const getFamilyChild = await loadChildLookup(database, familyIds);
-  const notifications = tasks.map((task): NewNotification => {
-    const {parents, child} = getFamilyChild(task.childUserId);
-    return {
-      recipients: [...parents, child],
-      child,
-      kind: 'task_expired',
-      values: {title: task.title, amountPaise: task.rewardPaise},
-    };
-  });
-  await createNotifications(transaction, notifications);
+  await reportMissedTasks(transaction, familyIds, tasks);
 }
 
 export function expireOverdueTasks(context: ServerContext): Promise<void> {

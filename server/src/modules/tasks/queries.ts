@@ -8,11 +8,12 @@ import {
   type Task,
   type TaskDefinition,
   type TaskGroup,
+  type TaskPause,
   type TaskQuery,
   type TaskStatus,
   type TaskSummary,
 } from '@potli/common';
-import {sql, type SelectQueryBuilder} from 'kysely';
+import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
 import type {QueryContext} from '../../core/family/locking';
 import type {Member} from '../../core/family/members';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
@@ -22,26 +23,30 @@ import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
 import {fetchPage} from '../../http/pagination';
 
+export type DefinitionRow = Selectable<Tables['taskDefinitions']>;
+export type TaskRow = Selectable<Tables['tasks']>;
+
 const GROUP_STATUSES: Record<TaskGroup, TaskStatus[]> = {
   actionable: ['open', 'rejected'],
   submitted: ['submitted'],
+  approved: ['approved'],
   closed: ['approved', 'expired'],
 };
 
-// The days since the last rejected, expired or missing occurrence. An open
-// occurrence does not count yet. A partial index finds the last failure.
+// The occurrences since the last rejected or expired one, which a partial index
+// finds. An open occurrence does not count yet.
 const STREAK_DAY_COUNT = sql<number>`
-  case when tasks.repeat = 'once' then 0 else
-    tasks.occurrence_date - (tasks.status = 'open')::integer - greatest(
-      tasks.series_start_on - 1,
-      (
-        select max(failed.occurrence_date) from tasks as failed
+  case when tasks.repeat = 'once' then 0 else (
+    select count(1) - (tasks.status = 'open')::integer from tasks as earlier
+    where earlier.definition_id = tasks.definition_id
+      and earlier.occurrence_date <= tasks.occurrence_date
+      and earlier.occurrence_date > (
+        select coalesce(max(failed.occurrence_date), '-infinity') from tasks as failed
         where failed.definition_id = tasks.definition_id
           and failed.occurrence_date <= tasks.occurrence_date
           and failed.status in ('rejected', 'expired')
       )
-    )
-  end`;
+  ) end`;
 
 function selectTasks(
   database: Database,
@@ -53,26 +58,52 @@ function selectTasks(
       'definitionId',
       'childUserId',
       'title',
+      'icon',
       'rewardPaise',
       'repeat',
       'dueTime',
       'occurrenceDate',
       'status',
-      'rejectReason',
       'expiresAt',
+      sql<
+        string | null
+      >`case when status in ('rejected', 'expired') then reject_reason end`.as(
+        'rejectReason',
+      ),
       STREAK_DAY_COUNT.as('streakDayCount'),
     ]);
 }
 
-export async function getTask(
+export function getTask(database: Database, taskId: string): Promise<Task> {
+  return selectTasks(database)
+    .where('id', '=', taskId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns an occurrence that the caller may see, or throws a 404. */
+export async function getTaskRow(
   scope: FamilyScope,
   taskId: string,
-): Promise<Task> {
-  const task = await selectTasks(scope.database)
+): Promise<TaskRow> {
+  const task = await scope.database
+    .selectFrom('tasks')
+    .selectAll()
     .where('id', '=', taskId)
     .where(isAnyOf('childUserId', listChildIds(scope)))
     .executeTakeFirst();
   return requireFound(task, 'task');
+}
+
+export function findDefinition(
+  scope: FamilyScope,
+  definitionId: string,
+): Promise<DefinitionRow | undefined> {
+  return scope.database
+    .selectFrom('taskDefinitions')
+    .selectAll()
+    .where('id', '=', definitionId)
+    .where(isAnyOf('childUserId', listChildIds(scope)))
+    .executeTakeFirst();
 }
 
 export function listTasks(
@@ -90,33 +121,53 @@ export function listTasks(
   );
 }
 
-export function listDefinitions(
-  database: Database,
+/** Omits a one-time task that was missed before today. */
+export async function listDefinitions(
+  {database, now}: QueryContext,
   child: Member,
 ): Promise<TaskDefinition[]> {
-  return database
-    .selectFrom('taskDefinitions')
-    .innerJoin('tasks', join =>
-      join
-        .onRef('definitionId', '=', 'taskDefinitions.id')
-        .onRef('occurrenceDate', '=', 'lastOccurrenceOn'),
-    )
-    .selectAll('taskDefinitions')
-    .select(['occurrenceDate', 'status'])
-    .where('taskDefinitions.childUserId', '=', child.id)
-    .orderBy('taskDefinitions.sequence', 'desc')
-    .execute();
+  const {rows} = await sql<TaskDefinition>`
+    select definition.id, child_user_id, title, icon, reward_paise, repeat, due_time, weekdays,
+      coalesce(occurrence_date, scheduled_through_on) as occurrence_date, coalesce(status, 'open') as status,
+      (
+        select max(rejected_reward_paise) from tasks
+        where definition_id = definition.id and status = 'rejected'
+      ) as rejected_reward_paise
+    from task_definitions as definition
+    left join lateral (
+      select occurrence_date, status from tasks where definition_id = definition.id
+      order by occurrence_date desc limit 1
+    ) as latest on true
+    where child_user_id = ${child.id}
+      and (repeat = 'daily' or status <> 'expired' or occurrence_date = ${getIndiaDate(now)})
+    order by sequence desc
+  `.execute(database);
+  return rows;
+}
+
+/** Returns the child's pause, unless it has ended. */
+export async function findPause(
+  {database, now}: QueryContext,
+  childUserId: string,
+): Promise<TaskPause | null> {
+  const pause = await database
+    .selectFrom('taskPauses')
+    .select(['startsOn', 'endsOn'])
+    .where('childUserId', '=', childUserId)
+    .where('endsOn', '>=', getIndiaDate(now))
+    .executeTakeFirst();
+  return pause ?? null;
 }
 
 export async function getTaskSummary(
-  {database, now}: QueryContext,
+  queryContext: QueryContext,
   child: Member,
 ): Promise<TaskSummary> {
+  const {database, now} = queryContext;
+  const today = getIndiaDate(now);
   const childTasks = database
     .selectFrom('tasks')
     .where('childUserId', '=', child.id);
-  const today = getIndiaDate(now);
-  const weekStartedAt = getIndiaInstant(getWeekStart(today));
 
   const tasks = await selectTasks(database)
     .where('childUserId', '=', child.id)
@@ -128,6 +179,7 @@ export async function getTaskSummary(
       ]),
     )
     .orderBy('expiresAt')
+    .orderBy('occurrenceDate', 'desc')
     .orderBy('sequence')
     .limit(MAX_PAGE_SIZE)
     .execute();
@@ -140,14 +192,16 @@ export async function getTaskSummary(
         .as('submittedCount'),
       childTasks
         .select(sumColumn('rewardPaise').as('totalPaise'))
-        .where('approvedAt', '>=', weekStartedAt)
+        .where('approvedAt', '>=', getIndiaInstant(getWeekStart(today)))
         .$asScalar()
         .as('weekEarnedPaise'),
     ])
     .executeTakeFirstOrThrow();
+
   const actionableTasks = tasks.filter(task => task.expiresAt !== null);
   return {
     ...totals,
+    pause: await findPause(queryContext, child.id),
     actionableTasks,
     recentTasks: tasks.filter(task => task.expiresAt === null),
     unearnedPaise: sumBy(actionableTasks, task => task.rewardPaise),

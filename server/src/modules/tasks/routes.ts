@@ -1,16 +1,22 @@
 import {
   childQuerySchema,
+  emptyResponseSchema,
   idempotencyHeadersSchema,
   idParamsSchema,
   idResponseSchema,
   newTaskSchema,
   optionalIdempotencyHeadersSchema,
+  taskApprovalResultSchema,
+  taskApprovalSchema,
   taskChangeSchema,
   taskDefinitionPageSchema,
   taskPageSchema,
+  taskPauseSchema,
   taskQuerySchema,
   taskRejectionSchema,
   taskSchema,
+  taskWeekQuerySchema,
+  taskWeekSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {
@@ -23,10 +29,13 @@ import {createSinglePage} from '../../http/pagination';
 import type {App} from '../../http/types';
 import {createTask, deleteDefinition} from './definitions';
 import {updateDefinition} from './editing';
-import {approveTask, rejectTask, submitTask} from './occurrences';
+import {endPause, savePause} from './pauses';
 import {listDefinitions, listTasks} from './queries';
+import {approveSubmittedTasks, approveTask, rejectTask} from './review';
+import {submitTask, unsubmitTask} from './submission';
+import {getTaskWeek} from './week';
 
-export function registerTaskRoutes(app: App, context: ServerContext): void {
+function registerOccurrenceRoutes(app: App, context: ServerContext): void {
   app.post('/tasks', {
     config: {access: 'parent'},
     schema: {
@@ -70,6 +79,34 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
       ),
   });
 
+  app.post('/tasks/:id/unsubmit', {
+    config: {access: 'child'},
+    schema: {
+      summary: 'Undo marking a task as done',
+      headers: optionalIdempotencyHeadersSchema,
+      params: idParamsSchema,
+      response: {200: taskSchema},
+    },
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        unsubmitTask(scope, params.id),
+      ),
+  });
+
+  app.post('/task-approvals', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Pay all of the listed submitted tasks, or none',
+      headers: idempotencyHeadersSchema,
+      body: taskApprovalSchema,
+      response: {200: taskApprovalResultSchema},
+    },
+    handler: ({body}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        approveSubmittedTasks(scope, body.taskIds),
+      ),
+  });
+
   app.post('/tasks/:id/approve', {
     config: {access: 'parent'},
     schema: {
@@ -98,6 +135,46 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
         rejectTask(scope, params.id, body.reason),
       ),
   });
+}
+
+function registerScheduleRoutes(app: App, context: ServerContext): void {
+  app.get('/task-week', {
+    config: {access: 'member'},
+    schema: {
+      summary: "Get a week of a child's tasks",
+      querystring: taskWeekQuerySchema,
+      response: {200: taskWeekSchema},
+    },
+    handler: async ({caller, query}) => {
+      const scope = await readFamilyScope(context, caller);
+      return getTaskWeek(scope, getChild(scope, query.childUserId), query.date);
+    },
+  });
+
+  app.put('/children/:id/task-pause', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Pause a child's tasks between two dates",
+      params: idParamsSchema,
+      body: taskPauseSchema,
+      response: {200: taskPauseSchema},
+    },
+    handler: ({caller, params, body}) =>
+      runFamilyWrite(context, caller, scope =>
+        savePause(scope, params.id, body),
+      ),
+  });
+
+  app.delete('/children/:id/task-pause', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "End a child's pause",
+      params: idParamsSchema,
+      response: {200: emptyResponseSchema},
+    },
+    handler: ({caller, params}) =>
+      runFamilyWrite(context, caller, scope => endPause(scope, params.id)),
+  });
 
   app.get('/task-definitions', {
     config: {access: 'parent'},
@@ -109,10 +186,7 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
     handler: async ({caller, query}) => {
       const scope = await readFamilyScope(context, caller);
       return createSinglePage(
-        await listDefinitions(
-          scope.database,
-          getChild(scope, query.childUserId),
-        ),
+        await listDefinitions(scope, getChild(scope, query.childUserId)),
       );
     },
   });
@@ -144,4 +218,9 @@ export function registerTaskRoutes(app: App, context: ServerContext): void {
         deleteDefinition(scope, params.id),
       ),
   });
+}
+
+export function registerTaskRoutes(app: App, context: ServerContext): void {
+  registerOccurrenceRoutes(app, context);
+  registerScheduleRoutes(app, context);
 }

@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import {useDisclosure} from '../hooks/useDisclosure';
+import type {IconName} from '../theme/theme';
+import {AppText} from './AppText';
+import {IconCircle} from './Icon';
+import {ListRow} from './ListRow';
+import {Sheet} from './Sheet';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  valueText: string;
+  renderPicker(closeSheet: () => void): ReactElement;
+}
+
+/** A quiet row that shows a value, and opens a sheet to change it. */
+export const PickerRow = ({
+  icon,
+  label,
+  valueText,
+  renderPicker,
+}: Props): ReactElement => {
+  const {isOpen, openSheet, closeSheet} = useDisclosure();
+  return (
+    <>
+      <ListRow
+        leading={<IconCircle icon={icon} />}
+        title={label}
+        trailing={
+          <AppText color="link" isBold className="max-w-[50%] text-right">
+            {valueText}
+          </AppText>
+        }
+        onPress={openSheet}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={closeSheet}>
+          {renderPicker(closeSheet)}
+        </Sheet>
+      )}
+    </>
+  );
+};
