@@ -82,7 +82,7 @@ test('check 7: with online payments off, an online payment is declined and an in
 });
 
 test.describe("a decline in the parent's inbox", () => {
-  test('opens Edit Limits when a limit caused it', async ({
+  test('leads to Edit Limits when a limit caused it', async ({
     server,
     openPhone,
   }) => {
@@ -94,11 +94,12 @@ test.describe("a decline in the parent's inbox", () => {
 
     await phone.openInbox();
     await phone.tapButton(/Over per-payment limit/);
+    await phone.tapButton('Edit Limits');
 
     await expect(phone.getField('Per-payment limit')).toHaveValue('200');
   });
 
-  test('opens Send Money when the balance caused it', async ({
+  test('leads to Send Money when the balance caused it', async ({
     server,
     openPhone,
   }) => {
@@ -111,7 +112,7 @@ test.describe("a decline in the parent's inbox", () => {
     await phone.openInbox();
     await phone.tapButton(/Not enough balance/);
 
-    await expect(phone.getText('Send Money')).toBeVisible();
+    await phone.tapButton('Send Money');
     await expect(phone.getValue('Kabir')).toHaveText('Has ₹10');
   });
 
@@ -126,7 +127,40 @@ test.describe("a decline in the parent's inbox", () => {
 
     await phone.openInbox();
     await phone.tapButton(/declined.*Account is frozen/);
+    await phone.tapButton('Open account to unfreeze');
 
     await expect(phone.getButton('Unfreeze')).toBeVisible();
   });
+});
+
+test('a declined child asks, the parent allows it from Home, and the next try is paid', async ({
+  server,
+  openPhone,
+}) => {
+  const {parent, child} = await server.createFamily({
+    walletBalancePaise: 500_00,
+    childBalancePaise: 200_00,
+  });
+  const [parentPhone, childPhone] = await Promise.all([
+    openPhone(parent),
+    openPhone(child),
+  ]);
+  await simulatePayment(child, 350_00, 'in_store');
+
+  await childPhone.tapText('Sagar Cafe');
+  await childPhone.getField("What's it for? (optional)").fill('Birthday treat');
+  await childPhone.tapButton('Ask to allow it once');
+  await expect(
+    parentPhone.getText(/Birthday treat\sAlso sends ₹150/),
+  ).toBeVisible();
+  await parentPhone.tapButton(
+    'Allow once: Kabir wants to pay ₹350 at Sagar Cafe',
+  );
+  await expect(
+    childPhone.getText(/^You can try again now\sOne payment/),
+  ).toBeVisible();
+  await simulatePayment(child, 350_00, 'in_store');
+
+  await expect(childPhone.getText(/the next try went through/)).toBeVisible();
+  await expect(parentPhone.getValue('Wallet balance')).toHaveText('₹350');
 });

@@ -17,6 +17,7 @@ export * from './schemas/families';
 export * from './schemas/feedback';
 export * from './schemas/idempotency';
 export * from './schemas/ledger';
+export * from './schemas/limitOverrides';
 export * from './schemas/metals';
 export * from './schemas/notifications';
 export * from './schemas/outcomes';

@@ -33,6 +33,7 @@ import {registerFeedbackRoutes} from './modules/feedback/routes';
 import {registerHealthRoute} from './modules/health/routes';
 import {registerHistoryRoutes} from './modules/history/routes';
 import {registerInviteRoutes} from './modules/invites/routes';
+import {registerLimitOverrideRoutes} from './modules/limitOverrides/routes';
 import {registerLiveUpdateRoutes} from './modules/liveUpdates/routes';
 import {registerMetalRoutes} from './modules/metals/routes';
 import {registerMoneyRequestRoutes} from './modules/moneyRequests/routes';
@@ -66,6 +67,7 @@ const ROUTE_REGISTRARS = [
   registerTaskRoutes,
   registerSavingsRoutes,
   registerCardRoutes,
+  registerLimitOverrideRoutes,
   registerSpendingRoutes,
   registerMetalRoutes,
   registerQuizRoutes,

@@ -2,7 +2,11 @@ import type {ServerContext} from './core/context';
 import {startJobTimer} from './jobs/jobTimer';
 import {payDueAllowances, warnOfShortfalls} from './modules/allowances/jobs';
 import {pruneExpiredCredentials} from './modules/auth/jobs';
-import {releaseExpiredHolds, syncCardsWithIssuer} from './modules/cards/jobs';
+import {
+  collectOutstandingPayments,
+  releaseExpiredHolds,
+  syncCardsWithIssuer,
+} from './modules/cards/jobs';
 import {failStaleTrades} from './modules/metals/jobs';
 import {sendSmsAlerts} from './modules/smsAlerts/jobs';
 import {createDailyOccurrences, expireOverdueTasks} from './modules/tasks/jobs';
@@ -13,6 +17,7 @@ const JOBS = [
   resolvePendingTopups,
   failStaleTrades,
   releaseExpiredHolds,
+  collectOutstandingPayments,
   payDueAllowances,
   warnOfShortfalls,
   createDailyOccurrences,

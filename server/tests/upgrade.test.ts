@@ -2,6 +2,10 @@ import {MINUTE_MS} from '@potli/common';
 import {ApiClient, requireSuccess} from '../../dev/client/ApiClient';
 import {signIn} from '../../dev/client/testFamilies';
 import {listTablesContaining} from '../../dev/testing/databaseSearch';
+import {
+  listLedgerEntries,
+  listUnbalancedEntries,
+} from '../../dev/testing/features/accounts';
 import {getGoldMilligrams} from '../../dev/testing/features/metals';
 import manifest from '../../dev/testing/releases/1.0.0/manifest.json';
 import responses from '../../dev/testing/releases/1.0.0/responses.json';
@@ -34,15 +38,45 @@ async function postTwice(client, path, body?) {
   return [firstResponse.status, secondResponse.status];
 }
 
+/** The fields whose rule has changed. The tests after these check their new values. */
+const REDEFINED_FIELDS = ['recentEntries', 'spentPaise'];
+
+function isRedefinedEntry({kind, status, amountPaise}) {
+  return (
+    kind === 'card_spend' ||
+    status === 'reversed' ||
+    (kind === 'card_refund' && amountPaise === 0)
+  );
+}
+
+function omitRedefinedValues(body) {
+  return JSON.parse(JSON.stringify(body), (name, value) => {
+    if (REDEFINED_FIELDS.includes(name)) {
+      return undefined;
+    }
+    return name === 'items'
+      ? value.filter(item => !isRedefinedEntry(item))
+      : value;
+  });
+}
+
 describe.each(Object.keys(responses))("the %s's data", name => {
   test.each(Object.keys(responses[name]))(
     'keeps every value of GET %s',
     async path => {
       const {body} = await createReleaseMember(server, name).get(path);
 
-      expect(body).toMatchObject(responses[name][path]);
+      expect(omitRedefinedValues(body)).toMatchObject(
+        omitRedefinedValues(responses[name][path]),
+      );
     },
   );
+
+  test('has a history whose balances follow from its amounts', async () => {
+    expect(
+      await listUnbalancedEntries(createReleaseMember(server, name)),
+    ).toEqual([]);
+  });
 
   test('includes a refresh token that still rotates', async () => {
     const {refreshToken} = manifest.members[name].tokens;
@@ -53,6 +87,41 @@ describe.each(Object.keys(responses))("the %s's data", name => {
 
     expect(status).toBe(200);
   });
+});
+
+test('each later change to a card payment is a row of its own day', async () => {
+  const entries = await listLedgerEntries(teen, {kind: 'card_spend'});
+
+  expect(
+    entries
+      .toReversed()
+      .map(
+        entry =>
+          `${entry.createdAt.slice(5, 10)} ${entry.merchantName} ${entry.status} ${entry.amountPaise}`,
+      ),
+  ).toEqual([
+    '03-01 City Metro posted -15000',
+    '03-01 Gupta Book Depot reversed -18000',
+    '03-03 GameZone Store declined -25000',
+    '03-03 City Metro posted 3000',
+    '03-03 Shoe Palace posted -19000',
+    '03-03 Sagar Cafe reversed -3000',
+    '03-03 Sagar Cafe reversed 3000',
+    '03-08 Gupta Book Depot reversed 18000',
+    '03-09 Gupta Book Depot posted -18000',
+    '03-10 Sagar Cafe pending -8000',
+  ]);
+});
+
+test("a refund of last week's payment is the week's own line", async () => {
+  expect((await teen.getMe()).childOverview.weekTotals).toMatchObject({
+    spentPaise: 80_00,
+    refundedPaise: 190_00,
+  });
+});
+
+test('a loss of the first release is not owed', async () => {
+  expect((await parent.getMe()).parentOverview.outstandingPaise).toBe(0);
 });
 
 test('the ledger reconciles', async () => {

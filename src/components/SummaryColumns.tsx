@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {TextColor} from '../theme/theme';
 import {AppText} from './AppText';
+import {DetailRow} from './ListRow';
 
 interface Column {
   label: string;
@@ -37,27 +38,38 @@ export const SummaryColumns = ({
   </View>
 );
 
+const EXTRA_TOTALS = ['refundedPaise', 'movedBackPaise'] as const;
+
 export const TotalsColumns = ({totals}: {totals: Totals}): ReactElement => {
   const {t} = useTranslation();
   return (
-    <SummaryColumns
-      columns={[
-        {
-          label: t('totals.earned'),
-          amountPaise: totals.earnedPaise,
-          color: 'positive',
-        },
-        {
-          label: t('totals.saved'),
-          amountPaise: totals.savedPaise,
-          color: 'warning',
-        },
-        {
-          label: t('totals.spent'),
-          amountPaise: totals.spentPaise,
-          color: 'negative',
-        },
-      ]}
-    />
+    <View className="gap-2">
+      <SummaryColumns
+        columns={[
+          {
+            label: t('totals.earned'),
+            amountPaise: totals.earnedPaise,
+            color: 'positive',
+          },
+          {
+            label: t('totals.saved'),
+            amountPaise: totals.savedPaise,
+            color: 'warning',
+          },
+          {
+            label: t('totals.spent'),
+            amountPaise: totals.spentPaise,
+            color: 'negative',
+          },
+        ]}
+      />
+      {EXTRA_TOTALS.filter(name => totals[name] > 0).map(name => (
+        <DetailRow
+          key={name}
+          label={t(`totals.${name}`)}
+          value={formatRupees(totals[name])}
+        />
+      ))}
+    </View>
   );
 };

@@ -24,6 +24,7 @@ import {useMe, useUser} from '../state/session';
 import {useSetToast} from '../state/toast';
 
 const CELEBRATED_KINDS: NotificationKind[] = [
+  'override_approved',
   'jar_goal_reached',
   'transfer_received',
   'allowance_paid',

@@ -15,6 +15,7 @@ import ProfileFormScreen from '../screens/family/ProfileFormScreen';
 import MetalHoldingsScreen from '../screens/metal/MetalHoldingsScreen';
 import MetalTradeScreen from '../screens/metal/MetalTradeScreen';
 import NotificationsScreen from '../screens/notifications/NotificationsScreen';
+import OverrideFormScreen from '../screens/overrides/OverrideFormScreen';
 import ChildQuizScreen from '../screens/quiz/ChildQuizScreen';
 import QuizReviewScreen from '../screens/quiz/QuizReviewScreen';
 import QuizScreen from '../screens/quiz/QuizScreen';
@@ -72,6 +73,7 @@ export const PARENT_SCREENS = {
 
 export const CHILD_SCREENS = {
   MoneyRequestForm: MoneyRequestFormScreen,
+  OverrideForm: OverrideFormScreen,
   Card: CardScreen,
   BudgetForm: BudgetFormScreen,
   Quiz: QuizScreen,

@@ -9,6 +9,7 @@ import {
 } from '@potli/common';
 import {i18n} from '../i18n/i18n';
 import {getServerDate} from '../services/api/serverTime';
+import {describeBlockedGroups} from './cardText';
 import {joinDetails} from './formatters';
 
 export function describeAllowanceSplit({
@@ -43,8 +44,15 @@ export function describeLimitChanges({
   perTxnCapPaise,
   onlineEnabled,
   inStoreEnabled,
+  blockedMerchantGroups,
 }: Partial<Limits>): string {
   return joinDetails(
+    blockedMerchantGroups &&
+      (blockedMerchantGroups.length > 0
+        ? i18n.t('limitChanges.blocked', {
+            groups: describeBlockedGroups(blockedMerchantGroups),
+          })
+        : i18n.t('limitChanges.unblocked')),
     dailyCapPaise !== undefined &&
       i18n.t('limitChanges.daily', {dailyCapPaise}),
     perTxnCapPaise !== undefined &&

@@ -1,4 +1,4 @@
-import {isVoidStatus, TOTAL_GROUPS, type LedgerEntry} from '@potli/common';
+import {TOTAL_GROUPS, type LedgerEntry} from '@potli/common';
 import {i18n} from '../i18n/i18n';
 import type {ColorRole, IconName, TextColor} from '../theme/theme';
 import {CATEGORY_STYLES} from './categories';
@@ -33,7 +33,7 @@ export function getEntryStyle(entry: LedgerEntry): {
 
 /** Saving is neither income nor spending, so jar moves and metal trades are neither green nor red. */
 export function getAmountColor(entry: LedgerEntry): TextColor {
-  if (isVoidStatus(entry.status)) {
+  if (entry.status === 'declined') {
     return 'secondary';
   }
   if (TOTAL_GROUPS[entry.kind] === 'saved') {
@@ -58,6 +58,12 @@ export function getEntryTitle(entry: LedgerEntry): string {
   }
   if (entry.kind === 'reward' && entry.note) {
     return entry.note;
+  }
+  if (entry.kind === 'card_refund' && entry.merchantName) {
+    return i18n.t('ledger.refundFrom', entry);
+  }
+  if (entry.kind === 'metal_buy' && isCredit) {
+    return i18n.t('ledger.tradeReturned');
   }
   return entry.merchantName ?? i18n.t(`ledgerKinds.${entry.kind}`);
 }

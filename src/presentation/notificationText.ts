@@ -1,5 +1,12 @@
-import type {Notification, Role} from '@potli/common';
+import {
+  addMilliseconds,
+  OVERRIDE_LIFETIME_MS,
+  type Notification,
+  type Role,
+} from '@potli/common';
 import {i18n} from '../i18n/i18n';
+import {getServerTime} from '../services/api/serverTime';
+import {describeOverridePayment} from './cardText';
 import {
   describeAllowanceSplit,
   describeJarChanges,
@@ -39,6 +46,24 @@ function getNotificationBody(notification: Notification): string | null {
   if (kind === 'task_updated' && values.rejectedWorkPaise) {
     return i18n.t('tasks.rejectedWorkReward', values);
   }
+  if (kind === 'card_collected') {
+    return joinDetails(
+      ...(
+        ['accountPaise', 'jarPaise', 'walletPaise', 'outstandingPaise'] as const
+      ).map(
+        name =>
+          Boolean(values[name]) && i18n.t(`collectedParts.${name}`, values),
+      ),
+    );
+  }
+  if (kind === 'override_approved' && !notification.outcome) {
+    const isExpired =
+      addMilliseconds(notification.createdAt, OVERRIDE_LIFETIME_MS) <=
+      getServerTime();
+    return isExpired
+      ? i18n.t('override.expired')
+      : i18n.t('override.canRetry_child');
+  }
   if (kind === 'limits_changed') {
     return describeLimitChanges(values) || null;
   }
@@ -76,12 +101,21 @@ function getNotificationTitle(
   role: Role,
 ): string {
   const name = childName ?? i18n.t('inbox.formerChild');
+  const names = {name, actorName: actorName ?? i18n.t('inbox.unnamedParent')};
   const endedContext = outcome ? 'ended' : undefined;
   switch (kind) {
     case 'money_request_rejected':
       return values.requestReason
         ? i18n.t('notifications.money_request_rejected_named', values)
         : i18n.t('notifications.money_request_rejected', values);
+    case 'override_requested':
+    case 'override_approved':
+    case 'override_rejected':
+    case 'override_cancelled':
+      return i18n.t(`notifications.${kind}`, {
+        context: endedContext,
+        replace: {...names, payment: describeOverridePayment(values)},
+      });
     case 'task_expired':
       return describeMisses(values, role, name);
     case 'metal_requested':
@@ -105,8 +139,10 @@ function getNotificationTitle(
         context: role === 'child' ? 'child' : endedContext,
         replace: {
           ...values,
-          name,
-          actorName: actorName ?? i18n.t('inbox.unnamedParent'),
+          ...names,
+          merchantName:
+            ('merchantName' in values && values.merchantName) ||
+            i18n.t('inbox.unnamedShop'),
         },
       });
   }
@@ -120,7 +156,8 @@ function describeActor(
   const isNamedInTitle =
     kind === 'transfer_returned' ||
     kind === 'account_frozen' ||
-    kind.startsWith('jar_');
+    kind.startsWith('jar_') ||
+    kind.startsWith('override_');
   if (
     role !== 'child' ||
     !actorName ||

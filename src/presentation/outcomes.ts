@@ -8,6 +8,7 @@ export const OUTCOME_STYLES: Record<
 > = {
   approved: {icon: 'check-circle', color: 'positive'},
   paid: {icon: 'check-circle', color: 'positive'},
+  used: {icon: 'check-circle', color: 'positive'},
   covered: {icon: 'check-circle', color: 'positive'},
   rejected: {icon: 'close-circle', color: 'negative'},
   sent_back: {icon: 'undo', color: 'warning'},

@@ -4,9 +4,7 @@ import type {
   Notification,
   NotificationKind,
 } from '@potli/common';
-import {joinDetails} from '../presentation/formatters';
 import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
-import {describeNotification} from '../presentation/notificationText';
 import type {ChildTabParamList, Destination} from './types';
 
 const APPROVALS: Destination = {
@@ -24,6 +22,8 @@ export function getDeclineDestination(
   switch (declineCode) {
     case 'insufficient_balance':
       return {name: 'SendMoney', params};
+    case 'card_suspended':
+      return {name: 'AddMoney'};
     case 'account_frozen':
     case 'card_closed':
       return {name: 'ChildDetail', params};
@@ -58,6 +58,7 @@ function getParentDestination(
   const params = {childUserId};
   switch (notification.kind) {
     case 'money_requested':
+    case 'override_requested':
     case 'metal_requested':
       return notification.outcome ? {name: 'Requests'} : APPROVALS;
     case 'task_submitted':
@@ -72,15 +73,6 @@ function getParentDestination(
       return {name: 'TaskList', params};
     case 'jar_closed':
       return {name: 'ChildSavings', params};
-    case 'card_declined':
-      return getDeclineDestination(
-        notification.values.declineCode,
-        childUserId,
-        joinDetails(
-          describeNotification(notification, 'parent').title,
-          notification.values.declineReason,
-        ),
-      );
     default:
       return (
         findSubjectDestination(notification, childUserId) ?? {
@@ -114,7 +106,11 @@ export function getNotificationDestination(
       ? {name: 'AddMoney', params: {shortfallPaise: shortfall.shortfallPaise}}
       : {name: 'ParentTabs', params: {screen: 'ParentHome'}};
   }
-  if (kind === 'money_request_rejected' || kind === 'metal_request_rejected') {
+  if (
+    kind === 'money_request_rejected' ||
+    kind === 'metal_request_rejected' ||
+    kind === 'override_rejected'
+  ) {
     return {name: 'Requests'};
   }
   if (kind === 'parent_signed_in') {

@@ -74,6 +74,7 @@ export type RootStackParamList = {
   // Child
   ChildTabs: NavigatorScreenParams<ChildTabParamList>;
   MoneyRequestForm: undefined;
+  OverrideForm: undefined;
   Card: undefined;
   BudgetForm: {budget: Budget};
   Quiz: undefined;

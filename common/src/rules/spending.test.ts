@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
+  decidePayment,
   DEFAULT_LIMITS,
-  getDeclineCode,
   getSpendableTodayPaise,
   getWeeklyCapPaise,
   type SpendingState,
@@ -9,7 +9,11 @@ import {
 
 fc.configureGlobal({seed: 20270301, numRuns: 500});
 
-describe('getDeclineCode', () => {
+function getDeclineCode(state, amountPaise, channel) {
+  return decidePayment(state, {amountPaise, channel}).declineCode;
+}
+
+describe('decidePayment', () => {
   const failingLimits = {
     onlineEnabled: false,
     inStoreEnabled: false,
@@ -94,4 +98,36 @@ test('the spendable amount is the total that would still be approved today', () 
 
 test('the weekly cap is seven times the daily cap', () => {
   expect(getWeeklyCapPaise(500_00)).toBe(3_500_00);
+});
+
+test('an override never approves a payment above the balance, or outside 80% to 100% of its amount', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(200),
+      fc.integer({min: 11, max: 200}),
+      (balancePaise, amountPaise) => {
+        const state = {
+          account: {status: 'active', balancePaise},
+          limits: {...DEFAULT_LIMITS, perTxnCapPaise: 10},
+          dailyCapUsedPaise: 0,
+        };
+        const override = {
+          id: 'override',
+          status: 'approved',
+          amountPaise: 100,
+          merchantName: null,
+        };
+
+        const {declineCode} = decidePayment(
+          state,
+          {amountPaise, channel: 'online'},
+          [override],
+        );
+
+        expect(declineCode === null).toBe(
+          amountPaise >= 80 && amountPaise <= Math.min(100, balancePaise),
+        );
+      },
+    ),
+  );
 });

@@ -8,7 +8,7 @@ fc.configureGlobal({seed: 20270301, numRuns: 500});
 test.each([
   ['topup', 100, {}],
   ['transfer', 100, {earnedPaise: 100}],
-  ['transfer', -100, {earnedPaise: -100}],
+  ['transfer', -100, {movedBackPaise: 100}],
   ['allowance', 100, {earnedPaise: 100}],
   ['reward', 100, {earnedPaise: 100}],
   ['jar_move', -100, {savedPaise: 100}],
@@ -16,28 +16,33 @@ test.each([
   ['metal_buy', -100, {savedPaise: 100}],
   ['metal_sell', 100, {savedPaise: -100}],
   ['card_spend', -100, {spentPaise: 100}],
-  ['card_refund', 100, {spentPaise: -100}],
+  ['card_refund', 100, {refundedPaise: 100}],
 ] as const)('counts %s of %d paise as %j', (kind, amountPaise, expected) => {
   expect(calculateTotals([{kind, amountPaise}])).toEqual({
-    earnedPaise: 0,
-    savedPaise: 0,
-    spentPaise: 0,
+    ...calculateTotals([]),
     ...expected,
   });
 });
 
-test('earned less saved less spent is the change in the balance', () => {
+test('the signed sum of the totals is the change in the balance', () => {
   const movementArbitrary = fc.record({
+    id: fc.constantFrom('first', 'second', 'third'),
     kind: fc.constantFrom(...ledgerKindSchema.exclude(['topup']).options),
     amountPaise: fc.integer({min: -1_000_00, max: 1_000_00}),
   });
   fc.assert(
     fc.property(fc.array(movementArbitrary), movements => {
-      const {earnedPaise, savedPaise, spentPaise} = calculateTotals(movements);
+      const {
+        earnedPaise,
+        savedPaise,
+        spentPaise,
+        refundedPaise,
+        movedBackPaise,
+      } = calculateTotals(movements);
 
-      expect(earnedPaise - savedPaise - spentPaise).toBe(
-        sumBy(movements, movement => movement.amountPaise),
-      );
+      expect(
+        earnedPaise + refundedPaise - movedBackPaise - savedPaise - spentPaise,
+      ).toBe(sumBy(movements, movement => movement.amountPaise));
     }),
   );
 });

@@ -1,6 +1,7 @@
-import type {LedgerEntry, LedgerKind} from '../schemas/ledger';
+import type {LedgerEntry} from '../schemas/ledger';
 import type {Totals} from '../schemas/spending';
 import {sumBy} from '../values/arithmetic';
+import {groupBy} from '../values/collections';
 
 type TotalGroup = 'earned' | 'saved' | 'spent';
 
@@ -18,22 +19,31 @@ export const TOTAL_GROUPS: Record<LedgerEntry['kind'], TotalGroup | null> = {
   card_refund: 'spent',
 };
 
-/** A declined or reversed transaction moved no money. */
-export function isVoidStatus(status: LedgerEntry['status']): boolean {
-  return status === 'declined' || status === 'reversed';
+/** The fields of a history row that the totals need. */
+export type TotalledRow = Pick<
+  LedgerEntry,
+  'id' | 'originalTransactionId' | 'kind' | 'amountPaise'
+>;
+
+export function getPaymentId(
+  row: Pick<TotalledRow, 'id' | 'originalTransactionId'>,
+): string {
+  return row.originalTransactionId ?? row.id;
 }
 
-/** Totals signed movements on a child's account. Each total is net. */
-export function calculateTotals(
-  movements: {kind: LedgerKind; amountPaise: number}[],
-): Totals {
-  const sumGroup = (group: TotalGroup, sign: 1 | -1): number =>
-    sumBy(movements, ({kind, amountPaise}) =>
-      TOTAL_GROUPS[kind] === group ? sign * amountPaise : 0,
-    );
+/** Totals one period's rows of a child's account. Returned money offsets only its own payment's debits among `rows`. */
+export function calculateTotals(rows: TotalledRow[]): Totals {
+  const listGroup = (group: TotalGroup): TotalledRow[] =>
+    rows.filter(row => TOTAL_GROUPS[row.kind] === group);
+  const incomePaise = sumBy(listGroup('earned'), row => row.amountPaise);
+  const paymentCosts = [
+    ...groupBy(listGroup('spent'), getPaymentId).values(),
+  ].map(paymentRows => sumBy(paymentRows, row => -row.amountPaise));
   return {
-    earnedPaise: sumGroup('earned', 1),
-    savedPaise: sumGroup('saved', -1),
-    spentPaise: sumGroup('spent', -1),
+    earnedPaise: Math.max(incomePaise, 0),
+    savedPaise: sumBy(listGroup('saved'), row => -row.amountPaise),
+    spentPaise: sumBy(paymentCosts, costPaise => Math.max(costPaise, 0)),
+    refundedPaise: sumBy(paymentCosts, costPaise => Math.max(-costPaise, 0)),
+    movedBackPaise: Math.max(-incomePaise, 0),
   };
 }

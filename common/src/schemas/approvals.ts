@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {limitOverrideSchema} from './limitOverrides';
 import {metalOrderSchema} from './metals';
 import {recentOutcomesSchema} from './outcomes';
 import {
@@ -33,6 +34,7 @@ const approvalSchema = z.union([
     ...approvalFields,
     kind: z.literal('metal_request'),
   }),
+  limitOverrideSchema.extend({kind: z.literal('limit_override')}),
   z.object({...approvalFields, kind: unknownKindSchema}),
 ]);
 export type Approval = z.infer<typeof approvalSchema>;

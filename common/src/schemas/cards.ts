@@ -2,11 +2,20 @@ import * as z from 'zod';
 import {channelSchema, declineCodeSchema, ledgerStatusSchema} from './ledger';
 import {
   amountSchema,
-  createRequiredTextSchema,
+  createAmountSchema,
+  createOpenEnum,
   externalIdSchema,
   idSchema,
-  MAX_NOTE_LENGTH,
+  noteSchema,
 } from './primitives';
+
+/** The kinds of shop that a parent can block. */
+export const merchantGroupSchema = z.enum([
+  'games_and_apps',
+  'restaurants',
+  'cash_machines',
+]);
+export type MerchantGroup = z.infer<typeof merchantGroupSchema>;
 
 export const limitsSchema = z.object({
   accountId: idSchema,
@@ -14,6 +23,9 @@ export const limitsSchema = z.object({
   perTxnCapPaise: z.int(),
   onlineEnabled: z.boolean(),
   inStoreEnabled: z.boolean(),
+  blockedMerchantGroups: z
+    .array(createOpenEnum(merchantGroupSchema, 'unknown'))
+    .default([]),
 });
 export type Limits = z.infer<typeof limitsSchema>;
 
@@ -24,6 +36,12 @@ export const limitsChangeSchema = z.object({
   perTxnCapPaise: amountSchema.optional(),
   onlineEnabled: z.boolean().optional(),
   inStoreEnabled: z.boolean().optional(),
+  blockedMerchantGroups: z
+    .array(merchantGroupSchema)
+    .overwrite(groups =>
+      merchantGroupSchema.options.filter(group => groups.includes(group)),
+    )
+    .optional(),
 });
 export type LimitsChange = z.infer<typeof limitsChangeSchema>;
 
@@ -46,12 +64,11 @@ export const cardAmountEventSchema = cardEventSchema.extend({
 });
 
 export const cardAuthorizationSchema = cardAmountEventSchema.extend({
+  /** 0 checks the card, and holds nothing. */
+  amountPaise: createAmountSchema(0),
   cardId: idSchema,
   channel: channelSchema,
-  merchantName: createRequiredTextSchema(
-    MAX_NOTE_LENGTH,
-    'merchant_name_missing',
-  ),
+  merchantName: noteSchema.nullish(),
   merchantCategoryCode: z
     .string()
     .regex(/^\d{4}$/)

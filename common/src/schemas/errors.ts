@@ -30,6 +30,8 @@ export const ERROR_STATUSES = {
   account_frozen: 422,
   online_disabled: 422,
   in_store_disabled: 422,
+  merchant_blocked: 422,
+  card_suspended: 422,
   over_per_payment_limit: 422,
   over_daily_limit: 422,
   card_closed: 422,

@@ -47,19 +47,33 @@ export const declineCodeSchema = z.enum([
   'account_frozen',
   'online_disabled',
   'in_store_disabled',
+  'merchant_blocked',
+  'card_suspended',
   'over_per_payment_limit',
   'over_daily_limit',
   'insufficient_balance',
 ]);
 export type DeclineCode = z.infer<typeof declineCodeSchema>;
 
+/** The figures that applied when a cap or the balance declined a payment. */
+export const declineValuesSchema = z
+  .object({
+    limitPaise: z.int(),
+    remainingPaise: z.int(),
+    shortfallPaise: z.int(),
+  })
+  .partial();
+export type DeclineValues = z.infer<typeof declineValuesSchema>;
+
 /** One ledger transaction as one account sees it. `id` is the transaction's. */
 export const ledgerEntrySchema = z.object({
   id: idSchema,
   accountId: idSchema,
-  /** Signed. For a declined or reversed entry, the amount that was attempted. */
+  /** The payment or purchase that this entry adjusts, returns or refunds. */
+  originalTransactionId: idSchema.nullable().default(null),
+  /** Signed. For a declined entry, the amount that was attempted. */
   amountPaise: z.int(),
-  /** Null when the entry is declined or reversed. */
+  /** Null when the entry is declined. */
   balanceAfterPaise: z.int().nullable(),
   kind: createOpenEnum(ledgerKindSchema, 'unknown'),
   status: createOpenEnum(ledgerStatusSchema, 'unknown'),
@@ -71,10 +85,14 @@ export const ledgerEntrySchema = z.object({
   savingsJarName: z.string().nullable(),
   note: z.string().nullable(),
   merchantName: z.string().nullable(),
+  merchantCategoryCode: z.string().nullable().default(null),
   channel: createOpenEnum(channelSchema, 'unknown').nullable(),
   category: createOpenEnum(categorySchema, 'other').nullable(),
   declineCode: createOpenEnum(declineCodeSchema, 'unknown').nullable(),
   declineReason: z.string().nullable(),
+  declineValues: declineValuesSchema.nullable().default(null),
+  /** For a declined entry, the payment that used its limit override. */
+  retryTransactionId: idSchema.nullable().default(null),
   createdAt: instantSchema,
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
@@ -88,6 +106,8 @@ export const ledgerQuerySchema = pageQuerySchema.extend({
   /** Lists that jar's account in place of the user's. */
   savingsJarId: idSchema.optional(),
   childUserId: idSchema.optional(),
+  /** Lists that transaction and those whose `originalTransactionId` it is. */
+  paymentId: idSchema.optional(),
   kind: ledgerKindSchema.optional(),
   date: dateSchema.optional(),
 });
@@ -102,6 +122,7 @@ export const reconciliationSchema = z.object({
   mismatchedRunningBalanceCount: z.int(),
   negativeBalanceCount: z.int(),
   mismatchedHoldingCount: z.int(),
+  mismatchedSystemAccountCount: z.int(),
   customerBalancePaise: z.int(),
   /** The part of `customerBalancePaise` that was refunded after its whole family was deleted. */
   unclaimedBalancePaise: z.int(),

@@ -55,6 +55,12 @@ const paymentValues = {
   merchantName: z.string(),
 };
 
+const declineFields = {
+  declineCode: createOpenEnum(declineCodeSchema, 'unknown'),
+  declineReason: z.string(),
+};
+const overrideValues = {amountPaise, merchantName: optionalText};
+
 const knownNotificationSchema = z.discriminatedUnion('kind', [
   defineKinds(['child_joined', 'phone_changed'], {phone: z.string()}),
   defineKinds(['child_device_joined', 'parent_signed_in'], {
@@ -109,20 +115,35 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
     targetPaise: z.int().nullish(),
     isPrimary: z.boolean().optional(),
   }),
-  defineKinds(
-    ['limits_changed'],
-    limitsSchema.omit({accountId: true}).partial().shape,
-  ),
+  defineKinds(['limits_changed'], {
+    ...limitsSchema.omit({accountId: true}).partial().shape,
+    blockedMerchantGroups: limitsSchema.shape.blockedMerchantGroups
+      .unwrap()
+      .optional(),
+  }),
   defineKinds(['jar_deposited', 'jar_withdrawn'], {...jarValues, amountPaise}),
   defineKinds(
     ['card_approved', 'card_adjusted', 'card_reversed', 'card_refunded'],
     paymentValues,
   ),
-  defineKinds(['card_declined'], {
-    ...paymentValues,
-    declineCode: createOpenEnum(declineCodeSchema, 'unknown'),
-    declineReason: z.string(),
+  defineKinds(['card_declined'], {...paymentValues, ...declineFields}),
+  defineKinds(['card_check_declined'], {
+    merchantName: z.string(),
+    ...declineFields,
   }),
+  // A child's copy has neither optional value, and its `amountPaise` is their own part.
+  defineKinds(['card_collected'], {
+    ...paymentValues,
+    accountPaise: z.int(),
+    jarPaise: z.int(),
+    walletPaise: z.int().optional(),
+    outstandingPaise: z.int().optional(),
+  }),
+  defineKinds(['override_requested', 'override_rejected'], {
+    ...overrideValues,
+    reason: optionalText,
+  }),
+  defineKinds(['override_approved', 'override_cancelled'], overrideValues),
   defineKinds(['account_frozen', 'account_unfrozen'], {}),
   defineKinds(['metal_traded', 'metal_trade_failed'], {
     metal: metalSchema,

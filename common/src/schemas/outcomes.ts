@@ -9,6 +9,7 @@ const outcomeSchema = z.enum([
   'cancelled',
   'undone',
   'paid',
+  'used',
   'covered',
   'expired',
   'failed',

@@ -12,6 +12,7 @@ import {
   userSchema,
 } from './families';
 import {ledgerEntrySchema} from './ledger';
+import {limitOverrideSchema} from './limitOverrides';
 import {metalHoldingSchema, metalRequestSchema} from './metals';
 import {notificationSchema} from './notifications';
 import {recentOutcomesSchema} from './outcomes';
@@ -30,6 +31,10 @@ const childSummarySchema = z.object({
   weekTotals: totalsSchema,
   spendableTodayPaise: z.int(),
   dailyCapUsedPaise: z.int().default(0),
+  /** True while the family owes part of one of the child's payments. */
+  isCardSuspended: z.boolean().default(false),
+  /** Those that are open, or approved and still usable. */
+  limitOverrides: z.array(limitOverrideSchema).default([]),
 });
 export type ChildSummary = z.infer<typeof childSummarySchema>;
 
@@ -66,6 +71,8 @@ const parentOverviewSchema = z.object({
   allowanceShortfall: allowanceShortfallSchema.nullable(),
   skippedAllowanceRuns: z.array(allowanceRunSchema),
   pendingTopupPaise: z.int(),
+  /** What the family owes for card payments. */
+  outstandingPaise: z.int().default(0),
   isSmsEnabled: z.boolean(),
 });
 export type ParentOverview = z.infer<typeof parentOverviewSchema>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {limitOverrideSchema} from './limitOverrides';
 import {metalOrderSchema} from './metals';
 import {
   createPageSchema,
@@ -24,6 +25,9 @@ const childRequestSchema = z.union([
     amountPaise: z.int(),
     reason: z.string(),
   }),
+  limitOverrideSchema
+    .pick({amountPaise: true, reason: true, merchantName: true})
+    .extend({...requestFields, kind: z.literal('limit_override')}),
   metalOrderSchema.extend({...requestFields, kind: z.literal('metal_request')}),
   z.object({...requestFields, kind: unknownKindSchema}),
 ]);

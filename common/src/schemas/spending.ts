@@ -11,6 +11,10 @@ export const totalsSchema = z.object({
   earnedPaise: z.int(),
   savedPaise: z.int(),
   spentPaise: z.int(),
+  /** Money returned for the payments of an earlier period. */
+  refundedPaise: z.int().default(0),
+  /** Money moved back to the wallet, beyond what the period earned. */
+  movedBackPaise: z.int().default(0),
 });
 export type Totals = z.infer<typeof totalsSchema>;
 

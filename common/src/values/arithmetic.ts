@@ -21,3 +21,13 @@ export function sumBy<Item>(
 ): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
+
+/** Returns a function that takes up to `maximum` from what remains of `total`, and returns what it took. */
+export function createAllocator(total: number): (maximum: number) => number {
+  let remainder = total;
+  return maximum => {
+    const part = Math.min(maximum, remainder);
+    remainder -= part;
+    return part;
+  };
+}

@@ -90,6 +90,8 @@ const MERCHANT_CODES: Record<string, string> = {
   'City Metro': '4111',
   'GameZone Store': '5816',
   'Little Bazaar': '5331',
+  'Station ATM': '6011',
+  'Royal Wines': '5921',
 };
 
 export const CardSpendForm = ({

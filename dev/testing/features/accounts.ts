@@ -91,3 +91,25 @@ export function sendTransfer(
     parent.post('/transfers', {childUserId: child.id, amountPaise, note}),
   );
 }
+
+/** Lists the entries whose balance is not the previous balance plus their amount, over every page of a history. */
+export async function listUnbalancedEntries(
+  member: ApiClient,
+  query: Record<string, string> = {},
+): Promise<LedgerEntry[]> {
+  const entries: LedgerEntry[] = [];
+  let cursor: string | null = '';
+  while (cursor !== null) {
+    const page: Page<LedgerEntry> = await requireSuccess(
+      member.get(`/ledger-entries?${new URLSearchParams({...query, cursor})}`),
+    );
+    entries.push(...page.items.filter(entry => entry.status !== 'declined'));
+    cursor = page.nextCursor;
+  }
+  return entries.filter(
+    (entry, index) =>
+      entry.amountPaise === 0 ||
+      entry.balanceAfterPaise !==
+        (entries[index + 1]?.balanceAfterPaise ?? 0) + entry.amountPaise,
+  );
+}

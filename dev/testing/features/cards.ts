@@ -3,7 +3,9 @@ import {
   DEFAULT_LIMITS,
   type CardAuthorization,
   type CardEventResult,
+  type LimitOverride,
   type LimitsChange,
+  type NewLimitOverride,
 } from '@potli/common';
 import {requireSuccess, type ApiResponse} from '../../client/ApiClient';
 import type {TestFamily, TestMember} from '../../client/testFamilies';
@@ -118,4 +120,21 @@ export class CardEventClient {
       ? payment
       : {...payment, ...(await this.capturePayment(payment, amountPaise))};
   }
+}
+
+export function requestOverride(
+  child: TestMember,
+  request: NewLimitOverride,
+): Promise<LimitOverride> {
+  return requireSuccess(
+    child.post('/limit-overrides', {reason: 'Shoes', ...request}),
+  );
+}
+
+export async function createApprovedOverride(
+  {parent, child}: TestFamily,
+  request: NewLimitOverride,
+): Promise<LimitOverride> {
+  const {id} = await requestOverride(child, request);
+  return requireSuccess(parent.post(`/limit-overrides/${id}/approve`, {}));
 }

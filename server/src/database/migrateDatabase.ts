@@ -13,6 +13,7 @@ import {OUTCOMES_SQL} from './migrations/010_outcomes';
 import {DISPLAY_NAMES_SQL} from './migrations/011_display_names';
 import {TWO_PARENTS_SQL} from './migrations/012_two_parents';
 import {TASK_SCHEDULES_SQL} from './migrations/013_task_schedules';
+import {CARD_PAYMENTS_SQL} from './migrations/014_card_payments';
 
 function createMigration(statements: string): Migration {
   return {
@@ -37,6 +38,7 @@ const MIGRATIONS = {
   '011_display_names': createMigration(DISPLAY_NAMES_SQL),
   '012_two_parents': createMigration(TWO_PARENTS_SQL),
   '013_task_schedules': createMigration(TASK_SCHEDULES_SQL),
+  '014_card_payments': createMigration(CARD_PAYMENTS_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

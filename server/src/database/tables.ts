@@ -5,10 +5,12 @@ import type {
   Category,
   Channel,
   DeclineCode,
+  DeclineValues,
   JarIcon,
   LedgerKind,
   LedgerStatus,
   Limits,
+  MerchantGroup,
   Metal,
   MetalOrder,
   NewQuiz,
@@ -32,12 +34,20 @@ export type SystemAccount =
   | 'topup_funding'
   | 'card_settlement'
   | 'card_losses'
+  | 'card_receivables'
   | 'metal_provider'
   | 'gst';
 
 /** What a transaction is for, where no user wrote a note. `type` is a key of the catalogue's `ledgerNotes`. */
 export type LedgerDetails =
   | {type: 'allowance_share'}
+  | {
+      type:
+        | 'limit_override'
+        | 'hold_released'
+        | `capture_${'lower' | 'higher' | 'late'}`;
+    }
+  | {type: 'collection' | 'jar_collection' | 'wallet_collection'}
   | {type: 'quiz_reward'; title: string}
   | {type: `${Metal}_trade`; milligrams: number};
 
@@ -93,7 +103,18 @@ export interface Tables {
     balancePaise: Generated<number>;
     status: Generated<AccountStatus>;
   };
-  spendingLimits: Limits;
+  spendingLimits: Omit<Limits, 'blockedMerchantGroups'> & {
+    blockedMerchantGroups: Generated<MerchantGroup[]>;
+  };
+  limitOverrides: RequestRow & {
+    amountPaise: number;
+    reason: string;
+    merchantName: string | null;
+    declinedTransactionId: string | null;
+    /** Set on approval. */
+    expiresAt: Date | null;
+    usedTransactionId: string | null;
+  };
   /** A jar shares its `id` with its account. */
   savingsJars: SequencedRow & {
     childUserId: string;
@@ -169,8 +190,11 @@ export interface Tables {
     merchantName: string | null;
     channel: Channel | null;
     category: Category | null;
+    merchantCategoryCode: string | null;
     declineCode: DeclineCode | null;
-    refundedTransactionId: string | null;
+    declineValues: DeclineValues | null;
+    /** The card payment or metal purchase that this transaction adjusts, returns or refunds. */
+    originalTransactionId: string | null;
     /** The member who made the transaction. Null for a job or a card event. */
     actorUserId: string | null;
     createdAt: Date;
@@ -276,7 +300,9 @@ export interface Tables {
     familyId: string;
     cardId: string;
     capturedPaise: Generated<number>;
-    /** The part of `capturedPaise` that the child's balance did not cover and no refund has repaid. */
+    /** These three are parts of `capturedPaise` that no refund has repaid: the wallet's, the family's debt, and the operator's. */
+    walletPaise: Generated<number>;
+    outstandingPaise: Generated<number>;
     lossPaise: Generated<number>;
     refundedPaise: Generated<number>;
     /** Set while the authorized amount is held. */

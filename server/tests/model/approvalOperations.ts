@@ -1,3 +1,4 @@
+import {addDays} from '@potli/common';
 import fc from 'fast-check';
 import {requireSuccess} from '../../../dev/client/ApiClient';
 import {
@@ -73,7 +74,7 @@ async function submitTask(family: FamilyModel) {
   const refusalCode = date < getToday(family) ? 'status_conflict' : null;
   expectOutcome(await child.client.post(`${path}/submit`), refusalCode);
   if (!refusalCode) {
-    family.approvals.push({path, child, amountPaise, isOpen: true});
+    family.approvals.push({path, date, child, amountPaise, isOpen: true});
   }
 }
 
@@ -115,9 +116,11 @@ async function approveItem(family: FamilyModel, {index}) {
   }
   const {parent} = family;
   const {path, child, amountPaise, isOpen} = approval;
-  const refusalCode = isOpen
-    ? getBalanceRefusal(parent, amountPaise)
-    : 'status_conflict';
+  const refusalCode =
+    isOpen ||
+    (approval.isSentBack && getToday(family) <= addDays(approval.date, 7))
+      ? getBalanceRefusal(parent, amountPaise)
+      : 'status_conflict';
   await postMoneyWrite(
     family,
     parent.client,
@@ -128,6 +131,7 @@ async function approveItem(family: FamilyModel, {index}) {
   if (!refusalCode) {
     moveMoney(parent, child, amountPaise);
     approval.isOpen = false;
+    approval.isSentBack = false;
   }
 }
 
@@ -140,6 +144,7 @@ async function rejectItem(family: FamilyModel, {index}) {
     reason: 'Not today',
   });
   expectOutcome(response, approval.isOpen ? null : 'status_conflict');
+  approval.isSentBack ||= approval.isOpen && approval.path.startsWith('/tasks');
   approval.isOpen = false;
 }
 

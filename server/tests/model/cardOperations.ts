@@ -2,9 +2,18 @@ import {randomUUID} from 'node:crypto';
 import {addMilliseconds, DAY_MS} from '@potli/common';
 import fc from 'fast-check';
 import {requireSuccess} from '../../../dev/client/ApiClient';
+import {requestOverride} from '../../../dev/testing/features/cards';
 import {
-  addDailySpend,
+  applyRefund,
+  changeDebt,
+  collectDebt,
+  recordChildPart,
+  releaseHold,
+} from './cardSettlement';
+import {
+  getRequestCountRefusal,
   getSpendingRefusal,
+  moveMoney,
   type FamilyModel,
 } from './familyModel';
 import {
@@ -34,17 +43,6 @@ function postCardEvent(
   );
 }
 
-/** A negative `amountPaise` returns money. Both count on the date of the authorization. */
-function debitChild({child, date}, amountPaise: number) {
-  child.balancePaise -= amountPaise;
-  addDailySpend(child, date, amountPaise);
-}
-
-function releaseHold(payment) {
-  debitChild(payment, -payment.heldPaise);
-  payment.heldPaise = 0;
-}
-
 async function saveLimits(family: FamilyModel, {childIndex, ...limits}) {
   const child = family.children[childIndex];
   await requireSuccess(
@@ -66,15 +64,56 @@ async function setAccountStatus(family: FamilyModel, {childIndex, isActive}) {
   child.isFrozen = !isActive;
 }
 
+/** Asks for an override, which the parent approves with as much of the shortfall as the wallet holds. */
+async function allowPayment(family: FamilyModel, child, amountPaise: number) {
+  const {parent} = family;
+  const {id} = await requestOverride(child.client, {amountPaise});
+  const transferPaise = Math.min(
+    Math.max(amountPaise - child.balancePaise, 0),
+    parent.balancePaise,
+  );
+  moveMoney(parent, child, transferPaise);
+  return postMoneyWrite(
+    family,
+    parent.client,
+    `/limit-overrides/${id}/approve`,
+    {transferPaise},
+    null,
+  );
+}
+
+/** The model tracks no usable override between operations. An expired one answers 409. */
+async function cancelOverride({child, override}) {
+  if (override) {
+    await child.client.post(`/limit-overrides/${override.id}/cancel`);
+  }
+}
+
 async function authorizePayment(
   family: FamilyModel,
-  {childIndex, amount, channel},
+  {childIndex, amount, channel, isAllowedOnce},
 ) {
   const child = family.children[childIndex];
   const amountPaise = resolveAmount(amount, child.balancePaise);
   const date = getToday(family);
   const authorizationId = randomUUID();
-  const declineCode = getSpendingRefusal(child, date, amountPaise, channel);
+  const needsOverride =
+    isAllowedOnce &&
+    getSpendingRefusal(child, date, amountPaise, channel)?.startsWith(
+      'over_',
+    ) &&
+    !getRequestCountRefusal(family, child);
+  const override = needsOverride
+    ? await allowPayment(family, child, amountPaise)
+    : undefined;
+  const declineCode = getSpendingRefusal(
+    child,
+    date,
+    amountPaise,
+    channel,
+    needsOverride,
+  );
+
   const result = await postCardEvent(family, 'authorize', {
     authorizationId,
     cardId: child.cardId,
@@ -82,19 +121,27 @@ async function authorizePayment(
     channel,
     merchantName: 'Book shop',
   });
+
   expect(result.declineCode).toBe(declineCode);
   const payment = {
     authorizationId,
     child,
     date,
+    override: declineCode ? undefined : override,
     releaseAt: addMilliseconds(family.server.clock.getTime(), 7 * DAY_MS),
+    authorizedPaise: amountPaise,
     heldPaise: declineCode ? 0 : amountPaise,
-    isCaptured: false,
-    refundablePaise: 0,
-    childPaidPaise: 0,
+    capturedPaise: 0,
+    refundedPaise: 0,
+    walletPaidPaise: 0,
+    outstandingPaise: 0,
   };
-  debitChild(payment, payment.heldPaise);
+  child.balancePaise -= payment.heldPaise;
+  recordChildPart(payment, payment.heldPaise);
   family.cardPayments.push(payment);
+  if (declineCode) {
+    await cancelOverride({child, override});
+  }
 }
 
 async function capturePayment(family: FamilyModel, {index, amount}) {
@@ -102,15 +149,15 @@ async function capturePayment(family: FamilyModel, {index, amount}) {
   if (!payment) {
     return 'skipped';
   }
-  const {authorizationId, child} = payment;
-  const amountPaise = resolveAmount(amount, payment.heldPaise);
+  const {authorizationId, heldPaise} = payment;
+  const amountPaise = resolveAmount(amount, heldPaise);
   await postCardEvent(family, 'capture', {authorizationId, amountPaise});
-  releaseHold(payment);
-  const childPaise = Math.min(amountPaise, child.balancePaise);
-  debitChild(payment, childPaise);
-  payment.isCaptured = true;
-  payment.refundablePaise += amountPaise;
-  payment.childPaidPaise += childPaise;
+  payment.capturedPaise += amountPaise;
+  releaseHold(payment, Math.max(heldPaise - amountPaise, 0));
+  if (amountPaise > heldPaise) {
+    changeDebt(payment, amountPaise - heldPaise);
+    collectDebt(family, payment);
+  }
 }
 
 async function reversePayment(family: FamilyModel, {index}) {
@@ -122,13 +169,19 @@ async function reversePayment(family: FamilyModel, {index}) {
     authorizationId: payment.authorizationId,
   });
   releaseHold(payment);
+  await cancelOverride(payment);
 }
 
-function getRefundRefusal(payment, amountPaise: number) {
-  if (!payment.isCaptured) {
-    return 'event_out_of_order';
+function getRefundRefusal(
+  {authorizedPaise, capturedPaise, refundedPaise},
+  amountPaise: number,
+) {
+  if (refundedPaise + amountPaise <= capturedPaise) {
+    return null;
   }
-  return amountPaise > payment.refundablePaise ? 'invalid_value' : null;
+  return capturedPaise === 0 || refundedPaise + amountPaise <= authorizedPaise
+    ? 'event_out_of_order'
+    : 'invalid_value';
 }
 
 async function refundPayment(family: FamilyModel, {index, amount}) {
@@ -136,8 +189,11 @@ async function refundPayment(family: FamilyModel, {index, amount}) {
   if (!payment) {
     return 'skipped';
   }
-  const {authorizationId, child} = payment;
-  const amountPaise = resolveAmount(amount, payment.refundablePaise);
+  const {authorizationId} = payment;
+  const amountPaise = resolveAmount(
+    amount,
+    payment.capturedPaise - payment.refundedPaise,
+  );
   const refund = await postCardEvent(
     family,
     'refund',
@@ -145,17 +201,8 @@ async function refundPayment(family: FamilyModel, {index, amount}) {
     getRefundRefusal(payment, amountPaise),
   );
   if (refund) {
-    const childPaise = Math.min(amountPaise, payment.childPaidPaise);
-    child.balancePaise += childPaise;
-    payment.childPaidPaise -= childPaise;
-    payment.refundablePaise -= amountPaise;
+    applyRefund(family, payment, amountPaise);
   }
-}
-
-export function applyHoldReleaseJob({server, cardPayments}: FamilyModel) {
-  cardPayments
-    .filter(payment => payment.releaseAt <= server.clock.getTime())
-    .forEach(releaseHold);
 }
 
 export const CARD_OPERATIONS = [
@@ -174,6 +221,7 @@ export const CARD_OPERATIONS = [
     childIndex: childIndexArbitrary,
     amount: amountArbitrary,
     channel: fc.constantFrom('online', 'in_store'),
+    isAllowedOnce: fc.boolean(),
   }),
   defineOperation(3, capturePayment, {
     index: indexArbitrary,

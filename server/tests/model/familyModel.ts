@@ -24,6 +24,7 @@ interface ChildModel extends MemberModel {
   needsTradeApproval: boolean;
   cardId: string;
   isFrozen: boolean;
+  outstandingPaise: number;
   limits: {
     dailyCapPaise: number;
     perTxnCapPaise: number;
@@ -31,7 +32,7 @@ interface ChildModel extends MemberModel {
     inStoreEnabled: boolean;
   };
   /** The primary jar first. */
-  jars: {id: string; balancePaise: number}[];
+  jars: {id: string; sequence: number; balancePaise: number}[];
   /** Card payments and metal purchases, by date. */
   dailySpendPaise: Record<string, number>;
   attemptedQuizId?: string;
@@ -43,6 +44,8 @@ interface ApprovalModel {
   child: ChildModel;
   amountPaise: number;
   isOpen: boolean;
+  isSentBack?: boolean;
+  date?: string;
 }
 
 async function createChildModel(
@@ -67,13 +70,14 @@ async function createChildModel(
     needsTradeApproval: age < 13,
     cardId: await getOpenCardId(server, client),
     isFrozen: false,
+    outstandingPaise: 0,
     limits: {
       dailyCapPaise: 500_00,
       perTxnCapPaise: 200_00,
       onlineEnabled: true,
       inStoreEnabled: true,
     },
-    jars: [{id: savingsJars[0].id, balancePaise: 0}],
+    jars: [{id: savingsJars[0].id, sequence: 0, balancePaise: 0}],
     dailySpendPaise: {},
   };
 }
@@ -158,14 +162,17 @@ export function getSpendingRefusal(
   date: string,
   amountPaise: number,
   channel?: string,
+  hasOverride = false,
 ) {
   const {limits} = child;
   const checks = {
     account_frozen: child.isFrozen,
     online_disabled: channel === 'online' && !limits.onlineEnabled,
     in_store_disabled: channel === 'in_store' && !limits.inStoreEnabled,
-    over_per_payment_limit: amountPaise > limits.perTxnCapPaise,
+    card_suspended: child.outstandingPaise > 0,
+    over_per_payment_limit: !hasOverride && amountPaise > limits.perTxnCapPaise,
     over_daily_limit:
+      !hasOverride &&
       (child.dailySpendPaise[date] ?? 0) + amountPaise > limits.dailyCapPaise,
     insufficient_balance: amountPaise > child.balancePaise,
   };

@@ -20,7 +20,11 @@ async function createJar(family: FamilyModel, {childIndex, isPrimary}) {
   });
   expectOutcome(response, refusalCode);
   if (!refusalCode) {
-    const jar = {id: response.body.id, balancePaise: 0};
+    const jar = {
+      id: response.body.id,
+      sequence: Math.max(...child.jars.map(({sequence}) => sequence)) + 1,
+      balancePaise: 0,
+    };
     child.jars = isPrimary ? [jar, ...child.jars] : [...child.jars, jar];
   }
 }

@@ -1,5 +1,6 @@
 import {sumBy} from '@potli/common';
 import fc from 'fast-check';
+import {listUnbalancedEntries} from '../../../dev/testing/features/accounts';
 import {setUpTestServer} from '../../../dev/testing/testServer';
 import {IS_LONG_RUN} from '../support/longRun';
 import {createFamilyModel} from './familyModel';
@@ -34,6 +35,15 @@ test.each(SEEDS)(
     }
     await runJobs(server, families, 1);
 
+    for (const {parent, children} of families) {
+      const queries = children.flatMap(child => [
+        {userId: child.client.id},
+        ...child.jars.map(jar => ({savingsJarId: jar.id})),
+      ]);
+      for (const query of [{}, ...queries]) {
+        expect(await listUnbalancedEntries(parent.client, query)).toEqual([]);
+      }
+    }
     const {body} = await server.operations.get('/operations/reconciliation');
     expect(body).toMatchObject({isConsistent: true});
     expect(body.systemAccounts).toContainEqual({

@@ -10,11 +10,17 @@ import fc from 'fast-check';
 import {MetalTradeClient} from '../../../dev/testing/features/metals';
 import {publishQuiz} from '../../../dev/testing/features/quizzes';
 import type {TestServer} from '../../../dev/testing/testServer';
+import {
+  collectOutstandingPayments,
+  releaseExpiredHolds,
+} from '../../src/modules/cards/jobs';
+import {failStaleTrades} from '../../src/modules/metals/jobs';
 import {resolvePendingTopups} from '../../src/modules/topups/jobs';
 import {ALLOWANCE_OPERATIONS, applyAllowanceJob} from './allowanceOperations';
 import {applyDailyTaskJob, APPROVAL_OPERATIONS} from './approvalOperations';
 import {getExpectedBalances, readStoredBalances} from './balances';
-import {applyHoldReleaseJob, CARD_OPERATIONS} from './cardOperations';
+import {CARD_OPERATIONS} from './cardOperations';
+import {applyCardJobs} from './cardSettlement';
 import type {FamilyModel} from './familyModel';
 import {JAR_OPERATIONS} from './jarOperations';
 import {applyStaleTradeJob, METAL_OPERATIONS} from './metalOperations';
@@ -27,7 +33,7 @@ export const FAMILY_COUNT = 3;
 const MODEL_JOBS = [
   applyTopupJob,
   applyStaleTradeJob,
-  applyHoldReleaseJob,
+  applyCardJobs,
   applyAllowanceJob,
   applyDailyTaskJob,
 ];
@@ -110,7 +116,14 @@ export async function runJobs(
   if (runCount > 1) {
     // One run can skip an allowance while another is crediting the top-up that
     // would cover it. Both orders are valid, and the model predicts only one.
-    await runConcurrently(() => resolvePendingTopups(server.context));
+    for (const runJob of [
+      resolvePendingTopups,
+      failStaleTrades,
+      releaseExpiredHolds,
+      collectOutstandingPayments,
+    ]) {
+      await runConcurrently(() => runJob(server.context));
+    }
   }
   await runConcurrently(() => server.runJobs());
   for (const family of families) {

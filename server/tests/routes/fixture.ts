@@ -109,6 +109,12 @@ export async function addChildWithResources(
       {idempotencyKey},
     ),
   );
+  const decline = await createResource(parent, '/dev/card-spends', {
+    childUserId,
+    amountPaise: 250_00,
+    channel: 'online',
+    merchantName: name,
+  });
   const {account, unreadNotifications} = await child.getMe();
   const ids = {
     child: childUserId,
@@ -123,6 +129,11 @@ export async function addChildWithResources(
       amountPaise: 25_00,
       channel: 'online',
       merchantName: name,
+    }),
+    decline,
+    limitOverride: await createResource(child, '/limit-overrides', {
+      amountPaise: 250_00,
+      declinedTransactionId: decline,
     }),
     ...(await createEarningResources(parent, child, name)),
     ...(await createMetalResources(parent, child, quoteId)),

@@ -178,9 +178,14 @@ export function listResourceRequests({
       ['POST /savings-jars/{id}/deposits', buildIdRequest(ids.jar, AMOUNT)],
       ['POST /savings-jars/{id}/withdrawals', buildIdRequest(ids.jar, AMOUNT)],
       ['POST /savings-jars/{id}/close', buildIdRequest(ids.jar)],
+      ['POST /limit-overrides/{id}/cancel', buildIdRequest(ids.limitOverride)],
       ['DELETE /sessions/{id}', buildIdRequest(ids.session)],
     ],
     child: [
+      [
+        'POST /limit-overrides',
+        {body: {...AMOUNT, declinedTransactionId: ids.decline}},
+      ],
       ['POST /tasks/{id}/unsubmit', buildIdRequest(ids.task)],
       ['POST /tasks/{id}/submit', buildIdRequest(ids.task)],
       ['POST /money-requests/{id}/cancel', buildIdRequest(ids.moneyRequest)],
@@ -189,7 +194,28 @@ export function listResourceRequests({
     parent: [
       ['POST /transfers', {body: {childUserId, ...AMOUNT}}],
       ['POST /return-transfers', {body: {childUserId, ...AMOUNT}}],
-      ['PUT /limits', {body: {childUserId, ...DEFAULT_LIMITS}}],
+      [
+        'PUT /limits',
+        {
+          body: {
+            childUserId,
+            ...DEFAULT_LIMITS,
+            blockedMerchantGroups: ['restaurants'],
+          },
+        },
+      ],
+      [
+        'POST /limit-overrides/{id}/approve',
+        buildIdRequest(ids.limitOverride, {}),
+      ],
+      [
+        'POST /limit-overrides/{id}/reject',
+        buildIdRequest(ids.limitOverride, REJECTION),
+      ],
+      [
+        'POST /limit-override-grants',
+        {body: {declinedTransactionId: ids.decline}},
+      ],
       [
         'PUT /allowance',
         {body: {childUserId, ...AMOUNT, weekday: 3, enabled: true}},

@@ -3,7 +3,6 @@ import {
   formatSignedRupees,
   formatTime,
   getIndiaTime,
-  isVoidStatus,
   ledgerEntrySchema,
   type LedgerEntry,
 } from '@potli/common';
@@ -40,8 +39,8 @@ export const EntryAmount = ({
     variant={variant}
     color={getAmountColor(entry)}
     isBold
-    className={isVoidStatus(entry.status) ? 'line-through' : ''}>
-    {isVoidStatus(entry.status)
+    className={entry.status === 'declined' ? 'line-through' : ''}>
+    {entry.status === 'declined'
       ? formatRupees(-entry.amountPaise)
       : formatSignedRupees(entry.amountPaise)}
   </AppText>
@@ -78,6 +77,7 @@ export const TransactionRow = memo(
         subtitle={joinDetails(
           entry.status !== 'posted' &&
             entry.status !== 'unknown' &&
+            entry.originalTransactionId === null &&
             t(`ledgerStatuses.${entry.status}`),
           childName,
           shouldNameActor(entry, user.id, userId) && t('ledger.by', entry),

@@ -1,19 +1,16 @@
 import {
   categorySchema,
   formatRupees,
-  isVoidStatus,
+  getPaymentId,
   ledgerEntrySchema,
   type Category,
-  type DeclineCode,
   type LedgerEntry,
 } from '@potli/common';
-import {CommonActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {AppText, HintText} from '../../components/AppText';
+import {Card, SectionCard} from '../../components/Card';
 import {ChipGroup} from '../../components/ChoiceControls';
 import {IconCircle} from '../../components/Icon';
 import {DetailRow} from '../../components/ListRow';
@@ -21,52 +18,17 @@ import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {FieldGroup} from '../../components/TextField';
-import {MoneyActionButton, WriteNotice} from '../../components/WriteButton';
+import {WriteNotice} from '../../components/WriteButton';
 import {useChoiceWrite} from '../../hooks/useChoiceWrite';
 import {useQuery} from '../../hooks/useQuery';
-import {formatInstant} from '../../presentation/formatters';
+import {useSubjectUserId} from '../../hooks/useSubjectUserId';
+import {describeDeclineCause} from '../../presentation/cardText';
+import {formatInstant, joinLines} from '../../presentation/formatters';
 import {getEntryStyle, getEntryTitle} from '../../presentation/ledgerEntries';
-import {getDeclineDestination} from '../../routes/destinations';
 import type {ScreenProps} from '../../routes/types';
 import {ledgerApi} from '../../services/api/ledger';
-import {useChild, useUser} from '../../state/session';
-import {EntryAmount} from './TransactionRow';
-
-/** Tells the child what to do next, and takes the parent to the fix. */
-const DeclineAdvice = ({
-  declineCode,
-  childUserId,
-}: {
-  declineCode: DeclineCode | 'unknown';
-  childUserId: string;
-}): ReactElement => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {role} = useUser();
-  const {limits} = useChild(childUserId);
-  if (role === 'parent') {
-    const {name, params} = getDeclineDestination(declineCode, childUserId);
-    return (
-      <Button
-        label={t(`declineFixes.${declineCode}`)}
-        onPress={() =>
-          navigation.dispatch(CommonActions.navigate(name, params))
-        }
-      />
-    );
-  }
-  return (
-    <Notice message={t(`declineAdvice.${declineCode}`, limits)}>
-      {declineCode === 'insufficient_balance' && (
-        <MoneyActionButton
-          isCompact
-          label={t('request.ask')}
-          onPress={() => navigation.navigate('MoneyRequestForm')}
-        />
-      )}
-    </Notice>
-  );
-};
+import {DeclineAdvice} from '../overrides/DeclineAdvice';
+import {EntryAmount, TransactionRow} from './TransactionRow';
 
 const CategoryPicker = ({
   entry,
@@ -78,7 +40,7 @@ const CategoryPicker = ({
   const {t} = useTranslation();
   const write = useChoiceWrite<Category>(
     entry.category ?? undefined,
-    category => ledgerApi.setCategory(entry.id, category),
+    category => ledgerApi.setCategory(getPaymentId(entry), category),
     refetch,
   );
   return (
@@ -131,10 +93,34 @@ const EntryDetails = ({entry}: {entry: LedgerEntry}): ReactElement => {
   );
 };
 
+/** The other rows of the same payment: its hold, adjustments and refunds. */
+const RelatedEntries = ({
+  entry,
+  userId,
+}: {
+  entry: LedgerEntry;
+  userId: string;
+}): ReactElement | null => {
+  const {t} = useTranslation();
+  const {data} = useQuery(
+    ledgerApi.listEntries({userId, paymentId: getPaymentId(entry)}),
+  );
+  const entries = data?.items.filter(({id}) => id !== entry.id) ?? [];
+  return entries.length === 0 ? null : (
+    <SectionCard title={t('ledger.related')}>
+      {entries.map(other => (
+        <TransactionRow key={other.id} entry={other} userId={userId} hasDate />
+      ))}
+    </SectionCard>
+  );
+};
+
 const TransactionScreen = ({
   route,
 }: ScreenProps<'Transaction'>): ReactElement => {
   const {transactionId, childUserId} = route.params;
+  const {t} = useTranslation();
+  const userId = useSubjectUserId();
   const result = useQuery(ledgerApi.getEntry(transactionId, childUserId));
   // The row that was pressed supplies the entry, so the screen opens at once and offline.
   const entry =
@@ -154,18 +140,29 @@ const TransactionScreen = ({
               {entry.declineReason}
             </AppText>
           ) : null}
+          {entry.status === 'declined' && (
+            <HintText className="pt-1 text-center">
+              {joinLines(describeDeclineCause(entry), t('ledger.notCharged'))}
+            </HintText>
+          )}
         </View>
       </Card>
       {entry.declineCode && childUserId ? (
-        <DeclineAdvice
-          declineCode={entry.declineCode}
-          childUserId={childUserId}
-        />
+        <DeclineAdvice entry={entry} childUserId={childUserId} />
       ) : null}
       <EntryDetails entry={entry} />
-      {entry.kind === 'card_spend' && !isVoidStatus(entry.status) && (
-        <CategoryPicker entry={entry} refetch={result.refetch} />
+      {entry.kind === 'card_spend' && entry.status === 'pending' && (
+        <Notice message={t('ledger.pendingExplained')} />
       )}
+      {(entry.kind === 'card_spend' ||
+        entry.kind === 'card_refund' ||
+        entry.kind === 'metal_buy') && (
+        <RelatedEntries entry={entry} userId={userId} />
+      )}
+      {entry.kind === 'card_spend' &&
+        (entry.status === 'pending' || entry.status === 'posted') && (
+          <CategoryPicker entry={entry} refetch={result.refetch} />
+        )}
     </Screen>
   );
 };

@@ -23,6 +23,7 @@ import {PastRequestsButton} from '../transfers/PastRequestsButton';
 import type {ApprovalRowProps} from './ApprovalRow';
 import {ChildHeading} from './ChildHeading';
 import {MetalApprovalRow} from './MetalApprovalRow';
+import {OverrideApprovalRow} from './OverrideApprovalRow';
 import {PayableApprovalRow} from './PayableApprovalRow';
 import {RejectionSheet} from './RejectionSheet';
 
@@ -31,6 +32,13 @@ function getApprovalDate(approval: Approval): string {
     (approval.kind === 'task' && approval.occurrenceDate) ||
     getIndiaDate(approval.createdAt)
   );
+}
+
+function getWalletCostPaise(approval: Approval): number {
+  if (approval.kind === 'limit_override') {
+    return approval.shortfallPaise;
+  }
+  return 'amountPaise' in approval ? approval.amountPaise : 0;
 }
 
 /** Orders `approvals` by child, then by day with the oldest first. */
@@ -62,6 +70,8 @@ const ApprovalItem = ({
           />
         </RowCard>
       );
+    case 'limit_override':
+      return <OverrideApprovalRow override={approval} {...rowProps} />;
     case 'metal_request':
       return <MetalApprovalRow approval={approval} {...rowProps} />;
     default:
@@ -81,9 +91,7 @@ const ApprovalsScreen = (): ReactElement => {
     children.some(({user}) => user.id === row.item.childUserId),
   );
   const itemToReject = items.find(({id}) => id === rejectionId);
-  const shortfallPaise =
-    sumBy(items, item => ('amountPaise' in item ? item.amountPaise : 0)) -
-    balancePaise;
+  const shortfallPaise = sumBy(items, getWalletCostPaise) - balancePaise;
 
   function renderRow(
     {id, item, isRemoved}: StableRow<Approval>,

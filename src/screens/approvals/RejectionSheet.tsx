@@ -15,6 +15,7 @@ import {TextField} from '../../components/TextField';
 import {SubmitButton} from '../../components/WriteButton';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
+import {joinDetails} from '../../presentation/formatters';
 import {describeMetalOrder} from '../../presentation/metalText';
 import {approvalApi} from '../../services/api/approvals';
 import {useChild} from '../../state/session';
@@ -64,7 +65,11 @@ export const RejectionSheet = ({
       ) : (
         <ListRow
           leading={<Avatar user={user} />}
-          title={approval.title}
+          title={
+            approval.kind === 'limit_override'
+              ? joinDetails(approval.merchantName, approval.reason)
+              : approval.title
+          }
           trailing={
             <AppText isBold>{formatRupees(approval.amountPaise)}</AppText>
           }

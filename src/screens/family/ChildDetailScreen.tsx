@@ -13,11 +13,13 @@ import {TotalsColumns} from '../../components/SummaryColumns';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {useChildOverview} from '../../hooks/useQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {describeSpendable} from '../../presentation/cardText';
 import {joinDetails} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {useChild} from '../../state/session';
 import {RecentActivityCard} from '../activity/RecentActivityCard';
 import {MetalSummaryCard} from '../metal/MetalSummaryCard';
+import {ApprovedOverrides} from '../overrides/OverrideNotice';
 import {JarRow} from '../savings/JarRow';
 import {ChildTasksCard} from '../tasks/ChildTasksCard';
 import {FreezeButton} from './FreezeButton';
@@ -50,6 +52,10 @@ const ChildSettingsCard = ({
           t('limits.summary', limits),
           !limits.onlineEnabled && t('limits.onlineOff'),
           !limits.inStoreEnabled && t('limits.inStoreOff'),
+          limits.blockedMerchantGroups.length > 0 &&
+            t('limits.blockedCount', {
+              count: limits.blockedMerchantGroups.length,
+            }),
         )}
         onPress={() => navigation.navigate('LimitsForm', params)}
       />
@@ -103,11 +109,7 @@ const ChildDetailScreen = ({
       <BalanceCard
         label={t('child.namedBalance', {name: child.user.displayName})}
         balancePaise={child.account.balancePaise}
-        caption={
-          child.account.status === 'frozen'
-            ? t('child.frozen')
-            : t('child.canSpend', child)
-        }>
+        caption={describeSpendable(child, 'parent')}>
         <View className="flex-row flex-wrap gap-2">
           <MoneyActionButton
             variant="inverse"
@@ -120,6 +122,7 @@ const ChildDetailScreen = ({
           <FreezeButton child={child} />
         </View>
       </BalanceCard>
+      <ApprovedOverrides child={child} />
       <SectionCard
         title={t('totals.thisWeek')}
         action={{

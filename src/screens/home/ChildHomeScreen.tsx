@@ -1,4 +1,3 @@
-import type {ChildSummary} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {TotalsColumns} from '../../components/SummaryColumns';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {useQuery} from '../../hooks/useQuery';
-import {i18n} from '../../i18n/i18n';
+import {describeSpendable} from '../../presentation/cardText';
 import {joinDetails} from '../../presentation/formatters';
 import {familyApi} from '../../services/api/families';
 import {getServerDate} from '../../services/api/serverTime';
@@ -18,23 +17,11 @@ import {useOwnOverview} from '../../state/session';
 import {RecentActivityCard} from '../activity/RecentActivityCard';
 import {AllowanceCard} from '../allowance/AllowanceCard';
 import {AlertPrompt} from '../notifications/AlertPrompt';
+import {ApprovedOverrides} from '../overrides/OverrideNotice';
 import {JarRow} from '../savings/JarRow';
 import {SaveRewardPrompt} from '../savings/SaveRewardPrompt';
 import {TodayTasksCard} from '../tasks/TodayTasksCard';
 import {OpenRequestsCard} from '../transfers/OpenRequestsCard';
-
-function describeSpendable({
-  account,
-  limits,
-  spendableTodayPaise,
-}: ChildSummary): string {
-  if (account.status === 'frozen') {
-    return i18n.t('child.frozen');
-  }
-  return limits.onlineEnabled || limits.inStoreEnabled
-    ? i18n.t('child.youCanSpend', {spendableTodayPaise})
-    : i18n.t('child.channelsOff');
-}
 
 const QuizBanner = (): ReactElement | null => {
   const {t} = useTranslation();
@@ -70,7 +57,7 @@ const ChildHomeScreen = (): ReactElement => {
       <BalanceCard
         label={t('child.ownBalance')}
         balancePaise={account.balancePaise}
-        caption={describeSpendable(overview)}>
+        caption={describeSpendable(overview, 'child')}>
         <MoneyActionButton
           variant="inverse"
           icon="hand-coin"
@@ -78,6 +65,7 @@ const ChildHomeScreen = (): ReactElement => {
           onPress={() => navigation.navigate('MoneyRequestForm')}
         />
       </BalanceCard>
+      <ApprovedOverrides child={overview} />
       <SaveRewardPrompt />
       <OpenRequestsCard />
       <AllowanceCard />

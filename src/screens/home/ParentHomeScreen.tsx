@@ -8,6 +8,7 @@ import {Card, RowCard, SectionCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {useQuery} from '../../hooks/useQuery';
@@ -15,8 +16,10 @@ import {familyApi} from '../../services/api/families';
 import {getServerTime} from '../../services/api/serverTime';
 import {useAccount, useParentOverview} from '../../state/session';
 import {AllowanceWarnings} from '../allowance/AllowanceWarnings';
+import {OverrideRequests} from '../approvals/OverrideRequests';
 import {SignedOutNotice} from '../family/SignedOutNotice';
 import {AlertPrompt} from '../notifications/AlertPrompt';
+import {AddShortfallButton} from '../wallet/AddShortfallButton';
 import {ChildCard} from './ChildCard';
 
 const InviteRow = ({invite}: {invite: Invite}): ReactElement => {
@@ -39,8 +42,19 @@ const ParentHomeScreen = (): ReactElement => {
   const navigation = useNavigation();
   const result = useQuery(familyApi.getMe());
   const {balancePaise} = useAccount();
-  const {children, invites, approvalCount, pendingTopupPaise} =
-    useParentOverview();
+  const {
+    children,
+    invites,
+    approvalCount,
+    pendingTopupPaise,
+    outstandingPaise,
+  } = useParentOverview();
+  // `OverrideRequests` shows the rest.
+  const otherApprovalCount =
+    approvalCount -
+    children
+      .flatMap(child => child.limitOverrides)
+      .filter(({status}) => status === 'open').length;
   const isNewFamily = children.length === 0 && invites.length === 0;
   const addChildButton = (
     <Button
@@ -67,15 +81,28 @@ const ParentHomeScreen = (): ReactElement => {
           onPress={() => navigation.navigate('AddMoney')}
         />
       </BalanceCard>
+      <OverrideRequests />
+      {outstandingPaise > 0 && (
+        <Notice
+          tone="warning"
+          message={t('wallet.outstanding', {outstandingPaise})}>
+          {outstandingPaise > balancePaise && (
+            <AddShortfallButton
+              isCompact
+              shortfallPaise={outstandingPaise - balancePaise}
+            />
+          )}
+        </Notice>
+      )}
       <AllowanceWarnings />
       {children.map(({user}) => (
         <SignedOutNotice key={user.id} user={user} />
       ))}
-      {approvalCount > 0 && (
+      {otherApprovalCount > 0 && (
         <RowCard>
           <ListRow
             leading={<IconCircle icon="check-decagram" color="warning" />}
-            title={t('approvals.waiting', {count: approvalCount})}
+            title={t('approvals.waiting', {count: otherApprovalCount})}
             onPress={() =>
               navigation.navigate('ParentTabs', {screen: 'Approvals'})
             }

@@ -1,6 +1,6 @@
 import {
   calculateTrade,
-  getDeclineCode,
+  decidePayment,
   getTradeTotalPaise,
   type MetalOrder,
   type MetalPrice,
@@ -70,7 +70,8 @@ export const TradeForm = ({
   );
   const declineCode =
     payingChild && costPaise > 0 && !isInProgress(write)
-      ? getDeclineCode(payingChild, costPaise, null)
+      ? decidePayment(payingChild, {amountPaise: costPaise, channel: null})
+          .declineCode
       : null;
   const shortfallPaise = useWalletShortfall(
     isChildOrder ? 0 : costPaise,

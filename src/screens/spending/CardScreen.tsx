@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, HintText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/ListRow';
+import {Card, RowCard} from '../../components/Card';
+import {IconCircle} from '../../components/Icon';
+import {DetailRow, ListRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
 import {Notice} from '../../components/Notice';
 import {CreatePinForm, VerifyPinForm} from '../../components/PinForms';
@@ -13,6 +14,8 @@ import {Screen} from '../../components/Screen';
 import {Sheet} from '../../components/Sheet';
 import {SubmitButton} from '../../components/WriteButton';
 import {formatCardNumber} from '../../forms/inputMasks';
+import {describeBlockedGroups} from '../../presentation/cardText';
+import type {ScreenProps} from '../../routes/types';
 import {useAppPin} from '../../state/appLock';
 import {useOwnOverview} from '../../state/session';
 import {useCardReveal, type CardReveal} from './useCardReveal';
@@ -91,9 +94,10 @@ const AppPinSheet = ({reveal}: {reveal: CardReveal}): ReactElement => {
   );
 };
 
-const CardScreen = (): ReactElement => {
+const CardScreen = ({navigation}: ScreenProps<'Card'>): ReactElement => {
   const {t} = useTranslation();
-  const {account, limits, cardLastFour, spendableTodayPaise} = useOwnOverview();
+  const {account, limits, cardLastFour, spendableTodayPaise, isCardSuspended} =
+    useOwnOverview();
   const reveal = useCardReveal();
   const isFrozen = account.status === 'frozen';
   const describeSwitch = (isEnabled: boolean): string =>
@@ -124,6 +128,12 @@ const CardScreen = (): ReactElement => {
           message={t('card.frozenNotice')}
         />
       )}
+      {isCardSuspended && (
+        <Notice
+          tone="warning"
+          message={t('declineAdvice.card_suspended_child')}
+        />
+      )}
       {cardLastFour === null && <Notice message={t('card.preparingNotice')} />}
       {reveal.details && (
         <Notice icon="shield-lock" message={t('card.safety')} />
@@ -150,7 +160,23 @@ const CardScreen = (): ReactElement => {
           label={t('limits.inStore')}
           value={describeSwitch(limits.inStoreEnabled)}
         />
+        {limits.blockedMerchantGroups.length > 0 && (
+          <DetailRow
+            label={t('limits.blockedShops')}
+            value={describeBlockedGroups(limits.blockedMerchantGroups)}
+          />
+        )}
       </Card>
+      {!isFrozen && !isCardSuspended && (
+        <RowCard>
+          <ListRow
+            leading={<IconCircle icon="hand-wave" />}
+            title={t('override.beforeBuying')}
+            subtitle={t('override.beforeBuyingDetail')}
+            onPress={() => navigation.navigate('OverrideForm')}
+          />
+        </RowCard>
+      )}
       {reveal.needsAppPin && <AppPinSheet reveal={reveal} />}
     </Screen>
   );

@@ -27,10 +27,8 @@ export const CategoryDonut = ({week}: {week: WeekSummary}): ReactElement => {
   const rows = week.categories
     .filter(row => row.spentPaise !== 0)
     .sort((first, second) => second.spentPaise - first.spentPaise);
-  // A category whose refunds exceed its payments has a row but no arc.
-  const arcs = rows.filter(row => row.spentPaise > 0);
   const getShare = (spends: CategorySpend[]): number =>
-    sumBy(spends, row => row.spentPaise) / sumBy(arcs, row => row.spentPaise);
+    sumBy(spends, row => row.spentPaise) / sumBy(rows, row => row.spentPaise);
   if (rows.length === 0) {
     return <HintText>{t('summary.noSpending')}</HintText>;
   }
@@ -42,7 +40,7 @@ export const CategoryDonut = ({week}: {week: WeekSummary}): ReactElement => {
         aria-label={t('summary.donutLabel', week)}
         className="items-center justify-center py-2">
         <Svg width={SIZE} height={SIZE}>
-          {arcs.map((arc, index) => (
+          {rows.map((arc, index) => (
             <Circle
               key={arc.category}
               cx={SIZE / 2}
@@ -55,7 +53,7 @@ export const CategoryDonut = ({week}: {week: WeekSummary}): ReactElement => {
                 Math.max(getShare([arc]) * CIRCUMFERENCE - ARC_GAP, 1),
                 CIRCUMFERENCE,
               ]}
-              transform={`rotate(${getShare(arcs.slice(0, index)) * 360 - 90} ${SIZE / 2} ${SIZE / 2})`}
+              transform={`rotate(${getShare(rows.slice(0, index)) * 360 - 90} ${SIZE / 2} ${SIZE / 2})`}
             />
           ))}
         </Svg>
@@ -71,13 +69,9 @@ export const CategoryDonut = ({week}: {week: WeekSummary}): ReactElement => {
           key={row.category}
           leading={<IconCircle {...CATEGORY_STYLES[row.category]} />}
           title={t(`categories.${row.category}`)}
-          subtitle={
-            row.spentPaise > 0
-              ? t('fields.percent', {
-                  percent: Math.round(getShare([row]) * 100),
-                })
-              : t('ledgerKinds.card_refund')
-          }
+          subtitle={t('fields.percent', {
+            percent: Math.round(getShare([row]) * 100),
+          })}
           trailing={<AppText isBold>{formatRupees(row.spentPaise)}</AppText>}
         />
       ))}

@@ -19,6 +19,7 @@ import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {spendingApi} from '../../services/api/spending';
 import {useChild} from '../../state/session';
+import {BlockedShopsRow} from './BlockedShopsRow';
 
 const formSchema = limitsChangeSchema
   .required()
@@ -41,11 +42,18 @@ const LimitsFormScreen = ({
         perTxnCapPaise: getAmountText(limits.perTxnCapPaise),
         onlineEnabled: limits.onlineEnabled,
         inStoreEnabled: limits.inStoreEnabled,
+        blockedMerchantGroups: limits.blockedMerchantGroups.filter(
+          group => group !== 'unknown',
+        ),
       },
       {followsDefaults: true},
     );
   const online = useController({control, name: 'onlineEnabled'}).field;
   const inStore = useController({control, name: 'inStoreEnabled'}).field;
+  const blockedGroups = useController({
+    control,
+    name: 'blockedMerchantGroups',
+  }).field;
   const isDailyCapLower =
     getTypedPaise(watch('dailyCapPaise')) <
     getTypedPaise(watch('perTxnCapPaise'));
@@ -97,6 +105,10 @@ const LimitsFormScreen = ({
           title={t('limits.inStore')}
           value={inStore.value}
           onChange={inStore.onChange}
+        />
+        <BlockedShopsRow
+          groups={blockedGroups.value}
+          onChange={blockedGroups.onChange}
         />
       </RowCard>
     </FormScreen>

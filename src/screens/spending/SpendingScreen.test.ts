@@ -7,16 +7,19 @@ import {
   pressButton,
   selectOption,
 } from '../../../dev/testing/app/userActions';
-import {CardEventClient} from '../../../dev/testing/features/cards';
+import {CardEventClient, saveLimits} from '../../../dev/testing/features/cards';
 
 const RESTAURANT_CATEGORY_CODE = '5812';
 
 const app = setUpTestApp();
 const cards = new CardEventClient(app.server);
+let parent;
 let child;
 
 beforeEach(async () => {
-  ({child} = await app.server.createFamily({childBalancePaise: 500_00}));
+  ({parent, child} = await app.server.createFamily({
+    childBalancePaise: 500_00,
+  }));
   await cards.makePayment(child, 120_00, {
     merchantName: 'Sagar Cafe',
     merchantCategoryCode: RESTAURANT_CATEGORY_CODE,
@@ -61,10 +64,22 @@ test('a payment’s category can be changed', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a declined payment says what to do next', async () => {
-  await cards.makePayment(child, 250_00, {merchantName: 'Game Store'});
+describe('a payment that the per-payment limit declined', () => {
+  beforeEach(async () => {
+    await cards.makePayment(child, 250_00, {merchantName: 'Game Store'});
+    await pressButton('Game Store');
+  });
 
-  await pressButton('Game Store');
+  test('can be asked for in one tap', async () => {
+    await pressButton('Ask to allow it once');
 
-  await expectText(/Your limit is ₹200 a payment.*ask your parent to raise it/);
+    await expectText("You've asked. The answer will show here.");
+  });
+
+  test('keeps its limit, and says to try again once the limit is raised', async () => {
+    await saveLimits({parent, child}, {perTxnCapPaise: 2_000_00});
+
+    await expectText(/^Try again/);
+    await expectText(/The limit was ₹200 a payment/);
+  });
 });

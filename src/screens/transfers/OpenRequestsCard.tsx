@@ -8,8 +8,10 @@ import {StableHeight} from '../../components/StableHeight';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
 import {useStableRows, type StableRow} from '../../hooks/useStableRows';
 import {useWrite} from '../../hooks/useWrite';
+import {describeOverridePayment} from '../../presentation/cardText';
 import {describeMetalOrder} from '../../presentation/metalText';
 import {findOutcome} from '../../presentation/outcomes';
+import {overrideApi} from '../../services/api/limitOverrides';
 import {metalApi} from '../../services/api/metals';
 import type {ApiRequest} from '../../services/api/requests';
 import {transferApi} from '../../services/api/transfers';
@@ -63,8 +65,18 @@ const RequestRow = ({
 export const OpenRequestsCard = (): ReactElement | null => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {moneyRequests, metalRequests} = useOwnOverview();
+  const {moneyRequests, metalRequests, limitOverrides} = useOwnOverview();
   const rows = useStableRows<OpenRequest>([
+    ...limitOverrides
+      .filter(({status}) => status === 'open')
+      .map(override => ({
+        id: override.id,
+        title: t('override.asked', {
+          payment: describeOverridePayment(override),
+        }),
+        subtitle: override.reason,
+        cancellation: overrideApi.cancelOverride(override.id),
+      })),
     ...moneyRequests.map(request => ({
       id: request.id,
       title: t('request.asked', request),

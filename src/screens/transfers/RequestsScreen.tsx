@@ -13,6 +13,7 @@ import {OutcomeLabel} from '../../components/OutcomeLabel';
 import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {i18n} from '../../i18n/i18n';
+import {describeOverridePayment} from '../../presentation/cardText';
 import {
   getEntryDay,
   joinDetails,
@@ -24,13 +25,20 @@ import {useMe} from '../../state/session';
 
 function describeRequest(request: ChildRequest): {
   title: string;
-  amountText?: string;
+  detail?: string;
 } {
   switch (request.kind) {
     case 'money_request':
       return {
         title: request.reason,
-        amountText: formatRupees(request.amountPaise),
+        detail: formatRupees(request.amountPaise),
+      };
+    case 'limit_override':
+      return {
+        title: i18n.t('override.title', {
+          payment: describeOverridePayment(request),
+        }),
+        detail: request.reason,
       };
     case 'metal_request':
       return {title: describeMetalOrder('titled', request)};
@@ -44,7 +52,7 @@ const RequestRow = ({request}: {request: ChildRequest}): ReactElement => {
   const child = useMe().parentOverview?.children.find(
     ({user}) => user.id === request.childUserId,
   );
-  const {title, amountText} = describeRequest(request);
+  const {title, detail} = describeRequest(request);
 
   return (
     <ListRow
@@ -52,7 +60,7 @@ const RequestRow = ({request}: {request: ChildRequest}): ReactElement => {
       subtitle={joinLines(
         joinDetails(
           child?.user.displayName,
-          amountText,
+          detail,
           formatTime(getIndiaTime(request.createdAt)),
         ),
         request.rejectReason && t('request.rejectReason', request),

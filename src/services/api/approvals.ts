@@ -12,6 +12,7 @@ const APPROVAL_PATHS: Record<KnownApproval['kind'], string> = {
   money_request: '/money-requests',
   quiz_reward: '/quiz/attempts',
   metal_request: '/metal/requests',
+  limit_override: '/limit-overrides',
 };
 
 export const approvalApi = {

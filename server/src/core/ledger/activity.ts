@@ -2,54 +2,46 @@ import {
   addDays,
   getIndiaInstant,
   type Category,
-  type LedgerKind,
+  type TotalledRow,
 } from '@potli/common';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../../database/createDatabase';
+import type {Member} from '../family/members';
 
-/** The signed sum of one day's credits, or debits, of one kind and category. */
-export interface DailyActivity {
+/** A transaction with its signed amount on a child's account, which is 0 if it was declined. */
+export interface ActivityRow extends TotalledRow {
+  childUserId: string;
   date: string;
-  kind: LedgerKind;
   category: Category | null;
-  amountPaise: number;
+  hasOverride: boolean;
 }
 
-/** The net amount of the enclosing query's ledger transaction on the account in `accountColumn`. */
+/** The amount of the enclosing query's ledger transaction on the account in `accountColumn`. */
 export function selectNetAmount(
   accountColumn: 'childAccountId' | 'jarAccountId',
 ): RawBuilder<number> {
-  return sql`(
-    select coalesce(sum(ledger_entries.amount_paise), 0) from ledger_entries
+  return sql`coalesce((
+    select ledger_entries.amount_paise from ledger_entries
     where transaction_id = ledger_transactions.id and account_id = ${sql.ref(accountColumn)}
-  )`;
+  ), 0)`;
 }
 
-/**
- * Sums the entries of a child's account from `firstDate` to `lastDate`, on the
- * day of their transaction. Every total and cap is computed from these rows.
- */
-export async function listDailyActivity(
+/** Lists the rows of `children` from `firstDate` to `lastDate`. Every total and cap is computed from these. */
+export async function listActivity(
   database: Database,
-  childAccountId: string,
+  children: Member[],
   firstDate: string,
   lastDate: string,
-): Promise<DailyActivity[]> {
-  const {rows} = await sql<DailyActivity>`
-    with movements as materialized (
-      select
-        (created_at at time zone 'Asia/Kolkata')::date as date, kind, category,
-        ${selectNetAmount('childAccountId')} as net_paise
-      from ledger_transactions
-      where child_account_id = ${childAccountId}
-        and created_at >= ${getIndiaInstant(firstDate)}
-        and created_at < ${getIndiaInstant(addDays(lastDate, 1))}
-        and status in ('pending', 'posted')
-    )
-    select date, kind, category, sum(net_paise)::bigint as amount_paise
-    from movements
-    group by date, kind, category, net_paise > 0
-    order by date
+): Promise<ActivityRow[]> {
+  const {rows} = await sql<ActivityRow>`
+    select id, original_transaction_id, child_user_id, kind, category,
+      (created_at at time zone 'Asia/Kolkata')::date as date,
+      details ->> 'type' is not distinct from 'limit_override' as has_override,
+      ${selectNetAmount('childAccountId')} as amount_paise
+    from ledger_transactions
+    where child_account_id = any(${children.map(child => child.account.id)})
+      and created_at >= ${getIndiaInstant(firstDate)}
+      and created_at < ${getIndiaInstant(addDays(lastDate, 1))}
   `.execute(database);
   return rows;
 }

@@ -3,6 +3,7 @@ import {
   type Category,
   type Channel,
   type DeclineCode,
+  type DeclineValues,
   type LedgerKind,
   type LedgerStatus,
 } from '@potli/common';
@@ -19,9 +20,11 @@ export interface CustomerAccount {
   type: AccountType;
 }
 
-type NewEntry =
-  | {account: CustomerAccount; systemAccount?: never; amountPaise: number}
-  | {account?: never; systemAccount: SystemAccount; amountPaise: number};
+export type LedgerParty =
+  | {account: CustomerAccount; systemAccount?: never}
+  | {account?: never; systemAccount: SystemAccount};
+
+type NewEntry = LedgerParty & {amountPaise: number};
 
 export interface NewTransaction {
   id: string;
@@ -30,22 +33,23 @@ export interface NewTransaction {
   status: LedgerStatus;
   /** The unsigned amount of the operation. */
   amountPaise: number;
-  /** They sum to zero. An entry of zero is not stored, but its account's history lists the transaction. */
+  /** They sum to zero, and name an account once. An entry of zero is not stored, but its account's history lists the transaction. */
   entries: NewEntry[];
   childUserId?: string | null;
   note?: string | null;
   details?: LedgerDetails;
-  merchantName?: string;
+  merchantName?: string | null;
+  merchantCategoryCode?: string | null;
   channel?: Channel;
   category?: Category;
   declineCode?: DeclineCode | null;
-  refundedTransactionId?: string;
+  declineValues?: DeclineValues;
+  originalTransactionId?: string;
 }
 
-type Posting = Pick<NewTransaction, 'id' | 'status' | 'entries'>;
 type EntryRow = NewEntry & {transactionId: string};
 
-function buildEntryRows({id, entries}: Posting): EntryRow[] {
+function buildEntryRows({id, entries}: NewTransaction): EntryRow[] {
   const totalPaise = sumBy(entries, entry => entry.amountPaise);
   if (totalPaise !== 0) {
     throw new Error(
@@ -82,7 +86,9 @@ function convertToRow(transaction: NewTransaction): object {
     channel: transaction.channel,
     category: transaction.category,
     decline_code: transaction.declineCode,
-    refunded_transaction_id: transaction.refundedTransactionId,
+    decline_values: transaction.declineValues,
+    merchant_category_code: transaction.merchantCategoryCode,
+    original_transaction_id: transaction.originalTransactionId,
   };
 }
 
@@ -93,22 +99,24 @@ function convertToRow(transaction: NewTransaction): object {
  * Amounts are summed per account before the update, because UPDATE ... FROM
  * applies only one matching row to each account.
  */
-async function writeLedger(
+export async function createLedgerTransactions(
   {database, now, actorUserId}: LockedTransaction,
   transactions: NewTransaction[],
-  entries: EntryRow[],
 ): Promise<void> {
+  const entries = transactions.flatMap(buildEntryRows);
   await sql`
     with new_transactions as (
       insert into ledger_transactions (
         id, family_id, kind, status, amount_paise, child_user_id,
         wallet_account_id, child_account_id, jar_account_id, note, details, merchant_name,
-        channel, category, decline_code, refunded_transaction_id, actor_user_id, created_at
+        channel, category, decline_code, decline_values, merchant_category_code,
+        original_transaction_id, actor_user_id, created_at
       )
       select
         id, family_id, kind, status, amount_paise, child_user_id,
         wallet_account_id, child_account_id, jar_account_id, note, details, merchant_name,
-        channel, category, decline_code, refunded_transaction_id, ${actorUserId}, ${now}
+        channel, category, decline_code, decline_values, merchant_category_code,
+        original_transaction_id, ${actorUserId}, ${now}
       from json_populate_recordset(
         null::ledger_transactions,
         ${JSON.stringify(transactions.map(convertToRow))}
@@ -143,28 +151,16 @@ async function writeLedger(
   `.execute(database);
 }
 
-/** Records new transactions. The primary key rejects an `id` that exists. */
-export async function createLedgerTransactions(
-  transaction: LockedTransaction,
-  transactions: NewTransaction[],
+/** Ends a hold. Money that returns or follows is a new transaction, which refers to `transactionId`. */
+export async function setHoldStatus(
+  {database}: LockedTransaction,
+  transactionId: string,
+  status: 'posted' | 'reversed',
 ): Promise<void> {
-  await writeLedger(
-    transaction,
-    transactions,
-    transactions.flatMap(buildEntryRows),
-  );
-}
-
-/** Sets the `status` of an existing transaction and appends `entries` to it. */
-export async function amendLedgerTransaction(
-  transaction: LockedTransaction,
-  posting: Posting,
-): Promise<void> {
-  await transaction.database
+  await database
     .updateTable('ledgerTransactions')
-    .set({status: posting.status})
-    .where('id', '=', posting.id)
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await writeLedger(transaction, [], buildEntryRows(posting));
+    .set({status})
+    .where('id', '=', transactionId)
+    .where('status', '=', 'pending')
+    .execute();
 }

@@ -47,13 +47,16 @@ function convertToNotification(
     actorName: findDisplayName(scope, row.actorUserId),
     outcomeActorName: findDisplayName(scope, row.outcomeUserId),
   };
-  if (content.kind !== 'card_declined') {
-    return {...envelope, ...content};
-  }
-  const declineReason = describeRefusal(scope.locale, {
-    reason: content.values.declineCode,
-  });
-  return {...envelope, ...content, values: {...content.values, declineReason}};
+  const values =
+    'declineCode' in content.values
+      ? {
+          ...content.values,
+          declineReason: describeRefusal(scope.locale, {
+            reason: content.values.declineCode,
+          }),
+        }
+      : content.values;
+  return {...envelope, kind: content.kind, values} as Notification;
 }
 
 export async function listNotifications(

@@ -8,6 +8,7 @@ import {
   type Page,
   type PageQuery,
 } from '@potli/common';
+import {sql} from 'kysely';
 import type {Member} from '../../core/family/members';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
@@ -20,29 +21,25 @@ export function getWarningInstant(nextRunOn: string): Date {
   return getIndiaInstant(addDays(nextRunOn, -1), ALLOWANCE_WARNING_TIME);
 }
 
+export async function listAllowances(
+  database: Database,
+  children: Member[],
+): Promise<Allowance[]> {
+  const {rows} = await sql<Allowance>`
+    select allowances.id, accounts.id as child_account_id, amount_paise, weekday, savings_percent,
+      next_run_on, last_run_on, next_run_on is not null as enabled
+    from allowances join accounts on user_id = child_user_id
+    where child_user_id = any(${children.map(child => child.id)})
+  `.execute(database);
+  return rows;
+}
+
 export async function findAllowance(
   database: Database,
   child: Member,
 ): Promise<Allowance | undefined> {
-  const row = await database
-    .selectFrom('allowances')
-    .select([
-      'id',
-      'amountPaise',
-      'weekday',
-      'savingsPercent',
-      'nextRunOn',
-      'lastRunOn',
-    ])
-    .where('childUserId', '=', child.id)
-    .executeTakeFirst();
-  return (
-    row && {
-      ...row,
-      childAccountId: child.account.id,
-      enabled: row.nextRunOn !== null,
-    }
-  );
+  const [allowance] = await listAllowances(database, [child]);
+  return allowance;
 }
 
 export function listRuns(

@@ -2,6 +2,7 @@ import {MAX_PAGE_SIZE, type Approval} from '@potli/common';
 import {sql, type RawBuilder} from 'kysely';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import {countRows} from '../../database/expressions';
+import {listCurrentOverrides} from '../cards/overrides';
 
 function selectApprovals(scope: FamilyScope): RawBuilder<Approval> {
   const childIds = listChildIds(scope);
@@ -24,14 +25,22 @@ function selectApprovals(scope: FamilyScope): RawBuilder<Approval> {
   )`;
 }
 
-/** Lists the newest 100 items that wait for the parent. Older ones appear as these are handled. */
+/** Lists the open limit overrides and the newest 100 other items. Older ones appear as these are handled. */
 export async function listApprovals(scope: FamilyScope): Promise<Approval[]> {
   const {rows} =
     await sql<Approval>`${selectApprovals(scope)} order by created_at desc, id limit ${MAX_PAGE_SIZE}`.execute(
       scope.database,
     );
-  return rows;
+  const overrides = await listCurrentOverrides(scope, listChildIds(scope));
+  return [
+    ...overrides
+      .filter(({status}) => status === 'open')
+      .map(override => ({...override, kind: 'limit_override' as const})),
+    ...rows,
+  ];
 }
+
+/** Counts every kind of item but limit overrides. */
 
 export async function countApprovals(scope: FamilyScope): Promise<number> {
   const {rowCount} = await scope.database

@@ -2,22 +2,29 @@ import {randomUUID} from 'node:crypto';
 import {
   addMilliseconds,
   DAY_MS,
-  getDeclineCode,
+  decidePayment,
   getMerchantCategory,
   type CardAuthorization,
   type CardEventResult,
   type DeclineCode,
+  type NotificationContent,
+  type PaymentDecision,
 } from '@potli/common';
 import type {Selectable} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import type {LockedTransaction} from '../../core/family/locking';
-import {listMembers} from '../../core/family/members';
-import {createLedgerTransactions} from '../../core/ledger/posting';
+import type {Member} from '../../core/family/members';
+import {
+  createLedgerTransactions,
+  type NewTransaction,
+} from '../../core/ledger/posting';
 import type {Database} from '../../database/createDatabase';
 import type {Tables} from '../../database/tables';
 import {ApiError, requireFound} from '../../http/ApiError';
-import {notifyOfPayment, runCardEvent, type PaymentState} from './events';
+import {runCardEvent, type PaymentState} from './events';
 import {getSpendingState} from './limits';
+import {loadCardMembers, notifyCardMembers} from './notifications';
+import {consumeOverride, listCurrentOverrides} from './overrides';
 import {findPayment} from './queries';
 
 const AUTHORIZATION_LIFETIME_MS = 7 * DAY_MS;
@@ -38,18 +45,38 @@ async function getCard(database: Database, cardId: string): Promise<CardRow> {
 async function decideAuthorization(
   transaction: LockedTransaction,
   card: CardRow,
-  {amountPaise, channel}: CardAuthorization,
-): Promise<DeclineCode | null> {
-  const members = await listMembers(transaction.database, [card.familyId]);
-  const child = members.find(member => member.id === card.childUserId);
+  child: Member | undefined,
+  authorization: CardAuthorization,
+): Promise<PaymentDecision> {
   if (!child || card.closedAt !== null) {
-    return 'card_closed';
+    return {declineCode: 'card_closed'};
   }
-  return getDeclineCode(
+  return decidePayment(
     await getSpendingState(transaction, child),
-    amountPaise,
-    channel,
+    authorization,
+    await listCurrentOverrides(transaction, [child.id]),
   );
+}
+
+function buildAuthorizationNotification(
+  authorization: CardAuthorization,
+  transactionId: string,
+  declineCode: DeclineCode | null,
+): NotificationContent | null {
+  const {amountPaise} = authorization;
+  const merchantName = authorization.merchantName ?? '';
+  if (amountPaise === 0) {
+    return (
+      declineCode && {
+        kind: 'card_check_declined',
+        values: {merchantName, declineCode},
+      }
+    );
+  }
+  const values = {transactionId, amountPaise, merchantName};
+  return declineCode
+    ? {kind: 'card_declined', values: {...values, declineCode}}
+    : {kind: 'card_approved', values};
 }
 
 async function recordAuthorization(
@@ -57,19 +84,27 @@ async function recordAuthorization(
   authorization: CardAuthorization,
 ): Promise<PaymentState> {
   const {database, now} = transaction;
-  const {authorizationId, cardId, amountPaise, merchantName, channel} =
+  const {authorizationId, cardId, amountPaise, merchantCategoryCode, channel} =
     authorization;
   const card = await getCard(database, cardId);
   const {familyId, childUserId} = card;
-  const declineCode = await decideAuthorization(
+  const members = await loadCardMembers(database, card);
+  const {declineCode, declineValues, overrideId} = await decideAuthorization(
     transaction,
     card,
+    members.child,
     authorization,
   );
   const transactionId = randomUUID();
   const status = declineCode ? 'declined' : 'pending';
   const heldPaise = declineCode ? 0 : amountPaise;
-
+  const holdEntries = [
+    {
+      account: {id: card.accountId, type: 'child_account'},
+      amountPaise: -heldPaise,
+    },
+    {systemAccount: 'card_settlement', amountPaise: heldPaise},
+  ] satisfies NewTransaction['entries'];
   await createLedgerTransactions(transaction, [
     {
       id: transactionId,
@@ -78,38 +113,39 @@ async function recordAuthorization(
       kind: 'card_spend',
       status,
       amountPaise,
-      merchantName,
+      merchantName: authorization.merchantName || null,
+      merchantCategoryCode,
       channel,
-      category: getMerchantCategory(authorization.merchantCategoryCode),
+      category: getMerchantCategory(merchantCategoryCode),
       declineCode,
-      entries: [
-        {
-          account: {id: card.accountId, type: 'child_account'},
-          amountPaise: -heldPaise,
-        },
-        {systemAccount: 'card_settlement', amountPaise: heldPaise},
-      ],
+      declineValues,
+      details: overrideId ? {type: 'limit_override'} : undefined,
+      // A card check names no account, so no history lists it.
+      entries: amountPaise === 0 ? [] : holdEntries,
     },
   ]);
-  const releaseAt = declineCode
-    ? null
-    : addMilliseconds(now, AUTHORIZATION_LIFETIME_MS);
+  const releaseAt =
+    heldPaise > 0 ? addMilliseconds(now, AUTHORIZATION_LIFETIME_MS) : null;
   await database
     .insertInto('cardPayments')
     .values({authorizationId, transactionId, familyId, cardId, releaseAt})
     .execute();
-
-  const values = {transactionId, amountPaise, merchantName};
-  await notifyOfPayment(
-    transaction,
-    card,
-    declineCode
-      ? {
-          kind: 'card_declined',
-          values: {...values, declineCode},
-        }
-      : {kind: 'card_approved', values},
+  if (overrideId) {
+    await consumeOverride(transaction, overrideId, transactionId);
+  }
+  const content = buildAuthorizationNotification(
+    authorization,
+    transactionId,
+    declineCode,
   );
+  if (content) {
+    await notifyCardMembers(
+      transaction,
+      members,
+      {...content, subjectId: declineCode ? transactionId : undefined},
+      content,
+    );
+  }
   return {transactionId, status, declineCode};
 }
 

@@ -3,16 +3,13 @@ import {
   DEFAULT_LOCALE,
   type CardEvent,
   type CardEventResult,
-  type NotificationContent,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {
   runInLockedFamily,
   type LockedTransaction,
 } from '../../core/family/locking';
-import {listMembers} from '../../core/family/members';
 import {describeDecline} from '../../core/ledger/declines';
-import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
 import {findPayment, type CardPayment} from './queries';
@@ -104,18 +101,4 @@ export async function runPaymentEvent(
       await getAuthorizedPayment(transaction.database, event.authorizationId),
     ),
   );
-}
-
-/** Notifies the parents and the card's child, unless they have been deleted. */
-export async function notifyOfPayment(
-  transaction: LockedTransaction,
-  card: {familyId: string; childUserId: string},
-  content: NotificationContent,
-): Promise<void> {
-  const members = await listMembers(transaction.database, [card.familyId]);
-  const child = members.find(member => member.id === card.childUserId);
-  const recipients = members.filter(
-    member => member.role === 'parent' || member === child,
-  );
-  await createNotifications(transaction, [{recipients, child, ...content}]);
 }

@@ -1,8 +1,11 @@
+import {sql} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
 import type {LockedTransaction} from '../../core/family/locking';
+import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {runGatewayAttempts} from '../../jobs/gatewayAttempts';
+import {collectPayment} from './collection';
 import {getAuthorizedPayment} from './events';
 import {reversePayment} from './settlement';
 
@@ -66,5 +69,54 @@ export function releaseExpiredHolds(context: ServerContext): Promise<void> {
         .where('releaseAt', '<=', now)
         .execute(),
     processFamilies: processExpiredHolds,
+  });
+}
+
+/** Lists the payments that are partly owed and that an account can now pay toward, the oldest first. */
+async function listCollectablePayments(
+  database: Database,
+  familyIds?: string[],
+): Promise<{familyId: string; authorizationId: string}[]> {
+  const {rows} = await sql<{familyId: string; authorizationId: string}>`
+    select cards.family_id, authorization_id
+    from card_payments
+    join cards on cards.id = card_id
+    join ledger_transactions on ledger_transactions.id = transaction_id
+    where outstanding_paise > 0 and ${familyIds ? isAnyOf('cardPayments.familyId', familyIds) : true}
+      and exists (
+        select from accounts where balance_paise > 0 and id in (
+          select cards.account_id
+          union all select id from savings_jars where child_user_id = cards.child_user_id
+          union all select id from accounts where family_id = cards.family_id and type = 'parent_wallet'
+        )
+      )
+    order by sequence
+  `.execute(database);
+  return rows;
+}
+
+async function processOutstandingPayments(
+  transaction: LockedTransaction,
+  familyIds: string[],
+): Promise<void> {
+  const {database} = transaction;
+  // Each collection clears a payment or empties its accounts, so the list shrinks.
+  let [payment] = await listCollectablePayments(database, familyIds);
+  while (payment) {
+    await collectPayment(
+      transaction,
+      await getAuthorizedPayment(database, payment.authorizationId),
+      'collection',
+    );
+    [payment] = await listCollectablePayments(database, familyIds);
+  }
+}
+
+export function collectOutstandingPayments(
+  context: ServerContext,
+): Promise<void> {
+  return runFamilyJob(context, {
+    listDueFamilies: () => listCollectablePayments(context.database),
+    processFamilies: processOutstandingPayments,
   });
 }

@@ -1,5 +1,6 @@
 import {
   getIndiaDate,
+  getPaymentId,
   hasFields,
   pickChangedFields,
   sumBy,
@@ -7,22 +8,33 @@ import {
   type LimitsChange,
   type SpendingState,
 } from '@potli/common';
+import {sql} from 'kysely';
 import type {QueryContext} from '../../core/family/locking';
 import type {Member} from '../../core/family/members';
 import {getChild, type LockedScope} from '../../core/family/scope';
-import {
-  listDailyActivity,
-  type DailyActivity,
-} from '../../core/ledger/activity';
+import {listActivity, type ActivityRow} from '../../core/ledger/activity';
 import {createNotifications} from '../../core/notifications/service';
 import type {Database} from '../../database/createDatabase';
+import {requireFound} from '../../http/ApiError';
 
-export function getLimits(database: Database, child: Member): Promise<Limits> {
-  return database
-    .selectFrom('spendingLimits')
-    .selectAll()
-    .where('accountId', '=', child.account.id)
-    .executeTakeFirstOrThrow();
+type CardControls = Limits & {isCardSuspended: boolean};
+
+/** Lists the limits of `children`, who are of one family. */
+export async function listCardControls(
+  database: Database,
+  children: Member[],
+): Promise<CardControls[]> {
+  const {rows} = await sql<CardControls>`
+    select account_id, daily_cap_paise, per_txn_cap_paise, online_enabled, in_store_enabled,
+      blocked_merchant_groups,
+      exists (
+        select from card_payments join cards on cards.id = card_id
+        where card_payments.family_id = ${children[0]?.familyId} and outstanding_paise > 0
+          and cards.account_id = spending_limits.account_id
+      ) as is_card_suspended
+    from spending_limits where account_id = any(${children.map(child => child.account.id)})
+  `.execute(database);
+  return rows;
 }
 
 export async function saveLimits(
@@ -30,7 +42,8 @@ export async function saveLimits(
   {childUserId, ...change}: LimitsChange,
 ): Promise<Limits> {
   const child = getChild(scope, childUserId);
-  const limits = await getLimits(scope.database, child);
+  const [controls] = await listCardControls(scope.database, [child]);
+  const limits = requireFound(controls, 'limits');
   const changes = pickChangedFields(limits, change);
   if (hasFields(changes)) {
     await scope.database
@@ -45,16 +58,38 @@ export async function saveLimits(
   return {...limits, ...changes};
 }
 
-/** Sums the card payments and metal purchases of `date`. A refund does not restore the cap. */
-export function sumDailyCapUsage(
-  activity: DailyActivity[],
-  date: string,
-): number {
-  return sumBy(activity, row =>
-    row.date === date && (row.kind === 'card_spend' || row.kind === 'metal_buy')
-      ? -row.amountPaise
-      : 0,
+/** Sums the card payments and metal purchases made on `date` with no override. A refund does not restore the cap. */
+function sumDailyCapUsage(activity: ActivityRow[], date: string): number {
+  const rows = activity.filter(
+    row =>
+      row.date === date &&
+      (row.kind === 'card_spend' || row.kind === 'metal_buy'),
   );
+  const countedIds = new Set(
+    rows.filter(row => !row.hasOverride).map(row => row.id),
+  );
+  return sumBy(rows, row =>
+    countedIds.has(getPaymentId(row)) ? -row.amountPaise : 0,
+  );
+}
+
+/** `activity` holds at least the child's rows of `today`. */
+export function buildSpendingState(
+  {account}: Member,
+  familyControls: CardControls[],
+  activity: ActivityRow[],
+  today: string,
+): SpendingState & {limits: Limits} {
+  const {isCardSuspended, ...limits} = requireFound(
+    familyControls.find(({accountId}) => accountId === account.id),
+    'limits',
+  );
+  return {
+    account,
+    limits,
+    isCardSuspended,
+    dailyCapUsedPaise: sumDailyCapUsage(activity, today),
+  };
 }
 
 export async function getSpendingState(
@@ -62,15 +97,10 @@ export async function getSpendingState(
   child: Member,
 ): Promise<SpendingState> {
   const today = getIndiaDate(now);
-  const activity = await listDailyActivity(
-    database,
-    child.account.id,
-    today,
+  return buildSpendingState(
+    child,
+    await listCardControls(database, [child]),
+    await listActivity(database, [child], today, today),
     today,
   );
-  return {
-    account: child.account,
-    limits: await getLimits(database, child),
-    dailyCapUsedPaise: sumDailyCapUsage(activity, today),
-  };
 }

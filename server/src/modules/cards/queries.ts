@@ -1,7 +1,8 @@
 import type {Category, Channel, DeclineCode, LedgerStatus} from '@potli/common';
-import type {NotNull} from 'kysely';
+import {sql, type NotNull} from 'kysely';
 import type {Member} from '../../core/family/members';
 import type {Database} from '../../database/createDatabase';
+import {sumColumn} from '../../database/expressions';
 
 export interface CardPayment {
   authorizationId: string;
@@ -10,15 +11,18 @@ export interface CardPayment {
   cardId: string;
   childUserId: string;
   accountId: string;
-  /** The current balance of the card's account. */
-  balancePaise: number;
+  walletAccountId: string;
+  /** `posted` once anything has been captured, and until then the hold's status. */
   status: LedgerStatus;
   declineCode: DeclineCode | null;
-  merchantName: string;
+  merchantName: string | null;
+  merchantCategoryCode: string | null;
   channel: Channel;
   category: Category;
   authorizedPaise: number;
   capturedPaise: number;
+  walletPaise: number;
+  outstandingPaise: number;
   lossPaise: number;
   refundedPaise: number;
 }
@@ -31,21 +35,25 @@ export function findPayment(
     .selectFrom('cardPayments')
     .innerJoin('ledgerTransactions', 'ledgerTransactions.id', 'transactionId')
     .innerJoin('cards', 'cards.id', 'cardId')
-    .innerJoin('accounts', 'accounts.id', 'cards.accountId')
+    .innerJoin('accounts', 'accounts.familyId', 'cards.familyId')
     .selectAll('cardPayments')
     .select([
       'cards.childUserId',
       'accountId',
-      'balancePaise',
-      'ledgerTransactions.status',
+      'accounts.id as walletAccountId',
+      sql<LedgerStatus>`case when captured_paise > 0 then 'posted' else ledger_transactions.status end`.as(
+        'status',
+      ),
       'declineCode',
       'merchantName',
+      'merchantCategoryCode',
       'channel',
       'category',
       'amountPaise as authorizedPaise',
     ])
     .where('authorizationId', '=', authorizationId)
-    .$narrowType<{merchantName: NotNull; channel: NotNull; category: NotNull}>()
+    .where('accounts.type', '=', sql.lit('parent_wallet'))
+    .$narrowType<{channel: NotNull; category: NotNull}>()
     .executeTakeFirst();
 }
 
@@ -63,4 +71,17 @@ export async function hasPendingPayment(
     .limit(1)
     .executeTakeFirst();
   return payment !== undefined;
+}
+
+export async function sumOutstandingPayments(
+  database: Database,
+  familyId: string,
+): Promise<number> {
+  const {totalPaise} = await database
+    .selectFrom('cardPayments')
+    .select(sumColumn('outstandingPaise').as('totalPaise'))
+    .where('familyId', '=', familyId)
+    .where('outstandingPaise', '>', sql.lit(0))
+    .executeTakeFirstOrThrow();
+  return totalPaise;
 }

@@ -1,63 +1,25 @@
-import {randomUUID} from 'node:crypto';
-import type {LedgerStatus} from '@potli/common';
-import type {Updateable} from 'kysely';
+import {createAllocator} from '@potli/common';
 import type {LockedTransaction} from '../../core/family/locking';
+import {setHoldStatus, type LedgerParty} from '../../core/ledger/posting';
+import {recordOutcome} from '../../core/notifications/outcomes';
+import {ApiError, RefusalError, requireFound} from '../../http/ApiError';
+import {collectPayment} from './collection';
+import type {PaymentState} from './events';
 import {
-  amendLedgerTransaction,
-  createLedgerTransactions,
-  type CustomerAccount,
-} from '../../core/ledger/posting';
-import type {Database} from '../../database/createDatabase';
-import type {Tables} from '../../database/tables';
-import {ApiError, RefusalError} from '../../http/ApiError';
-import {notifyOfPayment, type PaymentState} from './events';
+  buildPaymentValues,
+  loadCardMembers,
+  notifyCardMembers,
+} from './notifications';
+import {restoreOverride} from './overrides';
+import {
+  getChildParty,
+  getWalletParty,
+  postPaymentSteps,
+  RECEIVABLES,
+  SETTLEMENT,
+  updatePayment,
+} from './paymentSteps';
 import type {CardPayment} from './queries';
-
-async function updatePayment(
-  database: Database,
-  payment: CardPayment,
-  changes: Updateable<Tables['cardPayments']>,
-): Promise<void> {
-  await database
-    .updateTable('cardPayments')
-    .set(changes)
-    .where('authorizationId', '=', payment.authorizationId)
-    .execute();
-}
-
-/**
- * Ends a payment's hold at `finalPaise`. An excess hold returns to the child. A
- * deficit comes from the child's balance as far as that goes, then from card losses.
- */
-async function settleHold(
-  transaction: LockedTransaction,
-  payment: CardPayment,
-  status: LedgerStatus,
-  finalPaise: number,
-): Promise<PaymentState> {
-  const heldPaise = payment.status === 'pending' ? payment.authorizedPaise : 0;
-  const differencePaise = finalPaise - heldPaise;
-  const childPaise = Math.min(differencePaise, payment.balancePaise);
-  const lossPaise = differencePaise - childPaise;
-  await amendLedgerTransaction(transaction, {
-    id: payment.transactionId,
-    status,
-    entries: [
-      {
-        account: {id: payment.accountId, type: 'child_account'},
-        amountPaise: -childPaise,
-      },
-      {systemAccount: 'card_losses', amountPaise: -lossPaise},
-      {systemAccount: 'card_settlement', amountPaise: differencePaise},
-    ],
-  });
-  await updatePayment(transaction.database, payment, {
-    capturedPaise: payment.capturedPaise + finalPaise,
-    lossPaise: payment.lossPaise + lossPaise,
-    releaseAt: null,
-  });
-  return {transactionId: payment.transactionId, status, declineCode: null};
-}
 
 /** A capture is never declined. A further capture of one authorization adds to it. */
 export async function capturePayment(
@@ -65,18 +27,43 @@ export async function capturePayment(
   payment: CardPayment,
   amountPaise: number,
 ): Promise<PaymentState> {
-  const {transactionId, merchantName} = payment;
-  if (payment.status !== 'pending' || amountPaise !== payment.authorizedPaise) {
-    await notifyOfPayment(transaction, payment, {
-      kind: 'card_adjusted',
-      values: {
-        transactionId,
-        merchantName,
-        amountPaise: payment.capturedPaise + amountPaise,
+  const {transactionId, status} = payment;
+  const capturedPaise = payment.capturedPaise + amountPaise;
+  const excessPaise =
+    amountPaise - (status === 'pending' ? payment.authorizedPaise : 0);
+  await setHoldStatus(transaction, transactionId, 'posted');
+  await updatePayment(transaction, payment, {capturedPaise, releaseAt: null});
+  if (excessPaise !== 0) {
+    await notifyCardMembers(
+      transaction,
+      await loadCardMembers(transaction.database, payment),
+      {
+        kind: 'card_adjusted',
+        values: buildPaymentValues(payment, capturedPaise),
       },
-    });
+    );
   }
-  return settleHold(transaction, payment, 'posted', amountPaise);
+  if (excessPaise < 0) {
+    await postPaymentSteps(transaction, payment, [
+      {
+        source: SETTLEMENT,
+        destination: getChildParty(payment),
+        amountPaise: -excessPaise,
+        details: {type: 'capture_lower'},
+      },
+    ]);
+  }
+  if (excessPaise > 0) {
+    await postPaymentSteps(transaction, payment, [
+      {source: RECEIVABLES, destination: SETTLEMENT, amountPaise: excessPaise},
+    ]);
+    await collectPayment(
+      transaction,
+      {...payment, outstandingPaise: payment.outstandingPaise + excessPaise},
+      excessPaise === capturedPaise ? 'capture_late' : 'capture_higher',
+    );
+  }
+  return {transactionId, status: 'posted', declineCode: null};
 }
 
 /** Returns a pending payment's hold. A payment in any other status holds nothing. */
@@ -87,91 +74,116 @@ export async function reversePayment(
   if (payment.status !== 'pending') {
     return payment;
   }
-  const {transactionId, merchantName, authorizedPaise} = payment;
-  await notifyOfPayment(transaction, payment, {
-    kind: 'card_reversed',
-    values: {transactionId, merchantName, amountPaise: authorizedPaise},
-  });
-  return settleHold(transaction, payment, 'reversed', 0);
+  const {transactionId, authorizedPaise} = payment;
+  await setHoldStatus(transaction, transactionId, 'reversed');
+  await updatePayment(transaction, payment, {releaseAt: null});
+  await restoreOverride(transaction, transactionId);
+  if (authorizedPaise > 0) {
+    await postPaymentSteps(transaction, payment, [
+      {
+        status: 'reversed',
+        source: SETTLEMENT,
+        destination: getChildParty(payment),
+        amountPaise: authorizedPaise,
+        details: {type: 'hold_released'},
+      },
+    ]);
+    await notifyCardMembers(
+      transaction,
+      await loadCardMembers(transaction.database, payment),
+      {
+        kind: 'card_reversed',
+        values: buildPaymentValues(payment, authorizedPaise),
+      },
+    );
+  }
+  return {transactionId, status: 'reversed', declineCode: null};
 }
 
-/** Returns the child's account, or the wallet if the child has been deleted. */
-async function getRefundAccount(
-  database: Database,
-  payment: CardPayment,
-): Promise<CustomerAccount> {
-  const accounts = database.selectFrom('accounts').select(['id', 'type']);
-  const childAccount = await accounts
-    .where('userId', '=', payment.childUserId)
-    .executeTakeFirst();
-  return (
-    childAccount ??
-    accounts
-      .where('familyId', '=', payment.familyId)
-      .where('type', '=', 'parent_wallet')
-      .executeTakeFirstOrThrow()
+function requireRefundable(
+  {authorizedPaise, capturedPaise, refundedPaise}: CardPayment,
+  amountPaise: number,
+): void {
+  const totalPaise = refundedPaise + amountPaise;
+  if (totalPaise <= capturedPaise) {
+    return;
+  }
+  if (capturedPaise === 0 || totalPaise <= authorizedPaise) {
+    throw new ApiError(
+      'event_out_of_order',
+      'amountPaise exceeds the captures so far; deliver the event again',
+    );
+  }
+  throw new RefusalError(
+    'invalid_value',
+    {reason: 'refund_too_large', maximumPaise: capturedPaise - refundedPaise},
+    {field: 'amountPaise'},
   );
 }
 
-/** Refunds the family up to what it paid. The rest repays card losses. */
+/** Clears the payment's debt, then repays the wallet, the child and card losses. A deleted child's part goes to the wallet. */
 export async function refundPayment(
   transaction: LockedTransaction,
   payment: CardPayment,
   amountPaise: number,
 ): Promise<PaymentState> {
-  const {database} = transaction;
-  const {familyId, childUserId, merchantName, channel, category} = payment;
-  if (payment.status !== 'posted') {
-    throw new ApiError(
-      'event_out_of_order',
-      'authorizationId has no capture yet; deliver the event again',
-    );
-  }
-  const refundablePaise = payment.capturedPaise - payment.refundedPaise;
-  if (amountPaise > refundablePaise) {
-    throw new RefusalError(
-      'invalid_value',
-      {reason: 'refund_too_large', maximumPaise: refundablePaise},
-      {field: 'amountPaise'},
-    );
+  requireRefundable(payment, amountPaise);
+  const members = await loadCardMembers(transaction.database, payment);
+  const takePart = createAllocator(amountPaise);
+  const debtPaise = takePart(payment.outstandingPaise);
+  const walletPaise = takePart(payment.walletPaise);
+  const childPaise = takePart(
+    payment.capturedPaise -
+      payment.refundedPaise -
+      payment.outstandingPaise -
+      payment.walletPaise -
+      payment.lossPaise,
+  );
+  const lossPaise = takePart(payment.lossPaise);
+
+  const parts: [LedgerParty, number][] = [
+    [
+      members.child ? getChildParty(payment) : getWalletParty(payment),
+      childPaise,
+    ],
+    [getWalletParty(payment), walletPaise],
+    [RECEIVABLES, debtPaise],
+    [{systemAccount: 'card_losses'}, lossPaise],
+  ];
+  const [firstId] = await postPaymentSteps(
+    transaction,
+    payment,
+    parts.map(([destination, partPaise]) => ({
+      kind: 'card_refund',
+      source: SETTLEMENT,
+      destination,
+      amountPaise: partPaise,
+    })),
+  );
+  const transactionId = requireFound(firstId, 'refund');
+  await updatePayment(transaction, payment, {
+    refundedPaise: payment.refundedPaise + amountPaise,
+    outstandingPaise: payment.outstandingPaise - debtPaise,
+    walletPaise: payment.walletPaise - walletPaise,
+    lossPaise: payment.lossPaise - lossPaise,
+  });
+  if (debtPaise === payment.outstandingPaise) {
+    await recordOutcome(transaction, payment.transactionId, 'covered');
   }
 
-  const familyPaise = Math.min(
-    amountPaise,
-    Math.max(refundablePaise - payment.lossPaise, 0),
-  );
-  const transactionId = randomUUID();
-  await createLedgerTransactions(transaction, [
-    {
-      id: transactionId,
-      familyId,
-      childUserId,
-      kind: 'card_refund',
-      status: 'posted',
-      amountPaise,
-      merchantName,
-      channel,
-      category,
-      refundedTransactionId: payment.transactionId,
-      entries: [
-        {systemAccount: 'card_settlement', amountPaise: -amountPaise},
-        {
-          account: await getRefundAccount(database, payment),
-          amountPaise: familyPaise,
-        },
-        {systemAccount: 'card_losses', amountPaise: amountPaise - familyPaise},
-      ],
-    },
-  ]);
-  await updatePayment(database, payment, {
-    refundedPaise: payment.refundedPaise + amountPaise,
-    lossPaise: payment.lossPaise - (amountPaise - familyPaise),
-  });
-  if (familyPaise > 0) {
-    await notifyOfPayment(transaction, payment, {
-      kind: 'card_refunded',
-      values: {transactionId, merchantName, amountPaise: familyPaise},
-    });
+  if (amountPaise > lossPaise) {
+    const kind = 'card_refunded';
+    // A notification opens a row of the child's account.
+    const values = buildPaymentValues(
+      childPaise > 0 ? {...payment, transactionId} : payment,
+      childPaise,
+    );
+    await notifyCardMembers(
+      transaction,
+      members,
+      {kind, values: {...values, amountPaise: amountPaise - lossPaise}},
+      childPaise > 0 ? {kind, values} : null,
+    );
   }
   return {transactionId, status: 'posted', declineCode: null};
 }

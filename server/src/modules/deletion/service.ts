@@ -4,7 +4,7 @@ import {revokeMemberSessions} from '../../core/family/membership';
 import type {FamilyScope, LockedScope} from '../../core/family/scope';
 import {RefusalError} from '../../http/ApiError';
 import {closeCard} from '../cards/issuing';
-import {hasPendingPayment} from '../cards/queries';
+import {hasPendingPayment, sumOutstandingPayments} from '../cards/queries';
 import {getHeldMilligrams} from '../metals/holdings';
 import {hasPendingTrade} from '../metals/queries';
 import {listJars} from '../savings/queries';
@@ -40,7 +40,9 @@ async function listParentBlockers({
   children,
 }: FamilyScope): Promise<(Refusal | false)[]> {
   const {balancePaise} = wallet;
+  const outstandingPaise = await sumOutstandingPayments(database, familyId);
   return [
+    outstandingPaise > 0 && {reason: 'payment_outstanding', outstandingPaise},
     children.length > 0 && {reason: 'family_has_children'},
     balancePaise > 0 && {reason: 'wallet_has_balance', balancePaise},
     (await sumPendingTopups(database, familyId)) > 0 && {

@@ -1,7 +1,6 @@
 import {
   addDays,
   getIndiaInstant,
-  isVoidStatus,
   translateMessage,
   type LedgerEntry,
   type LedgerQuery,
@@ -52,15 +51,13 @@ function getCounterpartyId(
 function convertToEntry(
   scope: FamilyScope,
   account: CustomerAccount,
-  row: EntryRow & {savingsJarName: string | null},
+  row: EntryRow & Pick<LedgerEntry, 'savingsJarName' | 'retryTransactionId'>,
 ): LedgerEntry {
-  const isVoid = isVoidStatus(row.status);
   const counterpartyId = getCounterpartyId(scope, account, row);
   return {
     ...row,
     accountId: account.id,
-    amountPaise: isVoid ? -row.amountPaise : row.netPaise,
-    balanceAfterPaise: isVoid ? null : row.balanceAfterPaise,
+    amountPaise: row.status === 'declined' ? -row.amountPaise : row.netPaise,
     counterpartyId,
     counterpartyName: findDisplayName(scope, counterpartyId),
     actorName: findDisplayName(scope, row.actorUserId),
@@ -81,7 +78,7 @@ export async function listLedgerEntries(
   account: CustomerAccount,
   filter: EntryFilter,
 ): Promise<Page<LedgerEntry>> {
-  const {id, kind, childUserId, date} = filter;
+  const {id, paymentId, kind, childUserId, date} = filter;
   let query = scope.database
     .selectFrom('ledgerTransactions')
     .crossJoinLateral(eb =>
@@ -107,8 +104,22 @@ export async function listLedgerEntries(
         .whereRef('savingsJars.id', '=', 'jarAccountId')
         .as('savingsJarName'),
     )
+    .select(
+      sql<
+        string | null
+      >`(select max(used_transaction_id::text) from limit_overrides
+        where ledger_transactions.status = 'declined' and child_user_id = ledger_transactions.child_user_id
+          and declined_transaction_id = ledger_transactions.id)`.as(
+        'retryTransactionId',
+      ),
+    )
     .where(ACCOUNT_COLUMNS[account.type], '=', account.id)
     .where(eb => eb.and({id, kind, childUserId}));
+  if (paymentId) {
+    query = query.where(eb =>
+      eb.or({id: paymentId, originalTransactionId: paymentId}),
+    );
+  }
   if (date) {
     query = query
       .where('createdAt', '>=', getIndiaInstant(date))

@@ -6,8 +6,8 @@ import {
 } from '../../core/family/locking';
 import {findMember, loadFamily} from '../../core/family/members';
 import {
-  amendLedgerTransaction,
   createLedgerTransactions,
+  setHoldStatus,
 } from '../../core/ledger/posting';
 import {recordOutcome} from '../../core/notifications/outcomes';
 import {createNotifications} from '../../core/notifications/service';
@@ -33,16 +33,13 @@ export async function resolveTrade(
   };
 
   if (side === 'buy' && status === 'done') {
-    await amendLedgerTransaction(
-      transaction,
-      buildTradePosting(trade, parties, 'purchase_settled'),
-    );
+    await setHoldStatus(transaction, trade.id, 'posted');
     await changeHolding(transaction, holder.id, metal, milligrams);
   } else if (side === 'buy') {
-    await amendLedgerTransaction(
-      transaction,
+    await setHoldStatus(transaction, trade.id, 'reversed');
+    await createLedgerTransactions(transaction, [
       buildTradePosting(trade, parties, 'purchase_failed'),
-    );
+    ]);
   } else if (status === 'done') {
     await createLedgerTransactions(
       {...transaction, actorUserId: trade.actorUserId},

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {getTradeTotalPaise, type LedgerStatus} from '@potli/common';
 import type {Member} from '../../core/family/members';
 import type {NewTransaction} from '../../core/ledger/posting';
@@ -13,7 +14,6 @@ interface TradeParties {
 // The sign is that of the entry on the family's account.
 const POSTINGS = {
   purchase_held: {status: 'pending', sign: -1},
-  purchase_settled: {status: 'posted', sign: 0},
   purchase_failed: {status: 'reversed', sign: 1},
   sale_settled: {status: 'posted', sign: 1},
 } satisfies Record<string, {status: LedgerStatus; sign: number}>;
@@ -26,7 +26,9 @@ export function buildTradePosting(
   const {status, sign} = POSTINGS[step];
   const totalPaise = getTradeTotalPaise(trade);
   return {
-    id: trade.id,
+    ...(step === 'purchase_failed'
+      ? {id: randomUUID(), originalTransactionId: trade.id}
+      : {id: trade.id}),
     familyId: trade.familyId,
     childUserId: holder.role === 'child' ? holder.id : null,
     kind: `metal_${trade.side}`,

@@ -1,6 +1,6 @@
 import {
   calculateTrade,
-  getDeclineCode,
+  decidePayment,
   getHoldingRefusal,
   getTradeSizeRefusal,
   getTradeTotalPaise,
@@ -35,11 +35,10 @@ async function getChildDeclineCode(
   if (side === 'sell') {
     return holder.account.status === 'frozen' ? 'account_frozen' : null;
   }
-  return getDeclineCode(
-    await getSpendingState(scope, holder),
-    totalPaise,
-    null,
-  );
+  return decidePayment(await getSpendingState(scope, holder), {
+    amountPaise: totalPaise,
+    channel: null,
+  }).declineCode;
 }
 
 /** Returns the order's amounts, or refuses it. */

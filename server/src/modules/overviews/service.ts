@@ -16,15 +16,18 @@ import {
   listNotifications,
 } from '../../core/notifications/queries';
 import type {Caller} from '../../core/sessions/sessions';
+import {requireFound} from '../../http/ApiError';
 import {
-  findAllowance,
+  listAllowances,
   listRecentSkippedRuns,
   listRuns,
 } from '../allowances/queries';
 import {findShortfall} from '../allowances/shortfall';
 import {countApprovals} from '../approvals/queries';
 import {findOpenCard} from '../cards/issuing';
-import {getLimits, sumDailyCapUsage} from '../cards/limits';
+import {buildSpendingState, listCardControls} from '../cards/limits';
+import {listCurrentOverrides} from '../cards/overrides';
+import {sumOutstandingPayments} from '../cards/queries';
 import {listSignedOutChildIds} from '../devices/queries';
 import {listLedgerEntries} from '../history/queries';
 import {listUnusedInvites} from '../invites/service';
@@ -41,28 +44,40 @@ import {sumPendingTopups} from '../topups/queries';
 const RECENT_ENTRY_COUNT = 5;
 const ALERT_NOTIFICATION_COUNT = 10;
 
-async function getChildSummary(
+async function listChildSummaries(
   scope: FamilyScope,
-  child: Member,
-): Promise<ChildSummary> {
-  const {account} = child;
-  const limits = await getLimits(scope.database, child);
-  const allowance = await findAllowance(scope.database, child);
-  const activity = await listWeekActivity(scope, child);
-  const dailyCapUsedPaise = sumDailyCapUsage(activity, getIndiaDate(scope.now));
-  return {
-    user: child,
-    account,
-    limits,
-    allowance: allowance ?? null,
-    weekTotals: calculateTotals(activity),
-    dailyCapUsedPaise,
-    spendableTodayPaise: getSpendableTodayPaise({
-      account,
-      limits,
-      dailyCapUsedPaise,
-    }),
-  };
+  children: Member[],
+): Promise<ChildSummary[]> {
+  const controls = await listCardControls(scope.database, children);
+  const allowances = await listAllowances(scope.database, children);
+  const familyActivity = await listWeekActivity(scope, children);
+  const overrides = await listCurrentOverrides(
+    scope,
+    children.map(child => child.id),
+  );
+  return children.map(child => {
+    const activity = familyActivity.filter(row => row.childUserId === child.id);
+    const state = buildSpendingState(
+      child,
+      controls,
+      activity,
+      getIndiaDate(scope.now),
+    );
+    return {
+      ...state,
+      user: child,
+      account: child.account,
+      allowance:
+        allowances.find(
+          ({childAccountId}) => childAccountId === child.account.id,
+        ) ?? null,
+      weekTotals: calculateTotals(activity),
+      spendableTodayPaise: getSpendableTodayPaise(state),
+      limitOverrides: overrides.filter(
+        ({childUserId}) => childUserId === child.id,
+      ),
+    };
+  });
 }
 
 export async function getChildOverview(
@@ -75,8 +90,9 @@ export async function getChildOverview(
   const entries = await listLedgerEntries(scope, child.account, {
     limit: RECENT_ENTRY_COUNT,
   });
+  const [summary] = await listChildSummaries(scope, [child]);
   return {
-    ...(await getChildSummary(scope, child)),
+    ...requireFound(summary, 'child'),
     parentName: scope.owner.displayName,
     otherParentName:
       scope.parents.find(parent => !parent.isOwner)?.displayName ?? null,
@@ -95,15 +111,16 @@ export async function getChildOverview(
 
 async function getParentOverview(scope: FamilyScope): Promise<ParentOverview> {
   const {familyId, wallet, member, parents} = scope;
-  const children: ChildSummary[] = [];
-  for (const child of scope.children) {
-    children.push(await getChildSummary(scope, child));
-  }
+  const children = await listChildSummaries(scope, scope.children);
+  const openOverrides = children
+    .flatMap(child => child.limitOverrides)
+    .filter(({status}) => status === 'open');
   const allowances = children.flatMap(child => child.allowance ?? []);
   return {
     children,
     invites: await listUnusedInvites(scope),
-    approvalCount: await countApprovals(scope),
+    approvalCount: (await countApprovals(scope)) + openOverrides.length,
+    outstandingPaise: await sumOutstandingPayments(scope.database, familyId),
     allowanceShortfall: findShortfall(allowances, wallet.balancePaise),
     skippedAllowanceRuns: await listRecentSkippedRuns(scope),
     pendingTopupPaise: await sumPendingTopups(scope.database, familyId),

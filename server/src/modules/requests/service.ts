@@ -7,12 +7,12 @@ import {
 import {requireCapacity} from '../../http/ApiError';
 import {countOpenRequests} from './queries';
 
-// The rules that money requests and metal requests share.
+// The rules that every kind of request shares.
 
 const MAX_OPEN_REQUEST_COUNT = 5;
 
 export type ClosedRequestStatus = Exclude<RequestStatus, 'open'>;
-type RequestTable = 'moneyRequests' | 'metalRequests';
+type RequestTable = 'moneyRequests' | 'metalRequests' | 'limitOverrides';
 
 /** Refuses if the calling child is at the limit of open requests, of all kinds together. */
 export async function requireRequestCapacity({
@@ -30,7 +30,7 @@ export async function requireRequestCapacity({
 export async function closeRequest(
   scope: LockedScope,
   table: RequestTable,
-  request: {id: string; status: RequestStatus},
+  request: {id: string; status: string},
   status: ClosedRequestStatus,
   rejectReason?: string,
 ): Promise<void> {

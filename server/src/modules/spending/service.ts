@@ -23,10 +23,7 @@ import {
   type FamilyScope,
   type LockedScope,
 } from '../../core/family/scope';
-import {
-  listDailyActivity,
-  type DailyActivity,
-} from '../../core/ledger/activity';
+import {listActivity, type ActivityRow} from '../../core/ledger/activity';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {requireFound} from '../../http/ApiError';
@@ -35,18 +32,13 @@ const SUMMARY_WEEK_COUNT = 8;
 
 export function listWeekActivity(
   {database, now}: QueryContext,
-  child: Member,
-): Promise<DailyActivity[]> {
+  children: Member[],
+): Promise<ActivityRow[]> {
   const today = getIndiaDate(now);
-  return listDailyActivity(
-    database,
-    child.account.id,
-    getWeekStart(today),
-    today,
-  );
+  return listActivity(database, children, getWeekStart(today), today);
 }
 
-function sumByCategory(activity: DailyActivity[]): CategorySpend[] {
+function sumByCategory(activity: ActivityRow[]): CategorySpend[] {
   return categorySchema.options.map(category => ({
     category,
     spentPaise: calculateTotals(
@@ -64,12 +56,7 @@ export async function getSpendingSummary(
     getWeekStart(today),
     (1 - SUMMARY_WEEK_COUNT) * DAYS_PER_WEEK,
   );
-  const activity = await listDailyActivity(
-    database,
-    child.account.id,
-    firstDate,
-    today,
-  );
+  const activity = await listActivity(database, [child], firstDate, today);
   const weeks = Array.from({length: SUMMARY_WEEK_COUNT}, (_, weekIndex) => {
     const weekStart = addDays(firstDate, weekIndex * DAYS_PER_WEEK);
     const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
@@ -85,7 +72,7 @@ export async function getSpendingSummary(
   return {weeks};
 }
 
-function summarizeDay(date: string, activity: DailyActivity[]): CalendarDay {
+function summarizeDay(date: string, activity: ActivityRow[]): CalendarDay {
   const dayActivity = activity.filter(row => row.date === date);
   const cashFlows = dayActivity.filter(
     row => TOTAL_GROUPS[row.kind] !== 'saved',
@@ -105,14 +92,16 @@ export async function getSpendingCalendar(
   month: string,
 ): Promise<SpendingCalendar> {
   const firstDate = `${month}-01`;
-  const activity = await listDailyActivity(
+  const activity = await listActivity(
     database,
-    child.account.id,
+    [child],
     firstDate,
     addDays(addMonths(firstDate, 1), -1),
   );
-  const dates = new Set(activity.map(row => row.date));
-  return {days: [...dates].map(date => summarizeDay(date, activity))};
+  const dates = new Set(
+    activity.filter(row => row.amountPaise !== 0).map(row => row.date),
+  );
+  return {days: [...dates].sort().map(date => summarizeDay(date, activity))};
 }
 
 /** The planned amounts apply to every week until the child changes them. */
@@ -125,7 +114,7 @@ export async function getBudget(
     .select('plannedPaise')
     .where('childUserId', '=', child.id)
     .executeTakeFirst();
-  const spends = sumByCategory(await listWeekActivity(scope, child));
+  const spends = sumByCategory(await listWeekActivity(scope, [child]));
   return {
     categories: spends.map(spend => ({
       ...spend,
@@ -165,6 +154,6 @@ export async function setPaymentCategory(
     .returning('id')
     .executeTakeFirst();
   const {id} = requireFound(payment, 'card payment');
-  await categoryUpdate.where('refundedTransactionId', '=', id).execute();
+  await categoryUpdate.where('originalTransactionId', '=', id).execute();
   return {id};
 }

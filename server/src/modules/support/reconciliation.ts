@@ -42,6 +42,13 @@ export async function reconcileLedger(
         ) as totals using (user_id, metal)
         where coalesce(milligrams, 0) <> coalesce(traded, 0)
       )`.as('mismatchedHoldingCount'),
+      sql<number>`(
+        select count(*) from (
+          select 'card_receivables' as name, -sum(outstanding_paise) as expected_paise from card_payments
+        ) as expectations
+        where coalesce(expected_paise, 0)
+          <> (select coalesce(sum(amount_paise), 0) from ledger_entries where system_account = name)
+      )`.as('mismatchedSystemAccountCount'),
       sql<number>`(select coalesce(sum(balance_paise), 0)::bigint from accounts)`.as(
         'customerBalancePaise',
       ),
