@@ -4,6 +4,7 @@ export * from './rules/ages';
 export * from './rules/allowances';
 export * from './rules/categories';
 export * from './rules/metals';
+export * from './rules/savingAdvice';
 export * from './rules/savings';
 export * from './rules/spending';
 export * from './rules/tasks';

@@ -39,7 +39,11 @@ async function postTwice(client, path, body?) {
 }
 
 /** The fields whose rule has changed. The tests after these check their new values. */
-const REDEFINED_FIELDS = ['recentEntries', 'spentPaise'];
+const REDEFINED_FIELDS = [
+  'recentEntries',
+  'recentNetDepositsPaise',
+  'spentPaise',
+];
 
 function isRedefinedEntry({kind, status, amountPaise}) {
   return (

@@ -1,34 +1,54 @@
-import type {User} from '@potli/common';
+import type {MemberColor, User} from '@potli/common';
 import type {ReactElement} from 'react';
-import {Text} from 'react-native';
+import {Text, View} from 'react-native';
 import {getInitial} from '../presentation/formatters';
 import {useChildren} from '../state/session';
-import {useColors, type ColorRole} from '../theme/theme';
-import {TintedCircle} from './Icon';
+import {useColors} from '../theme/theme';
+import {Icon} from './Icon';
 
-const CHILD_COLORS: ColorRole[] = [
-  'series-4',
-  'series-3',
-  'series-2',
-  'series-1',
-  'series-5',
-  'series-6',
+const DEFAULT_COLORS: MemberColor[] = [
+  'teal',
+  'pink',
+  'purple',
+  'orange',
+  'slate',
 ];
 
-/** A member's initial. Siblings get different colours, in the order in which they joined. */
-export const Avatar = ({user}: {user: User}): ReactElement => {
+export const Avatar = ({
+  user,
+  size = 44,
+}: {
+  user: User;
+  size?: number;
+}): ReactElement => {
   const childIndex = useChildren().findIndex(
     child => child.user.id === user.id,
   );
-  const color = CHILD_COLORS[childIndex % CHILD_COLORS.length] ?? 'link';
+  const color =
+    user.color ?? DEFAULT_COLORS[childIndex % DEFAULT_COLORS.length] ?? 'blue';
   return (
-    <TintedCircle color={color} size={44}>
-      <Text
-        allowFontScaling={false}
-        className="text-lg font-bold"
-        style={{color: useColors()[color]}}>
-        {getInitial(user.displayName)}
-      </Text>
-    </TintedCircle>
+    <View
+      aria-hidden
+      className="items-center justify-center rounded-full"
+      style={{
+        width: size,
+        height: size,
+        backgroundColor: useColors()[`member-${color}`],
+      }}>
+      {user.avatar ? (
+        <Icon
+          name={user.avatar}
+          color="inverse"
+          size={Math.round(size * 0.6)}
+        />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          className="font-bold text-inverse"
+          style={{fontSize: size * 0.42}}>
+          {getInitial(user.displayName)}
+        </Text>
+      )}
+    </View>
   );
 };

@@ -1,6 +1,7 @@
-import {formatRupees} from '@potli/common';
-import type {PropsWithChildren, ReactElement} from 'react';
+import {formatRupees, type MemberColor} from '@potli/common';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {useColors} from '../theme/theme';
 import {AppText} from './AppText';
 import {Logo} from './Logo';
 
@@ -8,19 +9,23 @@ interface Props extends PropsWithChildren {
   label: string;
   balancePaise: number;
   caption?: string;
+  color?: MemberColor | null;
+  /** Replaces the logo. */
+  emblem?: ReactNode;
 }
 
 export const BalanceCard = ({
   label,
   balancePaise,
   caption,
+  color,
+  emblem = <Logo size={56} />,
   children,
 }: Props): ReactElement => (
-  <View className="gap-3 overflow-hidden rounded-card bg-primary p-4">
-    <View className="absolute -right-8 -top-10 h-36 w-36 rounded-full bg-primary-dark" />
-    <View className="absolute right-4 top-4">
-      <Logo size={56} />
-    </View>
+  <View
+    className="gap-3 overflow-hidden rounded-card p-4"
+    style={{backgroundColor: useColors()[`member-${color ?? 'blue'}`]}}>
+    <View className="absolute -right-8 -top-10 h-36 w-36 rounded-full bg-scrim opacity-30" />
     <View>
       <View
         accessible
@@ -43,6 +48,7 @@ export const BalanceCard = ({
         </AppText>
       ) : null}
     </View>
+    <View className="absolute right-4 top-4">{emblem}</View>
     {children}
   </View>
 );

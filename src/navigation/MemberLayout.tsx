@@ -26,6 +26,7 @@ import {useSetToast} from '../state/toast';
 const CELEBRATED_KINDS: NotificationKind[] = [
   'override_approved',
   'jar_goal_reached',
+  'jar_match_offered',
   'transfer_received',
   'allowance_paid',
   'task_approved',

@@ -1,31 +1,34 @@
 import {
-  forecastGoalDate,
   getRemainingPaise,
   type ChildOverview,
   type Limits,
   type Notification,
-  type SavingsProgress,
+  type SavingsJar,
   type User,
 } from '@potli/common';
 import {i18n} from '../i18n/i18n';
-import {getServerDate} from '../services/api/serverTime';
 import {describeBlockedGroups} from './cardText';
 import {joinDetails} from './formatters';
 
 export function describeAllowanceSplit({
   amountPaise,
   savingsPaise,
+  autoDepositPaise = 0,
 }: {
   amountPaise: number;
   savingsPaise: number;
+  autoDepositPaise?: number;
 }): string {
-  return i18n.t('allowance.split', {
-    spendingPaise: amountPaise - savingsPaise,
-    savingsPaise,
-  });
+  const savedPaise = savingsPaise + autoDepositPaise;
+  return savedPaise === 0
+    ? ''
+    : i18n.t('allowance.split', {
+        spendingPaise: amountPaise - savedPaise,
+        savedPaise,
+      });
 }
 
-export function describeForecast(jar: SavingsProgress): string {
+export function describeForecast(jar: SavingsJar): string {
   if (jar.targetPaise === null) {
     return i18n.t('savings.noTarget');
   }
@@ -33,10 +36,10 @@ export function describeForecast(jar: SavingsProgress): string {
   if (remainingPaise === 0) {
     return i18n.t('savings.reached');
   }
-  const goalDate = forecastGoalDate(jar, getServerDate());
-  return goalDate
-    ? i18n.t('savings.forecast', {remainingPaise, goalDate})
-    : i18n.t('savings.remaining', {remainingPaise});
+  return i18n.t(jar.forecastDate ? 'savings.forecast' : 'savings.remaining', {
+    remainingPaise,
+    forecastDate: jar.forecastDate,
+  });
 }
 
 export function describeLimitChanges({
@@ -74,6 +77,9 @@ export function describeJarChanges({
   previousGoalName,
   targetPaise,
   isPrimary,
+  targetDate,
+  autoDepositPaise,
+  withdrawnMatchPaise,
 }: Extract<Notification, {kind: 'jar_updated'}>['values']): string {
   return joinDetails(
     previousGoalName && i18n.t('jarChanges.renamed', {previousGoalName}),
@@ -81,6 +87,16 @@ export function describeJarChanges({
     typeof targetPaise === 'number' &&
       i18n.t('jarChanges.target', {targetPaise}),
     isPrimary && i18n.t('jarChanges.primary'),
+    targetDate && i18n.t('jarChanges.targetDate', {targetDate}),
+    autoDepositPaise !== undefined &&
+      i18n.t(
+        autoDepositPaise > 0
+          ? 'jarChanges.autoDeposit'
+          : 'jarChanges.autoDepositOff',
+        {autoDepositPaise},
+      ),
+    withdrawnMatchPaise !== undefined &&
+      i18n.t('jarChanges.matchWithdrawn', {withdrawnMatchPaise}),
   );
 }
 

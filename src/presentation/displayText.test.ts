@@ -160,14 +160,13 @@ test.each([
   [{targetPaise: 50_00}, 'Goal reached!'],
   [{targetPaise: 300_00}, '₹200 to go'],
   [
-    {targetPaise: 300_00, allowanceSharePaise: 100_00},
-    '₹200 to go · by 15 Mar 2027',
+    {targetPaise: 300_00, forecastDate: '2027-03-15'},
+    '₹200 to go · full on 15 Mar 2027',
   ],
 ])('the forecast of a ₹100 jar with %j is "%s"', (overrides, expected) => {
   const jar = {
     balancePaise: 100_00,
-    recentNetDepositsPaise: 0,
-    allowanceSharePaise: 0,
+    matchPaise: 0,
     ...overrides,
   };
 

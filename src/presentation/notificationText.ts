@@ -28,7 +28,7 @@ function getQuotedText({values}: Notification): string | null {
 
 function getNotificationBody(notification: Notification): string | null {
   const {kind, values} = notification;
-  if (kind === 'allowance_paid' && values.savingsPaise > 0) {
+  if (kind === 'allowance_paid') {
     return describeAllowanceSplit(values);
   }
   if (kind === 'parent_joined') {
@@ -62,7 +62,11 @@ function getNotificationBody(notification: Notification): string | null {
       getServerTime();
     return isExpired
       ? i18n.t('override.expired')
-      : i18n.t('override.canRetry_child');
+      : i18n.t(
+          values.merchantName
+            ? 'override.canRetry_child'
+            : 'override.canPayNow',
+        );
   }
   if (kind === 'limits_changed') {
     return describeLimitChanges(values) || null;

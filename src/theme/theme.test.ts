@@ -1,4 +1,6 @@
+import {memberColorSchema} from '@potli/common';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {StyleSheet, useColorScheme} from 'react-native';
 import {createParent} from '../../dev/client/testFamilies';
 import {setUpTestApp} from '../../dev/testing/app/testApp';
 import {
@@ -12,7 +14,6 @@ import {
   createSubmittedTask,
   rejectTask,
 } from '../../dev/testing/features/tasks';
-import {StyleSheet, useColorScheme} from 'react-native';
 import palettes from './colors.json';
 
 const MIN_TEXT_CONTRAST = 4.5;
@@ -28,6 +29,7 @@ const TEXT_AND_BACKGROUND_ROLES = [
     ['link', `${tone}-tint`],
   ]),
   ['inverse', 'primary'],
+  ...memberColorSchema.options.map(color => ['inverse', `member-${color}`]),
   ['inverse', 'primary-dark'],
   ['accent-foreground', 'accent'],
 ];

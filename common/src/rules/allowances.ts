@@ -66,3 +66,14 @@ export function getMonthlyCostPaise(amountPaise: number): number {
     ) * PAISE_PER_RUPEE
   );
 }
+
+/** Returns the payday at `index`, where 0 is `nextRunOn`. That one alone can be on another weekday. */
+export function getPayday(
+  weekday: number,
+  nextRunOn: string,
+  index: number,
+): string {
+  return index === 0
+    ? nextRunOn
+    : addDays(getWeekStart(nextRunOn), index * DAYS_PER_WEEK + weekday - 1);
+}

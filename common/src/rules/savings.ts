@@ -1,94 +1,162 @@
-import type {SavingsJar} from '../schemas/savings';
-import {multiplyAndDivide} from '../values/arithmetic';
-import {addDays, DAYS_PER_WEEK} from '../values/dates';
+import type {Allowance} from '../schemas/allowances';
+import type {JarChange, SavingsJar} from '../schemas/savings';
+import {createAllocator, sumBy} from '../values/arithmetic';
+import {getPayday, getSavingsSharePaise} from './allowances';
 
-export const SAVINGS_AVERAGE_WEEK_COUNT = 4;
+export const MAX_FORECAST_WEEK_COUNT = 10 * 52;
 
-const MAX_FORECAST_DAY_COUNT = 10 * 365;
-const SUGGESTED_WEEK_COUNT = 12;
-const SUGGESTION_STEP_PAISE = 10_00;
-
-export type SavingsProgress = Pick<
+export type GoalProgress = Pick<
   SavingsJar,
-  | 'balancePaise'
-  | 'targetPaise'
-  | 'recentNetDepositsPaise'
-  | 'allowanceSharePaise'
+  'balancePaise' | 'targetPaise' | 'matchPaise'
 >;
+export type PaydayJar = GoalProgress &
+  Pick<SavingsJar, 'id' | 'isPrimary' | 'autoDepositPaise' | 'depositOrder'>;
 
-export function getRemainingPaise(jar: SavingsProgress): number {
-  return Math.max((jar.targetPaise ?? 0) - jar.balancePaise, 0);
+/** A child's open jars and the rule that feeds them. */
+export interface SavingsPlan {
+  savingsJars: PaydayJar[];
+  allowance: Pick<
+    Allowance,
+    'amountPaise' | 'savingsPercent' | 'weekday' | 'nextRunOn'
+  > | null;
 }
 
-/** Returns 0 to 100, rounded down. A jar with no target has no progress. */
-export function getProgressPercent(jar: SavingsProgress): number {
-  return jar.targetPaise === null
-    ? 0
-    : Math.min(
-        multiplyAndDivide(jar.balancePaise, 100, jar.targetPaise, 'down'),
-        100,
-      );
+export interface PaydayDeposit {
+  jar: PaydayJar;
+  sharePaise: number;
+  autoDepositPaise: number;
 }
 
-/** Returns the larger of the recent weekly average and the allowance share. */
-export function getWeeklySavingPaise(jar: SavingsProgress): number {
-  const averagePaise = multiplyAndDivide(
-    Math.max(jar.recentNetDepositsPaise, 0),
-    1,
-    SAVINGS_AVERAGE_WEEK_COUNT,
-    'down',
+export function getRemainingPaise(jar: GoalProgress): number {
+  return Math.max(
+    (jar.targetPaise ?? 0) - jar.balancePaise - jar.matchPaise,
+    0,
   );
-  return Math.max(averagePaise, jar.allowanceSharePaise);
 }
 
-/**
- * Returns the date on which saving `weeklyPaise` reaches the target, or null
- * if nothing remains, nothing is saved, or it is over ten years away.
- */
-export function forecastGoalDate(
-  jar: SavingsProgress,
-  today: string,
-  weeklyPaise: number = getWeeklySavingPaise(jar),
-): string | null {
-  const remainingPaise = getRemainingPaise(jar);
-  if (remainingPaise === 0 || weeklyPaise === 0) {
-    return null;
-  }
-  const dayCount = multiplyAndDivide(
-    remainingPaise,
-    DAYS_PER_WEEK,
-    weeklyPaise,
-    'up',
-  );
-  return dayCount > MAX_FORECAST_DAY_COUNT ? null : addDays(today, dayCount);
+export function isJarFull(jar: GoalProgress): boolean {
+  return jar.targetPaise !== null && getRemainingPaise(jar) === 0;
 }
 
-/** Rounds the quotient up to a multiple of `SUGGESTION_STEP_PAISE`. */
-function divideAndRoundUp(amountPaise: number, divisor: number): number {
+/** True if `change` makes it another goal, which withdraws a parent's offer. */
+export function isGoalReplaced(
+  jar: Pick<SavingsJar, 'goalName' | 'targetPaise'>,
+  {goalName = jar.goalName, targetPaise = jar.targetPaise}: JarChange,
+): boolean {
   return (
-    multiplyAndDivide(amountPaise, 1, divisor * SUGGESTION_STEP_PAISE, 'up') *
-    SUGGESTION_STEP_PAISE
+    goalName !== jar.goalName || (targetPaise ?? 0) < (jar.targetPaise ?? 0)
   );
 }
 
-/** Returns a round weekly amount that reaches the target in twelve weeks. */
-export function suggestWeeklySavingPaise(jar: SavingsProgress): number {
-  return divideAndRoundUp(getRemainingPaise(jar), SUGGESTED_WEEK_COUNT);
-}
-
-/** Returns a round increase of about a quarter of the current weekly saving. */
-export function suggestExtraSavingPaise(jar: SavingsProgress): number {
-  return divideAndRoundUp(getWeeklySavingPaise(jar), 4);
-}
-
-/** Returns the jar after a deposit (positive) or a withdrawal (negative). */
-export function applyJarMove(
-  jar: SavingsProgress,
+/** Splits one payment: the parent's share first, then each automatic deposit, the oldest jar first. */
+export function splitPayday(
+  jars: PaydayJar[],
   amountPaise: number,
-): SavingsProgress {
+  savingsPaise: number,
+): PaydayDeposit[] {
+  const takePart = createAllocator(amountPaise - savingsPaise);
+  return [...jars]
+    .sort((first, second) => first.depositOrder - second.depositOrder)
+    .map(jar => {
+      const sharePaise = jar.isPrimary ? savingsPaise : 0;
+      const capacityPaise =
+        jar.targetPaise === null
+          ? Infinity
+          : Math.max(getRemainingPaise(jar) - sharePaise, 0);
+      return {
+        jar,
+        sharePaise,
+        autoDepositPaise: takePart(
+          Math.min(jar.autoDepositPaise, capacityPaise),
+        ),
+      };
+    });
+}
+
+export function applyDeposit({
+  jar,
+  sharePaise,
+  autoDepositPaise,
+}: PaydayDeposit): PaydayJar {
   return {
     ...jar,
-    balancePaise: jar.balancePaise + amountPaise,
-    recentNetDepositsPaise: jar.recentNetDepositsPaise + amountPaise,
+    balancePaise: jar.balancePaise + sharePaise + autoDepositPaise,
   };
+}
+
+/** While the allowance is off, every deposit is 0. */
+export function splitNextPayday({
+  savingsJars,
+  allowance,
+}: SavingsPlan): PaydayDeposit[] {
+  const amountPaise = allowance?.nextRunOn ? allowance.amountPaise : 0;
+  return splitPayday(
+    savingsJars,
+    amountPaise,
+    getSavingsSharePaise(amountPaise, allowance?.savingsPercent ?? 0),
+  );
+}
+
+/** Returns the part of the next payday that no jar takes. */
+export function getUnsavedAllowancePaise(plan: SavingsPlan): number {
+  const savedPaise = sumBy(
+    splitNextPayday(plan),
+    deposit => deposit.sharePaise + deposit.autoDepositPaise,
+  );
+  return plan.allowance?.nextRunOn
+    ? plan.allowance.amountPaise - savedPaise
+    : 0;
+}
+
+/** Runs paydays on `plan`, with `jar` in place of the jar of its id, until it is full or `maxPaydayCount` have run. */
+export function simulatePaydays(
+  {savingsJars, allowance}: SavingsPlan,
+  jar: PaydayJar,
+  maxPaydayCount = MAX_FORECAST_WEEK_COUNT,
+): {paydayCount: number; remainingPaise: number} {
+  let jars = [jar, ...savingsJars.filter(({id}) => id !== jar.id)];
+  let remainingPaise = getRemainingPaise(jar);
+  let paydayCount = 0;
+  while (remainingPaise > 0 && paydayCount < maxPaydayCount) {
+    const nextJars = splitNextPayday({savingsJars: jars, allowance}).map(
+      applyDeposit,
+    );
+    // If no goal advanced, no later payday differs.
+    if (sumBy(nextJars, getRemainingPaise) === sumBy(jars, getRemainingPaise)) {
+      break;
+    }
+    jars = nextJars;
+    remainingPaise = sumBy(
+      jars.filter(({id}) => id === jar.id),
+      getRemainingPaise,
+    );
+    paydayCount += 1;
+  }
+  return {paydayCount, remainingPaise};
+}
+
+/** Returns the payday that fills `jar`, or null if it is full or paydays do not fill it. */
+export function forecastGoal(
+  plan: SavingsPlan,
+  jar: PaydayJar,
+): {forecastDate: string; paydayCount: number} | null {
+  const {allowance} = plan;
+  const {paydayCount, remainingPaise} = simulatePaydays(plan, jar);
+  return allowance?.nextRunOn && paydayCount > 0 && remainingPaise === 0
+    ? {
+        forecastDate: getPayday(
+          allowance.weekday,
+          allowance.nextRunOn,
+          paydayCount - 1,
+        ),
+        paydayCount,
+      }
+    : null;
+}
+
+/** True if no jar has a target and the primary one is empty. The next goal then becomes the primary jar. */
+export function awaitsFirstGoal(jars: PaydayJar[]): boolean {
+  return jars.every(
+    jar => jar.targetPaise === null && !(jar.isPrimary && jar.balancePaise > 0),
+  );
 }

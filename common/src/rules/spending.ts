@@ -188,3 +188,17 @@ export function isOverridable(
     declineCode === 'insufficient_balance'
   );
 }
+
+/** Returns why the card would decline `amountPaise` once `jarBalancePaise` is in the account, or null. */
+export function getPurchaseDeclineCode(
+  state: SpendingState,
+  jarBalancePaise: number,
+  amountPaise: number,
+): DeclineCode | null {
+  const account = {
+    ...state.account,
+    balancePaise: state.account.balancePaise + jarBalancePaise,
+  };
+  return decidePayment({...state, account}, {amountPaise, channel: null})
+    .declineCode;
+}

@@ -43,6 +43,8 @@ export const allowanceRunSchema = z.object({
   dueOn: dateSchema,
   amountPaise: z.int(),
   savingsPaise: z.int(),
+  /** What the child's own "save every payday" moved, besides `savingsPaise`. */
+  autoDepositPaise: z.int().default(0),
   status: createOpenEnum(z.enum(['paid', 'skipped']), 'unknown'),
   /** Stays set when a skipped run is paid later. */
   skipReason: createOpenEnum(skipReasonSchema, 'unknown').nullable(),

@@ -37,6 +37,8 @@ export const ERROR_STATUSES = {
   card_closed: 422,
   card_not_issued: 422,
   task_not_started: 422,
+  goal_not_reached: 422,
+  approval_required: 422,
   deletion_blocked: 422,
   too_many_requests: 429,
   otp_attempts_exceeded: 429,

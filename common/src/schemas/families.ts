@@ -17,12 +17,43 @@ export const MAX_CHILD_COUNT = 10;
 const roleSchema = z.enum(['parent', 'child']);
 export type Role = z.infer<typeof roleSchema>;
 
+export const avatarSchema = z.enum([
+  'cat',
+  'dog',
+  'panda',
+  'owl',
+  'flower',
+  'rocket-launch',
+  'soccer',
+  'guitar-electric',
+  'lightning-bolt',
+  'crown',
+]);
+export const memberColorSchema = z.enum([
+  'blue',
+  'teal',
+  'purple',
+  'pink',
+  'orange',
+  'slate',
+]);
+export type MemberColor = z.infer<typeof memberColorSchema>;
+
+/** A null `avatar` shows the member's initial. */
+export const appearanceSchema = z.object({
+  avatar: avatarSchema.nullable(),
+  color: memberColorSchema,
+});
+export type Appearance = z.infer<typeof appearanceSchema>;
+
 export const userSchema = z
   .object({
     id: idSchema,
     role: roleSchema,
     name: z.string(),
     displayName: z.string().default(''),
+    avatar: createOpenEnum(avatarSchema, 'cat').nullable().default(null),
+    color: createOpenEnum(memberColorSchema, 'blue').nullable().default(null),
     dob: dateSchema,
     /** Null for a child who has no number, or who was invited again. */
     phone: z.string().nullable(),

@@ -83,6 +83,7 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
     transactionId: idSchema,
     amountPaise,
     savingsPaise: z.int(),
+    autoDepositPaise: z.int().optional(),
   }),
   defineKinds(['allowance_skipped'], {
     amountPaise,
@@ -114,6 +115,9 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
     previousGoalName: z.string().optional(),
     targetPaise: z.int().nullish(),
     isPrimary: z.boolean().optional(),
+    targetDate: dateSchema.nullish(),
+    autoDepositPaise: z.int().optional(),
+    withdrawnMatchPaise: z.int().optional(),
   }),
   defineKinds(['limits_changed'], {
     ...limitsSchema.omit({accountId: true}).partial().shape,
@@ -121,7 +125,17 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
       .unwrap()
       .optional(),
   }),
-  defineKinds(['jar_deposited', 'jar_withdrawn'], {...jarValues, amountPaise}),
+  defineKinds(
+    [
+      'jar_deposited',
+      'jar_withdrawn',
+      'jar_transferred',
+      'jar_purchased',
+      'jar_match_offered',
+      'jar_match_withdrawn',
+    ],
+    {...jarValues, amountPaise},
+  ),
   defineKinds(
     ['card_approved', 'card_adjusted', 'card_reversed', 'card_refunded'],
     paymentValues,

@@ -18,7 +18,7 @@ import {notificationSchema} from './notifications';
 import {recentOutcomesSchema} from './outcomes';
 import {idSchema} from './primitives';
 import {currentQuizSchema} from './quizzes';
-import {savingsJarSchema} from './savings';
+import {rewardPromptSchema, savingsJarSchema} from './savings';
 import {totalsSchema} from './spending';
 import {taskSummarySchema} from './tasks';
 import {moneyRequestSchema} from './transfers';
@@ -46,6 +46,7 @@ export const childOverviewSchema = childSummarySchema.extend({
   cardLastFour: z.string().nullable(),
   latestAllowanceRun: allowanceRunSchema.omit({skipReason: true}).nullable(),
   savingsJars: z.array(savingsJarSchema),
+  rewardPrompt: rewardPromptSchema.nullable().default(null),
   taskSummary: taskSummarySchema,
   moneyRequests: z.array(moneyRequestSchema),
   metalHoldings: z.array(metalHoldingSchema),

@@ -5,7 +5,10 @@ import {
   createAmountSchema,
   createLabelSchema,
   createOpenEnum,
+  createPageSchema,
+  dateSchema,
   idSchema,
+  instantSchema,
 } from './primitives';
 
 export const MAX_JAR_COUNT = 5;
@@ -28,6 +31,9 @@ export const jarFieldsSchema = z.object({
   goalName: createLabelSchema('goal_name_missing'),
   /** Null removes the target; when omitted, it is kept. */
   targetPaise: createAmountSchema(1_00).nullish(),
+  targetDate: dateSchema.nullish(),
+  /** What each payday moves into the jar, until it is full. 0 or null stops that. */
+  autoDepositPaise: createAmountSchema(0).nullish(),
   icon: jarIconSchema.optional(),
   /** True makes this the primary jar. False changes nothing. */
   isPrimary: z.boolean().optional(),
@@ -48,11 +54,53 @@ export const savingsJarSchema = z.object({
   targetPaise: z.int().nullable(),
   balancePaise: z.int(),
   isPrimary: z.boolean(),
-  /** Deposits less withdrawals over the last four weeks. */
-  recentNetDepositsPaise: z.int(),
-  /** What each allowance run adds to this jar. */
+  targetDate: dateSchema.nullable().default(null),
+  autoDepositPaise: z.int().default(0),
+  /** What a parent pays when they approve the purchase. It counts as saved. */
+  matchPaise: z.int().default(0),
+  /** 0 for the oldest jar. Paydays fill the jars in this order. */
+  depositOrder: z.int().default(0),
+  /** The payday that fills the jar. Null if it is full, or if ten years of paydays do not fill it. */
+  forecastDate: dateSchema.nullable().default(null),
+  /** The parent's savings share of each allowance run, if this is the primary jar. */
   allowanceSharePaise: z.int(),
 });
 export type SavingsJar = z.infer<typeof savingsJarSchema>;
 
 export const jarMoveSchema = z.object({amountPaise: amountSchema});
+
+export const jarDepositSchema = jarMoveSchema.extend({
+  /** Also answers the reward prompt that has this `rewardId`. */
+  rewardId: idSchema.optional(),
+});
+export type JarDeposit = z.infer<typeof jarDepositSchema>;
+
+export const jarTransferSchema = jarMoveSchema.extend({
+  destinationJarId: idSchema,
+});
+export type JarTransfer = z.infer<typeof jarTransferSchema>;
+
+export const jarClosureSchema = z.object({
+  /** Required to close the primary jar. */
+  nextPrimaryJarId: idSchema.optional(),
+});
+
+/** 0 withdraws the offer. */
+export const jarMatchSchema = z.object({matchPaise: createAmountSchema(0)});
+
+export const achievedGoalSchema = savingsJarSchema
+  .pick({id: true, goalName: true, icon: true})
+  .extend({
+    pricePaise: z.int(),
+    startedAt: instantSchema,
+    achievedAt: instantSchema,
+  });
+export type AchievedGoal = z.infer<typeof achievedGoalSchema>;
+export const achievedGoalPageSchema = createPageSchema(achievedGoalSchema);
+
+/** The last day's rewards that the child has not been asked about. `rewardId` is the newest one's transaction. */
+export const rewardPromptSchema = z.object({
+  rewardId: idSchema,
+  amountPaise: z.int(),
+});
+export type RewardPrompt = z.infer<typeof rewardPromptSchema>;

@@ -172,6 +172,8 @@ export const taskSummarySchema = z.object({
   /** The other tasks that are submitted, or were due or approved today. */
   recentTasks: z.array(taskSchema).default([]),
   submittedCount: z.int(),
+  /** The rewards of one full week of the repeating tasks. */
+  weeklyRewardPaise: z.int().default(0),
   weekEarnedPaise: z.int(),
   unearnedPaise: z.int(),
 });

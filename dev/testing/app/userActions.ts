@@ -20,8 +20,9 @@ export async function pressButton(name: Name): Promise<void> {
   fireEvent.press(button);
 }
 
-export function openTab(title: string): Promise<void> {
-  return pressButton(title);
+export async function openTab(title: string): Promise<void> {
+  // The tab bar is rendered after the screen, which can have a button of the same name.
+  fireEvent.press((await screen.findAllByRole('button', {name: title})).at(-1));
 }
 
 /** Selects a chip, a segment or a quiz answer. */

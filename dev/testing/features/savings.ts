@@ -46,3 +46,13 @@ export function withdrawFromJar(
     member.post(`/savings-jars/${jar.id}/withdrawals`, {amountPaise}),
   );
 }
+
+export function setJarMatch(
+  parent: ApiClient,
+  jar: SavingsJar,
+  matchPaise: number,
+): Promise<SavingsJar> {
+  return requireSuccess(
+    parent.put(`/savings-jars/${jar.id}/match`, {matchPaise}),
+  );
+}

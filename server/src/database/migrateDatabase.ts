@@ -14,6 +14,7 @@ import {DISPLAY_NAMES_SQL} from './migrations/011_display_names';
 import {TWO_PARENTS_SQL} from './migrations/012_two_parents';
 import {TASK_SCHEDULES_SQL} from './migrations/013_task_schedules';
 import {CARD_PAYMENTS_SQL} from './migrations/014_card_payments';
+import {SAVINGS_GOALS_SQL} from './migrations/015_savings_goals';
 
 function createMigration(statements: string): Migration {
   return {
@@ -39,6 +40,7 @@ const MIGRATIONS = {
   '012_two_parents': createMigration(TWO_PARENTS_SQL),
   '013_task_schedules': createMigration(TASK_SCHEDULES_SQL),
   '014_card_payments': createMigration(CARD_PAYMENTS_SQL),
+  '015_savings_goals': createMigration(SAVINGS_GOALS_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

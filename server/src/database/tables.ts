@@ -25,6 +25,7 @@ import type {
   TaskStatus,
   TradeSide,
   TradeStatus,
+  User,
 } from '@potli/common';
 import type {Generated, JSONColumnType} from 'kysely';
 
@@ -40,7 +41,14 @@ export type SystemAccount =
 
 /** What a transaction is for, where no user wrote a note. `type` is a key of the catalogue's `ledgerNotes`. */
 export type LedgerDetails =
-  | {type: 'allowance_share'}
+  | {
+      type:
+        | 'allowance_share'
+        | 'auto_deposit'
+        | 'jar_transfer'
+        | 'goal_match'
+        | 'goal_purchase';
+    }
   | {
       type:
         | 'limit_override'
@@ -92,6 +100,10 @@ export interface Tables {
     phone: string | null;
     isSmsEnabled: Generated<boolean>;
     quizRewardPaise: Generated<number>;
+    avatar: User['avatar'];
+    color: User['color'];
+    /** The ledger `sequence` of the newest reward whose prompt the child has answered. */
+    answeredRewardSequence: Generated<number>;
     createdAt: Date;
   };
   accounts: {
@@ -111,6 +123,7 @@ export interface Tables {
     reason: string;
     merchantName: string | null;
     declinedTransactionId: string | null;
+    savingsJarId: string | null;
     /** Set on approval. */
     expiresAt: Date | null;
     usedTransactionId: string | null;
@@ -122,6 +135,12 @@ export interface Tables {
     icon: JarIcon;
     targetPaise: number | null;
     isPrimary: Generated<boolean>;
+    targetDate: string | null;
+    autoDepositPaise: Generated<number>;
+    matchPaise: Generated<number>;
+    /** Set if the jar was closed to buy its goal. */
+    pricePaise: number | null;
+    startedAt: Date;
     reachedAt: Date | null;
     closedAt: Date | null;
   };
@@ -260,6 +279,7 @@ export interface Tables {
     dueOn: string;
     amountPaise: number;
     savingsPaise: number;
+    autoDepositPaise: number;
     status: 'paid' | 'skipped';
     skipReason: SkipReason | null;
     paidAt: Date | null;

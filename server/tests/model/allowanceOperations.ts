@@ -6,7 +6,12 @@ import {
 } from '@potli/common';
 import fc from 'fast-check';
 import {requireSuccess} from '../../../dev/client/ApiClient';
-import {getBalanceRefusal, moveMoney, type FamilyModel} from './familyModel';
+import {
+  getBalanceRefusal,
+  listJarsByAge,
+  moveMoney,
+  type FamilyModel,
+} from './familyModel';
 import {
   childIndexArbitrary,
   defineOperation,
@@ -21,12 +26,25 @@ function applyPayment(
   {parent}: FamilyModel,
   {child, amountPaise, savingsPercent},
 ) {
-  moveMoney(parent, child, amountPaise);
+  const payment = {balancePaise: 0};
+  moveMoney(parent, payment, amountPaise);
   moveMoney(
-    child,
+    payment,
     child.jars[0],
     Math.floor((amountPaise * savingsPercent) / 100),
   );
+  for (const jar of listJarsByAge(child)) {
+    const capacityPaise = Math.max(
+      (jar.targetPaise ?? Infinity) - jar.balancePaise,
+      0,
+    );
+    moveMoney(
+      payment,
+      jar,
+      Math.min(jar.autoDepositPaise, capacityPaise, payment.balancePaise),
+    );
+  }
+  moveMoney(payment, child, payment.balancePaise);
 }
 
 export function applyAllowanceJob(family: FamilyModel) {

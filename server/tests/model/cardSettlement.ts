@@ -1,4 +1,4 @@
-import {addDailySpend, type FamilyModel} from './familyModel';
+import {addDailySpend, listJarsByAge, type FamilyModel} from './familyModel';
 
 /** Takes up to `maximumPaise` from `account`, and returns what it took. */
 function takeMoney(account: {balancePaise: number}, maximumPaise: number) {
@@ -27,9 +27,7 @@ export function releaseHold(payment, amountPaise = payment.heldPaise) {
 
 export function collectDebt({parent}: FamilyModel, payment) {
   const {child} = payment;
-  const newestJars = child.jars.toSorted(
-    (first, second) => second.sequence - first.sequence,
-  );
+  const newestJars = listJarsByAge(child).reverse();
   for (const account of [child, ...newestJars, parent]) {
     const amountPaise = takeMoney(account, payment.outstandingPaise);
     changeDebt(payment, -amountPaise);

@@ -32,7 +32,7 @@ interface ChildModel extends MemberModel {
     inStoreEnabled: boolean;
   };
   /** The primary jar first. */
-  jars: {id: string; sequence: number; balancePaise: number}[];
+  jars: ReturnType<typeof buildJarModel>[];
   /** Card payments and metal purchases, by date. */
   dailySpendPaise: Record<string, number>;
   attemptedQuizId?: string;
@@ -46,6 +46,26 @@ interface ApprovalModel {
   isOpen: boolean;
   isSentBack?: boolean;
   date?: string;
+}
+
+export function buildJarModel(
+  id: string,
+  olderJars: {sequence: number}[],
+  fields = {},
+) {
+  const sequence = Math.max(0, ...olderJars.map(jar => jar.sequence)) + 1;
+  return {
+    id,
+    sequence,
+    balancePaise: 0,
+    targetPaise: null,
+    autoDepositPaise: 0,
+    ...fields,
+  };
+}
+
+export function listJarsByAge({jars}: ChildModel) {
+  return jars.toSorted((first, second) => first.sequence - second.sequence);
 }
 
 async function createChildModel(
@@ -77,7 +97,7 @@ async function createChildModel(
       onlineEnabled: true,
       inStoreEnabled: true,
     },
-    jars: [{id: savingsJars[0].id, sequence: 0, balancePaise: 0}],
+    jars: [buildJarModel(savingsJars[0].id, [])],
     dailySpendPaise: {},
   };
 }

@@ -1,5 +1,14 @@
 import fc from 'fast-check';
-import {getBalanceRefusal, moveMoney, type FamilyModel} from './familyModel';
+import {requireSuccess} from '../../../dev/client/ApiClient';
+import {requestOverride} from '../../../dev/testing/features/cards';
+import {setJarMatch} from '../../../dev/testing/features/savings';
+import {
+  buildJarModel,
+  getBalanceRefusal,
+  getRequestCountRefusal,
+  moveMoney,
+  type FamilyModel,
+} from './familyModel';
 import {
   amountArbitrary,
   childIndexArbitrary,
@@ -10,22 +19,28 @@ import {
   resolveAmount,
 } from './operation';
 
-async function createJar(family: FamilyModel, {childIndex, isPrimary}) {
+async function createJar(
+  family: FamilyModel,
+  {childIndex, isPrimary, autoDepositPaise},
+) {
   const child = family.children[childIndex];
   const refusalCode = child.jars.length >= 5 ? 'count_limit_reached' : null;
+  const fields = {targetPaise: 100_00, autoDepositPaise};
+
   const response = await child.client.post('/savings-jars', {
     goalName: 'Bicycle',
-    targetPaise: 100_00,
     isPrimary,
+    ...fields,
   });
+
   expectOutcome(response, refusalCode);
   if (!refusalCode) {
-    const jar = {
-      id: response.body.id,
-      sequence: Math.max(...child.jars.map(({sequence}) => sequence)) + 1,
-      balancePaise: 0,
-    };
-    child.jars = isPrimary ? [jar, ...child.jars] : [...child.jars, jar];
+    const isFirstGoal =
+      child.jars[0].balancePaise === 0 &&
+      child.jars.every(({targetPaise}) => targetPaise === null);
+    const jar = buildJarModel(response.body.id, child.jars, fields);
+    child.jars =
+      isPrimary || isFirstGoal ? [jar, ...child.jars] : [...child.jars, jar];
   }
 }
 
@@ -65,8 +80,77 @@ async function closeJar(family: FamilyModel, {childIndex, index}) {
   }
 }
 
+async function transferJarMoney(
+  family: FamilyModel,
+  {childIndex, index, amount},
+) {
+  const {jars, client} = family.children[childIndex];
+  const [source, destination] = [index, index + 1].map(
+    jarIndex => jars[jarIndex % jars.length],
+  );
+  const amountPaise = resolveAmount(amount, source.balancePaise);
+  const refusalCode =
+    source === destination
+      ? 'invalid_value'
+      : getBalanceRefusal(source, amountPaise);
+
+  if (
+    await postMoneyWrite(
+      family,
+      client,
+      `/savings-jars/${source.id}/transfers`,
+      {destinationJarId: destination.id, amountPaise},
+      refusalCode,
+    )
+  ) {
+    moveMoney(source, destination, amountPaise);
+  }
+}
+
+/** The parent offers what a jar lacks, and approves its purchase. */
+async function purchaseGoal(family: FamilyModel, {childIndex}) {
+  const {parent} = family;
+  const child = family.children[childIndex];
+  const jar = child.jars.slice(1).find(({targetPaise}) => targetPaise !== null);
+  const matchPaise = jar && Math.max(jar.targetPaise - jar.balancePaise, 0);
+  if (
+    !jar ||
+    matchPaise > parent.balancePaise ||
+    child.isFrozen ||
+    child.outstandingPaise > 0 ||
+    getRequestCountRefusal(family, child)
+  ) {
+    return 'skipped';
+  }
+  await setJarMatch(parent.client, jar, matchPaise);
+  const {id} = await requestOverride(child.client, {
+    amountPaise: jar.targetPaise,
+    savingsJarId: jar.id,
+  });
+
+  await postMoneyWrite(
+    family,
+    parent.client,
+    `/limit-overrides/${id}/approve`,
+    {},
+    null,
+  );
+
+  await requireSuccess(child.client.post(`/limit-overrides/${id}/cancel`));
+  moveMoney(parent, child, matchPaise);
+  moveMoney(jar, child, jar.balancePaise);
+  child.jars = child.jars.filter(other => other !== jar);
+}
+
 export const JAR_OPERATIONS = [
-  defineOperation(1, createJar, {
+  defineOperation(1, purchaseGoal, {childIndex: childIndexArbitrary}),
+  defineOperation(2, transferJarMoney, {
+    childIndex: childIndexArbitrary,
+    index: indexArbitrary,
+    amount: amountArbitrary,
+  }),
+  defineOperation(2, createJar, {
+    autoDepositPaise: fc.constantFrom(0, 30_00, 150_00),
     childIndex: childIndexArbitrary,
     isPrimary: fc.boolean(),
   }),

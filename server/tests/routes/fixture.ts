@@ -115,7 +115,7 @@ export async function addChildWithResources(
     channel: 'online',
     merchantName: name,
   });
-  const {account, unreadNotifications} = await child.getMe();
+  const {account, unreadNotifications, childOverview} = await child.getMe();
   const ids = {
     child: childUserId,
     account: account.id,
@@ -123,6 +123,7 @@ export async function addChildWithResources(
     notification: unreadNotifications[0].id,
     transfer,
     jar,
+    primaryJar: childOverview.savingsJars[0].id,
     idempotencyKey,
     cardPayment: await createResource(parent, '/dev/card-spends', {
       childUserId,

@@ -70,6 +70,7 @@ function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
     ],
     child: [
       ['GET /card/details'],
+      ['PUT /me/appearance', {body: {avatar: 'owl', color: 'teal'}}],
       ['GET /quiz/current'],
       ['POST /quiz/attempts', {body: {quizId, answers: [0, 0, 0, 0, 0]}}],
       ['POST /money-requests', {body: {...AMOUNT, reason: 'Bus'}}],
@@ -177,6 +178,11 @@ export function listResourceRequests({
       ['PUT /savings-jars/{id}', buildIdRequest(ids.jar, {goalName: 'Ball'})],
       ['POST /savings-jars/{id}/deposits', buildIdRequest(ids.jar, AMOUNT)],
       ['POST /savings-jars/{id}/withdrawals', buildIdRequest(ids.jar, AMOUNT)],
+      [
+        'POST /savings-jars/{id}/transfers',
+        buildIdRequest(ids.jar, {...AMOUNT, destinationJarId: ids.jar}),
+      ],
+      ['GET /achieved-goals', childQuery],
       ['POST /savings-jars/{id}/close', buildIdRequest(ids.jar)],
       ['POST /limit-overrides/{id}/cancel', buildIdRequest(ids.limitOverride)],
       ['DELETE /sessions/{id}', buildIdRequest(ids.session)],
@@ -186,6 +192,11 @@ export function listResourceRequests({
         'POST /limit-overrides',
         {body: {...AMOUNT, declinedTransactionId: ids.decline}},
       ],
+      [
+        'POST /savings-jars/{id}/purchase',
+        buildIdRequest(ids.primaryJar, AMOUNT),
+      ],
+      ['POST /reward-prompt/dismiss', {body: {rewardId: ids.transfer}}],
       ['POST /tasks/{id}/unsubmit', buildIdRequest(ids.task)],
       ['POST /tasks/{id}/submit', buildIdRequest(ids.task)],
       ['POST /money-requests/{id}/cancel', buildIdRequest(ids.moneyRequest)],
@@ -221,6 +232,10 @@ export function listResourceRequests({
         {body: {childUserId, ...AMOUNT, weekday: 3, enabled: true}},
       ],
       ['GET /allowance-runs', childQuery],
+      [
+        'PUT /savings-jars/{id}/match',
+        buildIdRequest(ids.primaryJar, {matchPaise: 0}),
+      ],
       ['POST /allowance-runs/{id}/pay', buildIdRequest(ids.allowanceRun)],
       [
         'POST /tasks',

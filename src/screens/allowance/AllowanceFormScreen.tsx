@@ -161,7 +161,10 @@ const AllowanceFormScreen = ({
       <RowCard>
         <ListRow
           title={t('allowance.share')}
-          subtitle={describeAllowanceSplit({amountPaise, savingsPaise})}
+          subtitle={
+            describeAllowanceSplit({amountPaise, savingsPaise}) ||
+            t('allowance.noShare')
+          }
           control={
             <PercentStepper
               percent={savingsPercent.value}

@@ -41,7 +41,7 @@ export const AllowanceRunRow = ({run}: {run: AllowanceRun}): ReactElement => {
               )
             : joinDetails(
                 run.status === 'paid' && paidLabel,
-                run.savingsPaise > 0 && describeAllowanceSplit(run),
+                describeAllowanceSplit(run),
               )
         }
         subtitleColor={isSkipped ? 'warning' : 'secondary'}

@@ -17,7 +17,7 @@ export interface ApprovalRowProps {
 interface Props extends ApprovalRowProps, PropsWithChildren {
   title: string;
   subtitle?: string;
-  approveButton: ReactElement;
+  approveButton: ReactElement | null;
   /** Undefined while the item cannot be approved. */
   onApprove?(): void;
 }

@@ -36,7 +36,7 @@ function getApprovalDate(approval: Approval): string {
 
 function getWalletCostPaise(approval: Approval): number {
   if (approval.kind === 'limit_override') {
-    return approval.shortfallPaise;
+    return approval.shortfallPaise + approval.matchPaise;
   }
   return 'amountPaise' in approval ? approval.amountPaise : 0;
 }

@@ -1,6 +1,7 @@
 import type {LimitOverride} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Notice} from '../../components/Notice';
 import {describeOverridePayment} from '../../presentation/cardText';
 import {joinLines} from '../../presentation/formatters';
 import {overrideApi} from '../../services/api/limitOverrides';
@@ -27,20 +28,33 @@ export const OverrideApprovalRow = ({
     title,
     outcome,
     label: t('override.allow'),
-    costPaise: override.shortfallPaise,
+    costPaise: override.shortfallPaise + override.matchPaise,
     request: overrideApi.approveOverride(override),
   });
+  const isOpen = !approvalProps.outcome;
   return (
     <ApprovalRow
       {...approvalProps}
+      {...(override.isJarShort && {approveButton: null, onApprove: undefined})}
       title={title}
+      onReject={onReject}
       subtitle={joinLines(
-        override.reason,
-        !approvalProps.outcome &&
+        override.savingsJarId
+          ? t('override.forGoal', override)
+          : override.reason,
+        isOpen && override.matchPaise > 0 && t('override.paysMatch', override),
+        isOpen &&
+          !override.isJarShort &&
           override.shortfallPaise > 0 &&
           t('override.sendsShortfall', override),
+      )}>
+      {isOpen && override.isJarShort && (
+        <Notice
+          tone="warning"
+          className="mb-2"
+          message={t('override.jarShort')}
+        />
       )}
-      onReject={onReject}
-    />
+    </ApprovalRow>
   );
 };

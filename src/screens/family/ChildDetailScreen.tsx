@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
 import {BalanceCard} from '../../components/BalanceCard';
 import {RowCard, SectionCard} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
@@ -109,6 +110,8 @@ const ChildDetailScreen = ({
       <BalanceCard
         label={t('child.namedBalance', {name: child.user.displayName})}
         balancePaise={child.account.balancePaise}
+        color={child.user.color}
+        emblem={<Avatar user={child.user} size={52} />}
         caption={describeSpendable(child, 'parent')}>
         <View className="flex-row flex-wrap gap-2">
           <MoneyActionButton

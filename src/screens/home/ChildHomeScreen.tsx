@@ -1,29 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BalanceCard} from '../../components/BalanceCard';
-import {RowCard, SectionCard} from '../../components/Card';
+import {View} from 'react-native';
+import {SectionCard} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {TotalsColumns} from '../../components/SummaryColumns';
-import {MoneyActionButton} from '../../components/WriteButton';
 import {useQuery} from '../../hooks/useQuery';
-import {describeSpendable} from '../../presentation/cardText';
 import {joinDetails} from '../../presentation/formatters';
 import {familyApi} from '../../services/api/families';
 import {getServerDate} from '../../services/api/serverTime';
 import {useOwnOverview} from '../../state/session';
+import {requireValue} from '../../utils/requireValue';
 import {RecentActivityCard} from '../activity/RecentActivityCard';
-import {AllowanceCard} from '../allowance/AllowanceCard';
+import {AllowanceRow} from '../allowance/AllowanceRow';
 import {AlertPrompt} from '../notifications/AlertPrompt';
 import {ApprovedOverrides} from '../overrides/OverrideNotice';
-import {JarRow} from '../savings/JarRow';
+import {GoalCard} from '../savings/GoalCard';
 import {SaveRewardPrompt} from '../savings/SaveRewardPrompt';
 import {TodayTasksCard} from '../tasks/TodayTasksCard';
 import {OpenRequestsCard} from '../transfers/OpenRequestsCard';
+import {OwnBalanceCard} from './OwnBalanceCard';
 
-const QuizBanner = (): ReactElement | null => {
+const QuizRow = (): ReactElement | null => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {quiz} = useOwnOverview();
@@ -31,54 +31,41 @@ const QuizBanner = (): ReactElement | null => {
     return null;
   }
   return (
-    <RowCard>
-      <ListRow
-        leading={<IconCircle icon="lightbulb-on" color="series-2" />}
-        title={t('quiz.banner')}
-        subtitle={joinDetails(
-          quiz.title,
-          quiz.rewardPerAnswerPaise > 0 && t('quiz.rewardSummary', quiz),
-        )}
-        onPress={() => navigation.navigate('ChildTabs', {screen: 'Learn'})}
-      />
-    </RowCard>
+    <ListRow
+      leading={<IconCircle icon="lightbulb-on" color="series-2" />}
+      title={t('quiz.banner')}
+      subtitle={joinDetails(
+        quiz.title,
+        quiz.rewardPerAnswerPaise > 0 && t('quiz.rewardSummary', quiz),
+      )}
+      onPress={() => navigation.navigate('ChildTabs', {screen: 'Learn'})}
+    />
   );
 };
 
 const ChildHomeScreen = (): ReactElement => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const result = useQuery(familyApi.getMe());
   const overview = useOwnOverview();
-  const {user, account} = overview;
-  const primaryJar = overview.savingsJars.find(jar => jar.isPrimary);
+  const primaryJar = requireValue(
+    overview.savingsJars.find(jar => jar.isPrimary),
+    'primaryJar',
+  );
   return (
     <Screen result={result}>
-      <BalanceCard
-        label={t('child.ownBalance')}
-        balancePaise={account.balancePaise}
-        caption={describeSpendable(overview, 'child')}>
-        <MoneyActionButton
-          variant="inverse"
-          icon="hand-coin"
-          label={t('request.ask')}
-          onPress={() => navigation.navigate('MoneyRequestForm')}
-        />
-      </BalanceCard>
+      <OwnBalanceCard primaryJar={primaryJar} />
       <ApprovedOverrides child={overview} />
+      <GoalCard jar={primaryJar} />
       <SaveRewardPrompt />
-      <OpenRequestsCard />
-      <AllowanceCard />
-      <SectionCard title={t('totals.thisWeek')}>
-        <TotalsColumns totals={overview.weekTotals} />
-      </SectionCard>
-      {primaryJar && (
-        <RowCard>
-          <JarRow jar={primaryJar} childUserId={user.id} />
-        </RowCard>
-      )}
       <TodayTasksCard key={getServerDate()} />
-      <QuizBanner />
+      <OpenRequestsCard />
+      <SectionCard title={t('totals.thisWeek')}>
+        <View className="pb-1">
+          <TotalsColumns totals={overview.weekTotals} />
+        </View>
+        <AllowanceRow />
+        <QuizRow />
+      </SectionCard>
       <AlertPrompt />
       <RecentActivityCard overview={overview} />
     </Screen>

@@ -1,74 +1,74 @@
-import {jarFieldsSchema, jarIconSchema, type SavingsJar} from '@potli/common';
+import {
+  awaitsFirstGoal,
+  isGoalReplaced,
+  jarFieldsSchema,
+  jarIconSchema,
+} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '../../components/AmountField';
 import {Card, RowCard} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {DatePickerRow} from '../../components/DatePickerRow';
 import {FormScreen} from '../../components/FormScreen';
 import {IconPicker} from '../../components/IconPicker';
 import {SwitchRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
 import {TextField} from '../../components/TextField';
 import {MoneyActionButton} from '../../components/WriteButton';
-import {getAmountText, optionalRupeesTextSchema} from '../../forms/amountText';
-import {useMoneyWrite} from '../../hooks/useMoneyWrite';
+import {
+  getAmountText,
+  getTypedPaise,
+  optionalRupeesTextSchema,
+} from '../../forms/amountText';
+import {useChildOverview} from '../../hooks/useQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
-import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {savingsApi} from '../../services/api/savings';
+import {getServerDate} from '../../services/api/serverTime';
+import {CloseJarSheet} from './CloseJarSheet';
 
-const formSchema = jarFieldsSchema.required().extend({
-  targetPaise: optionalRupeesTextSchema.pipe(
-    jarFieldsSchema.shape.targetPaise.unwrap(),
-  ),
-});
-
-const CloseJarSheet = ({
-  jar,
-  onClosed,
-  onDismiss,
-}: {
-  jar: SavingsJar;
-  onClosed(): void;
-  onDismiss(): void;
-}): ReactElement => {
-  const {t} = useTranslation();
-  const write = useMoneyWrite('jar_move', jar.id, useSubjectUserId());
-  return (
-    <ConfirmSheet
-      title={t('savings.closeTitle', jar)}
-      message={t('savings.closeMessage')}
-      confirmLabel={t('savings.closeConfirm')}
-      write={write}
-      onConfirm={() =>
-        write.sendWrite(savingsApi.closeJar(jar.id), jar.balancePaise, onClosed)
-      }
-      onClose={onDismiss}
-    />
-  );
-};
+const formSchema = jarFieldsSchema
+  .omit({autoDepositPaise: true})
+  .required()
+  .extend({
+    targetPaise: optionalRupeesTextSchema.pipe(
+      jarFieldsSchema.shape.targetPaise.unwrap(),
+    ),
+  });
 
 const JarFormScreen = ({
   navigation,
   route,
 }: ScreenProps<'JarForm'>): ReactElement => {
-  const {childUserId, jar} = route.params;
+  const {childUserId} = route.params;
+  const jars = useChildOverview(childUserId).data?.savingsJars ?? [];
+  const jar =
+    jars.find(({id}) => id === route.params.jar?.id) ?? route.params.jar;
+  const otherJars = jars.filter(({id}) => id !== jar?.id);
   const {t} = useTranslation();
   const write = useWrite();
   const [isClosing, setIsClosing] = useState(false);
-  const {control, handleSubmit, formState, pickEditedValues} = useZodForm(
-    formSchema,
-    {
+  const {control, handleSubmit, watch, formState, pickEditedValues} =
+    useZodForm(formSchema, {
       goalName: jar?.goalName ?? '',
       targetPaise: getAmountText(jar?.targetPaise),
+      targetDate: jar?.targetDate ?? null,
       icon: jar?.icon ?? 'piggy-bank',
       isPrimary: jar?.isPrimary ?? false,
-    },
-  );
+    });
   const icon = useController({control, name: 'icon'}).field;
   const isPrimary = useController({control, name: 'isPrimary'}).field;
+  const targetDate = useController({control, name: 'targetDate'}).field;
+  const withdrawsMatch =
+    jar !== undefined &&
+    jar.matchPaise > 0 &&
+    isGoalReplaced(jar, {
+      goalName: watch('goalName').trim(),
+      targetPaise: getTypedPaise(watch('targetPaise')),
+    });
   useScreenTitle(jar && t('savings.editTitle'));
   const submitForm = handleSubmit(values =>
     write.sendWrite(
@@ -87,7 +87,9 @@ const JarFormScreen = ({
   return (
     <FormScreen
       write={write}
-      submitLabel={t('savings.save')}
+      submitLabel={
+        withdrawsMatch ? t('savings.saveWithoutMatch', jar) : t('savings.save')
+      }
       hasUnsavedChanges={formState.isDirty && !isClosing}
       onSubmit={submitForm}>
       <Card>
@@ -101,6 +103,9 @@ const JarFormScreen = ({
           name="targetPaise"
           label={t('savings.target')}
         />
+        {withdrawsMatch && (
+          <Notice tone="warning" message={t('savings.matchWarning', jar)} />
+        )}
         <IconPicker
           label={t('savings.icon')}
           icons={jarIconSchema.options}
@@ -108,17 +113,24 @@ const JarFormScreen = ({
           onChange={icon.onChange}
         />
       </Card>
-      {!jar?.isPrimary && (
-        <RowCard>
+      <RowCard>
+        <DatePickerRow
+          label={t('savings.targetDate')}
+          value={targetDate.value}
+          minDate={getServerDate()}
+          onChange={targetDate.onChange}
+          onClear={() => targetDate.onChange(null)}
+        />
+        {!jar?.isPrimary && (jar || !awaitsFirstGoal(jars)) && (
           <SwitchRow
             title={t('savings.makePrimary')}
             subtitle={t('savings.primaryDetail')}
             value={isPrimary.value}
             onChange={isPrimary.onChange}
           />
-        </RowCard>
-      )}
-      {jar && !jar.isPrimary && (
+        )}
+      </RowCard>
+      {jar && otherJars.length > 0 && (
         <MoneyActionButton
           variant="danger"
           label={t('savings.close')}
@@ -129,6 +141,7 @@ const JarFormScreen = ({
       {jar && isClosing && (
         <CloseJarSheet
           jar={jar}
+          otherJars={otherJars}
           onClosed={leaveClosedJar}
           onDismiss={() => setIsClosing(false)}
         />

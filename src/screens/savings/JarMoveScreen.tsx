@@ -1,17 +1,15 @@
-import {
-  getProgressPercent,
-  getRemainingPaise,
-  type SavingsJar,
-} from '@potli/common';
-import {StackActions, useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {getRemainingPaise} from '@potli/common';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 import {AmountField} from '../../components/AmountField';
 import {Card, RowCard} from '../../components/Card';
+import {ChipGroup} from '../../components/ChoiceControls';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
+import {FieldGroup} from '../../components/TextField';
 import {SubmitButton} from '../../components/WriteButton';
 import {amountTextSchema, getTypedPaise} from '../../forms/amountText';
 import {isInProgress} from '../../hooks/useAsyncAction';
@@ -22,9 +20,8 @@ import {useZodForm} from '../../hooks/useZodForm';
 import {describeForecast} from '../../presentation/descriptions';
 import type {ScreenProps} from '../../routes/types';
 import {savingsApi, type JarDirection} from '../../services/api/savings';
-import {useChild} from '../../state/session';
-import {JarLoader} from './JarLoader';
-import {JarRing} from './JarRow';
+import {JarLoader, type JarView} from './JarLoader';
+import {JarRing} from './JarRing';
 import {describeMoveEffect} from './savingAdvice';
 
 const PRESETS_PAISE = [10_00, 50_00, 100_00];
@@ -32,50 +29,46 @@ const formSchema = z.object({amountPaise: amountTextSchema});
 
 const JarMoveForm = ({
   jar,
-  childUserId,
+  overview,
   direction,
-}: {
-  jar: SavingsJar;
-  childUserId: string;
-  direction: JarDirection;
-}): ReactElement => {
+}: JarView & {direction: JarDirection}): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {account} = useChild(childUserId);
-  const write = useMoneyWrite('jar_move', jar.id, childUserId);
+  const write = useMoneyWrite('jar_move', jar.id, overview.user.id);
   const {control, handleSubmit, watch} = useZodForm(formSchema, {
     amountPaise: '',
   });
+  const [selectedJarId, setSelectedJarId] = useState<string>();
   const isDeposit = direction === 'deposit';
   useScreenTitle(t(`jarDirections.${direction}.title`));
 
-  const availablePaise = isDeposit ? account.balancePaise : jar.balancePaise;
+  const otherJars = overview.savingsJars.filter(({id}) => id !== jar.id);
+  const destination = otherJars.find(({id}) => id === selectedJarId);
+  const availablePaise = isDeposit
+    ? overview.account.balancePaise
+    : jar.balancePaise;
   const presetsPaise = [
     ...PRESETS_PAISE,
     isDeposit ? getRemainingPaise(jar) : jar.balancePaise,
   ].filter(preset => preset <= availablePaise);
   const typedPaise = getTypedPaise(watch('amountPaise'));
-  const isSpendingGoal = !isDeposit && getProgressPercent(jar) === 100;
-
   const isOverBalance = typedPaise > availablePaise && !isInProgress(write);
+  const savingsJars = overview.savingsJars.map(other =>
+    other === destination
+      ? {...other, balancePaise: other.balancePaise + typedPaise}
+      : other,
+  );
   useLiveRefusal(write, isOverBalance);
 
-  function leaveScreen(changedJar: SavingsJar): void {
-    if (isSpendingGoal && getRemainingPaise(changedJar) > 0) {
-      navigation.dispatch(
-        StackActions.replace('JarForm', {childUserId, jar: changedJar}),
-      );
-    } else {
-      navigation.goBack();
-    }
-  }
   const submitForm = handleSubmit(async ({amountPaise}) => {
+    const request = destination
+      ? savingsApi.transferMoney(jar.id, {
+          destinationJarId: destination.id,
+          amountPaise,
+        })
+      : savingsApi.moveMoney(jar.id, direction, {amountPaise});
     if (!isOverBalance) {
-      await write.sendWrite(
-        savingsApi.moveMoney(jar.id, direction, amountPaise),
-        amountPaise,
-        leaveScreen,
-      );
+      await write.sendWrite(request, amountPaise, () => navigation.goBack());
     }
   });
 
@@ -86,9 +79,10 @@ const JarMoveForm = ({
         typedPaise <= availablePaise &&
         !isInProgress(write) && (
           <Notice
-            tone={isDeposit || isSpendingGoal ? 'positive' : 'warning'}
+            tone={isDeposit ? 'positive' : 'warning'}
             icon="calendar-clock"
             message={describeMoveEffect(
+              {...overview, savingsJars},
               jar,
               isDeposit ? typedPaise : -typedPaise,
             )}
@@ -96,7 +90,11 @@ const JarMoveForm = ({
         )}
       <SubmitButton
         write={write}
-        label={t(`jarDirections.${direction}.submit`)}
+        label={
+          destination
+            ? t('savings.moveTo', destination)
+            : t(`jarDirections.${direction}.submit`)
+        }
         onPress={submitForm}
       />
     </>
@@ -122,6 +120,22 @@ const JarMoveForm = ({
           isLarge
           presetsPaise={presetsPaise}
         />
+        {!isDeposit && otherJars.length > 0 && (
+          <FieldGroup label={t('savings.destination')}>
+            <ChipGroup
+              label={t('savings.destination')}
+              choices={[
+                {value: undefined, label: t('child.balance')},
+                ...otherJars.map(other => ({
+                  value: other.id,
+                  label: other.goalName,
+                })),
+              ]}
+              value={destination?.id}
+              onChange={setSelectedJarId}
+            />
+          </FieldGroup>
+        )}
       </Card>
     </Screen>
   );
@@ -131,7 +145,7 @@ const JarMoveScreen = ({
   route: {params},
 }: ScreenProps<'JarMove'>): ReactElement => (
   <JarLoader {...params}>
-    {jar => <JarMoveForm jar={jar} {...params} />}
+    {view => <JarMoveForm {...view} direction={params.direction} />}
   </JarLoader>
 );
 

@@ -1,50 +1,12 @@
-import {formatRupees, getProgressPercent, type SavingsJar} from '@potli/common';
+import {formatRupees, isJarFull, type SavingsJar} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {AnimatedCircularProgress} from 'react-native-circular-progress';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {describeForecast} from '../../presentation/descriptions';
-import {useColors} from '../../theme/theme';
-
-export const JarRing = ({
-  jar,
-  size,
-}: {
-  jar: SavingsJar;
-  size: number;
-}): ReactElement => {
-  const {t} = useTranslation();
-  const colors = useColors();
-  const percent = getProgressPercent(jar);
-  const isReached = percent === 100;
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('savings.percent', {percent})}
-      aria-hidden={jar.targetPaise === null}>
-      <AnimatedCircularProgress
-        size={size}
-        width={Math.round(size / 10)}
-        fill={percent}
-        rotation={0}
-        lineCap="round"
-        tintColor={isReached ? colors.positive : colors.accent}
-        backgroundColor={colors.border}>
-        {() => (
-          <Icon
-            name={jar.icon}
-            color={isReached ? 'positive' : 'warning'}
-            size={Math.round(size * 0.42)}
-          />
-        )}
-      </AnimatedCircularProgress>
-    </View>
-  );
-};
+import {JarRing} from './JarRing';
 
 export const JarRow = ({
   jar,
@@ -67,11 +29,16 @@ export const JarRow = ({
         <AppText isBold>
           {targetPaise === null
             ? formatRupees(balancePaise)
-            : t('savings.progress', {balancePaise, targetPaise})}
+            : t(
+                jar.matchPaise > 0
+                  ? 'savings.progressWithMatch'
+                  : 'savings.progress',
+                jar,
+              )}
         </AppText>
         <AppText
           variant="subtitle"
-          color={getProgressPercent(jar) === 100 ? 'positive' : 'secondary'}>
+          color={isJarFull(jar) ? 'positive' : 'secondary'}>
           {describeForecast(jar)}
         </AppText>
       </View>

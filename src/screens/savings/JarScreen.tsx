@@ -2,58 +2,84 @@ import {
   formatDate,
   formatRupees,
   getIndiaDate,
+  isJarFull,
   type LedgerEntry,
-  type SavingsJar,
 } from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, HintText} from '../../components/AppText';
-import {Card, RowCard} from '../../components/Card';
+import {Card} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
 import {PagedList} from '../../components/PagedList';
 import {MoneyActionButton} from '../../components/WriteButton';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {describeForecast} from '../../presentation/descriptions';
-import {formatInstant, joinDetails} from '../../presentation/formatters';
+import {formatInstant, joinLines} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {ledgerApi} from '../../services/api/ledger';
 import type {JarDirection} from '../../services/api/savings';
+import {useUser} from '../../state/session';
 import {EntryAmount} from '../activity/TransactionRow';
-import {JarLoader} from './JarLoader';
-import {JarRing} from './JarRow';
-import {describeSavingAdvice} from './savingAdvice';
+import {OverrideNotice} from '../overrides/OverrideNotice';
+import {AdviceNotice} from './AdviceNotice';
+import {JarLoader, type JarView} from './JarLoader';
+import {JarOptionsCard} from './JarOptionsCard';
+import {JarRing} from './JarRing';
+import {PurchaseSheet} from './PurchaseSheet';
 
-interface JarProps {
-  jar: SavingsJar;
-  childUserId: string;
-}
-
-const JarSummary = ({jar, childUserId}: JarProps): ReactElement => {
+const JarSummary = ({jar, overview}: JarView): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {isOpen, openSheet, closeSheet} = useDisclosure();
+  const isChild = useUser().role === 'child';
+  const override = overview.limitOverrides.find(
+    ({savingsJarId}) => savingsJarId === jar.id,
+  );
+  const canBuy = isChild && isJarFull(jar) && !override;
   const openMove = (direction: JarDirection): void =>
-    navigation.navigate('JarMove', {childUserId, jarId: jar.id, direction});
+    navigation.navigate('JarMove', {
+      childUserId: overview.user.id,
+      jarId: jar.id,
+      direction,
+    });
   return (
     <>
       <Card>
         <View className="items-center">
-          <JarRing jar={jar} size={128} />
+          <JarRing jar={jar} size={168} />
           <AppText variant="balance" className="pt-2">
             {formatRupees(jar.balancePaise)}
           </AppText>
+          {jar.matchPaise > 0 && (
+            <AppText
+              variant="label"
+              color="link"
+              isBold
+              className="text-center">
+              {t('savings.matchLine', jar)}
+            </AppText>
+          )}
           <HintText className="text-center">
-            {joinDetails(
+            {joinLines(
               jar.targetPaise !== null && t('savings.goalAmount', jar),
               describeForecast(jar),
             )}
           </HintText>
         </View>
-        <Notice icon="lightbulb-on" message={describeSavingAdvice(jar)} />
+        {override && isChild && <OverrideNotice override={override} />}
+        {!isJarFull(jar) && <AdviceNotice jar={jar} overview={overview} />}
+        {canBuy && (
+          <MoneyActionButton
+            icon="cart"
+            label={t('goals.buy')}
+            onPress={openSheet}
+          />
+        )}
         <View className="flex-row gap-2">
           <MoneyActionButton
             variant="secondary"
@@ -63,23 +89,17 @@ const JarSummary = ({jar, childUserId}: JarProps): ReactElement => {
             onPress={() => openMove('withdrawal')}
           />
           <MoneyActionButton
+            variant={isJarFull(jar) ? 'secondary' : 'primary'}
             className="flex-1"
             label={t('savings.addMoney')}
             onPress={() => openMove('deposit')}
           />
         </View>
       </Card>
-      <RowCard>
-        <ListRow
-          leading={<IconCircle icon="pencil" />}
-          title={t('savings.edit')}
-          subtitle={joinDetails(
-            jar.isPrimary && t('savings.primary'),
-            jar.allowanceSharePaise > 0 && t('savings.allowanceShare', jar),
-          )}
-          onPress={() => navigation.navigate('JarForm', {childUserId, jar})}
-        />
-      </RowCard>
+      <JarOptionsCard jar={jar} overview={overview} />
+      {isOpen && (
+        <PurchaseSheet jar={jar} overview={overview} onClose={closeSheet} />
+      )}
     </>
   );
 };
@@ -96,9 +116,7 @@ const JarEntryRow = ({entry}: {entry: LedgerEntry}): ReactElement => {
         />
       }
       title={
-        isDeposit
-          ? (entry.note ?? t('savings.deposited'))
-          : t('savings.withdrawn')
+        entry.note ?? t(isDeposit ? 'savings.deposited' : 'savings.withdrawn')
       }
       subtitle={formatInstant(entry.createdAt)}
       trailing={<EntryAmount entry={entry} />}
@@ -106,14 +124,14 @@ const JarEntryRow = ({entry}: {entry: LedgerEntry}): ReactElement => {
   );
 };
 
-const JarHistory = ({jar, childUserId}: JarProps): ReactElement => {
+const JarHistory = ({jar, overview}: JarView): ReactElement => {
   const {t} = useTranslation();
   const result = usePagedQuery(ledgerApi.listEntries({savingsJarId: jar.id}));
   useScreenTitle(jar.goalName);
   return (
     <PagedList
       result={result}
-      header={<JarSummary jar={jar} childUserId={childUserId} />}
+      header={<JarSummary jar={jar} overview={overview} />}
       getGroupTitle={entry =>
         formatDate(getIndiaDate(entry.createdAt), 'MMMM YYYY')
       }
@@ -128,9 +146,7 @@ const JarHistory = ({jar, childUserId}: JarProps): ReactElement => {
 };
 
 const JarScreen = ({route: {params}}: ScreenProps<'Jar'>): ReactElement => (
-  <JarLoader {...params}>
-    {jar => <JarHistory jar={jar} childUserId={params.childUserId} />}
-  </JarLoader>
+  <JarLoader {...params}>{view => <JarHistory {...view} />}</JarLoader>
 );
 
 export default JarScreen;

@@ -1,73 +1,83 @@
 import {
-  multiplyAndDivide,
+  divideToStep,
+  getRemainingPaise,
+  isJarFull,
   PAISE_PER_RUPEE,
+  type RewardPrompt,
   type SavingsJar,
 } from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {StableHeight} from '../../components/StableHeight';
 import {WriteButton, WriteNotice} from '../../components/WriteButton';
-import {isInProgress} from '../../hooks/useAsyncAction';
+import {useErrorToast} from '../../hooks/useErrorToast';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useStableRows} from '../../hooks/useStableRows';
 import {useWrite} from '../../hooks/useWrite';
-import {notificationApi} from '../../services/api/notifications';
 import {savingsApi} from '../../services/api/savings';
-import {useRewardOffer, type Reward} from '../../state/rewardOffer';
-import {useAccount, useOwnOverview} from '../../state/session';
+import {useOwnOverview} from '../../state/session';
+
+/** Half of the rewards, rounded up to a rupee, as far as the balance goes and the goal needs. */
+function getSharePaise(
+  prompt: RewardPrompt,
+  jar: SavingsJar,
+  balancePaise: number,
+): number {
+  return Math.min(
+    divideToStep(prompt.amountPaise, 2, PAISE_PER_RUPEE, 'up'),
+    balancePaise,
+    getRemainingPaise(jar) || Infinity,
+  );
+}
 
 const RewardOffer = ({
-  reward,
+  prompt,
   jar,
-  onDismiss,
+  sharePaise,
 }: {
-  reward: Reward;
+  prompt: RewardPrompt;
   jar: SavingsJar;
-  onDismiss(): void;
-}): ReactElement | null => {
+  sharePaise: number;
+}): ReactElement => {
   const {t} = useTranslation();
-  const {balancePaise} = useAccount();
   const deposit = useMoneyWrite('jar_move', jar.id);
   const dismissal = useWrite();
-
-  // Half of the reward, rounded up to a rupee.
-  const sharePaise =
-    multiplyAndDivide(reward.amountPaise, 1, 2 * PAISE_PER_RUPEE, 'up') *
-    PAISE_PER_RUPEE;
-  if (sharePaise > balancePaise && !isInProgress(deposit)) {
-    return null;
-  }
-
-  function dismissOffer(): void {
-    onDismiss();
-    void dismissal.sendWrite(
-      notificationApi.markAsRead([reward.notificationId]),
-    );
-  }
+  const {rewardId, amountPaise} = prompt;
+  const isAnswered = deposit.hasSucceeded || dismissal.hasSucceeded;
+  useErrorToast(dismissal.error);
   return (
     <>
       <Notice
         tone="positive"
         icon="star"
-        message={t('savings.rewardPrompt', {amountPaise: reward.amountPaise})}>
-        <Button
+        message={t('savings.rewardPrompt', {
+          amountPaise,
+          goalName: jar.goalName,
+        })}>
+        <WriteButton
+          write={dismissal}
           variant="text"
           isCompact
+          isDisabled={isAnswered}
           label={t('actions.notNow')}
-          onPress={dismissOffer}
+          onPress={() =>
+            dismissal.sendWrite(savingsApi.dismissRewardPrompt(rewardId))
+          }
         />
         <WriteButton
           write={deposit}
           isCompact
+          isDisabled={isAnswered}
           icon="piggy-bank"
           label={t('savings.saveAmount', {sharePaise})}
           onPress={() =>
             deposit.sendWrite(
-              savingsApi.moveMoney(jar.id, 'deposit', sharePaise),
+              savingsApi.moveMoney(jar.id, 'deposit', {
+                amountPaise: sharePaise,
+                rewardId,
+              }),
               sharePaise,
-              dismissOffer,
             )
           }
         />
@@ -77,32 +87,30 @@ const RewardOffer = ({
   );
 };
 
-/** Offers to put part of the newest reward into the primary jar. */
+/** Offers to save part of the latest rewards: in the primary jar or, if that is full, in the oldest that is not. */
 export const SaveRewardPrompt = (): ReactElement | null => {
-  const jar = useOwnOverview().savingsJars.find(({isPrimary}) => isPrimary);
-  const {reward, dismissOffer} = useRewardOffer();
   const {t} = useTranslation();
-  const [row] = useStableRows(reward ? [{id: 'reward'}] : []);
-  if (!row || !jar) {
-    return null;
-  }
-
-  return (
+  const {savingsJars, rewardPrompt: prompt, account} = useOwnOverview();
+  const jar = savingsJars.find(candidate => !isJarFull(candidate));
+  const sharePaise =
+    prompt && jar ? getSharePaise(prompt, jar, account.balancePaise) : 0;
+  const [row] = useStableRows(
+    prompt && jar && sharePaise > 0
+      ? [{id: 'reward', prompt, jar, sharePaise}]
+      : [],
+  );
+  const offeredJar = savingsJars.find(({id}) => id === row?.item.jar.id);
+  return row && offeredJar ? (
     <StableHeight>
-      {reward ? (
-        <RewardOffer
-          key={reward.notificationId}
-          reward={reward}
-          jar={jar}
-          onDismiss={dismissOffer}
-        />
-      ) : (
+      {row.isRemoved ? (
         <Notice
           tone="positive"
           icon="piggy-bank"
-          message={t('savings.jarHolds', jar)}
+          message={t('savings.jarHolds', offeredJar)}
         />
+      ) : (
+        <RewardOffer key={row.item.prompt.rewardId} {...row.item} />
       )}
     </StableHeight>
-  );
+  ) : null;
 };

@@ -1,52 +1,90 @@
 import {
-  applyJarMove,
   countDaysBetween,
   DAYS_PER_WEEK,
-  forecastGoalDate,
+  forecastGoal,
+  getDeadlineStatus,
   getRemainingPaise,
-  getWeeklySavingPaise,
-  multiplyAndDivide,
-  suggestExtraSavingPaise,
-  suggestWeeklySavingPaise,
-  type SavingsProgress,
+  getWeekStart,
+  isJarFull,
+  suggestSaving,
+  type SavingsJar,
+  type SavingsPlan,
 } from '@potli/common';
 import {i18n} from '../../i18n/i18n';
 import {getServerDate} from '../../services/api/serverTime';
+import type {Tone} from '../../theme/theme';
 
-/** Says how saving more each week would move the goal's date. */
-export function describeSavingAdvice(jar: SavingsProgress): string {
+export interface SavingAdvice {
+  message: string;
+  tone?: Tone;
+  /** The amount that the advice's button saves every payday. */
+  autoDepositPaise?: number | null;
+}
+
+function getDeadlineAdvice(
+  plan: SavingsPlan,
+  jar: SavingsJar,
+  targetDate: string,
+): SavingAdvice {
+  const status = getDeadlineStatus(plan, jar, getServerDate(), targetDate);
+  const values = {
+    ...status,
+    targetDate,
+    remainingPaise: getRemainingPaise(jar),
+  };
+  if (status.weekCount === 0) {
+    return {message: i18n.t('savingAdvice.dueSoon', values), tone: 'warning'};
+  }
+  if (!plan.allowance?.nextRunOn) {
+    return {message: i18n.t('savingAdvice.deadline', values)};
+  }
+  return status.behindPaise === 0
+    ? {message: i18n.t('savingAdvice.onTrack', values), tone: 'positive'}
+    : {
+        message: i18n.t('savingAdvice.behind', values),
+        tone: 'warning',
+        autoDepositPaise: status.autoDepositPaise,
+      };
+}
+
+export function getSavingAdvice(
+  plan: SavingsPlan,
+  jar: SavingsJar,
+  weeklyRewardPaise: number,
+): SavingAdvice {
   if (jar.targetPaise === null) {
-    return i18n.t('savings.adviceNoTarget');
+    return {message: i18n.t('savingAdvice.noTarget')};
   }
-  if (getRemainingPaise(jar) === 0) {
-    return i18n.t('savings.adviceReached');
+  if (isJarFull(jar)) {
+    return {message: i18n.t('savingAdvice.reached'), tone: 'positive'};
   }
-  const today = getServerDate();
-  const currentDate = forecastGoalDate(jar, today);
-  if (currentDate === null) {
-    const weeklyPaise = suggestWeeklySavingPaise(jar);
-    return i18n.t('savings.adviceStart', {
-      weeklyPaise,
-      goalDate: forecastGoalDate(jar, today, weeklyPaise),
-    });
+  if (jar.targetDate && jar.targetDate >= getServerDate()) {
+    return getDeadlineAdvice(plan, jar, jar.targetDate);
   }
-  const extraPaise = suggestExtraSavingPaise(jar);
-  const goalDate = forecastGoalDate(
-    jar,
-    today,
-    getWeeklySavingPaise(jar) + extraPaise,
-  );
-  return goalDate === currentDate
-    ? i18n.t('savings.adviceClose')
-    : i18n.t('savings.adviceMore', {extraPaise, goalDate});
+  const forecast = forecastGoal(plan, jar);
+  if (forecast) {
+    return {
+      message: i18n.t('savingAdvice.paydays', {count: forecast.paydayCount}),
+    };
+  }
+  const suggestion = suggestSaving(plan, jar, weeklyRewardPaise);
+  if (!suggestion) {
+    return {message: i18n.t('savingAdvice.noIncome')};
+  }
+  const {source, weeklyPaise, weekCount} = suggestion;
+  return {
+    message: i18n.t(`savingAdvice.${source}`, {weeklyPaise, count: weekCount}),
+    autoDepositPaise: source === 'allowance' ? weeklyPaise : null,
+  };
 }
 
 /** Says what a deposit (positive) or a withdrawal (negative) does to the goal's date. */
 export function describeMoveEffect(
-  jar: SavingsProgress,
+  plan: SavingsPlan,
+  jar: SavingsJar,
   changePaise: number,
 ): string {
-  const changedJar = applyJarMove(jar, changePaise);
+  const changedJar = {...jar, balancePaise: jar.balancePaise + changePaise};
   if (jar.targetPaise === null) {
     return i18n.t('savings.effectBalance', changedJar);
   }
@@ -54,30 +92,21 @@ export function describeMoveEffect(
   if (remainingPaise === 0) {
     return i18n.t('savings.effectReached');
   }
-  if (getRemainingPaise(jar) === 0) {
-    return i18n.t('savings.effectSpent');
+  const forecastDate = forecastGoal(plan, changedJar)?.forecastDate;
+  if (!forecastDate || !jar.forecastDate || forecastDate === jar.forecastDate) {
+    return i18n.t('savings.effectRemaining', {remainingPaise});
   }
-  const today = getServerDate();
-  const currentDate = forecastGoalDate(jar, today);
-  const goalDate = forecastGoalDate(changedJar, today);
-  if (currentDate === null || goalDate === null || currentDate === goalDate) {
-    const weeklyPaise = getWeeklySavingPaise(jar);
-    return changePaise < 0 && currentDate !== null && goalDate === null
-      ? i18n.t('savings.effectSetback', {
-          count: multiplyAndDivide(
-            -changePaise,
-            DAYS_PER_WEEK,
-            weeklyPaise,
-            'up',
-          ),
-        })
-      : i18n.t('savings.effectRemaining', {remainingPaise});
-  }
-  const values = {
-    goalDate,
-    count: Math.abs(countDaysBetween(currentDate, goalDate)),
-  };
-  return changePaise > 0
-    ? i18n.t('savings.effectSooner', values)
-    : i18n.t('savings.effectLater', values);
+  const count =
+    Math.abs(
+      countDaysBetween(
+        getWeekStart(jar.forecastDate),
+        getWeekStart(forecastDate),
+      ),
+    ) / DAYS_PER_WEEK;
+  return i18n.t(
+    forecastDate < jar.forecastDate
+      ? 'savings.effectSooner'
+      : 'savings.effectLater',
+    {forecastDate, count},
+  );
 }

@@ -7,6 +7,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../dev/testing/app/userActions';
+import {saveAllowance} from '../../../dev/testing/features/allowances';
 import {createJar, depositIntoJar} from '../../../dev/testing/features/savings';
 
 const app = setUpTestApp();
@@ -65,14 +66,16 @@ test('a withdrawal above the jar’s balance is refused beside the field', async
   await expectText('There is only ₹90 to move');
 });
 
-test('a new jar suggests a weekly amount', async () => {
+test('one tap follows the advice for a new jar, and gives it a date', async () => {
+  await saveAllowance(family, {amountPaise: 200_00});
   await pressButton('New jar');
-
   await fillField('What is it for?', 'Cricket bat');
   await fillField('Target (optional)', '1200');
   await pressButton('Save jar');
 
-  await expectText('Save ₹100 a week to get there by 24 May 2027');
+  await pressButton('Save ₹100 every payday');
+
+  await expectText('₹1,200 to go · full on 18 May 2027');
 });
 
 test('closing a jar returns its money', async () => {

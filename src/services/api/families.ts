@@ -1,4 +1,5 @@
 import {
+  appearanceSchema,
   childOverviewSchema,
   deletionCheckSchema,
   emptyResponseSchema,
@@ -7,12 +8,15 @@ import {
   profileSchema,
   statusChangeSchema,
   type AccountStatus,
+  type Appearance,
   type Profile,
   type ProfileChange,
 } from '@potli/common';
 import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 
 export const familyApi = {
+  saveAppearance: (appearance: Appearance) =>
+    buildWrite('PUT', '/me/appearance', appearanceSchema, appearance),
   getMe: () => buildQuery('/me', meSchema),
   getChildOverview: (childUserId: string) =>
     buildQuery(`/children/${childUserId}`, childOverviewSchema),

@@ -38,7 +38,7 @@ export async function listMembers(
 ): Promise<Member[]> {
   const {rows} = await sql<MemberRow>`
     select users.id, users.family_id, role, users.name, coalesce(display_name, users.name) as display_name,
-      dob, phone, is_sms_enabled, quiz_reward_paise, users.created_at, users.id = owner_user_id as is_owner,
+      dob, phone, avatar, color, is_sms_enabled, quiz_reward_paise, users.created_at, users.id = owner_user_id as is_owner,
       account.id as account_id, type, balance_paise, status
     from users
     join families on families.id = users.family_id

@@ -10,7 +10,7 @@ export function getIdempotentRequest({
   request,
 }: FastifyReply): IdempotentRequest {
   // A route without a body schema ignores its body, which can be any JSON.
-  const body = request.routeOptions.schema?.body ? request.body : {};
+  const body = (request.routeOptions.schema?.body && request.body) ?? {};
   const content = JSON.stringify(
     [request.method, request.routeOptions.url, request.params, body],
     (name, value: unknown) => (name === 'card' ? undefined : value),

@@ -4,7 +4,7 @@ import {
   type Category,
   type TotalledRow,
 } from '@potli/common';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import type {Database} from '../../database/createDatabase';
 import type {Member} from '../family/members';
 
@@ -14,16 +14,6 @@ export interface ActivityRow extends TotalledRow {
   date: string;
   category: Category | null;
   hasOverride: boolean;
-}
-
-/** The amount of the enclosing query's ledger transaction on the account in `accountColumn`. */
-export function selectNetAmount(
-  accountColumn: 'childAccountId' | 'jarAccountId',
-): RawBuilder<number> {
-  return sql`coalesce((
-    select ledger_entries.amount_paise from ledger_entries
-    where transaction_id = ledger_transactions.id and account_id = ${sql.ref(accountColumn)}
-  ), 0)`;
 }
 
 /** Lists the rows of `children` from `firstDate` to `lastDate`. Every total and cap is computed from these. */
@@ -37,7 +27,9 @@ export async function listActivity(
     select id, original_transaction_id, child_user_id, kind, category,
       (created_at at time zone 'Asia/Kolkata')::date as date,
       details ->> 'type' is not distinct from 'limit_override' as has_override,
-      ${selectNetAmount('childAccountId')} as amount_paise
+      coalesce((
+        select amount_paise from ledger_entries where transaction_id = id and account_id = child_account_id
+      ), 0) as amount_paise
     from ledger_transactions
     where child_account_id = any(${children.map(child => child.account.id)})
       and created_at >= ${getIndiaInstant(firstDate)}

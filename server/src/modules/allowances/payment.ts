@@ -1,3 +1,11 @@
+import {
+  applyDeposit,
+  groupBy,
+  isJarFull,
+  splitPayday,
+  sumBy,
+  type PaydayJar,
+} from '@potli/common';
 import type {Selectable} from 'kysely';
 import type {LockedTransaction} from '../../core/family/locking';
 import type {FamilyChild} from '../../core/family/members';
@@ -11,9 +19,9 @@ import {
   type NewNotification,
 } from '../../core/notifications/service';
 import type {Tables} from '../../database/tables';
-import {requireFound} from '../../http/ApiError';
 import {recordReachedGoals} from '../savings/goals';
-import {getPrimaryJarAccounts} from '../savings/queries';
+import {buildJarMove} from '../savings/moves';
+import {listJarRows} from '../savings/queries';
 
 export type RunRow = Omit<Selectable<Tables['allowanceRuns']>, 'sequence'>;
 
@@ -21,47 +29,85 @@ export interface FamilyRun extends FamilyChild {
   run: RunRow;
 }
 
-/** Pays runs that the wallets cover, and moves each savings share to the child's primary jar. */
-export async function payRuns(
-  transaction: LockedTransaction,
-  familyRuns: FamilyRun[],
-): Promise<void> {
-  const savingRuns = familyRuns.filter(({run}) => run.savingsPaise > 0);
-  const jarAccounts = await getPrimaryJarAccounts(
-    transaction.database,
-    savingRuns.map(({child}) => child.id),
-  );
+interface RunPayment extends FamilyRun {
+  transactions: NewTransaction[];
+  notification: NewNotification;
+  fillsJar: boolean;
+}
 
-  const ledgerTransactions: NewTransaction[] = [];
-  const notifications: NewNotification[] = [];
-  for (const {run, wallet, parents, child} of familyRuns) {
-    const {amountPaise, savingsPaise} = run;
-    const payment = buildMovement(wallet, child.account, {
-      kind: 'allowance',
-      child,
-      amountPaise,
-    });
-    ledgerTransactions.push(payment);
-    if (savingsPaise > 0) {
-      const jarAccount = requireFound(jarAccounts.get(child.id), 'primary jar');
-      ledgerTransactions.push(
-        buildMovement(child.account, jarAccount, {
-          kind: 'jar_move',
-          child,
-          amountPaise: savingsPaise,
-          details: {type: 'allowance_share'},
+function buildPayment(familyRun: FamilyRun, jars: PaydayJar[]): RunPayment {
+  const {run, wallet, parents, child} = familyRun;
+  const {amountPaise, savingsPaise} = run;
+  const deposits = splitPayday(jars, amountPaise, savingsPaise);
+  const autoDepositPaise = sumBy(deposits, deposit => deposit.autoDepositPaise);
+  const payment = buildMovement(wallet, child.account, {
+    kind: 'allowance',
+    child,
+    amountPaise,
+  });
+  const jarMoves = [
+    ...deposits
+      .filter(deposit => deposit.sharePaise > 0)
+      .map(deposit =>
+        buildJarMove(child, deposit.jar, deposit.sharePaise, {
+          type: 'allowance_share',
         }),
-      );
-    }
-    notifications.push({
+      ),
+    ...deposits
+      .filter(deposit => deposit.autoDepositPaise > 0)
+      .map(deposit =>
+        buildJarMove(child, deposit.jar, deposit.autoDepositPaise, {
+          type: 'auto_deposit',
+        }),
+      ),
+  ];
+  return {
+    ...familyRun,
+    run: {...run, autoDepositPaise},
+    transactions: [payment, ...jarMoves],
+    notification: {
       recipients: [...parents, child],
       child,
       kind: 'allowance_paid',
-      values: {transactionId: payment.id, amountPaise, savingsPaise},
-    });
-  }
+      values: {
+        transactionId: payment.id,
+        amountPaise,
+        savingsPaise,
+        autoDepositPaise,
+      },
+    },
+    fillsJar: deposits.some(
+      deposit => !isJarFull(deposit.jar) && isJarFull(applyDeposit(deposit)),
+    ),
+  };
+}
 
-  await createLedgerTransactions(transaction, ledgerTransactions);
-  await createNotifications(transaction, notifications);
-  await recordReachedGoals(transaction, savingRuns);
+/** Pays runs that the wallets cover, with their jar deposits. Returns the runs with their `autoDepositPaise`. */
+export async function payRuns(
+  transaction: LockedTransaction,
+  familyRuns: FamilyRun[],
+): Promise<RunRow[]> {
+  const jarsByChildId = groupBy(
+    await listJarRows(
+      transaction.database,
+      familyRuns.map(({child}) => child.id),
+    ),
+    jar => jar.childUserId,
+  );
+  const payments = familyRuns.map(familyRun =>
+    buildPayment(familyRun, jarsByChildId.get(familyRun.child.id) ?? []),
+  );
+  await createLedgerTransactions(
+    transaction,
+    payments.flatMap(payment => payment.transactions),
+  );
+  await createNotifications(
+    transaction,
+    payments.map(payment => payment.notification),
+  );
+  await recordReachedGoals(
+    transaction,
+    payments.filter(payment => payment.fillsJar),
+  );
+  return payments.map(payment => payment.run);
 }

@@ -33,6 +33,7 @@ function buildRun(
     dueOn,
     amountPaise: rule.amountPaise,
     savingsPaise: getSavingsSharePaise(rule.amountPaise, rule.savingsPercent),
+    autoDepositPaise: 0,
     status: skipReason ? 'skipped' : 'paid',
     skipReason,
     paidAt: skipReason ? null : now,
@@ -66,7 +67,7 @@ function buildSkipNotifications({
   ];
 }
 
-/** Moves each rule to the week after its latest run. `runs` are in date order. */
+/** Moves each rule to the week after its latest run. Each child's `runs` are in date order. */
 async function advanceRules(
   {database}: LockedTransaction,
   runs: RunRow[],
@@ -136,15 +137,18 @@ export async function processDueRuns(
     }
   }
 
-  const runs = familyRuns.map(({run}) => run);
-  await insertRows(database, 'allowanceRuns', runs);
-  await advanceRules(transaction, runs);
+  const skippedRuns = familyRuns.filter(({run}) => run.status === 'skipped');
   await createNotifications(
     transaction,
-    familyRuns.flatMap(buildSkipNotifications),
+    skippedRuns.flatMap(buildSkipNotifications),
   );
-  await payRuns(
-    transaction,
-    familyRuns.filter(({run}) => run.status === 'paid'),
-  );
+  const runs = [
+    ...skippedRuns.map(({run}) => run),
+    ...(await payRuns(
+      transaction,
+      familyRuns.filter(({run}) => run.status === 'paid'),
+    )),
+  ];
+  await insertRows(database, 'allowanceRuns', runs);
+  await advanceRules(transaction, runs);
 }

@@ -76,15 +76,14 @@ export async function paySkippedRun(
   await requireUnhandled(scope, skippedRun, ['skipped']);
   requireBalance(wallet, skippedRun.amountPaise);
 
-  const run = await database
+  await recordOutcome(scope, runId, 'paid');
+  const [run] = await payRuns(scope, [
+    {...scope, run: skippedRun, child: getChild(scope, skippedRun.childUserId)},
+  ]);
+  return database
     .updateTable('allowanceRuns')
-    .set({status: 'paid', paidAt: now})
+    .set({status: 'paid', paidAt: now, autoDepositPaise: run?.autoDepositPaise})
     .where('id', '=', runId)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await recordOutcome(scope, runId, 'paid');
-  await payRuns(scope, [
-    {...scope, run, child: getChild(scope, run.childUserId)},
-  ]);
-  return run;
 }

@@ -19,9 +19,18 @@ async function listOverrides(
         when overrides.status = 'approved' and expires_at <= ${now} then 'expired'
         else overrides.status
       end as status,
-      greatest(amount_paise - accounts.balance_paise, 0) as shortfall_paise
+      savings_jar_id, coalesce(goal.match_paise, 0) as match_paise,
+      coalesce(goal.is_short, false) as is_jar_short,
+      greatest(amount_paise - accounts.balance_paise - coalesce(goal.balance_paise + goal.match_paise, 0), 0)
+        as shortfall_paise
     from limit_overrides as overrides
     join accounts on accounts.user_id = overrides.child_user_id
+    left join lateral (
+      select balance_paise, least(match_paise, amount_paise) as match_paise,
+        match_paise > 0 and balance_paise + match_paise < target_paise as is_short
+      from savings_jars join accounts using (id)
+      where id = savings_jar_id and overrides.status = 'open'
+    ) as goal on true
     where overrides.child_user_id = any(${childUserIds}) and (${condition})
     order by overrides.sequence
   `.execute(database);

@@ -1,4 +1,5 @@
 import {
+  appearanceSchema,
   idParamsSchema,
   idResponseSchema,
   profileChangeSchema,
@@ -8,7 +9,12 @@ import {
 import type {ServerContext} from '../../core/context';
 import {getChild, runFamilyWrite} from '../../core/family/scope';
 import type {App} from '../../http/types';
-import {createFamily, setChildStatus, updateProfile} from './service';
+import {
+  createFamily,
+  saveAppearance,
+  setChildStatus,
+  updateProfile,
+} from './service';
 
 export function registerFamilyRoutes(app: App, context: ServerContext): void {
   app.post('/families', {
@@ -32,6 +38,17 @@ export function registerFamilyRoutes(app: App, context: ServerContext): void {
       runFamilyWrite(context, caller, scope =>
         updateProfile(scope, scope.member, body),
       ),
+  });
+
+  app.put('/me/appearance', {
+    config: {access: 'child'},
+    schema: {
+      summary: 'Choose an avatar and a colour',
+      body: appearanceSchema,
+      response: {200: appearanceSchema},
+    },
+    handler: ({caller, body}) =>
+      runFamilyWrite(context, caller, scope => saveAppearance(scope, body)),
   });
 
   app.put('/children/:id', {

@@ -3,6 +3,7 @@ import {
   getAgeRefusal,
   getIndiaDate,
   type AccountStatus,
+  type Appearance,
   type Profile,
   type ProfileChange,
 } from '@potli/common';
@@ -113,4 +114,16 @@ export async function setChildStatus(
       values: {},
     },
   ]);
+}
+
+export async function saveAppearance(
+  {database, member}: LockedScope,
+  appearance: Appearance,
+): Promise<Appearance> {
+  await database
+    .updateTable('users')
+    .set(appearance)
+    .where('id', '=', member.id)
+    .execute();
+  return appearance;
 }

@@ -20,7 +20,7 @@ import type {Caller} from '../../core/sessions/sessions';
 import type {Tables} from '../../database/tables';
 import {RefusalError} from '../../http/ApiError';
 import {requestCard} from '../cards/issuing';
-import {insertJar} from '../savings/service';
+import {insertDefaultJar} from '../savings/jars';
 
 type InviteRow = Selectable<Tables['invites']>;
 
@@ -73,12 +73,7 @@ async function createChild(
     .insertInto('spendingLimits')
     .values({accountId, ...DEFAULT_LIMITS})
     .execute();
-  await insertJar(database, familyId, {
-    childUserId,
-    goalName: 'My savings',
-    icon: 'piggy-bank',
-    isPrimary: true,
-  });
+  await insertDefaultJar(transaction, {id: childUserId, familyId});
   await requestCard(transaction, {familyId, childUserId, accountId});
 }
 

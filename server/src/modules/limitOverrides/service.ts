@@ -15,6 +15,7 @@ import {
   type FamilyScope,
   type LockedScope,
 } from '../../core/family/scope';
+import {payChild, requireBalance} from '../../core/ledger/movements';
 import {
   recordOutcome,
   requireUnhandled,
@@ -25,6 +26,8 @@ import {RefusalError, requireFound, requireValid} from '../../http/ApiError';
 import {getSpendingState} from '../cards/limits';
 import {getOverride, listCurrentOverrides} from '../cards/overrides';
 import {closeRequest, requireRequestCapacity} from '../requests/service';
+import {achieveGoal, requireFullJar} from '../savings/closing';
+import {getJar, type OwnedJar} from '../savings/queries';
 import {createTransfer} from '../transfers/service';
 
 type DeclinedPayment = PaymentAttempt & {childUserId: string};
@@ -52,13 +55,16 @@ async function getDeclinedPayment(
   );
 }
 
-async function findDeclineOverride(
+/** Returns the current override for the same decline or the same jar. */
+async function findSameOverride(
   scope: FamilyScope,
-  declinedTransactionId: string | undefined,
+  {declinedTransactionId, savingsJarId}: Partial<NewLimitOverride>,
 ): Promise<LimitOverride | undefined> {
   const overrides = await listCurrentOverrides(scope, listChildIds(scope));
   return overrides.find(
-    override => override.declinedTransactionId === declinedTransactionId,
+    override =>
+      override.declinedTransactionId === declinedTransactionId ||
+      override.savingsJarId === savingsJarId,
   );
 }
 
@@ -88,13 +94,18 @@ async function insertOverride(
   return getOverride(scope, id);
 }
 
-/** Asks the parents. A second request for one decline returns the first. */
+/** Asks the parents. A second request for one decline or jar returns the first. */
 export async function requestOverride(
   scope: LockedScope,
   request: NewLimitOverride,
 ): Promise<LimitOverride> {
   const {member: child, parents} = scope;
-  const {amountPaise, reason, declinedTransactionId} = request;
+  const {amountPaise, declinedTransactionId, savingsJarId} = request;
+  const jar = savingsJarId ? await getJar(scope, savingsJarId) : undefined;
+  if (jar) {
+    requireFullJar(jar);
+  }
+  const reason = request.reason || jar?.goalName;
   requireValid(
     'reason',
     reason || declinedTransactionId ? null : {reason: 'request_reason_missing'},
@@ -102,15 +113,15 @@ export async function requestOverride(
   const payment = declinedTransactionId
     ? await getDeclinedPayment(scope, declinedTransactionId)
     : {amountPaise, channel: null};
-  const existingOverride = await findDeclineOverride(
-    scope,
-    declinedTransactionId,
-  );
+  const existingOverride = await findSameOverride(scope, request);
   if (existingOverride) {
     return existingOverride;
   }
   await requireRequestCapacity(scope);
-  const override = await insertOverride(scope, child, payment, request);
+  const override = await insertOverride(scope, child, payment, {
+    ...request,
+    reason,
+  });
   await createNotifications(scope, [
     {
       recipients: parents,
@@ -125,6 +136,24 @@ export async function requestOverride(
     },
   ]);
   return override;
+}
+
+/** Moves the jar's money and the parent's part to the child's account. */
+async function releaseGoal(
+  scope: LockedScope,
+  {amountPaise, matchPaise}: LimitOverride,
+  jar: OwnedJar,
+): Promise<void> {
+  if (matchPaise > 0) {
+    requireFullJar(jar);
+    await payChild(scope, {
+      kind: 'transfer',
+      child: jar.child,
+      amountPaise: matchPaise,
+      details: {type: 'goal_match'},
+    });
+  }
+  await achieveGoal(scope, jar, amountPaise);
 }
 
 /** Approves, and sends the child's shortfall as far as `transferPaise`. */
@@ -146,6 +175,14 @@ export async function approveOverride(
     await recordOutcome(scope, override.declinedTransactionId, 'approved');
   }
   const sentPaise = Math.min(override.shortfallPaise, transferPaise);
+  requireBalance(scope.wallet, sentPaise + override.matchPaise);
+  if (override.savingsJarId) {
+    await releaseGoal(
+      scope,
+      override,
+      await getJar(scope, override.savingsJarId),
+    );
+  }
   if (sentPaise > 0) {
     await createTransfer(scope, 'to_child', {
       childUserId,
@@ -172,7 +209,7 @@ export async function grantOverride(
 ): Promise<LimitOverride> {
   const payment = await getDeclinedPayment(scope, declinedTransactionId);
   const override =
-    (await findDeclineOverride(scope, declinedTransactionId)) ??
+    (await findSameOverride(scope, {declinedTransactionId})) ??
     (await insertOverride(
       scope,
       getChild(scope, payment.childUserId),

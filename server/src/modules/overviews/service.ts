@@ -36,7 +36,8 @@ import {listOpenMetalRequests} from '../metals/orders';
 import {listOpenMoneyRequests} from '../moneyRequests/service';
 import {findParentInvite} from '../parents/queries';
 import {getCurrentQuiz} from '../quizzes/queries';
-import {listJars} from '../savings/queries';
+import {buildJars, listJarRows} from '../savings/queries';
+import {findRewardPrompt} from '../savings/rewardPrompt';
 import {listWeekActivity} from '../spending/service';
 import {getTaskSummary} from '../tasks/queries';
 import {sumPendingTopups} from '../topups/queries';
@@ -90,15 +91,23 @@ export async function getChildOverview(
   const entries = await listLedgerEntries(scope, child.account, {
     limit: RECENT_ENTRY_COUNT,
   });
-  const [summary] = await listChildSummaries(scope, [child]);
+  const summary = requireFound(
+    (await listChildSummaries(scope, [child]))[0],
+    'child',
+  );
   return {
-    ...requireFound(summary, 'child'),
+    ...summary,
     parentName: scope.owner.displayName,
     otherParentName:
       scope.parents.find(parent => !parent.isOwner)?.displayName ?? null,
     cardLastFour: card?.lastFour ?? null,
     latestAllowanceRun: runs.items[0] ?? null,
-    savingsJars: await listJars(scope, child),
+    savingsJars: buildJars(
+      child,
+      await listJarRows(database, [child.id]),
+      summary.allowance,
+    ),
+    rewardPrompt: await findRewardPrompt(scope, child),
     taskSummary: await getTaskSummary(scope, child),
     moneyRequests: await listOpenMoneyRequests(database, child.id),
     metalHoldings: await listHoldings(scope, child.id),

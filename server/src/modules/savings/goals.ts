@@ -1,3 +1,4 @@
+import {sql, type SqlBool} from 'kysely';
 import type {LockedTransaction} from '../../core/family/locking';
 import type {FamilyChild} from '../../core/family/members';
 import {
@@ -11,6 +12,9 @@ export async function recordReachedGoals(
   transaction: LockedTransaction,
   owners: FamilyChild[],
 ): Promise<void> {
+  if (owners.length === 0) {
+    return;
+  }
   const childIds = owners.map(({child}) => child.id);
   const jars = await transaction.database
     .updateTable('savingsJars')
@@ -19,7 +23,8 @@ export async function recordReachedGoals(
     .whereRef('accounts.id', '=', 'savingsJars.id')
     .where(isAnyOf('childUserId', childIds))
     .where('reachedAt', 'is', null)
-    .whereRef('balancePaise', '>=', 'targetPaise')
+    .where('closedAt', 'is', null)
+    .where(sql<SqlBool>`balance_paise + match_paise >= target_paise`)
     .returning(['savingsJars.id', 'childUserId', 'goalName'])
     .execute();
 

@@ -131,3 +131,36 @@ test.each([
     ]);
   },
 );
+
+test.each([
+  [0, true],
+  [1, false],
+])(
+  'with %i paise in the default jar, the first goal has isPrimary %s',
+  async (balancePaise, expected) => {
+    const family = await server.createFamily({childBalancePaise: 1});
+    if (balancePaise > 0) {
+      await depositIntoJar(
+        family.child,
+        (await listJars(family))[0],
+        balancePaise,
+      );
+    }
+
+    expect(
+      (await createJar(family.child, {targetPaise: 100_00})).isPrimary,
+    ).toBe(expected);
+  },
+);
+
+test('closes the primary jar in favour of the chosen one', async () => {
+  const family = await server.createFamily();
+  const [primaryJar] = await listJars(family);
+  const {id} = await createJar(family.child);
+
+  await family.child.post(`/savings-jars/${primaryJar.id}/close`, {
+    nextPrimaryJarId: id,
+  });
+
+  expect(await listJars(family)).toMatchObject([{id, isPrimary: true}]);
+});

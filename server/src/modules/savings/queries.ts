@@ -1,11 +1,12 @@
 import {
-  addDays,
-  DAYS_PER_WEEK,
-  getIndiaDate,
-  getIndiaInstant,
-  getSavingsSharePaise,
-  SAVINGS_AVERAGE_WEEK_COUNT,
+  forecastGoal,
+  splitNextPayday,
+  sumBy,
+  type AchievedGoal,
+  type Page,
+  type PageQuery,
   type SavingsJar,
+  type SavingsPlan,
 } from '@potli/common';
 import {sql} from 'kysely';
 import type {QueryContext} from '../../core/family/locking';
@@ -15,97 +16,123 @@ import {
   listChildIds,
   type FamilyScope,
 } from '../../core/family/scope';
-import {selectNetAmount} from '../../core/ledger/activity';
 import type {CustomerAccount} from '../../core/ledger/posting';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import {requireFound} from '../../http/ApiError';
+import {fetchPage} from '../../http/pagination';
 
 export interface OwnedJar extends SavingsJar {
   child: Member;
   account: CustomerAccount;
 }
 
-/** Lists a child's open jars, the primary one first. */
-export async function listJars(
-  {database, now}: QueryContext,
+type JarRow = Omit<
+  SavingsJar,
+  'childAccountId' | 'forecastDate' | 'allowanceSharePaise'
+> & {childUserId: string};
+
+export function getJarAccount({id}: {id: string}): CustomerAccount {
+  return {id, type: 'savings_jar'};
+}
+
+/** Lists the open jars of `childUserIds`: the primary ones, then the others by age. */
+export async function listJarRows(
+  database: Database,
+  childUserIds: string[],
+): Promise<JarRow[]> {
+  const {rows} = await sql<JarRow>`
+    select id, child_user_id, goal_name, icon, target_paise, target_date, auto_deposit_paise,
+      match_paise, is_primary, balance_paise,
+      row_number() over (partition by child_user_id order by sequence) - 1 as deposit_order
+    from savings_jars join accounts using (id)
+    where child_user_id = any(${childUserIds}) and closed_at is null
+    order by is_primary desc, sequence
+  `.execute(database);
+  return rows;
+}
+
+export function buildJars(
   child: Member,
-): Promise<SavingsJar[]> {
-  const firstDate = addDays(
-    getIndiaDate(now),
-    1 - SAVINGS_AVERAGE_WEEK_COUNT * DAYS_PER_WEEK,
+  savingsJars: JarRow[],
+  allowance: SavingsPlan['allowance'],
+): SavingsJar[] {
+  const plan = {savingsJars, allowance};
+  const sharePaise = sumBy(
+    splitNextPayday(plan),
+    deposit => deposit.sharePaise,
   );
-  const rows = await database
-    .selectFrom('savingsJars')
-    .innerJoin('accounts', 'accounts.id', 'savingsJars.id')
-    .leftJoin('allowances', join =>
-      join
-        .onRef('allowances.childUserId', '=', 'savingsJars.childUserId')
-        .on('nextRunOn', 'is not', null)
-        .on('isPrimary', 'is', true),
-    )
-    .select([
-      'savingsJars.id',
-      'goalName',
-      'icon',
-      'targetPaise',
-      'isPrimary',
-      'balancePaise',
-      'allowances.amountPaise',
-      'savingsPercent',
-      sql<number>`(
-        select coalesce(sum(${selectNetAmount('jarAccountId')}), 0)::bigint
-        from ledger_transactions
-        where jar_account_id = savings_jars.id and created_at >= ${getIndiaInstant(firstDate)}
-      )`.as('recentNetDepositsPaise'),
-    ])
-    .where('savingsJars.childUserId', '=', child.id)
-    .where('closedAt', 'is', null)
-    .orderBy('isPrimary', 'desc')
-    .orderBy('savingsJars.sequence')
-    .execute();
-  return rows.map(({amountPaise, savingsPercent, ...jar}) => ({
+  return savingsJars.map(jar => ({
     ...jar,
     childAccountId: child.account.id,
-    allowanceSharePaise: getSavingsSharePaise(
-      amountPaise ?? 0,
-      savingsPercent ?? 0,
-    ),
+    forecastDate: forecastGoal(plan, jar)?.forecastDate ?? null,
+    allowanceSharePaise: jar.isPrimary ? sharePaise : 0,
   }));
 }
 
-/** Returns an open jar that the caller may see, or throws a 404. */
+export async function listJars(
+  {database}: QueryContext,
+  child: Member,
+): Promise<SavingsJar[]> {
+  const allowance = await database
+    .selectFrom('allowances')
+    .select(['amountPaise', 'savingsPercent', 'weekday', 'nextRunOn'])
+    .where('childUserId', '=', child.id)
+    .executeTakeFirst();
+  return buildJars(
+    child,
+    await listJarRows(database, [child.id]),
+    allowance ?? null,
+  );
+}
+
+/** Returns an open jar that the caller may see, or throws a 404. With `owner`, it must be that child's. */
 export async function getJar(
   scope: FamilyScope,
   jarId: string,
+  owner?: Member,
 ): Promise<OwnedJar> {
   const row = await scope.database
     .selectFrom('savingsJars')
     .select('childUserId')
     .where('id', '=', jarId)
-    .where(isAnyOf('childUserId', listChildIds(scope)))
+    .where(isAnyOf('childUserId', owner ? [owner.id] : listChildIds(scope)))
     .executeTakeFirst();
   const child = getChild(scope, requireFound(row, 'savings jar').childUserId);
-  const jar = (await listJars(scope, child)).find(({id}) => id === jarId);
-  return {
-    ...requireFound(jar, 'savings jar'),
-    child,
-    account: {id: jarId, type: 'savings_jar'},
-  };
+  const jar = requireFound(
+    (await listJars(scope, child)).find(({id}) => id === jarId),
+    'savings jar',
+  );
+  return {...jar, child, account: getJarAccount(jar)};
 }
 
-/** Returns each child's primary jar account, by the child's user id. */
-export async function getPrimaryJarAccounts(
+export function listAchievedGoals(
   database: Database,
-  childUserIds: string[],
-): Promise<Map<string, CustomerAccount>> {
-  const jars = await database
+  child: Member,
+  query: PageQuery,
+): Promise<Page<AchievedGoal>> {
+  const goals = database
     .selectFrom('savingsJars')
-    .select(['id', 'childUserId'])
-    .where(isAnyOf('childUserId', childUserIds))
-    .where('isPrimary', 'is', true)
-    .execute();
-  return new Map(
-    jars.map(({id, childUserId}) => [childUserId, {id, type: 'savings_jar'}]),
+    .select([
+      'id',
+      'sequence',
+      'goalName',
+      'icon',
+      'pricePaise',
+      'startedAt',
+      'closedAt as createdAt',
+    ])
+    .where('childUserId', '=', child.id)
+    .where('pricePaise', 'is not', null)
+    .as('goals');
+  return fetchPage(
+    database
+      .selectFrom(goals)
+      .selectAll()
+      .select('createdAt as achievedAt')
+      .$castTo<AchievedGoal>(),
+    'goals',
+    query,
+    ['createdAt', 'sequence'],
   );
 }

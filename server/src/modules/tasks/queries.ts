@@ -195,6 +195,10 @@ export async function getTaskSummary(
         .where('approvedAt', '>=', getIndiaInstant(getWeekStart(today)))
         .$asScalar()
         .as('weekEarnedPaise'),
+      sql<number>`(
+        select coalesce(sum(reward_paise * cardinality(weekdays)), 0)::bigint
+        from task_definitions where child_user_id = ${child.id} and repeat = 'daily'
+      )`.as('weeklyRewardPaise'),
     ])
     .executeTakeFirstOrThrow();
 
