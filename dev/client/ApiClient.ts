@@ -109,9 +109,10 @@ export class ApiClient {
       },
       body: JSON.stringify(body),
     });
+    const isCsv = response.headers.get('content-type')?.startsWith('text/csv');
     return {
       status: response.status,
-      body: JSON.parse(await response.text()) as Body,
+      body: (await (isCsv ? response.text() : response.json())) as Body,
       headers: response.headers,
     };
   }

@@ -18,6 +18,7 @@ export class FakeDevice {
   alerts: LocalAlert[] = [];
   reminders: Reminder[] = [];
   sharedTexts: string[] = [];
+  sharedFiles: {baseName: string; csv: string}[] = [];
   clipboardText = '';
   reportedErrors: Error[] = [];
   /** Called after `items` changes. */
@@ -67,6 +68,8 @@ export class FakeDevice {
         return () => (this.networkListener = undefined);
       },
       shareText: async text => void this.sharedTexts.push(text),
+      shareCsvFile: async (baseName, csv) =>
+        void this.sharedFiles.push({baseName, csv}),
       copyText: text => (this.clipboardText = text),
       setNativeTheme: () => {},
       reportError: error => this.reportedErrors.push(error),

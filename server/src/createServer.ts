@@ -26,6 +26,7 @@ import {registerAllowanceRoutes} from './modules/allowances/routes';
 import {registerApprovalRoutes} from './modules/approvals/routes';
 import {registerAuthRoutes} from './modules/auth/routes';
 import {registerCardRoutes} from './modules/cards/routes';
+import {registerCashEntryRoutes} from './modules/cashEntries/routes';
 import {registerDeletionRoutes} from './modules/deletion/routes';
 import {registerDeviceRoutes} from './modules/devices/routes';
 import {registerFamilyRoutes} from './modules/families/routes';
@@ -69,6 +70,7 @@ const ROUTE_REGISTRARS = [
   registerCardRoutes,
   registerLimitOverrideRoutes,
   registerSpendingRoutes,
+  registerCashEntryRoutes,
   registerMetalRoutes,
   registerQuizRoutes,
   registerNotificationRoutes,

@@ -9,6 +9,7 @@ const VARIANT_CLASSES = {
   secondary: 'border border-link-edge bg-link-tint',
   danger: 'bg-negative-tint',
   inverse: 'bg-inverse',
+  outline: 'border border-inverse',
   text: '',
 };
 
@@ -17,6 +18,7 @@ const LABEL_COLORS = {
   secondary: 'link',
   danger: 'negative',
   inverse: 'primary-dark',
+  outline: 'inverse',
   text: 'link',
 } as const;
 

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {PagedResult} from '../hooks/usePagedQuery';
@@ -18,7 +18,12 @@ interface Props<Item> {
   listFooter?: ReactNode;
   emptyState: ReactElement | null;
   footer?: ReactNode;
+  /** Each new positive value scrolls the first rows into view. */
+  scrollRequestId?: number;
 }
+
+// The end of the header stays visible above the rows.
+const SCROLL_MARGIN = 240;
 
 const styles = StyleSheet.create({content: {padding: 12}});
 
@@ -49,9 +54,27 @@ export const PagedList = <Item extends {id: string}>({
   listFooter,
   emptyState,
   footer,
+  scrollRequestId = 0,
 }: Props<Item>): ReactElement => {
+  const listRef = useRef<FlatList<Item>>(null);
+  const headerHeightRef = useRef(0);
+  const shouldScrollRef = useRef(false);
   const refreshControl = useRefreshControl(result);
   const items = result.data ?? [];
+
+  function scrollToRows(): void {
+    if (shouldScrollRef.current) {
+      listRef.current?.scrollToOffset({
+        offset: headerHeightRef.current - SCROLL_MARGIN,
+      });
+    }
+  }
+
+  // The rows can arrive after the request, so it stays pending until the user scrolls.
+  useEffect(() => {
+    shouldScrollRef.current = scrollRequestId > 0;
+    scrollToRows();
+  }, [scrollRequestId]);
 
   function renderItem({
     item,
@@ -79,6 +102,11 @@ export const PagedList = <Item extends {id: string}>({
   return (
     <ScreenFrame result={result} footer={footer}>
       <FlatList
+        ref={listRef}
+        onContentSizeChange={scrollToRows}
+        onScrollBeginDrag={() => {
+          shouldScrollRef.current = false;
+        }}
         data={items}
         renderItem={renderItem}
         windowSize={7}
@@ -88,7 +116,15 @@ export const PagedList = <Item extends {id: string}>({
         onEndReached={result.nextPageError ? undefined : result.loadNextPage}
         onEndReachedThreshold={2}
         ListHeaderComponent={
-          header ? <View className="gap-3 pb-3">{header}</View> : null
+          header ? (
+            <View
+              className="gap-3 pb-3"
+              onLayout={({nativeEvent}) => {
+                headerHeightRef.current = nativeEvent.layout.height;
+              }}>
+              {header}
+            </View>
+          ) : null
         }
         ListEmptyComponent={
           <View>

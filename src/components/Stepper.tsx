@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText} from './AppText';
-import {IconButton} from './Button';
+import {Button, IconButton} from './Button';
 
 interface Props {
   text: string;
@@ -12,6 +12,8 @@ interface Props {
   canDecrease?: boolean;
   canIncrease?: boolean;
   onStep(direction: 1 | -1): void;
+  /** Makes `text` a button. */
+  onPressText?(): void;
 }
 
 export const Stepper = ({
@@ -22,6 +24,7 @@ export const Stepper = ({
   canDecrease = true,
   canIncrease = true,
   onStep,
+  onPressText,
 }: Props): ReactElement => (
   <View className="flex-row items-center justify-between">
     <IconButton
@@ -30,12 +33,22 @@ export const Stepper = ({
       isDisabled={!canDecrease}
       onPress={() => onStep(-1)}
     />
-    <AppText
-      isBold
-      accessibilityLiveRegion="polite"
-      className="min-w-11 shrink text-center">
-      {text}
-    </AppText>
+    {onPressText ? (
+      <Button
+        variant="text"
+        className="shrink"
+        icon="calendar"
+        label={text}
+        onPress={onPressText}
+      />
+    ) : (
+      <AppText
+        isBold
+        accessibilityLiveRegion="polite"
+        className="min-w-11 shrink text-center">
+        {text}
+      </AppText>
+    )}
     <IconButton
       icon={hasArrows ? 'chevron-right' : 'plus-circle-outline'}
       label={increaseLabel}

@@ -2,6 +2,7 @@ import {formatRupees, type Totals} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {i18n} from '../i18n/i18n';
 import type {TextColor} from '../theme/theme';
 import {AppText} from './AppText';
 import {DetailRow} from './ListRow';
@@ -38,7 +39,22 @@ export const SummaryColumns = ({
   </View>
 );
 
-const EXTRA_TOTALS = ['refundedPaise', 'movedBackPaise'] as const;
+/** A net withdrawal has a label of its own, in place of a negative amount. */
+export function buildSavedColumn(savedPaise: number): Column {
+  return {
+    label: i18n.t(savedPaise < 0 ? 'totals.unsaved' : 'totals.saved'),
+    amountPaise: Math.abs(savedPaise),
+    color: 'warning',
+  };
+}
+
+const EXTRA_TOTALS = [
+  'cashEarnedPaise',
+  'cashSpentPaise',
+  'cashWithdrawnPaise',
+  'refundedPaise',
+  'movedBackPaise',
+] as const;
 
 export const TotalsColumns = ({totals}: {totals: Totals}): ReactElement => {
   const {t} = useTranslation();
@@ -51,11 +67,7 @@ export const TotalsColumns = ({totals}: {totals: Totals}): ReactElement => {
             amountPaise: totals.earnedPaise,
             color: 'positive',
           },
-          {
-            label: t('totals.saved'),
-            amountPaise: totals.savedPaise,
-            color: 'warning',
-          },
+          buildSavedColumn(totals.savedPaise),
           {
             label: t('totals.spent'),
             amountPaise: totals.spentPaise,

@@ -2,6 +2,7 @@ import {
   amountSchema,
   formatRupeeDigits,
   isBlankText,
+  parseRupees,
   rupeesTextSchema,
 } from '@potli/common';
 import * as z from 'zod';
@@ -24,3 +25,8 @@ export const optionalRupeesTextSchema = z
   .string()
   .transform(text => (isBlankText(text) ? null : text))
   .pipe(rupeesTextSchema.nullable());
+
+export function isZeroText(text: string): boolean {
+  const result = parseRupees(text);
+  return !result.isValid && result.refusal.reason === 'amount_zero';
+}

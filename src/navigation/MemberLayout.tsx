@@ -22,6 +22,7 @@ import {useTrackedWrites} from '../state/pendingWrites';
 import {usePreferences} from '../state/preferences';
 import {useMe, useUser} from '../state/session';
 import {useSetToast} from '../state/toast';
+import {useCashSync} from '../state/unsentCash';
 
 const CELEBRATED_KINDS: NotificationKind[] = [
   'override_approved',
@@ -98,6 +99,7 @@ export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
   useLiveUpdates();
   useMidnightRefetch();
   useLateOutcomes();
+  useCashSync();
   useTaskReminders();
   useTaskCelebration();
   useAlertPresses();

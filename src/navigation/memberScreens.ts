@@ -31,6 +31,8 @@ import PhoneFormScreen from '../screens/settings/PhoneFormScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import BudgetFormScreen from '../screens/spending/BudgetFormScreen';
 import CardScreen from '../screens/spending/CardScreen';
+import CashFormScreen from '../screens/spending/CashFormScreen';
+import FamilyMonthScreen from '../screens/spending/FamilyMonthScreen';
 import LimitsFormScreen from '../screens/spending/LimitsFormScreen';
 import SpendingScreen from '../screens/spending/SpendingScreen';
 import TaskFormScreen from '../screens/tasks/TaskFormScreen';
@@ -52,6 +54,7 @@ export type ScreenTable = {
 
 export const PARENT_SCREENS = {
   AddMoney: AddMoneyScreen,
+  FamilyMonth: FamilyMonthScreen,
   AddChild: AddChildScreen,
   Parents: ParentsScreen,
   Invite: InviteScreen,
@@ -74,6 +77,7 @@ export const PARENT_SCREENS = {
 export const CHILD_SCREENS = {
   MoneyRequestForm: MoneyRequestFormScreen,
   OverrideForm: OverrideFormScreen,
+  CashForm: CashFormScreen,
   Card: CardScreen,
   BudgetForm: BudgetFormScreen,
   Quiz: QuizScreen,

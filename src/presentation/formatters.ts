@@ -89,3 +89,7 @@ export function formatWeek(weekStart: string): string {
         lastDate: addDays(weekStart, DAYS_PER_WEEK - 1),
       });
 }
+
+export function formatMonth(month: string): string {
+  return formatDate(`${month}-01`, 'MMMM YYYY');
+}

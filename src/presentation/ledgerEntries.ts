@@ -1,4 +1,4 @@
-import {TOTAL_GROUPS, type LedgerEntry} from '@potli/common';
+import {getTotalGroup, type LedgerEntry} from '@potli/common';
 import {i18n} from '../i18n/i18n';
 import type {ColorRole, IconName, TextColor} from '../theme/theme';
 import {CATEGORY_STYLES} from './categories';
@@ -26,17 +26,23 @@ export function getEntryStyle(entry: LedgerEntry): {
   if (entry.status === 'declined') {
     return {icon: 'credit-card-off', color: 'negative'};
   }
+  if (getTotalGroup(entry) === 'withdrawn') {
+    return {icon: 'cash', color: 'link'};
+  }
   return entry.kind === 'card_spend' && entry.category
     ? CATEGORY_STYLES[entry.category]
     : KIND_STYLES[entry.kind];
 }
 
-/** Saving is neither income nor spending, so jar moves and metal trades are neither green nor red. */
+/** Only income is green, and only spending is red. */
 export function getAmountColor(entry: LedgerEntry): TextColor {
   if (entry.status === 'declined') {
     return 'secondary';
   }
-  if (TOTAL_GROUPS[entry.kind] === 'saved') {
+  if (
+    getTotalGroup(entry) === 'saved' ||
+    getTotalGroup(entry) === 'withdrawn'
+  ) {
     return 'foreground';
   }
   return entry.amountPaise > 0 ? 'positive' : 'negative';
@@ -61,6 +67,13 @@ export function getEntryTitle(entry: LedgerEntry): string {
   }
   if (entry.kind === 'card_refund' && entry.merchantName) {
     return i18n.t('ledger.refundFrom', entry);
+  }
+  if (
+    getTotalGroup(entry) === 'withdrawn' &&
+    !isCredit &&
+    entry.status !== 'declined'
+  ) {
+    return i18n.t('totals.cashWithdrawnPaise');
   }
   if (entry.kind === 'metal_buy' && isCredit) {
     return i18n.t('ledger.tradeReturned');

@@ -2,6 +2,7 @@ import type {
   Budget,
   Metal,
   MetalOrder,
+  NewCashEntry,
   OtpDelivery,
   SavingsJar,
   TaskDefinition,
@@ -52,6 +53,7 @@ export type RootStackParamList = {
   // Parent
   ParentTabs: NavigatorScreenParams<ParentTabParamList>;
   AddMoney: {shortfallPaise: number} | undefined;
+  FamilyMonth: undefined;
   AddChild: undefined;
   Parents: undefined;
   Invite: {inviteId: string};
@@ -75,6 +77,7 @@ export type RootStackParamList = {
   ChildTabs: NavigatorScreenParams<ChildTabParamList>;
   MoneyRequestForm: undefined;
   OverrideForm: undefined;
+  CashForm: {entryId: string; entry: NewCashEntry} | undefined;
   Card: undefined;
   BudgetForm: {budget: Budget};
   Quiz: undefined;

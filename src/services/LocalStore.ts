@@ -10,10 +10,12 @@ import {
   moneyActionSchema,
   parseStoredValue,
   preferencesSchema,
+  unsentCashEntrySchema,
   type AppPin,
   type CacheEntry,
   type PendingWrite,
   type Preferences,
+  type UnsentCashEntry,
 } from './storedFormats';
 
 const SESSION_ID_KEY = 'sessionId';
@@ -22,6 +24,7 @@ const PREFERENCES_PREFIX = 'preferences:';
 const UNOWNED_PREFERENCES_KEY = 'preferences';
 const SESSION_PREFIX = 'session:';
 const PENDING_WRITE_PREFIX = 'pendingWrite:';
+const UNSENT_CASH_PREFIX = 'unsentCash:';
 const MAX_CACHE_ENTRY_COUNT = 60;
 
 type StoredItems = Record<string, string | null>;
@@ -34,6 +37,7 @@ export interface StoredState {
   /** Null until the first notifications after signing in have been seen. */
   announcedIds: string[] | null;
   pendingWrites: PendingWrite[];
+  unsentCashEntries: UnsentCashEntry[];
 }
 
 /** Lists the items whose key starts with `prefix`, with the prefix removed. */
@@ -65,8 +69,8 @@ function parsePendingWrites(items: StoredItems): PendingWrite[] {
 
 /**
  * Reads and writes what the phone keeps. Cached data is stored under a random
- * id of one sign-in, so it is never shown to the next user. Preferences and
- * pending money writes outlast a sign-out.
+ * id of one sign-in, so it is never shown to the next user. Preferences,
+ * pending money writes and unsent cash entries outlast a sign-out.
  */
 export class LocalStore {
   sessionId: string = uuid.v4();
@@ -104,11 +108,14 @@ export class LocalStore {
           await this.keychain.getSecret('appPin'),
         ) ?? null,
       preferencesByUserId: await this.loadPreferences(items),
-      cacheEntries: await this.loadCache(items),
+      cacheEntries: await this.loadCache(await this.migrateHistoryCache(items)),
       announcedIds:
         parseStoredValue(z.array(z.string()), items[this.announcedIdsKey]) ??
         null,
       pendingWrites: parsePendingWrites(items),
+      unsentCashEntries: listItems(items, UNSENT_CASH_PREFIX).flatMap(
+        ([, text]) => parseStoredValue(unsentCashEntrySchema, text) ?? [],
+      ),
     };
   }
 
@@ -159,6 +166,17 @@ export class LocalStore {
     return this.storage.removeItems([getPendingWriteKey(write)]);
   }
 
+  saveUnsentCashEntry(item: UnsentCashEntry): Promise<void> {
+    return this.storage.setItem(
+      UNSENT_CASH_PREFIX + item.key,
+      JSON.stringify(item),
+    );
+  }
+
+  removeUnsentCashEntry(key: string): Promise<void> {
+    return this.storage.removeItems([UNSENT_CASH_PREFIX + key]);
+  }
+
   /** Also migrates unowned preferences to the user who is signed in, if anyone is. */
   private async loadPreferences(
     items: StoredItems,
@@ -185,6 +203,23 @@ export class LocalStore {
       await this.storage.removeItems([UNOWNED_PREFERENCES_KEY]);
     }
     return preferencesByUserId;
+  }
+
+  /** Release 1.0.0 cached a member's history under `/ledger-entries`, whose rows `/activity` also has. */
+  private async migrateHistoryCache(items: StoredItems): Promise<StoredItems> {
+    const migratedItems: StoredItems = {};
+    for (const [key, text] of Object.entries(items)) {
+      const newKey = key.replace(
+        /:\/ledger-entries(\?userId=[^&]+)$/,
+        ':/activity$1',
+      );
+      if (newKey !== key && text) {
+        await this.storage.setItem(newKey, text);
+        await this.storage.removeItems([key]);
+      }
+      migratedItems[newKey] = text;
+    }
+    return migratedItems;
   }
 
   /** Returns this session's newest valid entries, and removes all other cached data. */

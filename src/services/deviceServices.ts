@@ -52,6 +52,8 @@ export interface DeviceServices {
   /** Reports the current state, then each change. Returns the function that unsubscribes. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): () => void;
   shareText(text: string): Promise<void>;
+  /** `baseName` has no extension. */
+  shareCsvFile(baseName: string, csv: string): Promise<void>;
   copyText(text: string): void;
   /** Applies the theme to the keyboard and other system controls. */
   setNativeTheme(theme: ThemePreference): void;

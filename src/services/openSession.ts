@@ -1,4 +1,5 @@
 import type {Tokens} from '@potli/common';
+import {CashOutbox} from './CashOutbox';
 import {LocalStore, type StoredState} from './LocalStore';
 import {MoneyWriteTracker} from './MoneyWriteTracker';
 import {ApiClient} from './api/ApiClient';
@@ -15,6 +16,7 @@ export interface Session {
   api: ApiClient;
   store: LocalStore;
   moneyWrites: MoneyWriteTracker;
+  cashOutbox: CashOutbox;
   reportUnexpectedError(error: unknown): void;
   signOut(cause?: SignOutCause): Promise<void>;
 }
@@ -81,5 +83,14 @@ export async function openSession(
     reportUnexpectedError,
     storedState.pendingWrites,
   );
-  return {api, store, storedState, moneyWrites, reportUnexpectedError, signOut};
+  const cashOutbox = new CashOutbox(api, store, storedState.unsentCashEntries);
+  return {
+    api,
+    store,
+    storedState,
+    moneyWrites,
+    cashOutbox,
+    reportUnexpectedError,
+    signOut,
+  };
 }

@@ -1,3 +1,4 @@
+import {newCashEntrySchema} from '@potli/common';
 import * as z from 'zod';
 
 // What the app keeps on the phone. A later release must read all of it, so a
@@ -77,3 +78,11 @@ export function parseStoredValue<Value>(
     return undefined;
   }
 }
+
+/** A cash entry that the server has not acknowledged. `key` is its idempotency key. */
+export const unsentCashEntrySchema = z.object({
+  userId: z.string(),
+  key: z.string(),
+  entry: newCashEntrySchema,
+});
+export type UnsentCashEntry = z.infer<typeof unsentCashEntrySchema>;

@@ -1,4 +1,4 @@
-import {multiplyAndDivide, type Rounding} from '../values/arithmetic';
+import {divideToStep, multiplyAndDivide} from '../values/arithmetic';
 import {countDaysBetween, DAYS_PER_WEEK} from '../values/dates';
 import {PAISE_PER_RUPEE} from '../values/money';
 import {getPayday, listRunDates} from './allowances';
@@ -31,18 +31,6 @@ export interface DeadlineStatus {
   behindPaise: number;
   /** An amount that meets the date, if the jar is behind and the allowance can pay it. */
   autoDepositPaise: number | null;
-}
-
-/** Rounds the quotient to a multiple of `stepPaise`. */
-export function divideToStep(
-  amountPaise: number,
-  divisor: number,
-  stepPaise: number,
-  rounding: Rounding,
-): number {
-  return (
-    multiplyAndDivide(amountPaise, 1, divisor * stepPaise, rounding) * stepPaise
-  );
 }
 
 /** Suggests what fills `jar` in twelve weeks, but at most half of the child's weekly income. */

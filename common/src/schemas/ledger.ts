@@ -5,6 +5,8 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  monthSchema,
+  noteSchema,
   pageQuerySchema,
 } from './primitives';
 
@@ -69,6 +71,8 @@ export type DeclineValues = z.infer<typeof declineValuesSchema>;
 export const ledgerEntrySchema = z.object({
   id: idSchema,
   accountId: idSchema,
+  /** The child whom it concerns. */
+  childUserId: idSchema.nullable().default(null),
   /** The payment or purchase that this entry adjusts, returns or refunds. */
   originalTransactionId: idSchema.nullable().default(null),
   /** Signed. For a declined entry, the amount that was attempted. */
@@ -110,8 +114,15 @@ export const ledgerQuerySchema = pageQuerySchema.extend({
   paymentId: idSchema.optional(),
   kind: ledgerKindSchema.optional(),
   date: dateSchema.optional(),
+  month: monthSchema.optional(),
+  /** Part of a shop, a note or a task, or a whole amount in rupees. */
+  search: noteSchema.optional(),
 });
 export type LedgerQuery = z.infer<typeof ledgerQuerySchema>;
+
+export const statementQuerySchema = userQuerySchema.extend({
+  month: monthSchema,
+});
 
 export const categoryChangeSchema = z.object({category: categorySchema});
 

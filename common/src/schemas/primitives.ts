@@ -18,6 +18,9 @@ export type EmptyResponse = z.infer<typeof emptyResponseSchema>;
 export const dateSchema = z.iso
   .date()
   .regex(/^(19|20)/, 'year must be 1900 to 2099');
+export const monthSchema = z
+  .string()
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'expected YYYY-MM');
 export const timeSchema = z.iso.time({precision: -1});
 
 /** An ISO 8601 string in JSON and a `Date` in code. */

@@ -31,3 +31,15 @@ export function createAllocator(total: number): (maximum: number) => number {
     return part;
   };
 }
+
+/** Rounds the quotient to a multiple of `stepPaise`. */
+export function divideToStep(
+  amountPaise: number,
+  divisor: number,
+  stepPaise: number,
+  rounding: Rounding,
+): number {
+  return (
+    multiplyAndDivide(amountPaise, 1, divisor * stepPaise, rounding) * stepPaise
+  );
+}

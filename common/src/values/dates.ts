@@ -94,3 +94,31 @@ export function listDates(firstDate: string, dayCount: number): string[] {
     addDays(firstDate, index),
   );
 }
+
+export type PeriodUnit = 'week' | 'month';
+
+export interface Period {
+  firstDate: string;
+  lastDate: string;
+}
+
+/** Returns the week or month that is `offset` periods after the one that contains `date`. */
+export function getPeriod(unit: PeriodUnit, date: string, offset = 0): Period {
+  const getStart = (index: number): string =>
+    unit === 'week'
+      ? addDays(getWeekStart(date), index * DAYS_PER_WEEK)
+      : addMonths(`${getMonth(date)}-01`, index);
+  return {
+    firstDate: getStart(offset),
+    lastDate: addDays(getStart(offset + 1), -1),
+  };
+}
+
+/** Returns the YYYY-MM of `date`. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function getMonthPeriod(month: string): Period {
+  return getPeriod('month', `${month}-01`);
+}

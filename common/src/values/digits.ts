@@ -30,3 +30,19 @@ export function removeSeparators(text: string): string {
 export function isBlankText(text: string): boolean {
   return normalizeTypedText(text) === '';
 }
+
+const MAX_SEARCH_TEXT_LENGTH = 400;
+
+/** Joins `parts` into text that compares equal across letter case, accents, digit scripts and spacing. It fits an index row. */
+export function buildSearchText(
+  ...parts: (string | null | undefined)[]
+): string {
+  const text = normalizeTypedText(parts.join(' '))
+    .toLowerCase()
+    .toUpperCase()
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ');
+  return [...text].slice(0, MAX_SEARCH_TEXT_LENGTH).join('');
+}

@@ -15,11 +15,16 @@ import {TWO_PARENTS_SQL} from './migrations/012_two_parents';
 import {TASK_SCHEDULES_SQL} from './migrations/013_task_schedules';
 import {CARD_PAYMENTS_SQL} from './migrations/014_card_payments';
 import {SAVINGS_GOALS_SQL} from './migrations/015_savings_goals';
+import {CASH_ENTRIES_SQL, indexHistory} from './migrations/016_cash_and_search';
 
-function createMigration(statements: string): Migration {
+function createMigration(
+  statements: string,
+  migrateData?: Migration['up'],
+): Migration {
   return {
     async up(database) {
       await sql.raw(statements).execute(database);
+      await migrateData?.(database);
     },
   };
 }
@@ -41,6 +46,7 @@ const MIGRATIONS = {
   '013_task_schedules': createMigration(TASK_SCHEDULES_SQL),
   '014_card_payments': createMigration(CARD_PAYMENTS_SQL),
   '015_savings_goals': createMigration(SAVINGS_GOALS_SQL),
+  '016_cash_and_search': createMigration(CASH_ENTRIES_SQL, indexHistory),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

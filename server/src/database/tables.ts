@@ -2,6 +2,7 @@ import type {
   AccountStatus,
   BudgetChange,
   CardEventResult,
+  CashEntry,
   Category,
   Channel,
   DeclineCode,
@@ -206,6 +207,7 @@ export interface Tables {
     jarAccountId: string | null;
     note: string | null;
     details: LedgerDetails | null;
+    searchText: string;
     merchantName: string | null;
     channel: Channel | null;
     category: Category | null;
@@ -337,7 +339,12 @@ export interface Tables {
   budgets: {
     childUserId: string;
     plannedPaise: JSONColumnType<BudgetChange['plannedPaise']>;
+    updatedOn: string | null;
+    /** The total that applied in the week before that of `updatedOn`. */
+    previousTotalPaise: number | null;
   };
+  cashEntries: SequencedRow &
+    Omit<CashEntry, 'id' | 'kind'> & {searchText: string};
   metalPrices: {
     quoteId: Generated<string>;
     sequence: Generated<number>;

@@ -2,7 +2,7 @@ import type {Page, PageQuery} from '@potli/common';
 import {sql, type SelectQueryBuilder, type SqlBool} from 'kysely';
 import {ApiError} from './ApiError';
 
-type SortColumns = ['sequence'] | ['createdAt', 'sequence'];
+export type SortColumns = ['sequence'] | ['createdAt', 'sequence'];
 
 function decodeCursor(
   cursor: string,
@@ -57,6 +57,30 @@ export async function fetchPage<
   return {
     items: rows.slice(0, limit),
     nextCursor: lastRow ? encodeCursor(lastRow, sortColumns) : null,
+  };
+}
+
+/** Merges pages that were fetched with the same cursor and `limit`, by `createdAt` and one shared `sequence`. */
+export function mergePages<Row extends {sequence: number; createdAt: Date}>(
+  pages: Page<Row>[],
+  limit: number,
+): Page<Row> {
+  const rows = pages
+    .flatMap(page => page.items)
+    .sort(
+      (first, second) =>
+        Number(second.createdAt) - Number(first.createdAt) ||
+        second.sequence - first.sequence,
+    );
+  const lastRow = rows[limit - 1];
+  const hasMore =
+    rows.length > limit || pages.some(page => page.nextCursor !== null);
+  return {
+    items: rows.slice(0, limit),
+    nextCursor:
+      hasMore && lastRow
+        ? encodeCursor(lastRow, ['createdAt', 'sequence'])
+        : null,
   };
 }
 

@@ -9,6 +9,7 @@ import {
 } from '../../../dev/client/testFamilies';
 import {listItems} from '../../../dev/testing/features/accounts';
 import {getOpenCardId} from '../../../dev/testing/features/cards';
+import {createCashEntry} from '../../../dev/testing/features/cash';
 import type {TestServer} from '../../../dev/testing/testServer';
 
 /** Seven digits, so that no other number in a response equals a wallet balance. */
@@ -123,6 +124,7 @@ export async function addChildWithResources(
     notification: unreadNotifications[0].id,
     transfer,
     jar,
+    cashEntry: (await createCashEntry(child, {note: name})).id,
     primaryJar: childOverview.savingsJars[0].id,
     idempotencyKey,
     cardPayment: await createResource(parent, '/dev/card-spends', {

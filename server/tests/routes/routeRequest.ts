@@ -59,7 +59,14 @@ export async function sendRouteRequest(
     await response.body.cancel();
     return {route, status, body: {}};
   }
-  return {route, status, body: JSON.parse(await response.text())};
+  const text = await response.text();
+  return {
+    route,
+    status,
+    body: response.headers.get('content-type').startsWith('text/csv')
+      ? {text}
+      : JSON.parse(text),
+  };
 }
 
 /** Sends `requests` one at a time, in order. */

@@ -1,5 +1,6 @@
 import {DEFAULT_LIMITS} from '@potli/common';
 import {TEST_CARDS} from '../../../dev/testCredentials';
+import {CASH_ENTRY} from '../../../dev/testing/features/cash';
 import {buildQuiz} from '../../../dev/testing/features/quizzes';
 import type {Fixture} from './fixture';
 import type {RouteRequest} from './routeRequest';
@@ -47,6 +48,7 @@ function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
     ],
     member: [
       ['GET /events'],
+      ['GET /activity'],
       ['GET /ledger-entries'],
       ['GET /notifications'],
       [
@@ -70,6 +72,7 @@ function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
     ],
     child: [
       ['GET /card/details'],
+      ['POST /cash-entries', {body: CASH_ENTRY}],
       ['PUT /me/appearance', {body: {avatar: 'owl', color: 'teal'}}],
       ['GET /quiz/current'],
       ['POST /quiz/attempts', {body: {quizId, answers: [0, 0, 0, 0, 0]}}],
@@ -78,6 +81,7 @@ function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
     ],
     parent: [
       ['GET /approvals'],
+      ['GET /family-month', {query: {month: '2027-03'}}],
       ['POST /parent-invites', {body: {phone: '9876543210'}}],
       ['DELETE /parent-invites'],
       ['POST /topups', {body: {...AMOUNT, card: TEST_CARDS.succeeds}}],
@@ -163,6 +167,12 @@ export function listResourceRequests({
       ['GET /task-week', childQuery],
       ['GET /requests', childQuery],
       ['GET /budget', childQuery],
+      ['GET /activity', userQuery],
+      ['GET /statements', {query: {userId: childUserId, month: '2027-03'}}],
+      [
+        'GET /insights',
+        {query: {childUserId, period: 'month', date: '2027-03-01'}},
+      ],
       ['GET /spending-summary', childQuery],
       ['GET /spending-calendar', {query: {childUserId, month: '2027-03'}}],
       ['GET /quiz/attempts', childQuery],
@@ -197,6 +207,8 @@ export function listResourceRequests({
         buildIdRequest(ids.primaryJar, AMOUNT),
       ],
       ['POST /reward-prompt/dismiss', {body: {rewardId: ids.transfer}}],
+      ['PUT /cash-entries/{id}', buildIdRequest(ids.cashEntry, CASH_ENTRY)],
+      ['DELETE /cash-entries/{id}', buildIdRequest(ids.cashEntry)],
       ['POST /tasks/{id}/unsubmit', buildIdRequest(ids.task)],
       ['POST /tasks/{id}/submit', buildIdRequest(ids.task)],
       ['POST /money-requests/{id}/cancel', buildIdRequest(ids.moneyRequest)],

@@ -1,52 +1,49 @@
-import type {LedgerKind} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from '../../components/ChoiceControls';
-import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {getEntryDay} from '../../presentation/formatters';
-import {ledgerApi} from '../../services/api/ledger';
+import {ledgerApi, type ActivityFilter} from '../../services/api/ledger';
 import {useChildren} from '../../state/session';
-import {TransactionRow} from './TransactionRow';
+import {ActivityItemRow} from './ActivityItemRow';
+import {EmptyHistory} from './EmptyHistory';
+import {useHistorySearch} from './useHistorySearch';
 
-const WALLET_KINDS: LedgerKind[] = [
-  'topup',
-  'transfer',
-  'allowance',
-  'reward',
-  'metal_buy',
-  'metal_sell',
-];
-const CHILD_KINDS: LedgerKind[] = [
+const SHARED_KINDS = [
   'card_spend',
+  'cash',
   'transfer',
   'allowance',
   'reward',
-  'jar_move',
   'card_refund',
   'metal_buy',
   'metal_sell',
-];
+] as const;
+const FAMILY_KINDS = ['topup', ...SHARED_KINDS] as const;
+const CHILD_KINDS = [...SHARED_KINDS, 'jar_move'] as const;
 
-/** The history of the parent's wallet, or of one child's account. */
+/** The history of the whole family, or of one child. */
 const HistoryList = (): ReactElement => {
   const {t} = useTranslation();
   const userId = useSubjectUserId();
   const children = useChildren();
   useChildTitle('history');
-  const [kind, setKind] = useState<LedgerKind>();
+  const [kind, setKind] = useState<ActivityFilter['kind']>();
   const [selectedChildId, setChildUserId] = useState<string>();
   const childUserId = children.find(({user}) => user.id === selectedChildId)
     ?.user.id;
+  const {filter, isFiltered, controls} = useHistorySearch(
+    childUserId ?? userId,
+  );
   const result = usePagedQuery(
-    ledgerApi.listEntries({userId, kind, childUserId}),
+    ledgerApi.listActivity({userId, kind, childUserId, ...filter}),
   );
 
-  const isWallet = !children.some(child => child.user.id === userId);
-  const kindChoices = (isWallet ? WALLET_KINDS : CHILD_KINDS).map(value => ({
+  const isFamily = !children.some(child => child.user.id === userId);
+  const kindChoices = (isFamily ? FAMILY_KINDS : CHILD_KINDS).map(value => ({
     value,
     label: t(`ledgerKinds.${value}`),
   }));
@@ -56,7 +53,8 @@ const HistoryList = (): ReactElement => {
   }));
   const filters = (
     <>
-      {isWallet && children.length > 0 && (
+      {controls}
+      {isFamily && children.length > 0 && (
         <ChipGroup
           isScrollable
           label={t('ledger.childFilter')}
@@ -85,17 +83,11 @@ const HistoryList = (): ReactElement => {
       result={result}
       header={filters}
       getGroupTitle={getEntryDay}
-      renderRow={entry => <TransactionRow entry={entry} userId={userId} />}
+      renderRow={item => (
+        <ActivityItemRow item={item} hasChildName={isFamily} />
+      )}
       emptyState={
-        <EmptyState
-          icon="format-list-bulleted"
-          title={t('ledger.empty')}
-          message={
-            kind || childUserId
-              ? t('ledger.emptyFiltered')
-              : t('ledger.emptyMessage')
-          }
-        />
+        <EmptyHistory isFiltered={isFiltered || Boolean(kind ?? childUserId)} />
       }
     />
   );

@@ -22,12 +22,7 @@ export const RecentActivityCard = ({
         onPress: () => navigation.navigate('History', {childUserId}),
       }}>
       {overview.recentEntries.map(entry => (
-        <TransactionRow
-          key={entry.id}
-          entry={entry}
-          userId={childUserId}
-          hasDate
-        />
+        <TransactionRow key={entry.id} entry={entry} hasDate />
       ))}
       {overview.recentEntries.length === 0 && (
         <HintText>{t('ledger.emptyMessage')}</HintText>

@@ -18,12 +18,12 @@ import {
   getEntryStyle,
   getEntryTitle,
 } from '../../presentation/ledgerEntries';
-import {useUser} from '../../state/session';
+import {useChildren, useUser} from '../../state/session';
 
 interface Props {
   entry: LedgerEntry;
-  /** The member whose account the entry belongs to. */
-  userId: string;
+  /** Names the child, for a list of the whole family. */
+  hasChildName?: boolean;
   /** Shows the day in place of the time, for a list with no day headings. */
   hasDate?: boolean;
 }
@@ -50,7 +50,7 @@ export const EntryAmount = ({
 function shouldNameActor(
   {kind, actorUserId, actorName, counterpartyId}: LedgerEntry,
   readerId: string,
-  accountUserId: string,
+  accountUserId: string | undefined,
 ): boolean {
   if (
     actorName === null ||
@@ -63,13 +63,17 @@ function shouldNameActor(
 }
 
 export const TransactionRow = memo(
-  ({entry, userId, hasDate = false}: Props): ReactElement => {
+  ({entry, hasChildName = false, hasDate = false}: Props): ReactElement => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const user = useUser();
-    const isWallet = user.role === 'parent' && user.id === userId;
-    const childName =
-      isWallet && entry.kind !== 'transfer' && entry.counterpartyName;
+    // Undefined for an entry of the wallet.
+    const owner = useChildren().find(
+      ({account}) => account.id === entry.accountId,
+    )?.user;
+    const childName = owner
+      ? hasChildName && owner.displayName
+      : entry.kind !== 'transfer' && entry.counterpartyName;
     return (
       <ListRow
         leading={<IconCircle {...getEntryStyle(entry)} />}
@@ -80,7 +84,7 @@ export const TransactionRow = memo(
             entry.originalTransactionId === null &&
             t(`ledgerStatuses.${entry.status}`),
           childName,
-          shouldNameActor(entry, user.id, userId) && t('ledger.by', entry),
+          shouldNameActor(entry, user.id, owner?.id) && t('ledger.by', entry),
           entry.declineReason,
           entry.kind === 'reward' ? t('ledgerKinds.reward') : entry.note,
           hasDate
@@ -93,7 +97,7 @@ export const TransactionRow = memo(
           navigation.navigate('Transaction', {
             transactionId: entry.id,
             entryJson: ledgerEntrySchema.encode(entry),
-            childUserId: isWallet ? undefined : userId,
+            childUserId: owner?.id,
           })
         }
       />

@@ -1,7 +1,7 @@
 import {
-  categorySchema,
   formatRupees,
   getPaymentId,
+  getTotalGroup,
   ledgerEntrySchema,
   type Category,
   type LedgerEntry,
@@ -11,13 +11,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, HintText} from '../../components/AppText';
 import {Card, SectionCard} from '../../components/Card';
-import {ChipGroup} from '../../components/ChoiceControls';
 import {IconCircle} from '../../components/Icon';
 import {DetailRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
-import {FieldGroup} from '../../components/TextField';
 import {WriteNotice} from '../../components/WriteButton';
 import {useChoiceWrite} from '../../hooks/useChoiceWrite';
 import {useQuery} from '../../hooks/useQuery';
@@ -28,6 +26,7 @@ import {getEntryStyle, getEntryTitle} from '../../presentation/ledgerEntries';
 import type {ScreenProps} from '../../routes/types';
 import {ledgerApi} from '../../services/api/ledger';
 import {DeclineAdvice} from '../overrides/DeclineAdvice';
+import {CategoryChips} from './CategoryChips';
 import {EntryAmount, TransactionRow} from './TransactionRow';
 
 const CategoryPicker = ({
@@ -37,7 +36,6 @@ const CategoryPicker = ({
   entry: LedgerEntry;
   refetch(): Promise<void>;
 }): ReactElement => {
-  const {t} = useTranslation();
   const write = useChoiceWrite<Category>(
     entry.category ?? undefined,
     category => ledgerApi.setCategory(getPaymentId(entry), category),
@@ -45,17 +43,7 @@ const CategoryPicker = ({
   );
   return (
     <Card>
-      <FieldGroup label={t('ledger.category')}>
-        <ChipGroup
-          label={t('ledger.category')}
-          choices={categorySchema.options.map(value => ({
-            value,
-            label: t(`categories.${value}`),
-          }))}
-          value={write.value}
-          onChange={write.selectValue}
-        />
-      </FieldGroup>
+      <CategoryChips value={write.value} onChange={write.selectValue} />
       <WriteNotice write={write} />
     </Card>
   );
@@ -109,7 +97,7 @@ const RelatedEntries = ({
   return entries.length === 0 ? null : (
     <SectionCard title={t('ledger.related')}>
       {entries.map(other => (
-        <TransactionRow key={other.id} entry={other} userId={userId} hasDate />
+        <TransactionRow key={other.id} entry={other} hasDate />
       ))}
     </SectionCard>
   );
@@ -160,6 +148,7 @@ const TransactionScreen = ({
         <RelatedEntries entry={entry} userId={userId} />
       )}
       {entry.kind === 'card_spend' &&
+        getTotalGroup(entry) === 'spent' &&
         (entry.status === 'pending' || entry.status === 'posted') && (
           <CategoryPicker entry={entry} refetch={result.refetch} />
         )}

@@ -48,7 +48,7 @@ describe('Activity', () => {
   test('a filter that matches nothing says so', async () => {
     await selectOption('Reward');
 
-    await expectText('Try another filter.');
+    await expectText('Nothing found');
   });
 });
 
@@ -63,5 +63,5 @@ test('Activity loads its second page at the end of the list', async () => {
 
   fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
 
-  await waitFor(() => expect(countRows()).toBe(51));
+  await waitFor(() => expect(countRows()).toBe(52));
 });

@@ -86,6 +86,11 @@ export const OwnBalanceCard = ({
           }
         />
         <QuickAction
+          icon="cash"
+          label={t('quickActions.cash')}
+          onPress={() => navigation.navigate('CashForm')}
+        />
+        <QuickAction
           icon="hand-coin"
           label={t('quickActions.ask')}
           accessibilityLabel={t('request.ask')}

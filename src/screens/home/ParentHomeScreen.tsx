@@ -2,6 +2,7 @@ import type {Invite} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {BalanceCard} from '../../components/BalanceCard';
 import {Button} from '../../components/Button';
 import {Card, RowCard, SectionCard} from '../../components/Card';
@@ -74,12 +75,23 @@ const ParentHomeScreen = (): ReactElement => {
             ? t('wallet.pendingTopup', {pendingTopupPaise})
             : undefined
         }>
-        <MoneyActionButton
-          variant="inverse"
-          icon="plus"
-          label={t('titles.AddMoney')}
-          onPress={() => navigation.navigate('AddMoney')}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <MoneyActionButton
+            variant="inverse"
+            className="grow"
+            icon="plus"
+            label={t('titles.AddMoney')}
+            onPress={() => navigation.navigate('AddMoney')}
+          />
+          <Button
+            variant="outline"
+            isCompact
+            className="grow"
+            icon="chart-bar"
+            label={t('familyMonth.open')}
+            onPress={() => navigation.navigate('FamilyMonth')}
+          />
+        </View>
       </BalanceCard>
       <OverrideRequests />
       {outstandingPaise > 0 && (

@@ -1,7 +1,7 @@
 import {
-  formatDate,
   formatRupees,
   getIndiaDate,
+  getMonth,
   isJarFull,
   type LedgerEntry,
 } from '@potli/common';
@@ -19,12 +19,17 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {describeForecast} from '../../presentation/descriptions';
-import {formatInstant, joinLines} from '../../presentation/formatters';
+import {
+  formatInstant,
+  formatMonth,
+  joinLines,
+} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {ledgerApi} from '../../services/api/ledger';
 import type {JarDirection} from '../../services/api/savings';
 import {useUser} from '../../state/session';
 import {EntryAmount} from '../activity/TransactionRow';
+import {useHistorySearch} from '../activity/useHistorySearch';
 import {OverrideNotice} from '../overrides/OverrideNotice';
 import {AdviceNotice} from './AdviceNotice';
 import {JarLoader, type JarView} from './JarLoader';
@@ -126,19 +131,27 @@ const JarEntryRow = ({entry}: {entry: LedgerEntry}): ReactElement => {
 
 const JarHistory = ({jar, overview}: JarView): ReactElement => {
   const {t} = useTranslation();
-  const result = usePagedQuery(ledgerApi.listEntries({savingsJarId: jar.id}));
+  const {filter, isFiltered, controls} = useHistorySearch();
+  const result = usePagedQuery(
+    ledgerApi.listEntries({savingsJarId: jar.id, ...filter}),
+  );
   useScreenTitle(jar.goalName);
   return (
     <PagedList
       result={result}
-      header={<JarSummary jar={jar} overview={overview} />}
+      header={
+        <>
+          <JarSummary jar={jar} overview={overview} />
+          {(isFiltered || result.data?.length !== 0) && controls}
+        </>
+      }
       getGroupTitle={entry =>
-        formatDate(getIndiaDate(entry.createdAt), 'MMMM YYYY')
+        formatMonth(getMonth(getIndiaDate(entry.createdAt)))
       }
       renderRow={entry => <JarEntryRow entry={entry} />}
       emptyState={
         <HintText className="p-4 text-center">
-          {t('savings.noHistory')}
+          {t(isFiltered ? 'ledger.noMatch' : 'savings.noHistory')}
         </HintText>
       }
     />

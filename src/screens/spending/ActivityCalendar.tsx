@@ -1,11 +1,24 @@
-import {formatDate, PAISE_PER_RUPEE, type CalendarDay} from '@potli/common';
+import {
+  formatDate,
+  formatRupeeDigits,
+  formatRupees,
+  getMonth,
+  PAISE_PER_RUPEE,
+  sumBy,
+  type CalendarDay,
+} from '@potli/common';
 import {createContext, useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {DetailRow} from '../../components/ListRow';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
-import {SummaryColumns} from '../../components/SummaryColumns';
+import {
+  buildSavedColumn,
+  SummaryColumns,
+} from '../../components/SummaryColumns';
 import {ThemedCalendar} from '../../components/ThemedCalendar';
 import {useQuery} from '../../hooks/useQuery';
 import {spendingApi} from '../../services/api/spending';
@@ -21,9 +34,11 @@ const DayContext = createContext<
   (CalendarProps & {days: CalendarDay[]}) | null
 >(null);
 
-/** Abbreviates an amount to fit a day's cell. The exact totals are under the calendar. */
 function abbreviateRupees(amountPaise: number): string {
   const rupees = Math.round(amountPaise / PAISE_PER_RUPEE);
+  if (rupees < 10) {
+    return formatRupeeDigits(amountPaise);
+  }
   return rupees < 10_000 ? String(rupees) : `${Math.round(rupees / 1_000)}k`;
 }
 
@@ -75,61 +90,79 @@ const DayCell = ({date: dateData}: {date?: DateData}): ReactElement => {
   );
 };
 
+const DayTotals = ({
+  title,
+  days,
+}: {
+  title: string;
+  days: CalendarDay[];
+}): ReactElement => {
+  const {t} = useTranslation();
+  const withdrawnPaise = sumBy(days, day => day.cashWithdrawnPaise);
+  return (
+    <View className="gap-2 border-t border-border pt-3">
+      <AppText isBold className="text-center">
+        {title}
+      </AppText>
+      <SummaryColumns
+        columns={[
+          {
+            label: t('spending.moneyIn'),
+            amountPaise: sumBy(days, day => day.inPaise),
+            color: 'positive',
+          },
+          buildSavedColumn(sumBy(days, day => day.savedPaise)),
+          {
+            label: t('spending.moneyOut'),
+            amountPaise: sumBy(days, day => day.outPaise),
+            color: 'negative',
+          },
+        ]}
+      />
+      {withdrawnPaise > 0 && (
+        <DetailRow
+          label={t('totals.cashWithdrawnPaise')}
+          value={formatRupees(withdrawnPaise)}
+        />
+      )}
+    </View>
+  );
+};
+
 export const ActivityCalendar = ({
   childUserId,
   selectedDate,
   onSelectDate,
-}: CalendarProps & {childUserId: string}): ReactElement => {
+  onChangeMonth,
+}: CalendarProps & {
+  childUserId: string;
+  onChangeMonth(date: string): void;
+}): ReactElement => {
   const {t} = useTranslation();
   const result = useQuery(
-    spendingApi.getCalendar({
-      childUserId,
-      month: selectedDate.slice(0, 7),
-    }),
+    spendingApi.getCalendar({childUserId, month: getMonth(selectedDate)}),
   );
   const days = result.data?.days ?? [];
-  const {
-    inPaise = 0,
-    outPaise = 0,
-    savedPaise = 0,
-  } = days.find(day => day.date === selectedDate) ?? {};
   return (
-    <View className="rounded-card bg-card px-1 pb-3">
+    <Card className="pt-0">
       <DayContext value={{days, selectedDate, onSelectDate}}>
         <ThemedCalendar
           current={selectedDate}
           dayComponent={DayCell}
-          onMonthChange={month => onSelectDate(month.dateString)}
+          onMonthChange={month => onChangeMonth(month.dateString)}
         />
       </DayContext>
-      <View className="mx-3 mt-1 gap-2 border-t border-border pt-3">
-        <AppText isBold className="text-center">
-          {formatDate(selectedDate, 'dddd, D MMMM')}
-        </AppText>
-        {result.data ? (
-          <SummaryColumns
-            columns={[
-              {
-                label: t('spending.moneyIn'),
-                amountPaise: inPaise,
-                color: 'positive',
-              },
-              {
-                label: t('totals.saved'),
-                amountPaise: savedPaise,
-                color: 'warning',
-              },
-              {
-                label: t('spending.moneyOut'),
-                amountPaise: outPaise,
-                color: 'negative',
-              },
-            ]}
+      {result.data ? (
+        <>
+          <DayTotals title={t('spending.wholeMonth')} days={days} />
+          <DayTotals
+            title={formatDate(selectedDate, 'dddd, D MMMM')}
+            days={days.filter(day => day.date === selectedDate)}
           />
-        ) : (
-          <QueryPlaceholder result={result} />
-        )}
-      </View>
-    </View>
+        </>
+      ) : (
+        <QueryPlaceholder result={result} />
+      )}
+    </Card>
   );
 };

@@ -2,29 +2,35 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HintText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {getEntryDay} from '../../presentation/formatters';
 import {ledgerApi} from '../../services/api/ledger';
 import {getServerDate} from '../../services/api/serverTime';
-import {TransactionRow} from '../activity/TransactionRow';
+import {ActivityItemRow} from '../activity/ActivityItemRow';
+import {EmptyHistory} from '../activity/EmptyHistory';
+import {useHistorySearch} from '../activity/useHistorySearch';
 import {ActivityCalendar} from './ActivityCalendar';
 import type {SegmentProps} from './segmentProps';
 
-/** Transactions by day. With the calendar open, those of the selected day. */
 export const ActivityView = ({
   childUserId,
   header,
 }: SegmentProps): ReactElement => {
   const {t} = useTranslation();
-  const [date, setDate] = useState<string>();
+  const [calendar, setCalendar] = useState<{
+    date: string;
+    scrollRequestId: number;
+  }>();
+  const {filter, isFiltered, controls} = useHistorySearch(childUserId);
+  const date = calendar?.date;
   const result = usePagedQuery(
-    ledgerApi.listEntries({userId: childUserId, date}),
+    ledgerApi.listActivity({userId: childUserId, ...(date ? {date} : filter)}),
   );
   return (
     <PagedList
       result={result}
+      scrollRequestId={calendar?.scrollRequestId}
       header={
         <>
           {header}
@@ -34,30 +40,40 @@ export const ActivityView = ({
             className="-my-2 self-end"
             icon={date ? 'format-list-bulleted' : 'calendar-month'}
             label={date ? t('spending.showList') : t('spending.showCalendar')}
-            onPress={() => setDate(date ? undefined : getServerDate())}
+            onPress={() =>
+              setCalendar(
+                date ? undefined : {date: getServerDate(), scrollRequestId: 0},
+              )
+            }
           />
-          {date ? (
+          {calendar ? (
             <ActivityCalendar
               childUserId={childUserId}
-              selectedDate={date}
-              onSelectDate={setDate}
+              selectedDate={calendar.date}
+              onSelectDate={selectedDate =>
+                setCalendar({
+                  date: selectedDate,
+                  scrollRequestId: calendar.scrollRequestId + 1,
+                })
+              }
+              onChangeMonth={selectedDate =>
+                setCalendar({date: selectedDate, scrollRequestId: 0})
+              }
             />
-          ) : null}
+          ) : (
+            controls
+          )}
         </>
       }
       getGroupTitle={getEntryDay}
-      renderRow={entry => <TransactionRow entry={entry} userId={childUserId} />}
+      renderRow={item => <ActivityItemRow item={item} />}
       emptyState={
         date ? (
           <HintText className="p-4 text-center">
             {t('spending.emptyDay', {date})}
           </HintText>
         ) : (
-          <EmptyState
-            icon="credit-card"
-            title={t('ledger.empty')}
-            message={t('ledger.emptyMessage')}
-          />
+          <EmptyHistory isFiltered={isFiltered} />
         )
       }
     />

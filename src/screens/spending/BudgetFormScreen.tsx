@@ -2,7 +2,8 @@ import {
   amountSchema,
   categorySchema,
   formatRupees,
-  getSavingsSharePaise,
+  getUnsavedAllowancePaise,
+  suggestBudget,
   sumBy,
 } from '@potli/common';
 import type {ReactElement} from 'react';
@@ -17,17 +18,24 @@ import {Notice} from '../../components/Notice';
 import {
   getAmountText,
   getTypedPaise,
+  isZeroText,
   optionalRupeesTextSchema,
 } from '../../forms/amountText';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
+import {joinLines} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {spendingApi} from '../../services/api/spending';
 import {useOwnOverview} from '../../state/session';
 
+// A typed zero clears its category, as a blank does.
 const formSchema = z.record(
   categorySchema,
-  optionalRupeesTextSchema.pipe(amountSchema.nullable()),
+  z
+    .string()
+    .transform(text => (isZeroText(text) ? '' : text))
+    .pipe(optionalRupeesTextSchema)
+    .pipe(amountSchema.nullable()),
 );
 
 const BudgetFormScreen = ({
@@ -35,14 +43,18 @@ const BudgetFormScreen = ({
   route,
 }: ScreenProps<'BudgetForm'>): ReactElement => {
   const {t} = useTranslation();
-  const {allowance} = useOwnOverview();
+  const {budget} = route.params;
+  const incomePaise = getUnsavedAllowancePaise(useOwnOverview());
+  const suggestions = budget.categories.every(row => row.plannedPaise === null)
+    ? suggestBudget(budget, incomePaise)
+    : [];
   const write = useWrite();
   const {control, handleSubmit, watch, formState} = useZodForm(
     formSchema,
     Object.fromEntries(
-      route.params.budget.categories.map(row => [
+      budget.categories.map((row, index) => [
         row.category,
-        getAmountText(row.plannedPaise),
+        getAmountText(row.plannedPaise ?? suggestions[index]),
       ]),
     ),
   );
@@ -60,7 +72,12 @@ const BudgetFormScreen = ({
       submitLabel={t('budget.save')}
       hasUnsavedChanges={formState.isDirty}
       onSubmit={submitForm}>
-      <Notice message={t('budget.explained')} />
+      <Notice
+        message={joinLines(
+          suggestions.some(Boolean) && t('budget.suggested'),
+          t('budget.explained'),
+        )}
+      />
       <Card>
         <View className="flex-row flex-wrap gap-3">
           {categorySchema.options.map(category => (
@@ -80,16 +97,10 @@ const BudgetFormScreen = ({
           value={formatRupees(sumBy(Object.values(watch()), getTypedPaise))}
           isBold
         />
-        {allowance?.enabled && (
+        {incomePaise > 0 && (
           <DetailRow
             label={t('budget.income')}
-            value={formatRupees(
-              allowance.amountPaise -
-                getSavingsSharePaise(
-                  allowance.amountPaise,
-                  allowance.savingsPercent,
-                ),
-            )}
+            value={formatRupees(incomePaise)}
           />
         )}
       </Card>

@@ -9,6 +9,7 @@ import {Card, SectionCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
 import {CapProgressBar} from '../../components/ProgressBar';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
@@ -87,6 +88,25 @@ const BudgetCard = ({budget}: {budget: Budget}): ReactElement => {
   );
 };
 
+const LastWeekNotice = ({
+  plannedPaise,
+  spentPaise,
+}: NonNullable<Budget['lastWeek']>): ReactElement => {
+  const {t} = useTranslation();
+  const isOver = spentPaise > plannedPaise;
+  return (
+    <Notice
+      tone={isOver ? 'warning' : 'positive'}
+      icon="history"
+      message={t(isOver ? 'budget.lastWeekOver' : 'budget.lastWeekWithin', {
+        plannedPaise,
+        spentPaise,
+        differencePaise: spentPaise - plannedPaise,
+      })}
+    />
+  );
+};
+
 export const BudgetView = ({
   childUserId,
   header,
@@ -96,7 +116,10 @@ export const BudgetView = ({
     <Screen result={result}>
       {header}
       {result.data ? (
-        <BudgetCard budget={result.data} />
+        <>
+          <BudgetCard budget={result.data} />
+          {result.data.lastWeek && <LastWeekNotice {...result.data.lastWeek} />}
+        </>
       ) : (
         <QueryPlaceholder result={result} />
       )}

@@ -1,9 +1,4 @@
-import {
-  formatRupees,
-  sumBy,
-  type CategorySpend,
-  type WeekSummary,
-} from '@potli/common';
+import {formatRupees, sumBy, type CategorySpend} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -21,14 +16,19 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const ARC_GAP = 2;
 
 /** The rows under the donut carry the same figures for a screen reader. */
-export const CategoryDonut = ({week}: {week: WeekSummary}): ReactElement => {
+export const CategoryDonut = ({
+  categories,
+}: {
+  categories: CategorySpend[];
+}): ReactElement => {
   const {t} = useTranslation();
   const colors = useColors();
-  const rows = week.categories
+  const spentPaise = sumBy(categories, row => row.spentPaise);
+  const rows = categories
     .filter(row => row.spentPaise !== 0)
     .sort((first, second) => second.spentPaise - first.spentPaise);
   const getShare = (spends: CategorySpend[]): number =>
-    sumBy(spends, row => row.spentPaise) / sumBy(rows, row => row.spentPaise);
+    sumBy(spends, row => row.spentPaise) / spentPaise;
   if (rows.length === 0) {
     return <HintText>{t('summary.noSpending')}</HintText>;
   }
@@ -37,7 +37,7 @@ export const CategoryDonut = ({week}: {week: WeekSummary}): ReactElement => {
       <View
         accessible
         role="img"
-        aria-label={t('summary.donutLabel', week)}
+        aria-label={t('summary.donutLabel', {spentPaise})}
         className="items-center justify-center py-2">
         <Svg width={SIZE} height={SIZE}>
           {rows.map((arc, index) => (
@@ -60,7 +60,7 @@ export const CategoryDonut = ({week}: {week: WeekSummary}): ReactElement => {
         <View className="absolute items-center">
           <HintText>{t('totals.spent')}</HintText>
           <AppText variant="heading" maxFontSizeMultiplier={1.2}>
-            {formatRupees(week.spentPaise)}
+            {formatRupees(spentPaise)}
           </AppText>
         </View>
       </View>

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {setUpTestApp} from '../../../dev/testing/app/testApp';
 import {
   expectText,
@@ -82,4 +82,24 @@ describe('a payment that the per-payment limit declined', () => {
     await expectText(/^Try again/);
     await expectText(/The limit was ₹200 a payment/);
   });
+});
+
+test('a search narrows the history', async () => {
+  await fillField('Search', 'metro');
+
+  await expectText('Nothing found');
+});
+
+test("a month's statement goes to the share sheet", async () => {
+  await pressButton('Statement');
+  await pressButton('Share statement');
+
+  await waitFor(() =>
+    expect(app.device.sharedFiles).toEqual([
+      {
+        baseName: 'potli-2027-03',
+        csv: expect.stringContaining('Sagar Cafe,-120.00,380.00'),
+      },
+    ]),
+  );
 });

@@ -1,79 +1,60 @@
-import {getWeeklyCapPaise, type ChildSummary} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
+import {Button} from '../../components/Button';
 import {SegmentedControl} from '../../components/ChoiceControls';
-import {Icon} from '../../components/Icon';
-import {DetailRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
-import {CapProgressBar} from '../../components/ProgressBar';
 import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {joinDetails} from '../../presentation/formatters';
 import {useChild, useOwnOverview, useUser} from '../../state/session';
 import {ActivityView} from './ActivityView';
 import {BudgetView} from './BudgetView';
-import {SummaryView} from './SummaryView';
+import {InsightsView} from './InsightsView';
+import {UnsentCashNotices} from './UnsentCashNotices';
+import {WeekStatusCard} from './WeekStatusCard';
 
 const SEGMENT_VIEWS = {
   activity: ActivityView,
   budget: BudgetView,
-  summary: SummaryView,
+  summary: InsightsView,
 };
 const SEGMENTS = ['activity', 'budget', 'summary'] as const;
 
-const WeeklyCapCard = ({child}: {child: ChildSummary}): ReactElement => {
-  const {t} = useTranslation();
-  const {spentPaise} = child.weekTotals;
-  const {dailyCapPaise} = child.limits;
-  const capPaise = getWeeklyCapPaise(dailyCapPaise);
-  return (
-    <Card>
-      <DetailRow
-        label={t('child.weekSpent')}
-        value={t('spending.ofCap', {spentPaise, capPaise})}
-        isBold
-      />
-      <View className="gap-1.5">
-        <CapProgressBar
-          spentPaise={spentPaise}
-          capPaise={capPaise}
-          label={t('spending.weeklyCap')}
-        />
-        <AppText variant="subtitle" color="secondary">
-          {t('spending.capExplained', {dailyCapPaise})}
-        </AppText>
-      </View>
-    </Card>
-  );
-};
-
-const CardLink = (): ReactElement => {
+const SpendActions = (): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {cardLastFour, account} = useOwnOverview();
   return (
-    <Pressable
-      role="button"
-      className="flex-row items-center gap-3 rounded-card bg-primary-dark p-4 active:opacity-80"
-      onPress={() => navigation.navigate('Card')}>
-      <Logo size={40} />
-      <View className="flex-1">
-        <AppText color="inverse" isBold>
-          {t('card.open')}
-        </AppText>
-        <AppText variant="label" color="inverse">
-          {joinDetails(
-            cardLastFour ? `•••• ${cardLastFour}` : t('card.preparing'),
-            account.status === 'frozen' && t('card.frozen'),
-          )}
-        </AppText>
-      </View>
-      <Icon name="chevron-right" color="inverse" />
-    </Pressable>
+    <View className="flex-row gap-2">
+      <Pressable
+        role="button"
+        className="flex-1 flex-row items-center gap-2 rounded-card bg-primary-dark p-3 active:opacity-80"
+        onPress={() => navigation.navigate('Card')}>
+        <Logo size={40} />
+        <View className="flex-1">
+          <AppText color="inverse" isBold>
+            {t('card.open')}
+          </AppText>
+          <AppText variant="label" color="inverse">
+            {joinDetails(
+              cardLastFour ? `•••• ${cardLastFour}` : t('card.preparing'),
+              account.status === 'frozen' && t('card.frozen'),
+            )}
+          </AppText>
+        </View>
+      </Pressable>
+      <Button
+        variant="secondary"
+        isCompact
+        className="max-w-[40%]"
+        icon="cash"
+        label={t('quickActions.cash')}
+        onPress={() => navigation.navigate('CashForm')}
+      />
+    </View>
   );
 };
 
@@ -98,8 +79,9 @@ const SpendingScreen = (): ReactElement => {
         value={segment}
         onChange={setSegment}
       />
-      {isChild && segment === 'activity' && <CardLink />}
-      {segment !== 'summary' && <WeeklyCapCard child={child} />}
+      {segment !== 'summary' && <WeekStatusCard child={child} />}
+      {isChild && segment === 'activity' && <SpendActions />}
+      <UnsentCashNotices />
     </>
   );
   return <SegmentView childUserId={childUserId} header={header} />;

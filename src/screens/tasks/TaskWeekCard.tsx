@@ -108,8 +108,8 @@ export const TaskWeekCard = ({
       <Stepper
         hasArrows
         text={formatWeek(weekStart)}
-        decreaseLabel={t('summary.previous')}
-        increaseLabel={t('summary.next')}
+        decreaseLabel={t('periods.previous.week')}
+        increaseLabel={t('periods.next.week')}
         canIncrease={weekOffset < 0}
         onStep={direction => setWeekOffset(weekOffset + direction)}
       />

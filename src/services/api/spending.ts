@@ -1,11 +1,13 @@
 import {
   budgetSchema,
   cardDetailsSchema,
+  familyMonthSchema,
+  insightsSchema,
   limitsSchema,
   spendingCalendarSchema,
-  spendingSummarySchema,
   type BudgetChange,
   type CalendarQuery,
+  type InsightsQuery,
   type LimitsChange,
 } from '@potli/common';
 import {buildQuery, buildWrite} from './requests';
@@ -15,8 +17,10 @@ export const spendingApi = {
     buildWrite('PUT', '/limits', limitsSchema, change),
   /** Send this directly. It must never pass through the cache. */
   getCardDetails: () => buildQuery('/card/details', cardDetailsSchema),
-  getSummary: (childUserId: string) =>
-    buildQuery('/spending-summary', spendingSummarySchema, {childUserId}),
+  getInsights: (query: InsightsQuery) =>
+    buildQuery('/insights', insightsSchema, query),
+  getFamilyMonth: (month: string) =>
+    buildQuery('/family-month', familyMonthSchema, {month}),
   getCalendar: (query: CalendarQuery) =>
     buildQuery('/spending-calendar', spendingCalendarSchema, query),
   getBudget: (childUserId: string) =>

@@ -7,7 +7,7 @@ import {getDeviceName} from './deviceName';
 import {keychain} from './keychain';
 import {createLocalNotifications} from './localNotifications';
 import {subscribeToNetwork} from './network';
-import {copyText, shareText} from './sharing';
+import {copyText, shareCsvFile, shareText} from './sharing';
 import {createStorage} from './storage';
 
 // Babel replaces this variable when it builds the bundle.
@@ -30,6 +30,7 @@ export function createDeviceServices(): DeviceServices {
     authenticateWithDeviceLock,
     subscribeToNetwork,
     shareText,
+    shareCsvFile,
     copyText,
     setNativeTheme: theme =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),

@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import Share from 'react-native-share';
-import {copyText, shareText} from './sharing';
+import {copyText, shareCsvFile, shareText} from './sharing';
 
 jest.mock('@react-native-clipboard/clipboard', () => ({setString: jest.fn()}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
@@ -18,4 +18,15 @@ test('copies text to the clipboard', () => {
   copyText('ABCD2345');
 
   expect(Clipboard.setString).toHaveBeenCalledWith('ABCD2345');
+});
+
+test('shares a CSV file as UTF-8 with one byte order mark', async () => {
+  await shareCsvFile('potli-2027-03', '\uFEFF₹');
+
+  expect(Share.open).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      url: 'data:text/csv;base64,77u/4oK5',
+      filename: 'potli-2027-03.csv',
+    }),
+  );
 });

@@ -31,6 +31,7 @@ export function renderStoredBody(
 const FREE_TEXT_FIELDS = [
   'childName',
   'goalName',
+  'note',
   'reason',
   'rejectReason',
   'title',

@@ -1,4 +1,5 @@
 import {
+  buildSearchText,
   sumBy,
   type Category,
   type Channel,
@@ -69,7 +70,7 @@ function findAccountId(
 }
 
 function convertToRow(transaction: NewTransaction): object {
-  const {id, entries} = transaction;
+  const {id, entries, details} = transaction;
   return {
     id,
     family_id: transaction.familyId,
@@ -81,7 +82,12 @@ function convertToRow(transaction: NewTransaction): object {
     child_account_id: findAccountId(entries, 'child_account'),
     jar_account_id: findAccountId(entries, 'savings_jar'),
     note: transaction.note,
-    details: transaction.details,
+    details,
+    search_text: buildSearchText(
+      transaction.merchantName,
+      transaction.note,
+      details?.type === 'quiz_reward' ? details.title : null,
+    ),
     merchant_name: transaction.merchantName,
     channel: transaction.channel,
     category: transaction.category,
@@ -110,13 +116,13 @@ export async function createLedgerTransactions(
         id, family_id, kind, status, amount_paise, child_user_id,
         wallet_account_id, child_account_id, jar_account_id, note, details, merchant_name,
         channel, category, decline_code, decline_values, merchant_category_code,
-        original_transaction_id, actor_user_id, created_at
+        original_transaction_id, search_text, actor_user_id, created_at
       )
       select
         id, family_id, kind, status, amount_paise, child_user_id,
         wallet_account_id, child_account_id, jar_account_id, note, details, merchant_name,
         channel, category, decline_code, decline_values, merchant_category_code,
-        original_transaction_id, ${actorUserId}, ${now}
+        original_transaction_id, search_text, ${actorUserId}, ${now}
       from json_populate_recordset(
         null::ledger_transactions,
         ${JSON.stringify(transactions.map(convertToRow))}

@@ -100,7 +100,7 @@ export async function getSpendingState(
   return buildSpendingState(
     child,
     await listCardControls(database, [child]),
-    await listActivity(database, [child], today, today),
+    await listActivity(database, [child], {firstDate: today, lastDate: today}),
     today,
   );
 }

@@ -9,13 +9,13 @@ import {cancelParentInvite} from '../parents/service';
 // rest, including free text, which can hold a name or a number.
 
 async function eraseLedgerNotes(
-  {database, wallet}: LockedScope,
+  {database}: LockedScope,
   child: Member,
 ): Promise<void> {
   await database
     .updateTable('ledgerTransactions')
-    .set({note: null})
-    .where('walletAccountId', '=', wallet.id)
+    .set({note: null, searchText: ''})
+    .where('familyId', '=', child.familyId)
     .where('childUserId', '=', child.id)
     .where('note', 'is not', null)
     .execute();

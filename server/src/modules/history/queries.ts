@@ -1,136 +1,124 @@
 import {
-  addDays,
-  getIndiaInstant,
-  translateMessage,
+  buildSearchText,
+  getMonthPeriod,
+  parseRupees,
+  type ActivityItem,
+  type ActivityQuery,
   type LedgerEntry,
   type LedgerQuery,
   type Page,
 } from '@potli/common';
-import {sql, type Selectable} from 'kysely';
-import {findDisplayName} from '../../core/family/members';
-import type {FamilyScope} from '../../core/family/scope';
-import {describeDecline} from '../../core/ledger/declines';
+import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import type {Member} from '../../core/family/members';
+import {listChildIds, type FamilyScope} from '../../core/family/scope';
+import {isCreatedIn} from '../../core/ledger/activity';
 import type {CustomerAccount} from '../../core/ledger/posting';
-import {sumColumn} from '../../database/expressions';
-import type {Tables} from '../../database/tables';
-import {fetchPage} from '../../http/pagination';
+import {isAnyOf} from '../../database/expressions';
+import {fetchPage, mergePages, type SortColumns} from '../../http/pagination';
+import {loadEntries} from './entries';
 
-type EntryFilter = Omit<LedgerQuery, 'userId' | 'savingsJarId'> & {
-  id?: string;
-};
+type HistoryFilter = Omit<ActivityQuery, 'userId'> &
+  Pick<LedgerQuery, 'paymentId'>;
 
-type EntryRow = Selectable<Tables['ledgerTransactions']> & {
-  netPaise: number;
-  balanceAfterPaise: number | null;
-};
+const SORT_COLUMNS: SortColumns = ['createdAt', 'sequence'];
 
 const ACCOUNT_COLUMNS = {
   parent_wallet: 'walletAccountId',
   child_account: 'childAccountId',
   savings_jar: 'jarAccountId',
-} as const;
+};
 
-/** For a child, the wallet's side is the parent who acted, or else the only parent. */
-function getCounterpartyId(
-  {parents, owner}: FamilyScope,
-  account: CustomerAccount,
-  row: EntryRow,
-): string | null {
-  if (account.type === 'parent_wallet') {
-    return row.childUserId;
-  }
-  if (row.walletAccountId === null) {
-    return null;
-  }
-  if (row.actorUserId !== null && row.actorUserId !== row.childUserId) {
-    return row.actorUserId;
-  }
-  return parents.length === 1 ? owner.id : null;
+/** Matches the transactions of `account`. Null stands for the whole family, without its jar moves. */
+export function isInHistory(
+  {familyId, children}: FamilyScope,
+  account: CustomerAccount | null,
+): RawBuilder<SqlBool> {
+  return account
+    ? sql`family_id = ${familyId} and ${sql.ref(ACCOUNT_COLUMNS[account.type])} = ${account.id}`
+    : sql`family_id = ${familyId} and (wallet_account_id is not null
+        or kind <> 'jar_move' and child_account_id = any(${children.map(child => child.account.id)}))`;
 }
 
-function convertToEntry(
-  scope: FamilyScope,
-  account: CustomerAccount,
-  row: EntryRow & Pick<LedgerEntry, 'savingsJarName' | 'retryTransactionId'>,
-): LedgerEntry {
-  const counterpartyId = getCounterpartyId(scope, account, row);
-  return {
-    ...row,
-    accountId: account.id,
-    amountPaise: row.status === 'declined' ? -row.amountPaise : row.netPaise,
-    counterpartyId,
-    counterpartyName: findDisplayName(scope, counterpartyId),
-    actorName: findDisplayName(scope, row.actorUserId),
-    note: row.details
-      ? translateMessage(
-          scope.locale,
-          `ledgerNotes.${row.details.type}`,
-          row.details,
-        )
-      : row.note,
-    ...describeDecline(scope.locale, row),
-  };
+function isSearchMatch(search: string): RawBuilder<SqlBool> {
+  const amount = parseRupees(search.replace(/^[-+−]/, ''));
+  return sql`(strpos(search_text, ${buildSearchText(search)}) > 0 or amount_paise = ${amount.isValid ? amount.value : null})`;
 }
 
-/** Lists one row per transaction of `account`, the newest first. */
+/** Matches the filters that apply to transactions and cash entries alike. */
+function isFilterMatch({
+  childUserId,
+  date,
+  month,
+  search,
+}: HistoryFilter): RawBuilder<SqlBool> {
+  const conditions = [
+    sql`true`,
+    childUserId && sql`child_user_id = ${childUserId}`,
+    date && isCreatedIn({firstDate: date, lastDate: date}),
+    month && isCreatedIn(getMonthPeriod(month)),
+    search && isSearchMatch(search),
+  ];
+  return sql.join(conditions.filter(Boolean), sql` and `).$castTo();
+}
+
+/** Finds a page's ids in the history index, and only then reads their rows. */
 export async function listLedgerEntries(
   scope: FamilyScope,
-  account: CustomerAccount,
-  filter: EntryFilter,
-): Promise<Page<LedgerEntry>> {
-  const {id, paymentId, kind, childUserId, date} = filter;
-  let query = scope.database
+  account: CustomerAccount | null,
+  filter: HistoryFilter,
+): Promise<Page<LedgerEntry & {sequence: number}>> {
+  const {paymentId, kind} = filter;
+  const query = scope.database
     .selectFrom('ledgerTransactions')
-    .crossJoinLateral(eb =>
-      eb
-        .selectFrom('ledgerEntries')
-        .select([
-          sumColumn('ledgerEntries.amountPaise').as('netPaise'),
-          sql<
-            number | null
-          >`(array_agg(balance_after_paise order by ledger_entries.sequence desc))[1]`.as(
-            'balanceAfterPaise',
-          ),
-        ])
-        .whereRef('transactionId', '=', 'ledgerTransactions.id')
-        .where('accountId', '=', account.id)
-        .as('totals'),
+    .select(['id', 'createdAt'])
+    .where(isInHistory(scope, account))
+    .where(isFilterMatch(filter))
+    .$if(kind !== undefined, builder =>
+      builder.where(sql<SqlBool>`kind = ${kind}`),
     )
-    .selectAll()
-    .select(eb =>
-      eb
-        .selectFrom('savingsJars')
-        .select('goalName')
-        .whereRef('savingsJars.id', '=', 'jarAccountId')
-        .as('savingsJarName'),
-    )
-    .select(
-      sql<
-        string | null
-      >`(select max(used_transaction_id::text) from limit_overrides
-        where ledger_transactions.status = 'declined' and child_user_id = ledger_transactions.child_user_id
-          and declined_transaction_id = ledger_transactions.id)`.as(
-        'retryTransactionId',
+    .$if(paymentId !== undefined, builder =>
+      builder.where(eb =>
+        eb.or({id: paymentId, originalTransactionId: paymentId}),
       ),
-    )
-    .where(ACCOUNT_COLUMNS[account.type], '=', account.id)
-    .where(eb => eb.and({id, kind, childUserId}));
-  if (paymentId) {
-    query = query.where(eb =>
-      eb.or({id: paymentId, originalTransactionId: paymentId}),
     );
-  }
-  if (date) {
-    query = query
-      .where('createdAt', '>=', getIndiaInstant(date))
-      .where('createdAt', '<', getIndiaInstant(addDays(date, 1)));
-  }
-  const page = await fetchPage(query, 'ledgerTransactions', filter, [
-    'createdAt',
-    'sequence',
-  ]);
+  const {items, nextCursor} = await fetchPage(
+    query,
+    'ledgerTransactions',
+    filter,
+    SORT_COLUMNS,
+  );
   return {
-    ...page,
-    items: page.items.map(row => convertToEntry(scope, account, row)),
+    items: await loadEntries(
+      scope,
+      account?.id ?? null,
+      isAnyOf(
+        'id',
+        items.map(({id}) => id),
+      ),
+    ),
+    nextCursor,
   };
+}
+
+/** Lists a child's transactions and cash entries or, if `member` is a parent, the whole family's. */
+export async function listActivityItems(
+  scope: FamilyScope,
+  member: Member,
+  filter: HistoryFilter,
+): Promise<Page<ActivityItem>> {
+  const isFamily = member.role === 'parent';
+  const cashQuery = scope.database
+    .selectFrom('cashEntries')
+    .selectAll()
+    .select(sql.lit('cash' as const).as('kind'))
+    .where(isAnyOf('childUserId', isFamily ? listChildIds(scope) : [member.id]))
+    .where(isFilterMatch(filter))
+    .where(sql.lit((filter.kind ?? 'cash') === 'cash'));
+  return mergePages<ActivityItem & {sequence: number}>(
+    [
+      await listLedgerEntries(scope, isFamily ? null : member.account, filter),
+      await fetchPage(cashQuery, 'cashEntries', filter, SORT_COLUMNS),
+    ],
+    filter.limit,
+  );
 }

@@ -1,15 +1,18 @@
 import {
   calculateTotals,
   getIndiaDate,
+  getPeriod,
   getSpendableTodayPaise,
   type ChildOverview,
   type ChildSummary,
   type Me,
   type ParentOverview,
 } from '@potli/common';
+import {sql} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {readFamilySnapshot, type FamilyScope} from '../../core/family/scope';
+import {listActivity} from '../../core/ledger/activity';
 import {listRecentOutcomes} from '../../core/notifications/outcomes';
 import {
   countUnreadNotifications,
@@ -29,7 +32,7 @@ import {buildSpendingState, listCardControls} from '../cards/limits';
 import {listCurrentOverrides} from '../cards/overrides';
 import {sumOutstandingPayments} from '../cards/queries';
 import {listSignedOutChildIds} from '../devices/queries';
-import {listLedgerEntries} from '../history/queries';
+import {loadEntries} from '../history/entries';
 import {listUnusedInvites} from '../invites/service';
 import {listHoldings} from '../metals/holdings';
 import {listOpenMetalRequests} from '../metals/orders';
@@ -38,7 +41,6 @@ import {findParentInvite} from '../parents/queries';
 import {getCurrentQuiz} from '../quizzes/queries';
 import {buildJars, listJarRows} from '../savings/queries';
 import {findRewardPrompt} from '../savings/rewardPrompt';
-import {listWeekActivity} from '../spending/service';
 import {getTaskSummary} from '../tasks/queries';
 import {sumPendingTopups} from '../topups/queries';
 
@@ -51,7 +53,11 @@ async function listChildSummaries(
 ): Promise<ChildSummary[]> {
   const controls = await listCardControls(scope.database, children);
   const allowances = await listAllowances(scope.database, children);
-  const familyActivity = await listWeekActivity(scope, children);
+  const familyActivity = await listActivity(
+    scope.database,
+    children,
+    getPeriod('week', getIndiaDate(scope.now)),
+  );
   const overrides = await listCurrentOverrides(
     scope,
     children.map(child => child.id),
@@ -88,9 +94,12 @@ export async function getChildOverview(
   const {database} = scope;
   const card = await findOpenCard(database, child.account.id);
   const runs = await listRuns(database, child.id, {limit: 1});
-  const entries = await listLedgerEntries(scope, child.account, {
-    limit: RECENT_ENTRY_COUNT,
-  });
+  const entries = await loadEntries(
+    scope,
+    child.account.id,
+    sql`child_account_id = ${child.account.id}`,
+    RECENT_ENTRY_COUNT,
+  );
   const summary = requireFound(
     (await listChildSummaries(scope, [child]))[0],
     'child',
@@ -113,7 +122,7 @@ export async function getChildOverview(
     metalHoldings: await listHoldings(scope, child.id),
     metalRequests: await listOpenMetalRequests(database, child.id),
     quiz: await getCurrentQuiz(scope, child),
-    recentEntries: entries.items,
+    recentEntries: entries,
     recentOutcomes: await listRecentOutcomes(scope, [child.id]),
   };
 }

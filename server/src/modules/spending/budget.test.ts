@@ -2,6 +2,7 @@ import type {Budget, BudgetChange, Category} from '@potli/common';
 import {requireSuccess, type ApiClient} from '../../../../dev/client/ApiClient';
 import {listLedgerEntries} from '../../../../dev/testing/features/accounts';
 import {CardEventClient} from '../../../../dev/testing/features/cards';
+import {createCashEntry} from '../../../../dev/testing/features/cash';
 import {
   buildInstant,
   NEXT_MONDAY,
@@ -98,4 +99,16 @@ test('refuses a category for an entry that is not a card payment', async () => {
   });
 
   expect(response.status).toBe(404);
+});
+
+test("compares last week with last week's plan", async () => {
+  const {child} = await server.createFamily();
+  await child.put('/budget', {plannedPaise: {food: 100_00}});
+  await createCashEntry(child);
+  server.clock.setTime(buildInstant(NEXT_MONDAY));
+  await child.put('/budget', {plannedPaise: {food: 10_00}});
+
+  const {body} = await child.put('/budget', {plannedPaise: {food: 20_00}});
+
+  expect(body.lastWeek).toEqual({plannedPaise: 100_00, spentPaise: 40_00});
 });

@@ -4,25 +4,28 @@ import {
   calendarQuerySchema,
   categoryChangeSchema,
   childQuerySchema,
+  familyMonthSchema,
   idParamsSchema,
   idResponseSchema,
+  insightsQuerySchema,
+  insightsSchema,
+  monthSchema,
   spendingCalendarSchema,
   spendingSummarySchema,
 } from '@potli/common';
+import * as z from 'zod';
 import type {ServerContext} from '../../core/context';
 import {
   getChild,
   readFamilyScope,
+  readFamilySnapshot,
   runFamilyWrite,
 } from '../../core/family/scope';
 import type {App} from '../../http/types';
-import {
-  getBudget,
-  getSpendingCalendar,
-  getSpendingSummary,
-  saveBudget,
-  setPaymentCategory,
-} from './service';
+import {getBudget, saveBudget} from './budget';
+import {setPaymentCategory} from './categories';
+import {getFamilyMonth} from './familyMonth';
+import {getInsights, getSpendingCalendar, getSpendingSummary} from './reports';
 
 export function registerSpendingRoutes(app: App, context: ServerContext): void {
   app.get('/spending-summary', {
@@ -36,6 +39,36 @@ export function registerSpendingRoutes(app: App, context: ServerContext): void {
       const scope = await readFamilyScope(context, caller);
       return getSpendingSummary(scope, getChild(scope, query.childUserId));
     },
+  });
+
+  app.get('/insights', {
+    config: {access: 'member'},
+    schema: {
+      summary: "Get a child's week or month in detail",
+      querystring: insightsQuerySchema,
+      response: {200: insightsSchema},
+    },
+    handler: async ({caller, query}) => {
+      const scope = await readFamilyScope(context, caller);
+      return getInsights(
+        scope.database,
+        getChild(scope, query.childUserId),
+        query,
+      );
+    },
+  });
+
+  app.get('/family-month', {
+    config: {access: 'parent'},
+    schema: {
+      summary: "Get the wallet's and each child's totals of a month",
+      querystring: z.object({month: monthSchema}),
+      response: {200: familyMonthSchema},
+    },
+    handler: ({caller, query}) =>
+      readFamilySnapshot(context, caller, scope =>
+        getFamilyMonth(scope, query.month),
+      ),
   });
 
   app.get('/spending-calendar', {

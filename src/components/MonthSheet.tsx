@@ -1,0 +1,54 @@
+import {addMonths, formatDate, getMonth} from '@potli/common';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {getServerDate} from '../services/api/serverTime';
+import {ChipGroup} from './ChoiceControls';
+import {Sheet} from './Sheet';
+import {Stepper} from './Stepper';
+
+interface Props {
+  month: string | undefined;
+  onSelect(month: string): void;
+  onClose(): void;
+}
+
+const FIRST_YEAR = 2000;
+
+/** Picks a YYYY-MM up to the current month. */
+export const MonthSheet = ({month, onSelect, onClose}: Props): ReactElement => {
+  const {t} = useTranslation();
+  const today = getServerDate();
+  const [year, setYear] = useState(Number((month ?? today).slice(0, 4)));
+  const firstDates = Array.from({length: 12}, (_, index) =>
+    addMonths(`${year}-01-01`, index),
+  ).filter(date => date <= today);
+  return (
+    <Sheet title={t('periods.pickMonth')} onClose={onClose}>
+      <Stepper
+        hasArrows
+        text={String(year)}
+        decreaseLabel={t('periods.previousYear')}
+        increaseLabel={t('periods.nextYear')}
+        canDecrease={year > FIRST_YEAR}
+        canIncrease={!today.startsWith(String(year))}
+        onStep={direction => setYear(year + direction)}
+      />
+      <View className="min-h-52">
+        <ChipGroup
+          label={t('periods.month')}
+          chipClassName="w-[31%]"
+          choices={firstDates.map(date => ({
+            value: getMonth(date),
+            label: formatDate(date, 'MMM'),
+          }))}
+          value={month}
+          onChange={value => {
+            onSelect(value);
+            onClose();
+          }}
+        />
+      </View>
+    </Sheet>
+  );
+};

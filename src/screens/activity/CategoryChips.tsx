@@ -1,0 +1,29 @@
+import {categorySchema, type Category} from '@potli/common';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChipGroup} from '../../components/ChoiceControls';
+import {FieldGroup} from '../../components/TextField';
+
+export const CategoryChips = ({
+  value,
+  onChange,
+}: {
+  value: Category | undefined;
+  onChange(category: Category): void;
+}): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <FieldGroup label={t('ledger.category')}>
+      <ChipGroup
+        label={t('ledger.category')}
+        chipClassName="min-w-[30%] grow"
+        choices={categorySchema.options.map(category => ({
+          value: category,
+          label: t(`categories.${category}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
+    </FieldGroup>
+  );
+};
