@@ -20,6 +20,7 @@ module.exports = {
       // A line height misaligns the text of a single-line input on iOS.
       input: '16px',
       'input-lg': '32px',
+      'input-xl': '44px',
     },
     extend: {borderRadius: {card: '10px'}},
   },

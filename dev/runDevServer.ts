@@ -30,6 +30,7 @@ async function startOperator({operator, context}: DevServer): Promise<void> {
   await publishContent();
   setInterval(() => publishContent().catch(logError), 10 * SECOND_MS);
   setInterval(() => operator.settleTrades().catch(logError), SECOND_MS / 2);
+  setInterval(() => operator.payBankPayouts().catch(logError), 3 * SECOND_MS);
 }
 
 function printTestCredentials(url: string): void {

@@ -17,6 +17,8 @@ export const TEST_CARDS = {
   fails: buildTestCard('4000000000000002'),
   /** Charged, but the gateway's response is lost. */
   timesOut: buildTestCard('4000000000000119'),
+  /** Charged when typed, but refuses saved-card charges and refunds. */
+  failsLater: buildTestCard('4000000000000341'),
 };
 
 export const DEV_OPERATIONS_TOKEN = 'dev-operations-token-not-for-production';

@@ -1,6 +1,7 @@
 import {saveAllowance, WEEKDAYS} from '../dev/testing/features/allowances';
 import type {Phone} from './support/Phone';
 import {expect, test} from './support/fixtures';
+import {payByCard} from './support/flows';
 
 const SKIPPED_MESSAGE = "Kabir's ₹100 pocket money was skipped on Mon, 1 Mar";
 
@@ -72,25 +73,21 @@ test('"Pay now" pays a skipped run', async ({server, openPhone}) => {
   await expect(parentPhone.getText(SKIPPED_MESSAGE)).toBeHidden();
 });
 
-test('several skipped runs share one notice with their combined shortfall', async ({
+test('skipped runs and the next payday share one figure, and its top-up leads to paying them all', async ({
   server,
   openPhone,
 }) => {
-  const {parent, child} = await server.createFamily({
-    walletBalancePaise: 50_00,
-  });
-  await parent.put('/allowance', {
-    childUserId: child.id,
-    amountPaise: 100_00,
-    weekday: 1,
-    enabled: true,
-  });
-  await server.runJobs('2027-03-08T06:00:00+05:30');
-
-  const phone = await openPhone(parent);
-
+  const family = await server.createFamily({walletBalancePaise: 50_00});
+  await saveAllowance(family, {weekday: WEEKDAYS.monday});
+  await server.runJobs('2027-03-22T06:00:00+05:30');
+  const phone = await openPhone(family.parent);
   await expect(
-    phone.getText('2 paydays were skipped, ₹200 in all'),
+    phone.getText(/^4 paydays were skipped, ₹400 in all/),
   ).toBeVisible();
-  await expect(phone.getButton('Add ₹150')).toBeVisible();
+
+  await phone.tapButton('Add ₹450');
+  await payByCard(phone);
+  await phone.tapButton('Pay all ₹400');
+
+  await expect.poll(() => family.child.getBalance()).toBe(400_00);
 });

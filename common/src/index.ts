@@ -35,6 +35,7 @@ export * from './schemas/tasks';
 export * from './schemas/topups';
 export * from './schemas/transfers';
 export * from './schemas/typedInput';
+export * from './schemas/withdrawals';
 export * from './values/arithmetic';
 export * from './values/changes';
 export * from './values/collections';

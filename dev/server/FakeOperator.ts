@@ -3,6 +3,7 @@ import {
   DAYS_PER_WEEK,
   getIndiaDate,
   getWeekStart,
+  type BankPayout,
   type Metal,
   type MetalTrade,
   type NewMetalPrice,
@@ -58,6 +59,19 @@ export class FakeOperator {
       throw new Error(`expected status 200 or 409, received ${status}`);
     }
     this.publishedWeekStart = weekStart;
+  }
+
+  async payBankPayouts(): Promise<void> {
+    const {items} = await requireSuccess(
+      this.operations.get<Page<BankPayout>>('/operations/bank-payouts'),
+    );
+    for (const payout of items) {
+      await requireSuccess(
+        this.operations.post(`/operations/bank-payouts/${payout.id}/settle`, {
+          status: 'done',
+        }),
+      );
+    }
   }
 
   async settleTrades(): Promise<void> {

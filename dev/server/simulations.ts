@@ -12,7 +12,7 @@ import {createLedgerTransactions} from '../../server/src/core/ledger/posting';
 import type {Database} from '../../server/src/database/createDatabase';
 import {requireFound} from '../../server/src/http/ApiError';
 import {findOpenCard} from '../../server/src/modules/cards/issuing';
-import {buildTopupTransaction} from '../../server/src/modules/topups/service';
+import {buildTopupTransaction} from '../../server/src/modules/topups/settlement';
 import {requireSuccess, type ApiClient} from '../client/ApiClient';
 
 export const cardSpendSchema = cardAuthorizationSchema

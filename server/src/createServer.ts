@@ -48,6 +48,7 @@ import {registerSupportRoutes} from './modules/support/routes';
 import {registerTaskRoutes} from './modules/tasks/routes';
 import {registerTopupRoutes} from './modules/topups/routes';
 import {registerTransferRoutes} from './modules/transfers/routes';
+import {registerWithdrawalRoutes} from './modules/withdrawals/routes';
 
 const ROUTE_REGISTRARS = [
   registerHealthRoute,
@@ -58,6 +59,7 @@ const ROUTE_REGISTRARS = [
   registerDeviceRoutes,
   registerInviteRoutes,
   registerTopupRoutes,
+  registerWithdrawalRoutes,
   registerTransferRoutes,
   registerIdempotencyRoutes,
   registerHistoryRoutes,

@@ -10,16 +10,26 @@ import {
 import {failStaleTrades} from './modules/metals/jobs';
 import {sendSmsAlerts} from './modules/smsAlerts/jobs';
 import {createDailyOccurrences, expireOverdueTasks} from './modules/tasks/jobs';
-import {resolvePendingTopups} from './modules/topups/jobs';
+import {
+  announceAutoTopups,
+  deleteRemovedCards,
+  resolvePendingTopups,
+  startAutoTopups,
+} from './modules/topups/jobs';
+import {refundPendingWithdrawals} from './modules/withdrawals/jobs';
 
 // Money that returns to a wallet arrives before the allowances that need it.
 const JOBS = [
+  startAutoTopups,
   resolvePendingTopups,
+  refundPendingWithdrawals,
   failStaleTrades,
   releaseExpiredHolds,
   collectOutstandingPayments,
   payDueAllowances,
   warnOfShortfalls,
+  announceAutoTopups,
+  deleteRemovedCards,
   createDailyOccurrences,
   expireOverdueTasks,
   syncCardsWithIssuer,

@@ -15,18 +15,37 @@ interface Props<Values extends FieldValues, Output> extends FieldProps<
   presetsPaise?: number[];
 }
 
-export const AmountField = <Values extends FieldValues, Output>({
+export const AmountPresets = ({
   presetsPaise = [],
+  text,
+  onChangeText,
+}: {
+  presetsPaise?: number[];
+  text: string;
+  onChangeText(text: string): void;
+}): ReactElement | null => {
+  const {t} = useTranslation();
+  const choices = [...new Set(presetsPaise)]
+    .filter(value => value > 0)
+    .map(value => ({value, label: formatRupees(value)}));
+  return choices.length === 0 ? null : (
+    <ChipGroup
+      label={t('fields.presets')}
+      choices={choices}
+      value={getTypedPaise(text)}
+      onChange={amountPaise => onChangeText(getAmountText(amountPaise))}
+    />
+  );
+};
+
+export const AmountField = <Values extends FieldValues, Output>({
+  presetsPaise,
   ...fieldProps
 }: Props<Values, Output>): ReactElement => {
-  const {t} = useTranslation();
   const {field} = useController({
     control: fieldProps.control,
     name: fieldProps.name,
   });
-  const choices = [...new Set(presetsPaise)]
-    .filter(value => value > 0)
-    .map(value => ({value, label: formatRupees(value)}));
   return (
     <View className="gap-3">
       <TextField
@@ -35,14 +54,11 @@ export const AmountField = <Values extends FieldValues, Output>({
         placeholder="0"
         {...fieldProps}
       />
-      {choices.length > 0 && (
-        <ChipGroup
-          label={t('fields.presets')}
-          choices={choices}
-          value={getTypedPaise(field.value)}
-          onChange={amountPaise => field.onChange(getAmountText(amountPaise))}
-        />
-      )}
+      <AmountPresets
+        presetsPaise={presetsPaise}
+        text={field.value}
+        onChangeText={field.onChange}
+      />
     </View>
   );
 };

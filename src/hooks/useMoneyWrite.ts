@@ -1,5 +1,6 @@
 import {useSession} from '../context/SessionContext';
 import type {ApiRequest} from '../services/api/requests';
+import {getServerTime} from '../services/api/serverTime';
 import type {MoneyAction} from '../services/storedFormats';
 import {useIsOffline} from '../state/connection';
 import {useTrackedWrites} from '../state/pendingWrites';
@@ -19,12 +20,13 @@ export interface MoneyWrite extends WriteStatus {
 
 /**
  * Sends through the session's `MoneyWriteTracker`. While a write of the same
- * `kind` and `subjectId` is tracked, a second one is blocked.
+ * `kind` and `subjectId` is tracked, a second one is blocked, unless its key is in `ignoredKeys`.
  */
 export function useMoneyWrite(
   kind: MoneyAction['kind'],
   subjectId = '',
   childUserId?: string,
+  ignoredKeys: string[] = [],
 ): MoneyWrite {
   const {moneyWrites} = useSession();
   const userId = useUser().id;
@@ -33,11 +35,13 @@ export function useMoneyWrite(
   const unmountSignalRef = useUnmountSignal();
   const {runAction, ...status} = useAsyncAction();
 
-  const trackedWrite = useTrackedWrites().find(
-    write =>
-      write.kind === 'unknown' ||
-      (write.kind === kind && write.subjectId === subjectId),
-  );
+  const trackedWrite = useTrackedWrites()
+    .filter(write => !ignoredKeys.includes(write.key))
+    .find(
+      write =>
+        write.kind === 'unknown' ||
+        (write.kind === kind && write.subjectId === subjectId),
+    );
   const isPending =
     trackedWrite !== undefined &&
     (trackedWrite.phase === 'pending' || !status.isBusy);
@@ -55,7 +59,14 @@ export function useMoneyWrite(
         const result = await moneyWrites
           .sendWrite(
             request,
-            {userId, kind, subjectId, childUserId, amountPaise},
+            {
+              userId,
+              kind,
+              subjectId,
+              childUserId,
+              amountPaise,
+              startedAtMs: getServerTime().getTime(),
+            },
             unmountSignalRef.current,
           )
           .finally(invalidateQueries);

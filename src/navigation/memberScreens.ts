@@ -5,6 +5,8 @@ import HistoryScreen from '../screens/activity/HistoryScreen';
 import TransactionScreen from '../screens/activity/TransactionScreen';
 import AllowanceFormScreen from '../screens/allowance/AllowanceFormScreen';
 import AllowanceRunsScreen from '../screens/allowance/AllowanceRunsScreen';
+import SkippedRunsScreen from '../screens/allowance/SkippedRunsScreen';
+import ApprovalsScreen from '../screens/approvals/ApprovalsScreen';
 import AddChildScreen from '../screens/family/AddChildScreen';
 import ChildDetailScreen from '../screens/family/ChildDetailScreen';
 import DeleteAccountScreen from '../screens/family/DeleteAccountScreen';
@@ -43,6 +45,9 @@ import ReturnTransferScreen from '../screens/transfers/ReturnTransferScreen';
 import SendMoneyScreen from '../screens/transfers/SendMoneyScreen';
 import WriteOutcomeScreen from '../screens/transfers/WriteOutcomeScreen';
 import AddMoneyScreen from '../screens/wallet/AddMoneyScreen';
+import AutoTopupFormScreen from '../screens/wallet/AutoTopupFormScreen';
+import WalletScreen from '../screens/wallet/WalletScreen';
+import WithdrawScreen from '../screens/wallet/WithdrawScreen';
 
 // A screen's default title is the catalogue's `titles` entry under its name.
 
@@ -54,6 +59,11 @@ export type ScreenTable = {
 
 export const PARENT_SCREENS = {
   AddMoney: AddMoneyScreen,
+  Wallet: WalletScreen,
+  AutoTopupForm: AutoTopupFormScreen,
+  Withdraw: WithdrawScreen,
+  SkippedRuns: SkippedRunsScreen,
+  PendingApprovals: ApprovalsScreen,
   FamilyMonth: FamilyMonthScreen,
   AddChild: AddChildScreen,
   Parents: ParentsScreen,

@@ -31,6 +31,12 @@ function getNotificationBody(notification: Notification): string | null {
   if (kind === 'allowance_paid') {
     return describeAllowanceSplit(values);
   }
+  if (kind === 'auto_topup_failed' && values.isTurnedOff) {
+    return i18n.t('autoTopup.turnedOff');
+  }
+  if (kind === 'allowance_changed') {
+    return describeAllowanceSplit(values);
+  }
   if (kind === 'parent_joined') {
     return i18n.t('parents.termsForOwner');
   }

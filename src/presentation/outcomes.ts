@@ -13,6 +13,7 @@ export const OUTCOME_STYLES: Record<
   rejected: {icon: 'close-circle', color: 'negative'},
   sent_back: {icon: 'undo', color: 'warning'},
   cancelled: {icon: 'minus-circle', color: 'secondary'},
+  dismissed: {icon: 'minus-circle', color: 'secondary'},
   undone: {icon: 'undo', color: 'secondary'},
   expired: {icon: 'clock-outline', color: 'secondary'},
   failed: {icon: 'close-circle', color: 'negative'},

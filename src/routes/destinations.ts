@@ -113,6 +113,21 @@ export function getNotificationDestination(
   ) {
     return {name: 'Requests'};
   }
+  if (kind === 'auto_topup_failed') {
+    return {
+      name: 'AddMoney',
+      params: {
+        shortfallPaise: notification.values.amountPaise,
+        isForSkippedRuns: Boolean(parentOverview?.skippedAllowanceRuns.length),
+      },
+    };
+  }
+  if (kind === 'auto_topup_scheduled' && !outcome) {
+    return {name: 'ParentTabs', params: {screen: 'ParentHome'}};
+  }
+  if (kind.startsWith('auto_topup_') || kind.startsWith('withdrawal_')) {
+    return {name: 'Wallet'};
+  }
   if (kind === 'parent_signed_in') {
     return notification.actorName === user?.displayName
       ? {name: 'Devices', params: {}}

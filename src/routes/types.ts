@@ -52,7 +52,12 @@ export type RootStackParamList = {
   JoinAsParent: undefined;
   // Parent
   ParentTabs: NavigatorScreenParams<ParentTabParamList>;
-  AddMoney: {shortfallPaise: number} | undefined;
+  AddMoney: {shortfallPaise: number; isForSkippedRuns?: boolean} | undefined;
+  Wallet: undefined;
+  AutoTopupForm: undefined;
+  Withdraw: undefined;
+  SkippedRuns: undefined;
+  PendingApprovals: undefined;
   FamilyMonth: undefined;
   AddChild: undefined;
   Parents: undefined;

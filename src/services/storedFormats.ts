@@ -45,6 +45,7 @@ export const moneyActionSchema = z.object({
   kind: z
     .enum([
       'topup',
+      'withdrawal',
       'transfer',
       'return_transfer',
       'approval',
@@ -57,6 +58,8 @@ export const moneyActionSchema = z.object({
   /** The child, jar or item. A second write of the same kind and subject is blocked. */
   subjectId: z.string().catch(''),
   amountPaise: z.int().catch(0),
+  /** By the server's clock. */
+  startedAtMs: z.int().optional().catch(undefined),
   /** The child whom the write concerns, if `subjectId` is not that child. */
   childUserId: z.string().optional().catch(undefined),
 });

@@ -58,7 +58,7 @@ test.each([
 });
 
 test('listRunDates keeps the weekday across a US daylight saving change', () => {
-  expect(listRunDates('2027-03-07', '2027-03-21')).toEqual([
+  expect(listRunDates(7, '2027-03-07', '2027-03-21')).toEqual([
     '2027-03-07',
     '2027-03-14',
     '2027-03-21',

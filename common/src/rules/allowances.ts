@@ -1,4 +1,5 @@
-import {multiplyAndDivide} from '../values/arithmetic';
+import type {Allowance} from '../schemas/allowances';
+import {multiplyAndDivide, sumBy} from '../values/arithmetic';
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -15,18 +16,22 @@ export const ALLOWANCE_WARNING_TIME = '18:00';
 const WEEKS_PER_YEAR = 52;
 const MONTHS_PER_YEAR = 12;
 
-/** Returns the first `weekday` from `today` on whose week has no run yet. */
+/** Returns the first `weekday` from `today` on whose week has no run yet, or `scheduledOn` if its week would otherwise go unpaid. */
 export function getNextRunDate(
   weekday: number,
   today: string,
   lastRunOn: string | null,
+  scheduledOn: string | null = null,
 ): string {
   const dayCount =
     (weekday - getWeekday(today) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   const date = addDays(today, dayCount);
   const hasRunInWeek =
     lastRunOn !== null && getWeekStart(lastRunOn) === getWeekStart(date);
-  return hasRunInWeek ? addDays(date, DAYS_PER_WEEK) : date;
+  const nextRunOn = hasRunInWeek ? addDays(date, DAYS_PER_WEEK) : date;
+  return scheduledOn !== null && scheduledOn < getWeekStart(nextRunOn)
+    ? scheduledOn
+    : nextRunOn;
 }
 
 /** Returns the latest date whose run time has been reached at `now`. */
@@ -35,17 +40,36 @@ export function getLatestDueDate(now: Date): string {
   return getIndiaTime(now) >= ALLOWANCE_RUN_TIME ? today : addDays(today, -1);
 }
 
-/** Lists the weekly dates from `firstDate` to `lastDate`, both included. */
-export function listRunDates(firstDate: string, lastDate: string): string[] {
+/** Lists the paydays from `nextRunOn` to `lastDate`, both included. */
+export function listRunDates(
+  weekday: number,
+  nextRunOn: string,
+  lastDate: string,
+): string[] {
   const dates: string[] = [];
   for (
-    let date = firstDate;
+    let date = nextRunOn;
     date <= lastDate;
-    date = addDays(date, DAYS_PER_WEEK)
+    date = getPayday(weekday, date, 1)
   ) {
     dates.push(date);
   }
   return dates;
+}
+
+/** Returns the earliest payday of `rules`, with what all of them pay on it. */
+export function findNextPayday(
+  rules: Pick<Allowance, 'amountPaise' | 'nextRunOn'>[],
+): {dueOn: string; amountPaise: number} | null {
+  const [dueOn] = rules.flatMap(rule => rule.nextRunOn ?? []).sort();
+  return dueOn
+    ? {
+        dueOn,
+        amountPaise: sumBy(rules, rule =>
+          rule.nextRunOn === dueOn ? rule.amountPaise : 0,
+        ),
+      }
+    : null;
 }
 
 export function getSavingsSharePaise(

@@ -1,7 +1,7 @@
 import {divideToStep, multiplyAndDivide} from '../values/arithmetic';
 import {countDaysBetween, DAYS_PER_WEEK} from '../values/dates';
 import {PAISE_PER_RUPEE} from '../values/money';
-import {getPayday, listRunDates} from './allowances';
+import {listRunDates} from './allowances';
 import {
   forecastGoal,
   getRemainingPaise,
@@ -87,11 +87,8 @@ function countSavingWeeks(
       Math.max(countDaysBetween(today, targetDate), 0) / DAYS_PER_WEEK,
     );
   }
-  const laterPaydays = listRunDates(
-    getPayday(allowance.weekday, allowance.nextRunOn, 1),
-    targetDate,
-  );
-  return allowance.nextRunOn <= targetDate ? 1 + laterPaydays.length : 0;
+  return listRunDates(allowance.weekday, allowance.nextRunOn, targetDate)
+    .length;
 }
 
 export function getDeadlineStatus(

@@ -27,7 +27,9 @@ test.each([
 test('the signed sum of the totals is the change in the balance', () => {
   const movementArbitrary = fc.record({
     id: fc.constantFrom('first', 'second', 'third'),
-    kind: fc.constantFrom(...ledgerKindSchema.exclude(['topup']).options),
+    kind: fc.constantFrom(
+      ...ledgerKindSchema.exclude(['topup', 'wallet_withdrawal']).options,
+    ),
     amountPaise: fc.integer({min: -1_000_00, max: 1_000_00}),
   });
   fc.assert(

@@ -6,6 +6,7 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  MAX_PAGE_SIZE,
 } from './primitives';
 
 export const allowanceRuleSchema = z.object({
@@ -45,7 +46,7 @@ export const allowanceRunSchema = z.object({
   savingsPaise: z.int(),
   /** What the child's own "save every payday" moved, besides `savingsPaise`. */
   autoDepositPaise: z.int().default(0),
-  status: createOpenEnum(z.enum(['paid', 'skipped']), 'unknown'),
+  status: createOpenEnum(z.enum(['paid', 'skipped', 'dismissed']), 'unknown'),
   /** Stays set when a skipped run is paid later. */
   skipReason: createOpenEnum(skipReasonSchema, 'unknown').nullable(),
   paidAt: instantSchema.nullable(),
@@ -58,3 +59,7 @@ export const allowanceShortfallSchema = z.object({
   shortfallPaise: z.int(),
 });
 export type AllowanceShortfall = z.infer<typeof allowanceShortfallSchema>;
+
+export const runPaymentsSchema = z.object({
+  runIds: z.array(idSchema).min(1).max(MAX_PAGE_SIZE),
+});

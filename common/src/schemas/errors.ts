@@ -24,6 +24,7 @@ export const ERROR_STATUSES = {
   count_limit_reached: 422,
   invite_invalid: 422,
   payment_failed: 422,
+  payment_outstanding: 422,
   wallet_limit_exceeded: 422,
   insufficient_balance: 422,
   insufficient_holding: 422,

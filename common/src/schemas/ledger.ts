@@ -20,6 +20,7 @@ export const ledgerKindSchema = z.enum([
   'metal_buy',
   'metal_sell',
   'jar_move',
+  'wallet_withdrawal',
 ]);
 export type LedgerKind = z.infer<typeof ledgerKindSchema>;
 

@@ -11,6 +11,7 @@ import {
   idSchema,
   instantSchema,
   MAX_PAGE_SIZE,
+  timeSchema,
   unknownKindSchema,
 } from './primitives';
 import {taskPauseSchema} from './tasks';
@@ -68,6 +69,28 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
   }),
   defineKinds(['parent_joined', 'family_joined', 'parent_left'], {}),
   defineKinds(['topup_succeeded', 'topup_failed'], {amountPaise}),
+  defineKinds(['auto_topup_scheduled'], {
+    amountPaise,
+    lastFour: z.string(),
+    chargeOn: dateSchema,
+    chargeTime: timeSchema,
+  }),
+  defineKinds(['auto_topup_failed'], {amountPaise, isTurnedOff: z.boolean()}),
+  defineKinds(['auto_topup_stopped', 'allowance_paused'], {}),
+  defineKinds(
+    [
+      'withdrawal_started',
+      'withdrawal_awaits_transfer',
+      'withdrawal_succeeded',
+      'withdrawal_failed',
+    ],
+    {amountPaise},
+  ),
+  defineKinds(['allowance_changed'], {
+    amountPaise,
+    savingsPaise: z.int(),
+    nextRunOn: dateSchema,
+  }),
   defineKinds(['transfer_received', 'transfer_returned'], {
     transactionId: idSchema,
     amountPaise,

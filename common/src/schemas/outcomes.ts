@@ -10,6 +10,7 @@ const outcomeSchema = z.enum([
   'undone',
   'paid',
   'used',
+  'dismissed',
   'covered',
   'expired',
   'failed',

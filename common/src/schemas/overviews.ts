@@ -21,6 +21,7 @@ import {currentQuizSchema} from './quizzes';
 import {rewardPromptSchema, savingsJarSchema} from './savings';
 import {totalsSchema} from './spending';
 import {taskSummarySchema} from './tasks';
+import {autoTopupSchema} from './topups';
 import {moneyRequestSchema} from './transfers';
 
 const childSummarySchema = z.object({
@@ -70,7 +71,13 @@ const parentOverviewSchema = z.object({
   signedOutChildIds: z.array(idSchema).default([]),
   approvalCount: z.int(),
   allowanceShortfall: allowanceShortfallSchema.nullable(),
+  /** The newest 100. */
   skippedAllowanceRuns: z.array(allowanceRunSchema),
+  /** The count and sum of the skipped runs that are older than those. */
+  olderSkippedRuns: z
+    .object({runCount: z.int(), totalPaise: z.int()})
+    .default({runCount: 0, totalPaise: 0}),
+  autoTopup: autoTopupSchema.nullable().default(null),
   pendingTopupPaise: z.int(),
   /** What the family owes for card payments. */
   outstandingPaise: z.int().default(0),
@@ -92,7 +99,16 @@ export const meSchema = z.object({
 });
 export type Me = z.infer<typeof meSchema>;
 
+/** A blocker's message, with its `reason` and the child or jar that it concerns. */
+const deletionStepSchema = z.object({
+  reason: z.string(),
+  message: z.string(),
+  subjectId: idSchema.optional(),
+});
+export type DeletionStep = z.infer<typeof deletionStepSchema>;
+
 export const deletionCheckSchema = z.object({
+  steps: z.array(deletionStepSchema).default([]),
   /** What still prevents the deletion, in the user's words. */
   blockers: z.array(z.string()),
   /** The open requests that the deletion would drop. */

@@ -120,6 +120,7 @@ export type Insights = z.infer<typeof insightsSchema>;
 /** `addedPaise` less the other amounts is the month's change of the wallet. */
 export const familyMonthSchema = z.object({
   addedPaise: z.int(),
+  withdrawnPaise: z.int(),
   /** Net, for the parents' own gold and silver. */
   metalPaise: z.int(),
   /** Net, to children who have since been deleted. */

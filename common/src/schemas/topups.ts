@@ -1,7 +1,13 @@
 import * as z from 'zod';
 import {sumBy} from '../values/arithmetic';
 import {removeSeparators} from '../values/digits';
-import {createAmountSchema, createOpenEnum, idSchema} from './primitives';
+import {
+  createAmountSchema,
+  createOpenEnum,
+  createPageSchema,
+  idSchema,
+  instantSchema,
+} from './primitives';
 import {createRuleIssue} from './ruleIssues';
 
 export const MIN_TOPUP_PAISE = 10_00;
@@ -35,9 +41,13 @@ export const paymentCardSchema = z.object({
 });
 export type PaymentCard = z.infer<typeof paymentCardSchema>;
 
+/** It has either `card`, or `paymentMethodId` with `cvv`. */
 export const newTopupSchema = z.object({
   amountPaise: createAmountSchema(MIN_TOPUP_PAISE, MAX_TOPUP_PAISE),
-  card: paymentCardSchema,
+  card: paymentCardSchema.optional(),
+  shouldSaveCard: z.boolean().optional(),
+  paymentMethodId: idSchema.optional(),
+  cvv: paymentCardSchema.shape.cvv.optional(),
 });
 export type NewTopup = z.infer<typeof newTopupSchema>;
 
@@ -46,3 +56,36 @@ export const topupSchema = z.object({
   status: createOpenEnum(z.enum(['pending', 'succeeded']), 'pending'),
 });
 export type Topup = z.infer<typeof topupSchema>;
+
+export const paymentMethodSchema = z.object({
+  id: idSchema,
+  lastFour: z.string(),
+  expiryMonth: z.int(),
+  expiryYear: z.int(),
+});
+export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+export const paymentMethodPageSchema = createPageSchema(paymentMethodSchema);
+
+export const autoTopupChangeSchema = newTopupSchema
+  .pick({amountPaise: true, paymentMethodId: true, cvv: true})
+  .required();
+export type AutoTopupChange = z.infer<typeof autoTopupChangeSchema>;
+
+export const autoTopupSchema = z.object({
+  /** The parent whose card pays. */
+  userId: idSchema,
+  paymentMethodId: idSchema,
+  lastFour: z.string(),
+  amountPaise: z.int(),
+  /** Set while a notice is open. */
+  chargeAt: instantSchema.nullable(),
+  pausedUntil: instantSchema.nullable(),
+});
+export type AutoTopup = z.infer<typeof autoTopupSchema>;
+
+export const autoTopupStateSchema = z.object({
+  autoTopup: autoTopupSchema.nullable(),
+  /** The next seven days' pocket money and task rewards. */
+  weeklyNeedPaise: z.int(),
+});
+export type AutoTopupState = z.infer<typeof autoTopupStateSchema>;

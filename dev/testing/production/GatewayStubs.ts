@@ -87,6 +87,18 @@ export class GatewayStubs {
         return buildJsonResponse(
           await this.paymentGateway.createCharge(JSON.parse(body)),
         );
+      case '/mandates':
+        return buildJsonResponse(
+          await this.paymentGateway.createMandate(JSON.parse(body)),
+        );
+      case '/token-deletions':
+        return buildJsonResponse(
+          await this.paymentGateway.deleteToken(JSON.parse(body).token),
+        );
+      case '/refunds':
+        return buildJsonResponse(
+          await this.paymentGateway.createRefund(JSON.parse(body)),
+        );
       case `/charges/${reference}/resolve`:
         return buildJsonResponse(
           await this.paymentGateway.resolveCharge(reference),

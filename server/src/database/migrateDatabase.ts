@@ -16,6 +16,7 @@ import {TASK_SCHEDULES_SQL} from './migrations/013_task_schedules';
 import {CARD_PAYMENTS_SQL} from './migrations/014_card_payments';
 import {SAVINGS_GOALS_SQL} from './migrations/015_savings_goals';
 import {CASH_ENTRIES_SQL, indexHistory} from './migrations/016_cash_and_search';
+import {WALLET_FUNDING_SQL} from './migrations/017_wallet_funding';
 
 function createMigration(
   statements: string,
@@ -47,6 +48,7 @@ const MIGRATIONS = {
   '014_card_payments': createMigration(CARD_PAYMENTS_SQL),
   '015_savings_goals': createMigration(SAVINGS_GOALS_SQL),
   '016_cash_and_search': createMigration(CASH_ENTRIES_SQL, indexHistory),
+  '017_wallet_funding': createMigration(WALLET_FUNDING_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -17,6 +17,7 @@ import type {
   NewQuiz,
   NotificationContent,
   Outcome,
+  PaymentMethod,
   RequestStatus,
   Role,
   SkipReason,
@@ -27,6 +28,7 @@ import type {
   TradeSide,
   TradeStatus,
   User,
+  WithdrawalStatus,
 } from '@potli/common';
 import type {Generated, JSONColumnType} from 'kysely';
 
@@ -36,6 +38,8 @@ export type SystemAccount =
   | 'topup_funding'
   | 'card_settlement'
   | 'card_losses'
+  | 'pending_withdrawals'
+  | 'bank_payouts'
   | 'card_receivables'
   | 'metal_provider'
   | 'gst';
@@ -48,7 +52,9 @@ export type LedgerDetails =
         | 'auto_deposit'
         | 'jar_transfer'
         | 'goal_match'
-        | 'goal_purchase';
+        | 'goal_purchase'
+        | 'auto_topup'
+        | 'withdrawal_failed';
     }
   | {
       type:
@@ -238,8 +244,46 @@ export interface Tables {
     bodyJson: string | null;
     createdAt: Date;
   };
-  topups: {
-    id: string;
+  paymentMethods: SequencedRow &
+    Omit<PaymentMethod, 'id'> & {
+      userId: string;
+      token: Generated<string>;
+      /** It is `pending` until the charge that saves it succeeds, and `removed` until the gateway has deleted it. */
+      status: 'pending' | 'active' | 'removed';
+      nextAttemptAt: Date | null;
+    };
+  autoTopups: {
+    familyId: string;
+    paymentMethodId: string;
+    amountPaise: number;
+    /** The latest day whose 18:00 check has run. */
+    checkedOn: string;
+    pausedUntil: Date | null;
+    failureCount: Generated<number>;
+    /** These two are set while a notice is open. `noticeId` becomes the top-up's id. */
+    noticeId: string | null;
+    chargeAt: Date | null;
+  };
+  /** A withdrawal shares its `id` with its ledger transaction. */
+  walletWithdrawals: SequencedRow & {
+    familyId: string;
+    userId: string;
+    idempotencyKey: string;
+    amountPaise: number;
+    createdAt: Date;
+  };
+  withdrawalParts: SequencedRow & {
+    withdrawalId: string;
+    topupId: string | null;
+    amountPaise: number;
+    method: 'card' | 'bank';
+    status: WithdrawalStatus;
+    nextAttemptAt: Date | null;
+  };
+  topups: SequencedRow & {
+    paymentMethodId: string | null;
+    /** Set for an automatic top-up. */
+    noticedAt: Date | null;
     familyId: string;
     /** The parent who pays. */
     userId: string;
@@ -282,7 +326,7 @@ export interface Tables {
     amountPaise: number;
     savingsPaise: number;
     autoDepositPaise: number;
-    status: 'paid' | 'skipped';
+    status: 'paid' | 'skipped' | 'dismissed';
     skipReason: SkipReason | null;
     paidAt: Date | null;
   };

@@ -4,10 +4,10 @@ import {
 } from '../../../dev/testing/eventStreamReader';
 import {setUpDeployment} from '../support/deployment';
 import {waitUntil} from '../support/waitUntil';
-import {terminateServerConnections} from './connections';
-import {makePendingTopupsDue} from './dueWork';
-import {expectMoneyConserved, listLedgerAmounts} from './ledgerChecks';
 import {WriteLoad} from './WriteLoad';
+import {terminateServerConnections} from './connections';
+import {makeGatewayRetriesDue} from './dueWork';
+import {expectMoneyConserved, listLedgerAmounts} from './ledgerChecks';
 
 // Enough to exhaust the pool if a terminated connection were never released.
 const TERMINATION_COUNT = 6;
@@ -31,7 +31,7 @@ test('keeps each acknowledged write exactly once when connections are terminated
       await load.waitForAcknowledgements(20);
     }
   });
-  await makePendingTopupsDue(deployment);
+  await makeGatewayRetriesDue(deployment);
 
   const succeededAmounts = await load.listSucceededAmounts(server);
   expect(await listLedgerAmounts(deployment)).toEqual(succeededAmounts);

@@ -4,9 +4,10 @@ import type {Deployment} from '../support/deployment';
 
 // The production clock cannot be set, so these make work due in the database.
 
-export async function makePendingTopupsDue({databaseClient}: Deployment) {
+export async function makeGatewayRetriesDue({databaseClient}: Deployment) {
   await databaseClient.query(
-    `update topups set next_attempt_at = created_at where status = 'pending'`,
+    `update topups set next_attempt_at = created_at where status = 'pending';
+    update withdrawal_parts set next_attempt_at = now() where next_attempt_at is not null`,
   );
 }
 

@@ -1,15 +1,17 @@
-import {TEST_CARDS} from '../../../dev/testCredentials';
+import {topUpWallet} from '../../../dev/client/testFamilies';
+import {createTask} from '../../../dev/testing/features/tasks';
+import {enableAutoTopup, saveCard} from '../../../dev/testing/features/wallet';
 import {setUpDeployment} from '../support/deployment';
 import {IS_LONG_RUN} from '../support/longRun';
 import {waitUntil} from '../support/waitUntil';
+import {WriteLoad} from './WriteLoad';
 import {waitForServerDisconnection} from './connections';
-import {createDueAllowances, makePendingTopupsDue} from './dueWork';
+import {createDueAllowances, makeGatewayRetriesDue} from './dueWork';
 import {
   expectMoneyConserved,
   listBalances,
   listLedgerAmounts,
 } from './ledgerChecks';
-import {WriteLoad} from './WriteLoad';
 
 const KILL_COUNT = IS_LONG_RUN ? 20 : 2;
 const TIMEOUT_PER_KILL_MS = 30_000;
@@ -38,7 +40,7 @@ test(
         await server.stopProcess('SIGKILL');
       });
       await waitForServerDisconnection(deployment);
-      await makePendingTopupsDue(deployment);
+      await makeGatewayRetriesDue(deployment);
       server = await deployment.startServer();
     }
 
@@ -50,21 +52,14 @@ test(
 );
 
 test('credits a top-up whose server was killed after the charge', async () => {
-  const {paymentStub} = deployment.gateways;
   const server = await deployment.startServer();
   const {parent} = await deployment.createFamily(server);
-  paymentStub.setMode('slow');
-  const topup = parent.post('/topups', {
-    amountPaise: 500_00,
-    card: TEST_CARDS.succeeds,
-  });
-  await waitUntil(() => paymentStub.withheldResponseCount > 0);
 
-  await Promise.allSettled([topup, server.stopProcess('SIGKILL')]);
-  paymentStub.setMode('healthy');
-  await makePendingTopupsDue(deployment);
-  parent.baseUrl = (await deployment.startServer()).url;
+  const nextServer = await killAfterGatewayCall(server, () =>
+    topUpWallet(parent, 500_00),
+  );
 
+  parent.baseUrl = nextServer.url;
   expect(await waitUntil(() => parent.getBalance())).toBe(500_00);
 });
 
@@ -90,4 +85,54 @@ test('pays each allowance once after a kill in the middle of the batch', async (
     25_00, 25_00, 25_00,
   ]);
   await expectMoneyConserved(deployment, server);
+});
+
+/** Kills `server` once the gateway has handled a call but not answered it, and starts another. */
+async function killAfterGatewayCall(server, startCall: () => Promise<unknown>) {
+  const {paymentStub} = deployment.gateways;
+  paymentStub.setMode('slow');
+  const call = startCall();
+  await waitUntil(() => paymentStub.withheldResponseCount > 0);
+  await Promise.allSettled([call, server.stopProcess('SIGKILL')]);
+  paymentStub.setMode('healthy');
+  await makeGatewayRetriesDue(deployment);
+  return deployment.startServer();
+}
+
+test('refunds a withdrawal once when its server is killed after the refund', async () => {
+  const server = await deployment.startServer();
+  const {parent} = await deployment.createFamily(server, 500_00);
+
+  const nextServer = await killAfterGatewayCall(server, () =>
+    parent.post('/wallet-withdrawals', {amountPaise: 200_00}),
+  );
+
+  await waitUntil(() =>
+    deployment.countRows(
+      "select from withdrawal_parts where status = 'succeeded'",
+    ),
+  );
+  expect(deployment.gateways.paymentGateway.totalChargedPaise).toBe(300_00);
+  await expectMoneyConserved(deployment, nextServer);
+});
+
+test('charges an automatic top-up once when its server is killed after the charge', async () => {
+  const server = await deployment.startServer();
+  const family = await deployment.createFamily(server);
+  await createTask(family, {repeat: 'daily'});
+  await enableAutoTopup(family.parent, await saveCard(family.parent), 300_00);
+
+  const nextServer = await killAfterGatewayCall(server, () =>
+    deployment.countRows(
+      'update auto_topups set notice_id = gen_random_uuid(), charge_at = now()',
+    ),
+  );
+
+  await waitUntil(() =>
+    deployment.countRows(
+      "select from topups where noticed_at is not null and status = 'succeeded'",
+    ),
+  );
+  expect(deployment.gateways.paymentGateway.totalChargedPaise).toBe(310_00);
+  await expectMoneyConserved(deployment, nextServer);
 });

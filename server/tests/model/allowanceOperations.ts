@@ -1,8 +1,11 @@
 import {
   addDays,
+  addMilliseconds,
   getIndiaInstant,
   getWeekday,
   getWeekStart,
+  HOUR_MS,
+  sumBy,
 } from '@potli/common';
 import fc from 'fast-check';
 import {requireSuccess} from '../../../dev/client/ApiClient';
@@ -22,7 +25,7 @@ import {
   selectRecentItem,
 } from './operation';
 
-function applyPayment(
+export function applyPayment(
   {parent}: FamilyModel,
   {child, amountPaise, savingsPercent},
 ) {
@@ -47,14 +50,39 @@ function applyPayment(
   moveMoney(payment, child, payment.balancePaise);
 }
 
+function isAwaitingTopup(
+  {server, parent, pendingTopups}: FamilyModel,
+  rule,
+  isDue,
+) {
+  let dueOn = rule.nextRunOn;
+  while (isDue(findNextRunDate({...rule, lastRunOn: dueOn}, dueOn))) {
+    dueOn = findNextRunDate({...rule, lastRunOn: dueOn}, dueOn);
+  }
+  const isRecent = (instant: Date) =>
+    addMilliseconds(instant, HOUR_MS) > server.clock.getTime();
+  const pendingPaise = sumBy(pendingTopups, topup =>
+    isRecent(topup.createdAt) || isRecent(getIndiaInstant(dueOn, '06:00'))
+      ? topup.amountPaise
+      : 0,
+  );
+  return (
+    rule.amountPaise > parent.balancePaise &&
+    rule.amountPaise <= parent.balancePaise + pendingPaise
+  );
+}
+
 export function applyAllowanceJob(family: FamilyModel) {
   const isDue = (date: string | null) =>
     date !== null &&
     getIndiaInstant(date, '06:00') <= family.server.clock.getTime();
   for (const rule of family.allowances) {
+    if (isDue(rule.nextRunOn) && isAwaitingTopup(family, rule, isDue)) {
+      return;
+    }
     while (isDue(rule.nextRunOn)) {
       rule.lastRunOn = rule.nextRunOn;
-      rule.nextRunOn = addDays(rule.nextRunOn, 7);
+      rule.nextRunOn = findNextRunDate(rule, rule.lastRunOn);
       const isLatestRun = !isDue(rule.nextRunOn);
       if (isLatestRun && rule.amountPaise <= family.parent.balancePaise) {
         applyPayment(family, rule);
@@ -94,9 +122,12 @@ async function saveAllowance(family: FamilyModel, {childIndex, ...fields}) {
     family.allowances.push(rule);
   }
   Object.assign(rule, fields);
-  rule.nextRunOn = rule.enabled
-    ? findNextRunDate(rule, getToday(family))
-    : null;
+  const nextRunOn = findNextRunDate(rule, getToday(family));
+  const keepsDate =
+    rule.nextRunOn && getWeekStart(rule.nextRunOn) < getWeekStart(nextRunOn);
+  if (!rule.enabled || !keepsDate) {
+    rule.nextRunOn = rule.enabled ? nextRunOn : null;
+  }
   applyAllowanceJob(family);
   expect(allowance.nextRunOn).toBe(rule.nextRunOn);
 }

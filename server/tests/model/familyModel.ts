@@ -124,7 +124,8 @@ export async function createFamilyModel(server: TestServer) {
       await createChildModel(server, client, 15),
       await createChildModel(server, client, 10),
     ],
-    pendingTopupPaise: 0,
+    pendingTopups: [],
+    creditedAutoTopupIds: new Set(),
     approvals: [] as ApprovalModel[],
     /** The oldest rule first. */
     allowances: [],

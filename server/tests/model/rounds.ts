@@ -15,13 +15,17 @@ import {
   releaseExpiredHolds,
 } from '../../src/modules/cards/jobs';
 import {failStaleTrades} from '../../src/modules/metals/jobs';
-import {resolvePendingTopups} from '../../src/modules/topups/jobs';
+import {
+  resolvePendingTopups,
+  startAutoTopups,
+} from '../../src/modules/topups/jobs';
 import {ALLOWANCE_OPERATIONS, applyAllowanceJob} from './allowanceOperations';
 import {applyDailyTaskJob, APPROVAL_OPERATIONS} from './approvalOperations';
 import {getExpectedBalances, readStoredBalances} from './balances';
 import {CARD_OPERATIONS} from './cardOperations';
 import {applyCardJobs} from './cardSettlement';
 import type {FamilyModel} from './familyModel';
+import {applyAutoTopups, FUNDING_OPERATIONS} from './fundingOperations';
 import {JAR_OPERATIONS} from './jarOperations';
 import {applyStaleTradeJob, METAL_OPERATIONS} from './metalOperations';
 import {TASK_EDIT_OPERATIONS} from './taskEditOperations';
@@ -32,6 +36,7 @@ export const FAMILY_COUNT = 3;
 // Money that returns to a wallet arrives before the allowances that need it.
 const MODEL_JOBS = [
   applyTopupJob,
+  applyAutoTopups,
   applyStaleTradeJob,
   applyCardJobs,
   applyAllowanceJob,
@@ -40,6 +45,7 @@ const MODEL_JOBS = [
 
 const operationArbitrary = fc.oneof(
   ...WALLET_OPERATIONS,
+  ...FUNDING_OPERATIONS,
   ...JAR_OPERATIONS,
   ...APPROVAL_OPERATIONS,
   ...TASK_EDIT_OPERATIONS,
@@ -113,21 +119,22 @@ export async function runJobs(
 ) {
   const runConcurrently = (runJob: () => Promise<void>) =>
     Promise.all(Array.from({length: runCount}, () => runJob()));
-  if (runCount > 1) {
-    // One run can skip an allowance while another is crediting the top-up that
-    // would cover it. Both orders are valid, and the model predicts only one.
-    for (const runJob of [
-      resolvePendingTopups,
-      failStaleTrades,
-      releaseExpiredHolds,
-      collectOutstandingPayments,
-    ]) {
-      await runConcurrently(() => runJob(server.context));
-    }
+  // These jobs change what later ones can pay. Any order is valid, and the model predicts only this one.
+  for (const runJob of [
+    resolvePendingTopups,
+    startAutoTopups,
+    resolvePendingTopups,
+    failStaleTrades,
+    releaseExpiredHolds,
+    collectOutstandingPayments,
+  ]) {
+    await runConcurrently(() => runJob(server.context));
   }
   await runConcurrently(() => server.runJobs());
   for (const family of families) {
-    MODEL_JOBS.forEach(applyJob => applyJob(family));
+    for (const applyJob of MODEL_JOBS) {
+      await applyJob(family);
+    }
     await expectModelBalances(family);
   }
 }

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {sumBy} from '@potli/common';
 import fc from 'fast-check';
 import {requireSuccess} from '../../../dev/client/ApiClient';
 import {addSecondParent} from '../../../dev/client/testFamilies';
@@ -27,7 +28,10 @@ async function topUpWallet(family: FamilyModel, {amountPaise, cardName}) {
   if (cardName === 'succeeds') {
     parent.balancePaise += amountPaise;
   } else if (cardName === 'timesOut') {
-    family.pendingTopupPaise += amountPaise;
+    family.pendingTopups.push({
+      amountPaise,
+      createdAt: family.server.clock.getTime(),
+    });
   }
 }
 
@@ -71,9 +75,11 @@ async function replayWrite({acknowledgedWrites}: FamilyModel, {index}) {
     return 'skipped';
   }
   const {body} = await write.sendRequest();
-  // A top-up that was pending may have succeeded since.
+  // A write that was pending may have ended since.
   expect(body).toMatchObject(
-    write.path === '/topups' ? {id: write.body.id} : write.body,
+    ['/topups', '/wallet-withdrawals'].includes(write.path)
+      ? {id: write.body.id}
+      : write.body,
   );
 }
 
@@ -102,8 +108,10 @@ async function replaceOtherParent(family: FamilyModel) {
 }
 
 export function applyTopupJob(family: FamilyModel) {
-  family.parent.balancePaise += family.pendingTopupPaise;
-  family.pendingTopupPaise = 0;
+  family.parent.balancePaise += sumBy(
+    family.pendingTopups.splice(0),
+    topup => topup.amountPaise,
+  );
 }
 
 export const WALLET_OPERATIONS = [

@@ -164,7 +164,7 @@ test.each([
   },
 );
 
-test('the second parent has every parent action but inviting another parent', async () => {
+test('the second parent has every parent action but inviting a parent and using their card', async () => {
   const leavingRoutes = ['DELETE /me', 'DELETE /parents/{id}'];
   const requests = filterByAccess(listAllRequests(fixture), ['parent']).filter(
     ({route}) => !leavingRoutes.includes(route),
@@ -174,5 +174,9 @@ test('the second parent has every parent action but inviting another parent', as
 
   expect(
     responses.filter(({status}) => ![200, 202, 409, 422].includes(status)),
-  ).toMatchObject([{route: 'POST /parent-invites', status: 403}]);
+  ).toMatchObject([
+    {route: 'POST /parent-invites', status: 403},
+    {route: 'PUT /auto-topup', status: 404},
+    {route: 'DELETE /payment-methods/{id}', status: 404},
+  ]);
 });

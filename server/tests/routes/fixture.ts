@@ -7,9 +7,11 @@ import {
   signIn,
   type TestMember,
 } from '../../../dev/client/testFamilies';
+import {TEST_CARDS} from '../../../dev/testCredentials';
 import {listItems} from '../../../dev/testing/features/accounts';
 import {getOpenCardId} from '../../../dev/testing/features/cards';
 import {createCashEntry} from '../../../dev/testing/features/cash';
+import {saveCard} from '../../../dev/testing/features/wallet';
 import type {TestServer} from '../../../dev/testing/testServer';
 
 /** Seven digits, so that no other number in a response equals a wallet balance. */
@@ -149,7 +151,13 @@ export async function createFixture(server: TestServer) {
   await server.operator.publishPrices();
   await server.operator.publishQuiz();
   const parent = await createParent(server.url);
-  await parent.setBalance(WALLET_BALANCE_PAISE);
+  const paymentMethod = await saveCard(parent, TEST_CARDS.succeeds, 17_93);
+  await parent.setBalance(WALLET_BALANCE_PAISE + 20_00);
+  await createResource(parent, '/wallet-withdrawals', {amountPaise: 20_00});
+  const [payout] = await listItems(
+    server.operations,
+    '/operations/bank-payouts',
+  );
   const {quoteId} = await requireSuccess(parent.get('/metal/quote?metal=gold'));
   const {child, ids, identifiers} = await addChildWithResources(
     parent,
@@ -175,6 +183,8 @@ export async function createFixture(server: TestServer) {
     quoteId,
     quizId,
     cardId,
+    paymentMethodId: paymentMethod.id,
+    payoutId: payout.id,
   };
 }
 

@@ -24,7 +24,7 @@ function buildIdRequest(id: string, body?: object) {
 }
 
 /** The requests that any caller with the required access may send. */
-function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
+function listGeneralRequests({child, ids, quizId, cardId, payoutId}: Fixture) {
   const payment = {authorizationId: 'authorization-1', ...AMOUNT};
   return flattenTable({
     public: [
@@ -81,6 +81,13 @@ function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
     ],
     parent: [
       ['GET /approvals'],
+      ['GET /payment-methods'],
+      ['GET /auto-topup'],
+      ['POST /auto-topup/cancel'],
+      ['DELETE /auto-topup'],
+      ['GET /wallet-withdrawals'],
+      ['GET /wallet-withdrawals/preview', {query: AMOUNT}],
+      ['POST /wallet-withdrawals', {body: AMOUNT}],
       ['GET /family-month', {query: {month: '2027-03'}}],
       ['POST /parent-invites', {body: {phone: '9876543210'}}],
       ['DELETE /parent-invites'],
@@ -94,6 +101,11 @@ function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
     ],
     operations: [
       ['GET /operations/feedback'],
+      ['GET /operations/bank-payouts'],
+      [
+        'POST /operations/bank-payouts/{id}/settle',
+        buildIdRequest(payoutId, {status: 'done'}),
+      ],
       ['GET /operations/metal-trades'],
       ['GET /operations/reconciliation'],
       [
@@ -146,6 +158,7 @@ function listGeneralRequests({child, ids, quizId, cardId}: Fixture) {
 export function listResourceRequests({
   secondParent,
   ids,
+  paymentMethodId,
   inviteId,
   quoteId,
 }: Fixture) {
@@ -244,6 +257,10 @@ export function listResourceRequests({
         {body: {childUserId, ...AMOUNT, weekday: 3, enabled: true}},
       ],
       ['GET /allowance-runs', childQuery],
+      ['POST /allowance-run-payments', {body: {runIds: [ids.allowanceRun]}}],
+      ['POST /allowance-runs/{id}/dismiss', buildIdRequest(ids.allowanceRun)],
+      ['PUT /auto-topup', {body: {...AMOUNT, paymentMethodId, cvv: '123'}}],
+      ['DELETE /payment-methods/{id}', buildIdRequest(paymentMethodId)],
       [
         'PUT /savings-jars/{id}/match',
         buildIdRequest(ids.primaryJar, {matchPaise: 0}),

@@ -22,7 +22,7 @@ const SHARED_KINDS = [
   'metal_buy',
   'metal_sell',
 ] as const;
-const FAMILY_KINDS = ['topup', ...SHARED_KINDS] as const;
+const FAMILY_KINDS = ['topup', ...SHARED_KINDS, 'wallet_withdrawal'] as const;
 const CHILD_KINDS = [...SHARED_KINDS, 'jar_move'] as const;
 
 /** The history of the whole family, or of one child. */

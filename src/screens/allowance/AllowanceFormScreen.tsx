@@ -5,6 +5,7 @@ import {
   getLatestDueDate,
   getMonthlyCostPaise,
   getNextRunDate,
+  getPayday,
   getSavingsSharePaise,
   getWeekday,
   rupeesTextSchema,
@@ -95,7 +96,12 @@ const AllowanceFormScreen = ({
   const amountPaise = getTypedPaise(watch('amountPaise'));
   const savingsPaise = getSavingsSharePaise(amountPaise, savingsPercent.value);
   const nextRunOn = enabled.value
-    ? getNextRunDate(weekday.value, today, allowance?.lastRunOn ?? null)
+    ? getNextRunDate(
+        weekday.value,
+        today,
+        allowance?.lastRunOn ?? null,
+        allowance?.nextRunOn,
+      )
     : null;
   const submitForm = handleSubmit(rule =>
     write.sendWrite(
@@ -127,7 +133,10 @@ const AllowanceFormScreen = ({
           title={t('allowance.enabled')}
           subtitle={
             nextRunOn
-              ? t('allowance.nextRun', {nextRunOn})
+              ? t('allowance.nextRun', {
+                  nextRunOn,
+                  secondRunOn: getPayday(weekday.value, nextRunOn, 1),
+                })
               : t('allowance.offDetail')
           }
           value={enabled.value}
@@ -174,7 +183,11 @@ const AllowanceFormScreen = ({
         />
       </RowCard>
       {nextRunOn && (
-        <RunCalendar nextRunOn={nextRunOn} onSelectWeekday={weekday.onChange} />
+        <RunCalendar
+          weekday={weekday.value}
+          nextRunOn={nextRunOn}
+          onSelectWeekday={weekday.onChange}
+        />
       )}
       {allowance?.lastRunOn ? (
         <RecentRunsCard childUserId={childUserId} />

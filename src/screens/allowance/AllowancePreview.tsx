@@ -29,9 +29,11 @@ export const ImmediateRunNotice = ({
 
 /** Marks the coming runs. Pressing a date selects its weekday. */
 export const RunCalendar = ({
+  weekday,
   nextRunOn,
   onSelectWeekday,
 }: {
+  weekday: number;
   nextRunOn: string;
   onSelectWeekday(weekday: number): void;
 }): ReactElement => {
@@ -39,11 +41,13 @@ export const RunCalendar = ({
   const markedDates = useMemo(
     () =>
       Object.fromEntries(
-        listRunDates(nextRunOn, addDays(nextRunOn, PREVIEW_DAY_COUNT)).map(
-          date => [date, {selected: true}],
-        ),
+        listRunDates(
+          weekday,
+          nextRunOn,
+          addDays(nextRunOn, PREVIEW_DAY_COUNT),
+        ).map(date => [date, {selected: true}]),
       ),
-    [nextRunOn],
+    [nextRunOn, weekday],
   );
   return (
     <SectionCard title={t('allowance.calendar')}>

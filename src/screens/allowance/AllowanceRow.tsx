@@ -28,7 +28,14 @@ export const AllowanceRow = (): ReactElement | null => {
     );
   }
   if (!allowance?.nextRunOn) {
-    return null;
+    return (
+      allowance && (
+        <ListRow
+          leading={<IconCircle icon="pause" color="warning" />}
+          title={t('allowance.paused', allowance)}
+        />
+      )
+    );
   }
   const dayCount = countDaysBetween(today, allowance.nextRunOn);
   const isDelayed =

@@ -1,56 +1,96 @@
-import {formatRupees, type AllowanceRun} from '@potli/common';
+import {formatRupees, type AllowanceRun, type ItemOutcome} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
 import {SectionCard} from '../../components/Card';
+import {ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {OutcomeLabel} from '../../components/OutcomeLabel';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {StableHeight} from '../../components/StableHeight';
+import {useDisclosure} from '../../hooks/useDisclosure';
 import {useQuery} from '../../hooks/useQuery';
+import {i18n} from '../../i18n/i18n';
 import {describeAllowanceSplit} from '../../presentation/descriptions';
 import {formatDay, joinDetails} from '../../presentation/formatters';
 import {allowanceApi} from '../../services/api/allowances';
-import {PayRunButton} from './PayRunButton';
+import {useChild} from '../../state/session';
+import {PayRunsButton} from './PayRunsButton';
 
 const RECENT_RUN_COUNT = 4;
 
-export const AllowanceRunRow = ({run}: {run: AllowanceRun}): ReactElement => {
+function describeRun(run: AllowanceRun): string {
+  switch (run.status) {
+    case 'paid':
+      return joinDetails(
+        i18n.t(run.skipReason ? 'allowance.paidLate' : 'allowance.paid'),
+        describeAllowanceSplit(run),
+      );
+    case 'skipped':
+      return joinDetails(
+        i18n.t('allowance.skipped'),
+        run.skipReason && i18n.t(`skipReasons.${run.skipReason}`),
+      );
+    default:
+      return i18n.t(`outcomes.${run.status}`);
+  }
+}
+
+/** `outcome` is set if `run` was listed as skipped and has since been handled. */
+export const AllowanceRunRow = ({
+  run,
+  outcome,
+}: {
+  run: AllowanceRun;
+  outcome?: ItemOutcome;
+}): ReactElement => {
   const {t} = useTranslation();
-  const isSkipped = run.status === 'skipped';
-  const paidLabel = run.skipReason
-    ? t('allowance.paidLate')
-    : t('allowance.paid');
+  const name = useChild(run.childUserId).user.displayName;
+  const {isOpen, openSheet, closeSheet} = useDisclosure();
+  const isOwed = run.status === 'skipped' && !outcome;
   return (
     <StableHeight>
       <ListRow
         leading={
           <IconCircle
-            icon={isSkipped ? 'calendar-alert' : 'calendar-check'}
-            color={isSkipped ? 'warning' : 'positive'}
+            icon={isOwed ? 'calendar-alert' : 'calendar-check'}
+            color={isOwed ? 'warning' : 'positive'}
           />
         }
         title={formatDay(run.dueOn)}
-        subtitle={
-          isSkipped
-            ? joinDetails(
-                t('allowance.skipped'),
-                run.skipReason && t(`skipReasons.${run.skipReason}`),
-              )
-            : joinDetails(
-                run.status === 'paid' && paidLabel,
-                describeAllowanceSplit(run),
-              )
-        }
-        subtitleColor={isSkipped ? 'warning' : 'secondary'}
+        subtitle={describeRun(run)}
+        subtitleColor={isOwed ? 'warning' : 'secondary'}
         trailing={<AppText isBold>{formatRupees(run.amountPaise)}</AppText>}
       />
-      {isSkipped && (
-        <View className="pb-2">
-          <PayRunButton run={run} />
+      {run.status === 'skipped' && (
+        <View className="flex-row flex-wrap justify-end gap-2 pb-2">
+          {outcome ? (
+            <OutcomeLabel {...outcome} />
+          ) : (
+            <>
+              <Button
+                variant="text"
+                isCompact
+                label={t('allowance.dismiss')}
+                onPress={openSheet}
+              />
+              <PayRunsButton runs={[run]} />
+            </>
+          )}
         </View>
+      )}
+      {isOpen && (
+        <ConfirmWriteSheet
+          title={t('allowance.dismissTitle', {...run, name})}
+          message={t('allowance.dismissMessage')}
+          confirmLabel={t('allowance.dismissConfirm')}
+          request={allowanceApi.dismissRun(run.id)}
+          onClose={closeSheet}
+        />
       )}
     </StableHeight>
   );

@@ -42,7 +42,7 @@ const ChildSettingsCard = ({
         subtitle={
           allowance?.nextRunOn
             ? t('allowance.summary', allowance)
-            : t('actions.off')
+            : t(allowance ? 'allowance.paused' : 'actions.off', {...allowance})
         }
         onPress={() => navigation.navigate('AllowanceForm', params)}
       />

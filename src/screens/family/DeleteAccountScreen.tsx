@@ -1,9 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
+import {StackActions, useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card, GroupHeading} from '../../components/Card';
+import {Card, GroupHeading, RowCard} from '../../components/Card';
 import {ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
@@ -15,6 +15,7 @@ import {familyApi} from '../../services/api/families';
 import {useCachedQuery} from '../../state/queries';
 import {useParentOverview, useUser} from '../../state/session';
 import {useSetToast} from '../../state/toast';
+import {DeletionStepRow} from './DeletionStepRow';
 
 /** Deletes a child's account or, without `child`, the parent's own. */
 const DeleteAccountScreen = ({
@@ -38,12 +39,16 @@ const DeleteAccountScreen = ({
     return <PlaceholderScreen result={result} />;
   }
 
-  const {blockers, openRequestCount} = result.data;
+  const {blockers, steps, openRequestCount} = result.data;
 
   function leaveScreen(): void {
     if (child) {
       setToast({id: child.id, title: t('deletion.childDeleted', child)});
-      navigation.popToTop();
+      const isClosingFamily =
+        navigation.getState().routes.at(-2)?.name === 'DeleteAccount';
+      navigation.dispatch(
+        isClosingFamily ? StackActions.pop() : StackActions.popToTop(),
+      );
     } else {
       void signOut('accountDeleted');
     }
@@ -67,24 +72,12 @@ const DeleteAccountScreen = ({
         )}
       </Card>
       {blockers.length > 0 && <GroupHeading title={t('deletion.blockers')} />}
-      {blockers.map(blocker => (
-        <Notice key={blocker} tone="warning" message={blocker} />
-      ))}
-      {child && blockers.length > 0 && (
-        <Button
-          variant="secondary"
-          label={t('deletion.openChild', child)}
-          onPress={() =>
-            navigation.popTo('ChildDetail', {childUserId: child.id})
-          }
-        />
-      )}
-      {!child && blockers.length > 0 && (
-        <Button
-          variant="secondary"
-          label={t('deletion.help')}
-          onPress={() => navigation.navigate('Feedback')}
-        />
+      {steps.length > 0 && (
+        <RowCard>
+          {steps.map((step, index) => (
+            <DeletionStepRow key={index} step={step} childUserId={child?.id} />
+          ))}
+        </RowCard>
       )}
       {confirmation.isOpen && (
         <ConfirmWriteSheet

@@ -54,7 +54,9 @@ export const ChildCard = ({child}: {child: ChildSummary}): ReactElement => {
         <HintText className="flex-1">
           {allowance?.nextRunOn
             ? t('allowance.next', allowance)
-            : t('allowance.setUp')}
+            : t(allowance ? 'allowance.paused' : 'allowance.setUp', {
+                ...allowance,
+              })}
         </HintText>
         <Icon name="chevron-right" />
       </Pressable>

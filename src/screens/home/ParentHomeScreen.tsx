@@ -9,18 +9,17 @@ import {Card, RowCard, SectionCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {useQuery} from '../../hooks/useQuery';
 import {familyApi} from '../../services/api/families';
 import {getServerTime} from '../../services/api/serverTime';
 import {useAccount, useParentOverview} from '../../state/session';
-import {AllowanceWarnings} from '../allowance/AllowanceWarnings';
+import {WalletNotice} from '../allowance/WalletNotice';
 import {OverrideRequests} from '../approvals/OverrideRequests';
 import {SignedOutNotice} from '../family/SignedOutNotice';
 import {AlertPrompt} from '../notifications/AlertPrompt';
-import {AddShortfallButton} from '../wallet/AddShortfallButton';
+import {AutoChargeNotice} from '../wallet/AutoTopupStatus';
 import {ChildCard} from './ChildCard';
 
 const InviteRow = ({invite}: {invite: Invite}): ReactElement => {
@@ -43,13 +42,8 @@ const ParentHomeScreen = (): ReactElement => {
   const navigation = useNavigation();
   const result = useQuery(familyApi.getMe());
   const {balancePaise} = useAccount();
-  const {
-    children,
-    invites,
-    approvalCount,
-    pendingTopupPaise,
-    outstandingPaise,
-  } = useParentOverview();
+  const {children, invites, approvalCount, pendingTopupPaise} =
+    useParentOverview();
   // `OverrideRequests` shows the rest.
   const otherApprovalCount =
     approvalCount -
@@ -94,19 +88,8 @@ const ParentHomeScreen = (): ReactElement => {
         </View>
       </BalanceCard>
       <OverrideRequests />
-      {outstandingPaise > 0 && (
-        <Notice
-          tone="warning"
-          message={t('wallet.outstanding', {outstandingPaise})}>
-          {outstandingPaise > balancePaise && (
-            <AddShortfallButton
-              isCompact
-              shortfallPaise={outstandingPaise - balancePaise}
-            />
-          )}
-        </Notice>
-      )}
-      <AllowanceWarnings />
+      <WalletNotice />
+      <AutoChargeNotice />
       {children.map(({user}) => (
         <SignedOutNotice key={user.id} user={user} />
       ))}

@@ -65,6 +65,14 @@ const SettingsScreen = (): ReactElement => {
           onPress={() => navigation.navigate('PhoneForm')}
         />
         {isParent && <ParentsRow />}
+        {isParent && (
+          <ListRow
+            leading={<IconCircle icon="wallet" />}
+            title={t('titles.Wallet')}
+            subtitle={t('wallet.settingsDetail')}
+            onPress={() => navigation.navigate('Wallet')}
+          />
+        )}
       </RowCard>
       <SectionCard title={t('settings.theme')}>
         <SegmentedControl

@@ -56,9 +56,9 @@ const MonthCards = ({month}: {month: FamilyMonth}): ReactElement => {
       .filter(row => row.childUserId === user.id)
       .map(row => ({...row, user})),
   );
-  const otherFlows = (['metalPaise', 'formerChildrenPaise'] as const).filter(
-    name => month[name] !== 0,
-  );
+  const otherFlows = (
+    ['withdrawnPaise', 'metalPaise', 'formerChildrenPaise'] as const
+  ).filter(name => month[name] !== 0);
   const changePaise =
     month.addedPaise -
     sumBy(children, child => child.receivedPaise) -

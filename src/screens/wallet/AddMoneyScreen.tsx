@@ -1,50 +1,62 @@
 import {
-  formatRupees,
   MAX_TOPUP_PAISE,
   MAX_WALLET_PAISE,
   MIN_TOPUP_PAISE,
+  MINUTE_MS,
   newTopupSchema,
   rupeesTextSchema,
+  SECOND_MS,
 } from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
-import {AmountField} from '../../components/AmountField';
-import {Card} from '../../components/Card';
-import {DetailRow} from '../../components/ListRow';
+import {AmountCard} from '../../components/AmountCard';
+import {Button} from '../../components/Button';
+import {RowCard} from '../../components/Card';
+import {IconCircle} from '../../components/Icon';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SubmitButton} from '../../components/WriteButton';
 import {getAmountText, getTypedPaise} from '../../forms/amountText';
 import {isInProgress} from '../../hooks/useAsyncAction';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
+import {useQuery} from '../../hooks/useQuery';
+import {useServerTime} from '../../hooks/useServerTime';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
-import {transferApi} from '../../services/api/transfers';
+import {walletApi} from '../../services/api/wallet';
+import {useTrackedWrites} from '../../state/pendingWrites';
 import {useAccount, useParentOverview} from '../../state/session';
 import {useSetToast} from '../../state/toast';
-import {PaymentCardSheet} from './PaymentCardSheet';
+import {AutoTopupRow} from './AutoTopupStatus';
+import {PaymentCardSheet, type PaymentSource} from './PaymentCardSheet';
 import {getTopupPaise} from './useWalletShortfall';
 
 const PRESETS_PAISE = [200_00, 500_00, 1_000_00, 2_000_00];
+const PENDING_BLOCK_MS = 10 * MINUTE_MS;
+
 const formSchema = z.object({
   amountPaise: rupeesTextSchema.pipe(newTopupSchema.shape.amountPaise),
 });
 
-const AddMoneyScreen = ({
+/** `ignoredKeys` are the pending top-ups that the parent has chosen not to wait for. */
+const AddMoneyForm = ({
   navigation,
-  route,
-}: ScreenProps<'AddMoney'>): ReactElement => {
+  route: {params},
+  ignoredKeys,
+  children,
+}: PropsWithChildren<
+  ScreenProps<'AddMoney'> & {ignoredKeys: string[]}
+>): ReactElement => {
   const {t} = useTranslation();
   const {balancePaise} = useAccount();
-  const write = useMoneyWrite('topup');
+  const write = useMoneyWrite('topup', '', undefined, ignoredKeys);
+  const methods = useQuery(walletApi.listPaymentMethods()).data?.items ?? [];
   const setToast = useSetToast();
   const [chargePaise, setChargePaise] = useState<number>();
   const {control, handleSubmit, watch} = useZodForm(formSchema, {
-    amountPaise: getAmountText(
-      route.params && getTopupPaise(route.params.shortfallPaise),
-    ),
+    amountPaise: getAmountText(params && getTopupPaise(params.shortfallPaise)),
   });
-
   const capacityPaise = Math.max(
     MAX_WALLET_PAISE - balancePaise - useParentOverview().pendingTopupPaise,
     0,
@@ -58,6 +70,25 @@ const AddMoneyScreen = ({
       setChargePaise(amountPaise);
     }
   });
+
+  const payByCard = (
+    amountPaise: number,
+    source: PaymentSource,
+  ): Promise<void> =>
+    write.sendWrite(
+      walletApi.createTopup({amountPaise, ...source}),
+      amountPaise,
+      ({id}) => {
+        setToast({id, title: t('wallet.added', {amountPaise})});
+        setChargePaise(undefined);
+        if (params?.isForSkippedRuns) {
+          navigation.replace('SkippedRuns');
+        } else {
+          navigation.goBack();
+        }
+      },
+    );
+
   return (
     <Screen
       footer={
@@ -69,56 +100,74 @@ const AddMoneyScreen = ({
           />
         )
       }>
-      <Card>
-        <AmountField
-          control={control}
-          name="amountPaise"
-          label={t('fields.amount')}
-          hint={t('wallet.range', {
-            minimumPaise: MIN_TOPUP_PAISE,
-            maximumPaise: MAX_TOPUP_PAISE,
-          })}
-          isLarge
-          liveError={
-            isOverCapacity
-              ? t('wallet.overCapacity', {
-                  maximumPaise: MAX_WALLET_PAISE,
-                  capacityPaise,
-                })
-              : undefined
-          }
-          presetsPaise={PRESETS_PAISE}
-        />
-      </Card>
-      <Card>
-        <DetailRow
-          label={t('wallet.current')}
-          value={formatRupees(balancePaise)}
-          isBold
-        />
-      </Card>
+      {children}
+      <AmountCard
+        control={control}
+        name="amountPaise"
+        emblem={<IconCircle icon="wallet" size={56} />}
+        title={t('wallet.holds', {balancePaise})}
+        hint={t('wallet.range', {
+          minimumPaise: MIN_TOPUP_PAISE,
+          maximumPaise: MAX_TOPUP_PAISE,
+        })}
+        liveError={
+          isOverCapacity
+            ? t('wallet.overCapacity', {
+                maximumPaise: MAX_WALLET_PAISE,
+                capacityPaise,
+              })
+            : undefined
+        }
+        presetsPaise={PRESETS_PAISE}
+      />
+      {methods.length > 0 && (
+        <RowCard>
+          <AutoTopupRow />
+        </RowCard>
+      )}
       {chargePaise !== undefined && (
         <PaymentCardSheet
           amountPaise={chargePaise}
+          methods={methods}
           write={write}
-          onPay={card =>
-            write.sendWrite(
-              transferApi.createTopup({amountPaise: chargePaise, card}),
-              chargePaise,
-              ({id}) => {
-                setToast({
-                  id,
-                  title: t('wallet.added', {amountPaise: chargePaise}),
-                });
-                setChargePaise(undefined);
-                navigation.goBack();
-              },
-            )
-          }
+          onPay={source => payByCard(chargePaise, source)}
           onClose={() => setChargePaise(undefined)}
         />
       )}
     </Screen>
+  );
+};
+
+const AddMoneyScreen = (screenProps: ScreenProps<'AddMoney'>): ReactElement => {
+  const {t} = useTranslation();
+  const nowMs = useServerTime(10 * SECOND_MS).getTime();
+  const [ignoredKeys, setIgnoredKeys] = useState<string[]>([]);
+  const stalledWrite = useTrackedWrites().find(
+    ({kind, key, startedAtMs = 0}) =>
+      kind === 'topup' &&
+      !ignoredKeys.includes(key) &&
+      nowMs - startedAtMs >= PENDING_BLOCK_MS,
+  );
+  return (
+    <AddMoneyForm
+      key={ignoredKeys.length}
+      ignoredKeys={ignoredKeys}
+      {...screenProps}>
+      {stalledWrite && (
+        <Notice
+          tone="warning"
+          message={t('wallet.stalled', {
+            amountPaise: stalledWrite.amountPaise,
+          })}>
+          <Button
+            variant="secondary"
+            isCompact
+            label={t('wallet.payAgain')}
+            onPress={() => setIgnoredKeys([...ignoredKeys, stalledWrite.key])}
+          />
+        </Notice>
+      )}
+    </AddMoneyForm>
   );
 };
 

@@ -4,16 +4,16 @@ import {useTranslation} from 'react-i18next';
 import type {ButtonProps} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {MoneyActionButton} from '../../components/WriteButton';
+import type {RootStackParamList} from '../../routes/types';
 import {getTopupPaise} from './useWalletShortfall';
 
 /** Opens Add Money with `shortfallPaise` filled in. The previous screen stays mounted, with its form. */
 export const AddShortfallButton = ({
   shortfallPaise,
+  isForSkippedRuns,
   ...buttonProps
-}: {shortfallPaise: number} & Pick<
-  ButtonProps,
-  'isCompact' | 'className'
->): ReactElement => {
+}: NonNullable<RootStackParamList['AddMoney']> &
+  Pick<ButtonProps, 'isCompact' | 'className'>): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,7 +22,9 @@ export const AddShortfallButton = ({
       label={t('wallet.addAmount', {
         amountPaise: getTopupPaise(shortfallPaise),
       })}
-      onPress={() => navigation.navigate('AddMoney', {shortfallPaise})}
+      onPress={() =>
+        navigation.navigate('AddMoney', {shortfallPaise, isForSkippedRuns})
+      }
       {...buttonProps}
     />
   );

@@ -1,13 +1,15 @@
 import {
   paymentCardSchema,
   removeSeparators,
-  type PaymentCard,
+  type NewTopup,
+  type PaymentMethod,
 } from '@potli/common';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import * as z from 'zod';
-import {HintText} from '../../components/AppText';
+import {ChipGroup} from '../../components/ChoiceControls';
+import {SwitchRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
 import {SubmitButton} from '../../components/WriteButton';
@@ -16,6 +18,7 @@ import type {WriteStatus} from '../../hooks/useAsyncAction';
 import {useZodForm} from '../../hooks/useZodForm';
 import {i18n} from '../../i18n/i18n';
 import {getServerDate} from '../../services/api/serverTime';
+import {CvvField, describeCard} from './CardFields';
 
 const expiryTextSchema = z.string().transform((text, context) => {
   const [, month, year] =
@@ -30,32 +33,47 @@ const expiryTextSchema = z.string().transform((text, context) => {
   return {expiryMonth: Number(month), expiryYear: 2000 + Number(year)};
 });
 
-const formSchema = paymentCardSchema
+const savedCardSchema = paymentCardSchema
+  .pick({cvv: true})
+  .extend({number: z.string(), expiry: z.string()})
+  .transform(({cvv}): PaymentSource => ({cvv}));
+const newCardSchema = paymentCardSchema
   .pick({number: true, cvv: true})
-  .extend({expiry: expiryTextSchema});
+  .extend({expiry: expiryTextSchema})
+  .transform(({expiry, ...card}): PaymentSource => ({
+    card: {...card, ...expiry},
+  }));
+
+export type PaymentSource = Omit<NewTopup, 'amountPaise'>;
 
 interface Props {
   amountPaise: number;
+  methods: PaymentMethod[];
   write: WriteStatus;
-  onPay(card: PaymentCard): void;
+  onPay(source: PaymentSource): void;
   onClose(): void;
 }
 
 /** The card's details live in this form only, and go when the sheet closes. */
 export const PaymentCardSheet = ({
   amountPaise,
+  methods,
   write,
   onPay,
   onClose,
 }: Props): ReactElement => {
   const {t} = useTranslation();
-  const {control, handleSubmit} = useZodForm(formSchema, {
-    number: '',
-    expiry: '',
-    cvv: '',
-  });
-  const submitForm = handleSubmit(({number, cvv, expiry}) =>
-    onPay({number, cvv, ...expiry}),
+  const [paymentMethodId, setPaymentMethodId] = useState(methods[0]?.id);
+  const [shouldSaveCard, setShouldSaveCard] = useState(false);
+  const {control, handleSubmit, setFocus} = useZodForm(
+    paymentMethodId ? savedCardSchema : newCardSchema,
+    {number: '', expiry: '', cvv: ''},
+  );
+  const submitForm = handleSubmit(source =>
+    onPay({
+      ...source,
+      ...(paymentMethodId ? {paymentMethodId} : {shouldSaveCard}),
+    }),
   );
   return (
     <Sheet
@@ -69,38 +87,58 @@ export const PaymentCardSheet = ({
         />
       }
       onClose={onClose}>
-      <TextField
-        control={control}
-        name="number"
-        label={t('paymentCard.number')}
-        keyboardType="number-pad"
-        autoComplete="cc-number"
-        maskText={formatCardNumber}
-      />
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      {methods.length > 0 && (
+        <ChipGroup
+          label={t('savedCards.title')}
+          choices={[
+            ...methods.map(method => ({
+              value: method.id,
+              label: describeCard(method),
+            })),
+            {value: undefined, label: t('savedCards.other')},
+          ]}
+          value={paymentMethodId}
+          onChange={setPaymentMethodId}
+        />
+      )}
+      {paymentMethodId ? (
+        <CvvField control={control} name="cvv" autoFocus />
+      ) : (
+        <>
           <TextField
             control={control}
-            name="expiry"
-            label={t('paymentCard.expiry')}
-            placeholder={t('paymentCard.expiryFormat')}
+            name="number"
+            label={t('paymentCard.number')}
             keyboardType="number-pad"
-            autoComplete="cc-exp"
-            maskText={maskExpiry}
+            autoComplete="cc-number"
+            maskText={formatCardNumber}
+            onNext={() => setFocus('expiry')}
           />
-        </View>
-        <View className="flex-1">
-          <TextField
-            control={control}
-            name="cvv"
-            label={t('paymentCard.cvv')}
-            keyboardType="number-pad"
-            autoComplete="cc-csc"
-            secureTextEntry
+          <View className="flex-row gap-3">
+            <View className="flex-1">
+              <TextField
+                control={control}
+                name="expiry"
+                label={t('paymentCard.expiry')}
+                placeholder={t('paymentCard.expiryFormat')}
+                keyboardType="number-pad"
+                autoComplete="cc-exp"
+                maskText={maskExpiry}
+                onNext={() => setFocus('cvv')}
+              />
+            </View>
+            <View className="flex-1">
+              <CvvField control={control} name="cvv" />
+            </View>
+          </View>
+          <SwitchRow
+            title={t('savedCards.save')}
+            subtitle={t('paymentCard.privacy')}
+            value={shouldSaveCard}
+            onChange={setShouldSaveCard}
           />
-        </View>
-      </View>
-      <HintText>{t('paymentCard.privacy')}</HintText>
+        </>
+      )}
     </Sheet>
   );
 };

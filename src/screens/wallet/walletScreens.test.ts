@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@potli/common';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 import {TEST_CARDS} from '../../../dev/testCredentials';
@@ -6,8 +7,12 @@ import {
   addMoneyByCard,
   expectText,
   fillField,
+  openSettings,
   pressButton,
+  selectOption,
 } from '../../../dev/testing/app/userActions';
+import {saveAllowance} from '../../../dev/testing/features/allowances';
+import {saveCard} from '../../../dev/testing/features/wallet';
 
 const app = setUpTestApp();
 let family;
@@ -55,4 +60,45 @@ test('pulling Home down refreshes it', async () => {
     ),
   );
   expect(screen.getByText('₹700')).toBeOnTheScreen();
+});
+
+test('a repeat top-up needs only the amount and the CVV', async () => {
+  await saveCard(family.parent);
+  await app.launchAs(family.parent);
+  await pressButton('Add Money');
+  await expectText('Automatic top-up');
+
+  await selectOption('₹500');
+  await pressButton('Continue to pay');
+  await fillField('CVV', '123');
+  await pressButton('Pay ₹500');
+
+  await expectText('₹610');
+});
+
+test('after ten minutes, a pending top-up no longer blocks another', async () => {
+  await app.launchAs(family.parent);
+  await addMoneyByCard('200', TEST_CARDS.timesOut.number);
+  await expectText(/^Pending\. /);
+  app.server.clock.advanceTime(11 * MINUTE_MS);
+  app.restartApp();
+  await app.waitForEventStream();
+
+  await pressButton('Add Money');
+  await pressButton('Pay again anyway');
+
+  expect(screen.getByRole('button', {name: 'Continue to pay'})).toBeEnabled();
+});
+
+test('a withdrawal warns that the next payday would be short', async () => {
+  await saveAllowance(family);
+  await app.launchAs(family.parent);
+  await openSettings();
+  await pressButton('Wallet');
+  await pressButton('Take money out');
+
+  await fillField('Amount', '30');
+  await pressButton('Continue');
+
+  await expectText('Pocket money on Tue, 2 Mar would be ₹30 short.');
 });

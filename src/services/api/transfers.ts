@@ -1,17 +1,13 @@
 import {
   childRequestPageSchema,
   moneyRequestSchema,
-  topupSchema,
   transferSchema,
   type NewMoneyRequest,
-  type NewTopup,
   type NewTransfer,
 } from '@potli/common';
 import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 
 export const transferApi = {
-  createTopup: (topup: NewTopup) =>
-    buildWrite('POST', '/topups', topupSchema, topup),
   createTransfer: (transfer: NewTransfer) =>
     buildWrite('POST', '/transfers', transferSchema, transfer),
   createReturnTransfer: (transfer: NewTransfer) =>

@@ -5,7 +5,9 @@ import {runFamilyWrite, type LockedScope} from '../family/scope';
 import {runIdempotentWrite, type IdempotentRequest} from './service';
 import {renderStoredBody, type StoredResponse} from './storedResponses';
 
-/** The hash omits `card`, so that card data is not stored even as a hash. */
+const CARD_FIELDS = ['card', 'cvv'];
+
+/** The hash omits `CARD_FIELDS`, so that card data is not stored even as a hash. */
 export function getIdempotentRequest({
   request,
 }: FastifyReply): IdempotentRequest {
@@ -13,7 +15,7 @@ export function getIdempotentRequest({
   const body = (request.routeOptions.schema?.body && request.body) ?? {};
   const content = JSON.stringify(
     [request.method, request.routeOptions.url, request.params, body],
-    (name, value: unknown) => (name === 'card' ? undefined : value),
+    (name, value: unknown) => (CARD_FIELDS.includes(name) ? undefined : value),
   );
   return {
     caller: request.caller,

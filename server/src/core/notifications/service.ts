@@ -5,7 +5,7 @@ import type {LockedTransaction} from '../family/locking';
 import type {Member} from '../family/members';
 import type {LockedScope} from '../family/scope';
 import {isInInbox} from './queries';
-import {getSmsDueTime, isSmsKind} from './smsSchedule';
+import {getSmsDueTime} from './smsSchedule';
 
 export type NewNotification = NotificationContent & {
   recipients: Member[];
@@ -27,9 +27,7 @@ export async function createNotifications(
         subjectId: subjectId ?? null,
         actorUserId,
         content: JSON.stringify(content),
-        nextAttemptAt: isSmsKind(content.kind)
-          ? getSmsDueTime(content.kind, now)
-          : null,
+        nextAttemptAt: getSmsDueTime(content.kind, recipient, now),
         createdAt: now,
       })),
   );

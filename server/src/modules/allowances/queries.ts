@@ -1,21 +1,20 @@
 import {
   addDays,
   ALLOWANCE_WARNING_TIME,
-  getIndiaDate,
   getIndiaInstant,
+  MAX_PAGE_SIZE,
+  sumBy,
   type Allowance,
   type AllowanceRun,
   type Page,
   type PageQuery,
+  type ParentOverview,
 } from '@potli/common';
 import {sql} from 'kysely';
 import type {Member} from '../../core/family/members';
-import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
-import {isAnyOf} from '../../database/expressions';
 import {fetchPage} from '../../http/pagination';
-
-const RECENT_RUN_DAY_COUNT = 14;
+import type {RunRow} from './payment';
 
 export function getWarningInstant(nextRunOn: string): Date {
   return getIndiaInstant(addDays(nextRunOn, -1), ALLOWANCE_WARNING_TIME);
@@ -57,20 +56,24 @@ export function listRuns(
   );
 }
 
-/** Lists the last two weeks' skipped runs. Older ones stay payable from the history. */
-export function listRecentSkippedRuns(
-  scope: FamilyScope,
-): Promise<AllowanceRun[]> {
-  return scope.database
-    .selectFrom('allowanceRuns')
-    .selectAll()
-    .where(isAnyOf('childUserId', listChildIds(scope)))
-    .where('status', '=', 'skipped')
-    .where(
-      'dueOn',
-      '>',
-      addDays(getIndiaDate(scope.now), -RECENT_RUN_DAY_COUNT),
-    )
-    .orderBy('sequence', 'desc')
-    .execute();
+export async function listSkippedRuns(
+  database: Database,
+  childUserIds: string[],
+): Promise<
+  Pick<ParentOverview, 'olderSkippedRuns'> & {skippedAllowanceRuns: RunRow[]}
+> {
+  const {rows} = await sql<RunRow & {runCount: number; totalPaise: number}>`
+    select id, child_user_id, due_on, amount_paise, savings_paise, auto_deposit_paise, status, skip_reason, paid_at,
+      count(1) over () as run_count, (sum(amount_paise) over ())::bigint as total_paise
+    from allowance_runs where child_user_id = any(${childUserIds}) and status = 'skipped'
+    order by sequence desc limit ${sql.lit(MAX_PAGE_SIZE)}
+  `.execute(database);
+  const {runCount = 0, totalPaise = 0} = rows[0] ?? {};
+  return {
+    skippedAllowanceRuns: rows,
+    olderSkippedRuns: {
+      runCount: runCount - rows.length,
+      totalPaise: totalPaise - sumBy(rows, run => run.amountPaise),
+    },
+  };
 }

@@ -6,8 +6,11 @@ import {
   childQuerySchema,
   idempotencyHeadersSchema,
   idParamsSchema,
+  optionalIdempotencyHeadersSchema,
   pageQuerySchema,
+  runPaymentsSchema,
 } from '@potli/common';
+import * as z from 'zod';
 import type {ServerContext} from '../../core/context';
 import {
   getChild,
@@ -17,7 +20,8 @@ import {
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import type {App} from '../../http/types';
 import {listRuns} from './queries';
-import {paySkippedRun, saveAllowance} from './service';
+import {saveAllowance} from './service';
+import {dismissSkippedRun, paySkippedRun, paySkippedRuns} from './skippedRuns';
 
 export function registerAllowanceRoutes(
   app: App,
@@ -49,6 +53,34 @@ export function registerAllowanceRoutes(
         query,
       );
     },
+  });
+
+  app.post('/allowance-run-payments', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Pay several skipped runs, or none',
+      headers: idempotencyHeadersSchema,
+      body: runPaymentsSchema,
+      response: {200: z.object({totalPaise: z.int()})},
+    },
+    handler: ({body}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        paySkippedRuns(scope, body.runIds),
+      ),
+  });
+
+  app.post('/allowance-runs/:id/dismiss', {
+    config: {access: 'parent'},
+    schema: {
+      summary: 'Mark a skipped run as not owed',
+      headers: optionalIdempotencyHeadersSchema,
+      params: idParamsSchema,
+      response: {200: allowanceRunSchema},
+    },
+    handler: ({params}, reply) =>
+      sendIdempotentWrite(context, reply, scope =>
+        dismissSkippedRun(scope, params.id),
+      ),
   });
 
   app.post('/allowance-runs/:id/pay', {

@@ -1,10 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {
-  addDays,
-  DAYS_PER_WEEK,
+  ALLOWANCE_RUN_TIME,
+  getIndiaInstant,
   getLatestDueDate,
+  getPayday,
   getSavingsSharePaise,
+  groupBy,
+  HOUR_MS,
   listRunDates,
+  sumBy,
   type SkipReason,
 } from '@potli/common';
 import {sql, type Selectable} from 'kysely';
@@ -18,6 +22,8 @@ import {isAnyOf} from '../../database/expressions';
 import {insertRows} from '../../database/insertRows';
 import type {Tables} from '../../database/tables';
 import {payRuns, type FamilyRun, type RunRow} from './payment';
+
+const MAX_TOPUP_WAIT_MS = HOUR_MS;
 
 type AllowanceRow = Selectable<Tables['allowances']>;
 
@@ -61,32 +67,47 @@ function buildSkipNotifications({
     {
       recipients: [child],
       child,
+      subjectId: run.id,
       kind: 'allowance_delayed',
       values: {amountPaise, dueOn},
     },
   ];
 }
 
-/** Moves each rule to the week after its latest run. Each child's `runs` are in date order. */
+/** Moves each rule to the week after its `lastRunOn`. */
 async function advanceRules(
   {database}: LockedTransaction,
-  runs: RunRow[],
+  rules: (AllowanceRow & {lastRunOn: string})[],
 ): Promise<void> {
-  const lastRunDates = new Map(runs.map(run => [run.childUserId, run.dueOn]));
-  const nextRunDates = [...lastRunDates.values()].map(date =>
-    addDays(date, DAYS_PER_WEEK),
-  );
   await sql`
     update allowances
     set last_run_on = schedule.last_run_on,
       next_run_on = schedule.next_run_on
     from unnest(
-      ${[...lastRunDates.keys()]}::uuid[],
-      ${[...lastRunDates.values()]}::date[],
-      ${nextRunDates}::date[]
+      ${rules.map(rule => rule.childUserId)}::uuid[],
+      ${rules.map(rule => rule.lastRunOn)}::date[],
+      ${rules.map(rule => getPayday(rule.weekday, rule.lastRunOn, 1))}::date[]
     ) as schedule (child_user_id, last_run_on, next_run_on)
     where allowances.child_user_id = schedule.child_user_id
   `.execute(database);
+}
+
+type PendingTopup = {amountPaise: number; createdAt: Date};
+
+/** True if `topups` cover `shortfallPaise`, and the run of `dueOn` has waited for them for under an hour. */
+function shouldAwaitTopups(
+  topups: PendingTopup[],
+  shortfallPaise: number,
+  dueOn: string,
+  now: Date,
+): boolean {
+  const dueAtMs = getIndiaInstant(dueOn, ALLOWANCE_RUN_TIME).getTime();
+  const awaitedTopups = topups.filter(
+    topup =>
+      now.getTime() <
+      Math.max(dueAtMs, topup.createdAt.getTime()) + MAX_TOPUP_WAIT_MS,
+  );
+  return sumBy(awaitedTopups, topup => topup.amountPaise) >= shortfallPaise;
 }
 
 /**
@@ -115,25 +136,51 @@ export async function processDueRuns(
   }
 
   const getFamilyChild = await loadChildLookup(database, familyIds);
-  const walletBalances = new Map<string, number>();
+  const topups = await database
+    .selectFrom('topups')
+    .select(['familyId', 'amountPaise', 'createdAt'])
+    .where(isAnyOf('familyId', familyIds))
+    .where('status', '=', 'pending')
+    .execute();
+  const topupsByFamilyId = groupBy(topups, topup => topup.familyId);
   const familyRuns: FamilyRun[] = [];
-  for (const rule of rules) {
-    const familyChild = getFamilyChild(rule.childUserId);
-    const walletBalancePaise =
-      walletBalances.get(rule.familyId) ?? familyChild.wallet.balancePaise;
-    const isCovered = walletBalancePaise >= rule.amountPaise;
-    if (isCovered) {
-      walletBalances.set(rule.familyId, walletBalancePaise - rule.amountPaise);
-    }
-    const latestSkipReason = isCovered ? null : 'insufficient_balance';
-    const dueDates = listRunDates(rule.nextRunOn, latestDueDate);
-    for (const dueOn of dueDates) {
-      const skipReason =
-        dueOn === dueDates.at(-1) ? latestSkipReason : 'downtime';
-      familyRuns.push({
-        ...familyChild,
-        run: buildRun(rule, dueOn, skipReason, now),
-      });
+  const advancedRules: Parameters<typeof advanceRules>[1] = [];
+  for (const [familyId, familyRules] of groupBy(rules, rule => rule.familyId)) {
+    let paidPaise = 0;
+    for (const rule of familyRules) {
+      const familyChild = getFamilyChild(rule.childUserId);
+      const dueDates = listRunDates(
+        rule.weekday,
+        rule.nextRunOn,
+        latestDueDate,
+      );
+      const lastRunOn = dueDates.pop() ?? rule.nextRunOn;
+      const shortfallPaise =
+        paidPaise + rule.amountPaise - familyChild.wallet.balancePaise;
+      // The younger rules wait too, so that the oldest is still paid first.
+      if (
+        shortfallPaise > 0 &&
+        shouldAwaitTopups(
+          topupsByFamilyId.get(familyId) ?? [],
+          shortfallPaise,
+          lastRunOn,
+          now,
+        )
+      ) {
+        break;
+      }
+      paidPaise += shortfallPaise > 0 ? 0 : rule.amountPaise;
+      const ruleRuns = [
+        ...dueDates.map(dueOn => buildRun(rule, dueOn, 'downtime', now)),
+        buildRun(
+          rule,
+          lastRunOn,
+          shortfallPaise > 0 ? 'insufficient_balance' : null,
+          now,
+        ),
+      ];
+      familyRuns.push(...ruleRuns.map(run => ({...familyChild, run})));
+      advancedRules.push({...rule, lastRunOn});
     }
   }
 
@@ -150,5 +197,5 @@ export async function processDueRuns(
     )),
   ];
   await insertRows(database, 'allowanceRuns', runs);
-  await advanceRules(transaction, runs);
+  await advanceRules(transaction, advancedRules);
 }

@@ -1,4 +1,8 @@
 import {
+  getChildOverview,
+  listNotificationValues,
+} from '../../../../dev/testing/features/accounts';
+import {
   listRuns,
   saveAllowance,
   WEEKDAYS,
@@ -149,4 +153,31 @@ test('accrues no runs while a rule is disabled', async () => {
 
   expect(allowance.nextRunOn).toBe('2027-03-23');
   expect(await listRuns(family)).toEqual([]);
+});
+
+test("keeps this week's Friday when Wednesday is chosen on Thursday", async () => {
+  const family = await server.createFamily({walletBalancePaise: 500_00});
+  await saveAllowance(family, {weekday: 5});
+  server.clock.setTime(buildInstant('2027-03-04'));
+
+  await saveAllowance(family, {weekday: WEEKDAYS.wednesday});
+
+  await server.runJobs(buildInstant(FRIDAY, '06:00'));
+  expect((await getChildOverview(family)).allowance).toMatchObject({
+    lastRunOn: FRIDAY,
+    nextRunOn: NEXT_WEDNESDAY,
+  });
+});
+
+test.each([
+  [{enabled: false}, 'allowance_paused'],
+  [{amountPaise: 50_00}, 'allowance_changed'],
+])('the edit %j tells the child once', async (edit, kind) => {
+  const family = await server.createFamily();
+  await saveAllowance(family);
+
+  await saveAllowance(family, edit);
+  await saveAllowance(family, edit);
+
+  expect(await listNotificationValues(family.child, kind)).toHaveLength(1);
 });

@@ -1,25 +1,48 @@
 import {
   getIndiaDate,
   getNextRunDate,
+  getSavingsSharePaise,
+  hasFields,
+  pickChangedFields,
   type Allowance,
   type AllowanceChange,
-  type AllowanceRun,
 } from '@potli/common';
-import {
-  getChild,
-  listChildIds,
-  type LockedScope,
-} from '../../core/family/scope';
-import {requireBalance} from '../../core/ledger/movements';
-import {
-  recordOutcome,
-  requireUnhandled,
-} from '../../core/notifications/outcomes';
-import {isAnyOf} from '../../database/expressions';
+import type {Member} from '../../core/family/members';
+import {getChild, type LockedScope} from '../../core/family/scope';
+import {createNotifications} from '../../core/notifications/service';
 import {requireField, requireFound} from '../../http/ApiError';
-import {payRuns} from './payment';
 import {findAllowance} from './queries';
 import {processDueRuns} from './runs';
+
+async function announceChange(
+  scope: LockedScope,
+  child: Member,
+  previous: Allowance,
+  {
+    amountPaise,
+    savingsPercent,
+    nextRunOn,
+  }: Pick<Allowance, 'amountPaise' | 'savingsPercent' | 'nextRunOn'>,
+): Promise<void> {
+  if (nextRunOn) {
+    await createNotifications(scope, [
+      {
+        recipients: [child],
+        child,
+        kind: 'allowance_changed',
+        values: {
+          amountPaise,
+          savingsPaise: getSavingsSharePaise(amountPaise, savingsPercent),
+          nextRunOn,
+        },
+      },
+    ]);
+  } else if (previous.enabled) {
+    await createNotifications(scope, [
+      {recipients: [child], child, kind: 'allowance_paused', values: {}},
+    ]);
+  }
+}
 
 export async function saveAllowance(
   scope: LockedScope,
@@ -45,6 +68,7 @@ export async function saveAllowance(
         rule.weekday,
         getIndiaDate(now),
         previous?.lastRunOn ?? null,
+        previous?.nextRunOn,
       )
     : null;
   const changes = {...rule, nextRunOn};
@@ -54,36 +78,10 @@ export async function saveAllowance(
     .onConflict(conflict => conflict.column('childUserId').doUpdateSet(changes))
     .execute();
 
+  if (previous && hasFields(pickChangedFields(previous, changes))) {
+    await announceChange(scope, child, previous, changes);
+  }
   // If the new date is today and 06:00 has passed, it runs at once.
   await processDueRuns(scope, [child.familyId]);
   return requireFound(await findAllowance(database, child), 'allowance');
-}
-
-export async function paySkippedRun(
-  scope: LockedScope,
-  runId: string,
-): Promise<AllowanceRun> {
-  const {database, wallet, now} = scope;
-  const skippedRun = requireFound(
-    await database
-      .selectFrom('allowanceRuns')
-      .selectAll()
-      .where('id', '=', runId)
-      .where(isAnyOf('childUserId', listChildIds(scope)))
-      .executeTakeFirst(),
-    'allowance run',
-  );
-  await requireUnhandled(scope, skippedRun, ['skipped']);
-  requireBalance(wallet, skippedRun.amountPaise);
-
-  await recordOutcome(scope, runId, 'paid');
-  const [run] = await payRuns(scope, [
-    {...scope, run: skippedRun, child: getChild(scope, skippedRun.childUserId)},
-  ]);
-  return database
-    .updateTable('allowanceRuns')
-    .set({status: 'paid', paidAt: now, autoDepositPaise: run?.autoDepositPaise})
-    .where('id', '=', runId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }

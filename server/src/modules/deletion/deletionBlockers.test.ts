@@ -50,7 +50,7 @@ describe('deleting a child is refused', () => {
     await depositIntoJar(child, await createJar(child), 40_00);
 
     expect(await parent.delete(`/children/${child.id}`)).toMatchObject(
-      buildRefusal('₹40 out of the savings jars'),
+      buildRefusal('₹40 out of the jar'),
     );
   });
 
@@ -115,7 +115,7 @@ describe('deleting a parent is refused', () => {
     const {parent} = await server.createFamily();
 
     expect(await parent.delete('/me')).toMatchObject(
-      buildRefusal("children's accounts"),
+      buildRefusal("Kabir's account"),
     );
   });
 
@@ -158,7 +158,7 @@ test('the deletion check lists every blocker', async () => {
   );
 
   expect(body.blockers).toEqual([
-    expect.stringContaining('₹25 balance'),
     expect.stringContaining('trade to finish'),
+    expect.stringContaining('₹25 balance'),
   ]);
 });

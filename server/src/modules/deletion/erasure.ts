@@ -4,6 +4,7 @@ import type {LockedScope} from '../../core/family/scope';
 import {eraseStoredText} from '../../core/idempotency/storedResponses';
 import {isAnyOf} from '../../database/expressions';
 import {cancelParentInvite} from '../parents/service';
+import {removePaymentMethods} from '../topups/paymentMethods';
 
 // Deleting a user's row cascades to most of their data. This file erases the
 // rest, including free text, which can hold a name or a number.
@@ -52,9 +53,11 @@ export async function eraseChild(
 }
 
 export async function eraseParent(
-  {database, parents}: LockedScope,
+  scope: LockedScope,
   parent: Member,
 ): Promise<void> {
+  const {database, parents} = scope;
+  await removePaymentMethods(scope, parent);
   // These hold the parent's number and device names in the other parent's inbox.
   await database
     .deleteFrom('notifications')

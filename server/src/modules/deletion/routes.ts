@@ -31,11 +31,14 @@ export function registerDeletionRoutes(app: App, context: ServerContext): void {
       const scope = await readFamilyScope(context, caller);
       const member = getSelfOrChild(scope, query.userId);
       const blockers = await listDeletionBlockers(scope, member);
+      const steps = blockers.map(blocker => ({
+        ...blocker,
+        message: describeRefusal(scope.locale, blocker),
+      }));
       return {
         openRequestCount: await countOpenRequests(scope.database, member.id),
-        blockers: blockers.map(blocker =>
-          describeRefusal(scope.locale, blocker),
-        ),
+        steps,
+        blockers: steps.map(step => step.message),
       };
     },
   });

@@ -1,4 +1,4 @@
-import {sumBy, type EmptyResponse, type Refusal} from '@potli/common';
+import type {EmptyResponse, Refusal} from '@potli/common';
 import type {Member} from '../../core/family/members';
 import {revokeMemberSessions} from '../../core/family/membership';
 import type {FamilyScope, LockedScope} from '../../core/family/scope';
@@ -7,9 +7,10 @@ import {closeCard} from '../cards/issuing';
 import {hasPendingPayment, sumOutstandingPayments} from '../cards/queries';
 import {getHeldMilligrams} from '../metals/holdings';
 import {hasPendingTrade} from '../metals/queries';
-import {listJars} from '../savings/queries';
+import {listJarRows} from '../savings/queries';
 import {getTaskSummary} from '../tasks/queries';
 import {sumPendingTopups} from '../topups/queries';
+import {sumPendingWithdrawals} from '../withdrawals/queries';
 import {eraseChild, eraseFamily, eraseParent} from './erasure';
 import {removeParent} from './parentRemoval';
 
@@ -18,18 +19,23 @@ async function listChildBlockers(
   child: Member,
 ): Promise<(Refusal | false)[]> {
   const {balancePaise} = child.account;
-  const savedPaise = sumBy(
-    await listJars(scope, child),
-    jar => jar.balancePaise,
-  );
+  const jars = await listJarRows(scope.database, [child.id]);
   const {submittedCount} = await getTaskSummary(scope, child);
   return [
-    balancePaise > 0 && {reason: 'child_has_balance', balancePaise},
-    savedPaise > 0 && {reason: 'child_has_savings', savedPaise},
+    ...jars.map(
+      (jar): Refusal | false =>
+        jar.balancePaise > 0 && {
+          reason: 'child_has_savings',
+          savedPaise: jar.balancePaise,
+          goalName: jar.goalName,
+          subjectId: jar.id,
+        },
+    ),
     submittedCount > 0 && {reason: 'child_has_submitted_tasks'},
     (await hasPendingPayment(scope.database, child)) && {
       reason: 'card_payment_pending',
     },
+    balancePaise > 0 && {reason: 'child_has_balance', balancePaise},
   ];
 }
 
@@ -40,14 +46,20 @@ async function listParentBlockers({
   children,
 }: FamilyScope): Promise<(Refusal | false)[]> {
   const {balancePaise} = wallet;
+  const pendingPaise = await sumPendingWithdrawals(database, familyId);
   const outstandingPaise = await sumOutstandingPayments(database, familyId);
   return [
     outstandingPaise > 0 && {reason: 'payment_outstanding', outstandingPaise},
-    children.length > 0 && {reason: 'family_has_children'},
+    ...children.map((child): Refusal => ({
+      reason: 'family_has_children',
+      name: child.displayName,
+      subjectId: child.id,
+    })),
     balancePaise > 0 && {reason: 'wallet_has_balance', balancePaise},
     (await sumPendingTopups(database, familyId)) > 0 && {
       reason: 'topup_pending',
     },
+    pendingPaise > 0 && {reason: 'withdrawal_pending', pendingPaise},
   ];
 }
 
@@ -72,7 +84,7 @@ function findRemainingParent(
     : undefined;
 }
 
-/** Lists what prevents deleting `member`. */
+/** Lists what prevents deleting `member`, in the order in which to resolve it. */
 export async function listDeletionBlockers(
   scope: FamilyScope,
   member: Member,
@@ -81,10 +93,10 @@ export async function listDeletionBlockers(
     return [];
   }
   const blockers = [
+    ...(await listMetalBlockers(scope, member)),
     ...(member.role === 'child'
       ? await listChildBlockers(scope, member)
       : await listParentBlockers(scope)),
-    ...(await listMetalBlockers(scope, member)),
   ];
   return blockers.filter(blocker => blocker !== false);
 }

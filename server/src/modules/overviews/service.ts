@@ -11,7 +11,11 @@ import {
 import {sql} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
-import {readFamilySnapshot, type FamilyScope} from '../../core/family/scope';
+import {
+  listChildIds,
+  readFamilySnapshot,
+  type FamilyScope,
+} from '../../core/family/scope';
 import {listActivity} from '../../core/ledger/activity';
 import {listRecentOutcomes} from '../../core/notifications/outcomes';
 import {
@@ -20,11 +24,7 @@ import {
 } from '../../core/notifications/queries';
 import type {Caller} from '../../core/sessions/sessions';
 import {requireFound} from '../../http/ApiError';
-import {
-  listAllowances,
-  listRecentSkippedRuns,
-  listRuns,
-} from '../allowances/queries';
+import {listAllowances, listRuns, listSkippedRuns} from '../allowances/queries';
 import {findShortfall} from '../allowances/shortfall';
 import {countApprovals} from '../approvals/queries';
 import {findOpenCard} from '../cards/issuing';
@@ -42,7 +42,7 @@ import {getCurrentQuiz} from '../quizzes/queries';
 import {buildJars, listJarRows} from '../savings/queries';
 import {findRewardPrompt} from '../savings/rewardPrompt';
 import {getTaskSummary} from '../tasks/queries';
-import {sumPendingTopups} from '../topups/queries';
+import {findAutoTopup, sumPendingTopups} from '../topups/queries';
 
 const RECENT_ENTRY_COUNT = 5;
 const ALERT_NOTIFICATION_COUNT = 10;
@@ -140,7 +140,8 @@ async function getParentOverview(scope: FamilyScope): Promise<ParentOverview> {
     approvalCount: (await countApprovals(scope)) + openOverrides.length,
     outstandingPaise: await sumOutstandingPayments(scope.database, familyId),
     allowanceShortfall: findShortfall(allowances, wallet.balancePaise),
-    skippedAllowanceRuns: await listRecentSkippedRuns(scope),
+    ...(await listSkippedRuns(scope.database, listChildIds(scope))),
+    autoTopup: await findAutoTopup(scope, familyId),
     pendingTopupPaise: await sumPendingTopups(scope.database, familyId),
     isSmsEnabled: member.isSmsEnabled,
     parents,

@@ -20,7 +20,9 @@ beforeEach(async () => {
 });
 
 function listUrgentMessages() {
-  return server.smsGateway.messages.filter(({code}) => code === null);
+  return server.smsGateway.messages.filter(
+    ({code, phone}) => code === null && phone !== child.phone,
+  );
 }
 
 function requestMoney(requester = child) {

@@ -33,6 +33,7 @@ export async function getFamilyMonth(
     sumBy(rows.filter(isIncluded), flow => flow.paidPaise);
   return {
     addedPaise: -sumPaid(flow => flow.kind === 'topup'),
+    withdrawnPaise: sumPaid(flow => flow.kind === 'wallet_withdrawal'),
     metalPaise: sumPaid(
       flow => flow.childUserId === null && flow.kind.startsWith('metal_'),
     ),

@@ -45,6 +45,8 @@ export async function reconcileLedger(
       sql<number>`(
         select count(*) from (
           select 'card_receivables' as name, -sum(outstanding_paise) as expected_paise from card_payments
+          union all
+          select 'pending_withdrawals', sum(amount_paise) from withdrawal_parts where status = 'pending'
         ) as expectations
         where coalesce(expected_paise, 0)
           <> (select coalesce(sum(amount_paise), 0) from ledger_entries where system_account = name)

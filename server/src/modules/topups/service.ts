@@ -4,65 +4,24 @@ import {
   MAX_WALLET_PAISE,
   SECOND_MS,
   type NewTopup,
-  type Topup,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
-import {runInLockedFamily} from '../../core/family/locking';
-import {loadFamily, type Member} from '../../core/family/members';
 import type {LockedScope} from '../../core/family/scope';
 import {
-  getStoredResponse,
-  runIdempotentWrite,
-  storeResponse,
-  type IdempotentRequest,
-} from '../../core/idempotency/service';
-import {
-  buildStoredRefusal,
-  type StoredResponse,
-} from '../../core/idempotency/storedResponses';
-import {
-  createLedgerTransactions,
-  type NewTransaction,
-} from '../../core/ledger/posting';
-import {createNotifications} from '../../core/notifications/service';
+  buildStatusResponse,
+  runGatewayWrite,
+} from '../../core/idempotency/gatewayWrite';
+import type {IdempotentRequest} from '../../core/idempotency/service';
+import type {StoredResponse} from '../../core/idempotency/storedResponses';
 import {GATEWAY_TIMEOUT_MS} from '../../gateways/gatewayRequest';
-import type {ChargeResult} from '../../gateways/paymentGateway';
-import {RefusalError} from '../../http/ApiError';
-import {sumPendingTopups} from './queries';
+import type {NewCharge} from '../../gateways/paymentGateway';
+import {RefusalError, requireField, requireValid} from '../../http/ApiError';
+import {insertPendingMethod} from './paymentMethods';
+import {getPaymentMethod, sumPendingTopups} from './queries';
+import {settleTopup} from './settlement';
 
 // Resolving cancels a charge that has not arrived, so it starts after `createCharge` has timed out.
 const RESOLUTION_DELAY_MS = GATEWAY_TIMEOUT_MS + 2 * SECOND_MS;
-
-function buildResponse(
-  id: string,
-  status: Topup['status'] | 'failed',
-): StoredResponse {
-  if (status === 'failed') {
-    return buildStoredRefusal('payment_failed');
-  }
-  return {
-    statusCode: status === 'pending' ? 202 : 200,
-    bodyJson: JSON.stringify({id, status} satisfies Topup),
-  };
-}
-
-export function buildTopupTransaction(
-  id: string,
-  {familyId, account}: Pick<Member, 'familyId' | 'account'>,
-  amountPaise: number,
-): NewTransaction {
-  return {
-    id,
-    familyId,
-    kind: 'topup',
-    status: 'posted',
-    amountPaise: Math.abs(amountPaise),
-    entries: [
-      {systemAccount: 'topup_funding', amountPaise: -amountPaise},
-      {account, amountPaise},
-    ],
-  };
-}
 
 async function requireWalletCapacity(
   {database, familyId, wallet}: LockedScope,
@@ -77,70 +36,33 @@ async function requireWalletCapacity(
   }
 }
 
-/** Records a charge's outcome once, however many callers report it. */
-export async function settleTopup(
-  context: ServerContext,
-  id: string,
-  charge: ChargeResult,
-  options: {shouldNotify: boolean},
-): Promise<void> {
-  if (charge.status === 'pending') {
-    return;
+/** Returns the saved card that `topup` charges or saves, if any. */
+async function resolvePaymentMethod(
+  scope: LockedScope,
+  {card, shouldSaveCard, paymentMethodId, cvv}: NewTopup,
+): Promise<{id: string; token: string} | undefined> {
+  if (paymentMethodId) {
+    requireValid('card', card ? {reason: 'card_ambiguous'} : null);
+    requireField('cvv', cvv);
+    return getPaymentMethod(scope, paymentMethodId);
   }
-  const status = charge.status === 'succeeded' ? 'succeeded' : 'failed';
-  const {familyId, userId, amountPaise, idempotencyKey} = await context.database
-    .selectFrom('topups')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-
-  await runInLockedFamily(context, familyId, async transaction => {
-    const {database} = transaction;
-    const {numUpdatedRows} = await database
-      .updateTable('topups')
-      .set({status, nextAttemptAt: null})
-      .where('id', '=', id)
-      .where('status', '=', 'pending')
-      .executeTakeFirst();
-    if (numUpdatedRows === 0n) {
-      return;
-    }
-    const {wallet, parents} = await loadFamily(database, familyId);
-    if (status === 'succeeded') {
-      await createLedgerTransactions({...transaction, actorUserId: userId}, [
-        buildTopupTransaction(id, {familyId, account: wallet}, amountPaise),
-      ]);
-    }
-    await storeResponse(
-      database,
-      {userId, key: idempotencyKey},
-      'completed',
-      buildResponse(id, status),
-    );
-    if (options.shouldNotify) {
-      await createNotifications(transaction, [
-        {
-          recipients: parents.filter(parent => parent.id === userId),
-          kind: `topup_${status}`,
-          values: {amountPaise},
-        },
-      ]);
-    }
-  });
+  const newCard = requireField('card', card);
+  return shouldSaveCard ? insertPendingMethod(scope, newCard) : undefined;
 }
 
-/** Commits the top-up as pending, charges the card with no lock held, then commits the outcome. */
-export async function createTopup(
+export function createTopup(
   context: ServerContext,
   request: IdempotentRequest,
-  {amountPaise, card}: NewTopup,
+  topup: NewTopup,
 ): Promise<StoredResponse> {
-  const id = randomUUID();
-  const {response, isReplay} = await runIdempotentWrite(
-    context,
-    request,
-    'pending',
-    async scope => {
+  const {amountPaise, card, cvv} = topup;
+  const charge: NewCharge = {reference: randomUUID(), amountPaise, card, cvv};
+  const id = charge.reference;
+  return runGatewayWrite(context, request, {
+    keyStatus: 'pending',
+    async recordPending(scope) {
+      const method = await resolvePaymentMethod(scope, topup);
+      charge.token = method?.token;
       await requireWalletCapacity(scope, amountPaise);
       await scope.database
         .insertInto('topups')
@@ -148,6 +70,7 @@ export async function createTopup(
           id,
           familyId: scope.familyId,
           userId: scope.member.id,
+          paymentMethodId: method?.id,
           idempotencyKey: request.key,
           amountPaise,
           status: 'pending',
@@ -155,22 +78,15 @@ export async function createTopup(
           createdAt: scope.now,
         })
         .execute();
-      return buildResponse(id, 'pending');
+      return buildStatusResponse(id, 'pending');
     },
-  );
-  if (isReplay) {
-    return response;
-  }
-
-  try {
-    const charge = await context.paymentGateway.createCharge({
-      reference: id,
-      amountPaise,
-      card,
-    });
-    await settleTopup(context, id, charge, {shouldNotify: false});
-  } catch (error) {
-    context.logger.warn({err: error, topupId: id}, 'top-up stays pending');
-  }
-  return getStoredResponse(context.database, request);
+    async callGateway() {
+      await settleTopup(
+        context,
+        id,
+        await context.paymentGateway.createCharge(charge),
+        {shouldNotify: false},
+      );
+    },
+  });
 }
