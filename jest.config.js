@@ -29,7 +29,7 @@ const appProject = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|nativewind|recoil))',
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|@bugsnag|nativewind|recoil))',
   ],
 };
 

@@ -80,6 +80,7 @@ test("pressing the third phone's system alert opens its subject", async ({
   const controls = getPhoneControls(page, 'third');
   await signIn(phone, family.parent.phone);
   await phone.tapButton('Turn on alerts');
+  await controls.getByLabel('App closed').check();
   await family.child.post('/money-requests', {
     amountPaise: 40_00,
     reason: 'Bus',

@@ -85,7 +85,7 @@ describe('Activity, filtered to a child,', () => {
     await app.launchAs(family.parent);
     await openTab('Activity');
     await selectOption('Tara');
-    await expectText('Try another filter.');
+    await expectText('Nothing found');
   });
 
   test('drops the filter when that child is deleted', async () => {
@@ -110,9 +110,13 @@ describe('Activity, filtered to a child,', () => {
 
 test('a system alert is removed once its item is handled', async () => {
   app.device.hasPermission = true;
-  await app.launchAs(family.parent);
+  await app.storeSession(family.parent);
+  await family.parent.post('/notifications/read', {});
   const requestId = await requestMoney(family.child, 10_00);
-  await waitFor(() => expect(app.device.alerts).toHaveLength(1));
+  await app.device.runBackgroundTask();
+  app.launchApp();
+  await app.waitForEventStream();
+  expect(app.device.alerts).toHaveLength(1);
 
   await family.child.post(`/money-requests/${requestId}/cancel`);
 

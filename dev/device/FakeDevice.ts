@@ -20,6 +20,10 @@ export class FakeDevice {
   sharedTexts: string[] = [];
   sharedFiles: {baseName: string; csv: string}[] = [];
   clipboardText = '';
+  hapticCount = 0;
+  isScreenProtected = false;
+  /** The registered task. Calling it is what the system does while the app is not in view. */
+  runBackgroundTask?: () => Promise<void>;
   reportedErrors: Error[] = [];
   /** Called after `items` changes. */
   onItemsChange?: () => void;
@@ -27,6 +31,7 @@ export class FakeDevice {
   onAlertsChange?: () => void;
 
   private isConnected = true;
+  private readonly pendingPressIds: string[] = [];
   private networkListener?: (isConnected: boolean) => void;
   private pressListener?: (id: string) => void;
 
@@ -40,7 +45,14 @@ export class FakeDevice {
 
   pressAlert(id: string): void {
     this.retainAlerts(alert => alert.id !== id);
-    this.pressListener?.(id);
+    this.pendingPressIds.push(id);
+    this.deliverPresses();
+  }
+
+  private deliverPresses(): void {
+    if (this.pressListener) {
+      this.pendingPressIds.splice(0).forEach(this.pressListener);
+    }
   }
 
   createServices(apiUrl: string): DeviceServices {
@@ -72,6 +84,10 @@ export class FakeDevice {
         void this.sharedFiles.push({baseName, csv}),
       copyText: text => (this.clipboardText = text),
       setNativeTheme: () => {},
+      playSuccessHaptic: () => void this.hapticCount++,
+      setScreenProtected: async isProtected =>
+        void (this.isScreenProtected = isProtected),
+      registerBackgroundTask: task => (this.runBackgroundTask = task),
       reportError: error => this.reportedErrors.push(error),
     };
   }
@@ -102,6 +118,7 @@ export class FakeDevice {
       },
       subscribeToPresses: listener => {
         this.pressListener = listener;
+        this.deliverPresses();
         return () => (this.pressListener = undefined);
       },
     };

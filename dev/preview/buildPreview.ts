@@ -23,6 +23,24 @@ const flowPlugin: Plugin = {
   },
 };
 
+/** Reanimated finds a hook's inputs through this Babel plugin, which the phone's build also runs. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  setup(builder) {
+    builder.onLoad({filter: /\.tsx$/}, async file => {
+      if (!(await readFile(file.path, 'utf8')).includes('useAnimatedStyle')) {
+        return undefined;
+      }
+      const result = await transformFileAsync(file.path, {
+        configFile: false,
+        parserOpts: {plugins: ['jsx', 'typescript']},
+        plugins: ['react-native-worklets/plugin'],
+      });
+      return {contents: result?.code ?? '', loader: 'tsx'};
+    });
+  },
+};
+
 async function buildScripts(outputDirectory: string): Promise<void> {
   await build({
     entryPoints: [
@@ -49,7 +67,7 @@ async function buildScripts(outputDirectory: string): Promise<void> {
       'process.env': '{}',
       'process.env.NODE_ENV': '"production"',
     },
-    plugins: [flowPlugin],
+    plugins: [flowPlugin, workletsPlugin],
     logLevel: 'error',
   });
 }

@@ -5,6 +5,9 @@ import {useColors} from '../theme/theme';
 import {AppText} from './AppText';
 import {Logo} from './Logo';
 
+// A longer amount would not fit a 320-point screen with large text.
+const MAX_LARGE_LENGTH = 9;
+
 interface Props extends PropsWithChildren {
   label: string;
   balancePaise: number;
@@ -35,10 +38,12 @@ export const BalanceCard = ({
           {label}
         </AppText>
         <AppText
-          variant="balance"
-          color="inverse"
-          numberOfLines={1}
-          adjustsFontSizeToFit>
+          variant={
+            formatRupees(balancePaise).length > MAX_LARGE_LENGTH
+              ? 'headline'
+              : 'balance'
+          }
+          color="inverse">
           {formatRupees(balancePaise)}
         </AppText>
       </View>

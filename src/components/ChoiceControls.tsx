@@ -105,8 +105,7 @@ export const SegmentedControl = <Value,>({
             variant="label"
             color={isSelected ? 'inverse' : 'secondary'}
             isBold
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
             className="text-center">
             {choice.label}
           </AppText>

@@ -41,21 +41,18 @@ const ConfettiPiece = ({
     useColors()[CONFETTI_COLORS[index % CONFETTI_COLORS.length] ?? 'accent'];
   const angle = (index / CONFETTI_COUNT) * 2 * Math.PI;
   const distance = 90 + (index % 5) * 22;
-  const animatedStyle = useAnimatedStyle(
-    () => ({
-      opacity: 1 - progress.value ** 3,
-      transform: [
-        {translateX: Math.cos(angle) * distance * progress.value},
-        {
-          translateY:
-            Math.sin(angle) * distance * 0.6 * progress.value +
-            200 * progress.value ** 2,
-        },
-        {rotate: `${(index + 6) * 40 * progress.value}deg`},
-      ],
-    }),
-    [angle, distance, index, progress],
-  );
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: 1 - progress.value ** 3,
+    transform: [
+      {translateX: Math.cos(angle) * distance * progress.value},
+      {
+        translateY:
+          Math.sin(angle) * distance * 0.6 * progress.value +
+          200 * progress.value ** 2,
+      },
+      {rotate: `${(index + 6) * 40 * progress.value}deg`},
+    ],
+  }));
   return (
     <Animated.View
       style={[styles.confetti, {backgroundColor}, animatedStyle]}

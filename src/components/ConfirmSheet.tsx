@@ -5,7 +5,7 @@ import {useWrite} from '../hooks/useWrite';
 import type {ApiRequest} from '../services/api/requests';
 import {AppText} from './AppText';
 import {Button} from './Button';
-import {Sheet} from './Sheet';
+import {dismissSheets, Sheet} from './Sheet';
 import {SubmitButton} from './WriteButton';
 
 interface ConfirmProps extends PropsWithChildren {
@@ -74,7 +74,8 @@ export const ConfirmWriteSheet = <Result,>({
 }: ConfirmWriteProps<Result>): ReactElement => {
   const write = useWrite();
   const sendRequest = (): Promise<void> =>
-    write.sendWrite(request, result => {
+    write.sendWrite(request, async result => {
+      await dismissSheets();
       sheetProps.onClose();
       onSuccess?.(result);
     });

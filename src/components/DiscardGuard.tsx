@@ -7,6 +7,7 @@ import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {WriteStatus} from '../hooks/useAsyncAction';
 import {ConfirmSheet} from './ConfirmSheet';
+import {dismissSheets} from './Sheet';
 
 interface Props {
   hasUnsavedChanges: boolean;
@@ -47,7 +48,7 @@ export const DiscardGuard = ({
       message={t(`${textGroup}.message`)}
       confirmLabel={t(`${textGroup}.confirm`)}
       cancelLabel={t('discard.cancel')}
-      onConfirm={leaveScreen}
+      onConfirm={() => dismissSheets().then(leaveScreen)}
       onClose={() => setBlockedAction(undefined)}
     />
   );

@@ -26,10 +26,9 @@ export const DraggablePanel = ({
 }: Props): ReactElement => {
   const {bottom} = useSafeAreaInsets();
   const offset = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(
-    () => ({transform: [{translateY: offset.value}]}),
-    [offset],
-  );
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: offset.value}],
+  }));
   const dragGesture = usePanGesture({
     runOnJS: true,
     activeOffsetY: ACTIVATION_DISTANCE,

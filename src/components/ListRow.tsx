@@ -86,6 +86,7 @@ export const SwitchRow = ({
     <Pressable
       role="switch"
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle ?? undefined}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}

@@ -1,5 +1,6 @@
-import {useEffect, type PropsWithChildren, type ReactElement} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import type {IconName, Tone} from '../theme/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -32,11 +33,7 @@ export const Notice = ({
   className = '',
   children,
 }: Props): ReactElement => {
-  useEffect(() => {
-    if (tone === 'negative') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message, tone]);
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View
       className={`gap-2 rounded-card p-3 ${TONE_CLASSES[tone]} ${className}`}>

@@ -1,12 +1,22 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
   useEffect,
+  useRef,
+  useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Modal, Pressable, ScrollView, View} from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+  type ModalProps,
+} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsLocked} from '../state/appLock';
@@ -23,6 +33,40 @@ interface Props extends PropsWithChildren {
   onClose(): void;
 }
 
+const sheetDismissers = new Set<() => Promise<void>>();
+
+/** Hides the visible sheets, and resolves when they are gone. Navigating under a presented Modal can freeze iOS. */
+export async function dismissSheets(): Promise<void> {
+  await Promise.all([...sheetDismissers].map(dismissSheet => dismissSheet()));
+}
+
+function useDismissal(
+  canShow: boolean,
+): Pick<ModalProps, 'visible' | 'onDismiss'> {
+  const [isDismissed, setIsDismissed] = useState(false);
+  const resolveRef = useRef<() => void>(undefined);
+  const visible = canShow && !isDismissed;
+
+  useEffect(() => {
+    async function dismissSheet(): Promise<void> {
+      setIsDismissed(true);
+      // Only iOS calls `onDismiss`.
+      if (Platform.OS === 'ios') {
+        await new Promise<void>(resolve => {
+          resolveRef.current = resolve;
+        });
+      }
+    }
+    if (visible) {
+      sheetDismissers.add(dismissSheet);
+    }
+    return () => void sheetDismissers.delete(dismissSheet);
+  }, [visible]);
+  useEffect(() => () => resolveRef.current?.(), []);
+
+  return {visible, onDismiss: () => resolveRef.current?.()};
+}
+
 /** A bottom sheet, open while it is mounted. */
 export const Sheet = ({
   title,
@@ -35,6 +79,7 @@ export const Sheet = ({
   // A modal is a window of its own, which would cover the lock screen or a newer screen.
   const isLocked = useIsLocked();
   const isFocused = useIsFocused();
+  const modalProps = useDismissal(isFocused && !isLocked);
   // A keyboard that is already open sends no event to the new window, and would cover it.
   useEffect(() => Keyboard.dismiss(), []);
   const header = (
@@ -52,7 +97,7 @@ export const Sheet = ({
   );
   return (
     <Modal
-      visible={isFocused && !isLocked}
+      {...modalProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useWriteDescriber} from '../hooks/useWriteDescriber';
 import {formatInstant, joinDetails} from '../presentation/formatters';
 import type {PendingWrite} from '../services/storedFormats';
@@ -18,17 +19,19 @@ const Banner = ({
 }: {
   icon: IconName;
   message: string;
-}): ReactElement => (
-  <View
-    role="status"
-    aria-live="polite"
-    className="flex-row items-center gap-2 bg-warning-tint px-4 py-2">
-    <Icon name={icon} color="warning" size={18} />
-    <AppText variant="subtitle" className="flex-1">
-      {message}
-    </AppText>
-  </View>
-);
+}): ReactElement => {
+  useAnnouncement(message);
+  return (
+    <View
+      role="status"
+      className="flex-row items-center gap-2 bg-warning-tint px-4 py-2">
+      <Icon name={icon} color="warning" size={18} />
+      <AppText variant="subtitle" className="flex-1">
+        {message}
+      </AppText>
+    </View>
+  );
+};
 
 const PendingWriteBanner = ({write}: {write: PendingWrite}): ReactElement => {
   const describeWrite = useWriteDescriber();

@@ -6,6 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {TextInput, View, type TextInputProps} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useColors} from '../theme/theme';
 import {AppText} from './AppText';
 
@@ -30,12 +31,14 @@ export const FieldError = ({
   message,
 }: {
   message: string | undefined;
-}): ReactElement | null =>
-  message ? (
+}): ReactElement | null => {
+  useAnnouncement(message);
+  return message ? (
     <AppText role="alert" variant="subtitle" color="negative">
       {message}
     </AppText>
   ) : null;
+};
 
 export const FieldGroup = ({
   label,

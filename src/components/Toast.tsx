@@ -8,6 +8,8 @@ import {IconCircle} from './Icon';
 import {Logo} from './Logo';
 
 const VISIBLE_MS = 4_000;
+const SUCCESS_EMBLEM = {icon: 'check-bold', color: 'positive'} as const;
+const WARNING_EMBLEM = {icon: 'alert', color: 'warning'} as const;
 
 /** A short message over the header. Touches pass through it. */
 export const Toast = (): ReactElement | null => {
@@ -23,6 +25,8 @@ export const Toast = (): ReactElement | null => {
     }
   }, [setToast, toast]);
 
+  const emblem =
+    toast?.emblem ?? (toast?.tone ? WARNING_EMBLEM : SUCCESS_EMBLEM);
   return (
     toast && (
       <View
@@ -32,13 +36,11 @@ export const Toast = (): ReactElement | null => {
         {toast.tone === 'celebration' && <Confetti />}
         <View
           role="status"
-          className={`flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3 py-2 ${toast.tone ? 'border-accent' : 'border-positive'}`}>
-          {toast.tone === 'celebration' && <Logo size={44} />}
-          {toast.tone === 'warning' && (
-            <IconCircle icon="alert" color="warning" size={36} />
-          )}
-          {!toast.tone && (
-            <IconCircle icon="check-bold" color="positive" size={36} />
+          className={`flex-row items-center gap-3 rounded-2xl border-2 bg-card px-3 py-2 ${toast.tone ? 'border-accent' : 'border-link-edge'}`}>
+          {toast.tone === 'celebration' ? (
+            <Logo size={44} />
+          ) : (
+            <IconCircle icon={emblem.icon} color={emblem.color} size={36} />
           )}
           <View className="flex-1">
             <AppText isBold>{toast.title}</AppText>

@@ -15,9 +15,9 @@ export function getTypedPaise(text: string): number {
   return amountTextSchema.safeParse(text).data ?? 0;
 }
 
-/** Returns the initial text of an amount field. */
+/** Returns the initial text of an amount field. It has no commas, so that it stays valid when a digit is added. */
 export function getAmountText(amountPaise: number | null | undefined): string {
-  return amountPaise ? formatRupeeDigits(amountPaise) : '';
+  return amountPaise ? formatRupeeDigits(amountPaise).replace(/,/g, '') : '';
 }
 
 /** Rupees that may be left blank, which gives null. */

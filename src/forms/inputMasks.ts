@@ -5,7 +5,7 @@ import {removeSeparators} from '@potli/common';
 
 export function maskDate(text: string): string {
   return text
-    .replace(/^(\d{2})(\d+)$/, '$1/$2')
+    .replace(/^(\d{2})(\d+)(?=\/|$)/, '$1/$2')
     .replace(/^(\d{1,2}\/\d{2})(\d+)$/, '$1/$2');
 }
 

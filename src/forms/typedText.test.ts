@@ -34,6 +34,10 @@ describe('amounts', () => {
     },
   );
 
+  test('a digit can be added to a filled amount', () => {
+    expect(getTypedPaise(`${getAmountText(1_000_00)}0`)).toBe(10_000_00);
+  });
+
   test('a blank optional amount is null', () => {
     expect(optionalRupeesTextSchema.parse('  ')).toBeNull();
   });
@@ -49,7 +53,14 @@ describe('masks', () => {
     expect(maskDate(text)).toBe(expected);
   });
 
-  test('a deleted slash is not inserted again', () => {
+  test.each(['1508/1985', '15/081985'])(
+    'the inner slash that is missing from %s comes back',
+    text => {
+      expect(maskDate(text)).toBe('15/08/1985');
+    },
+  );
+
+  test('a deleted final slash is not inserted again', () => {
     expect(maskDate('15/08')).toBe('15/08');
   });
 

@@ -1,3 +1,4 @@
+import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
 import type {ApiRequest} from '../services/api/requests';
 import {getServerTime} from '../services/api/serverTime';
@@ -13,7 +14,7 @@ export interface MoneyWrite extends WriteStatus {
   sendWrite<Result>(
     request: ApiRequest<Result>,
     amountPaise: number,
-    onSuccess?: (result: Result) => void,
+    onSuccess?: (result: Result) => void | Promise<void>,
   ): Promise<void>;
   clearError(): void;
 }
@@ -29,6 +30,7 @@ export function useMoneyWrite(
   ignoredKeys: string[] = [],
 ): MoneyWrite {
   const {moneyWrites} = useSession();
+  const {playSuccessHaptic} = useServices();
   const userId = useUser().id;
   const isOffline = useIsOffline();
   const invalidateQueries = useInvalidateQueries();
@@ -71,7 +73,8 @@ export function useMoneyWrite(
           )
           .finally(invalidateQueries);
         if (result !== null) {
-          onSuccess?.(result);
+          playSuccessHaptic();
+          await onSuccess?.(result);
         }
       });
     },

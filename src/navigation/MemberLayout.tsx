@@ -1,8 +1,9 @@
-import type {NotificationKind} from '@potli/common';
+import type {Me, Notification, NotificationKind} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import {
   useEffect,
   useEffectEvent,
+  useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -12,15 +13,16 @@ import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
 import {useLiveUpdates, useMidnightRefetch} from '../hooks/useLiveUpdates';
 import {useOpenNotification} from '../hooks/useOpenNotification';
-import {useTaskReminders} from '../hooks/useTaskReminders';
 import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
 import {describeNotification} from '../presentation/notificationText';
 import {REMINDER_ID_PREFIX} from '../presentation/taskReminders';
 import {useTaskCelebration} from '../screens/tasks/useTaskCelebration';
+import {familyApi} from '../services/api/families';
 import {useNewNotifications} from '../state/announcements';
 import {useTrackedWrites} from '../state/pendingWrites';
 import {usePreferences} from '../state/preferences';
 import {useMe, useUser} from '../state/session';
+import {isMuted, useAlertSync} from '../state/systemAlerts';
 import {useSetToast} from '../state/toast';
 import {useCashSync} from '../state/unsentCash';
 
@@ -55,78 +57,82 @@ function useLateOutcomes(): void {
 function useAlertPresses(): void {
   const navigation = useNavigation();
   const {notifications} = useServices();
-  const {unreadNotifications} = useMe();
+  const {api, reportUnexpectedError} = useSession();
+  const cachedMe = useMe();
   const openNotification = useOpenNotification();
+  const [press, setPress] = useState<{id: string}>();
 
-  const handlePress = useEffectEvent((id: string) => {
-    const notification = unreadNotifications.find(item => item.id === id);
+  const openAlert = useEffectEvent(async (id: string) => {
+    if (id.startsWith(REMINDER_ID_PREFIX)) {
+      navigation.navigate('ChildTabs', {screen: 'Tasks'}, {pop: true});
+      return;
+    }
+    const findNotification = (me: Me): Notification | undefined =>
+      me.unreadNotifications.find(item => item.id === id);
+    // An alert from a background refresh is newer than the cached `/me`.
+    const notification =
+      findNotification(cachedMe) ??
+      (await api
+        .sendRequest(familyApi.getMe())
+        .then(findNotification, reportUnexpectedError));
     if (notification) {
       openNotification(notification);
-    } else if (id.startsWith(REMINDER_ID_PREFIX)) {
-      navigation.navigate('ChildTabs', {screen: 'Tasks'}, {pop: true});
     } else {
       navigation.navigate('Notifications');
     }
   });
+  // A launching press arrives before the navigator has mounted, so it is opened after the next render.
   useEffect(
-    () => notifications.subscribeToPresses(id => handlePress(id)),
+    () => notifications.subscribeToPresses(id => setPress({id})),
     [notifications],
   );
+  useEffect(() => {
+    if (press) {
+      void openAlert(press.id);
+    }
+  }, [press]);
 }
 
-/** Removes the system alert of each notification that has been read or handled, and of each finished task. */
-function useAlertRemoval(): void {
-  const {notifications, reportError} = useServices();
-  const {unreadNotifications, childOverview} = useMe();
-
-  useEffect(() => {
-    const tasks = childOverview?.taskSummary.actionableTasks ?? [];
-    notifications
-      .retainAlerts([
-        ...unreadNotifications.map(({id}) => id),
-        ...tasks.map(({id}) => REMINDER_ID_PREFIX + id),
-      ])
-      .catch(reportError);
-  }, [childOverview, notifications, reportError, unreadNotifications]);
+/** Shows one toast for each batch of new notifications: a child's celebration, or else the newest that someone else caused. */
+function useNotificationToasts(): void {
+  const {role, displayName} = useUser();
+  const [preferences] = usePreferences();
+  const setToast = useSetToast();
+  useNewNotifications(notifications => {
+    const [celebration] =
+      role === 'child'
+        ? CELEBRATED_KINDS.flatMap(kind =>
+            notifications.filter(notification => notification.kind === kind),
+          )
+        : [];
+    const notification =
+      celebration ??
+      notifications.find(
+        candidate =>
+          !isMuted(preferences, candidate) &&
+          candidate.actorName !== displayName,
+      );
+    if (notification) {
+      setToast({
+        id: notification.id,
+        ...describeNotification(notification, role),
+        tone: celebration && 'celebration',
+        emblem: NOTIFICATION_STYLES[notification.kind],
+      });
+    }
+  });
 }
 
 /** Runs the subscriptions that last while a family member is signed in. */
 export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
-  const {role} = useUser();
-  const {notifications, reportError} = useServices();
-  const [{mutedAlertGroups}] = usePreferences();
-  const setToast = useSetToast();
   useLiveUpdates();
   useMidnightRefetch();
   useLateOutcomes();
   useCashSync();
-  useTaskReminders();
   useTaskCelebration();
   useAlertPresses();
-  useAlertRemoval();
-
-  useNewNotifications(newNotifications => {
-    for (const notification of newNotifications.filter(
-      ({kind}) => !mutedAlertGroups.includes(NOTIFICATION_STYLES[kind].group),
-    )) {
-      notifications
-        .showAlert({
-          id: notification.id,
-          ...describeNotification(notification, role),
-        })
-        .catch(reportError);
-    }
-    const [highestPriorityNotification] = CELEBRATED_KINDS.flatMap(kind =>
-      newNotifications.filter(notification => notification.kind === kind),
-    );
-    if (highestPriorityNotification && role === 'child') {
-      setToast({
-        id: highestPriorityNotification.id,
-        ...describeNotification(highestPriorityNotification, role),
-        tone: 'celebration',
-      });
-    }
-  });
+  useAlertSync();
+  useNotificationToasts();
 
   return (
     <View className="flex-1">

@@ -8,7 +8,7 @@ const HOUR_MS = 3_600_000;
 /** `expiry` is India time. */
 function buildTask(expiry, overrides = {}) {
   return {
-    id: 'task-1',
+    definitionId: 'task-1',
     title: 'Water the plants',
     rewardPaise: 20_00,
     repeat: 'once',
@@ -17,6 +17,13 @@ function buildTask(expiry, overrides = {}) {
     expiresAt: expiry && new Date(`${expiry}+05:30`),
     ...overrides,
   };
+}
+
+function buildReminders(actionableTasks, overrides = {}) {
+  return buildTaskReminders(
+    {actionableTasks, repeatingTasks: [], pause: null, ...overrides},
+    NOW,
+  );
 }
 
 beforeEach(() => recordServerTime(NOW.toISOString()));
@@ -41,11 +48,11 @@ test('tomorrow’s daily task says that it starts tomorrow', () => {
 });
 
 test('a reminder comes an hour before the deadline', () => {
-  const reminders = buildTaskReminders([buildTask('2027-03-01T18:00')], NOW);
+  const reminders = buildReminders([buildTask('2027-03-01T18:00')]);
 
   expect(reminders).toEqual([
     {
-      id: 'task:task-1',
+      id: 'task:task-1:2027-03-01',
       title: 'Water the plants',
       body: 'Finish it in time to earn ₹20',
       delayMs: 7 * HOUR_MS,
@@ -54,7 +61,7 @@ test('a reminder comes an hour before the deadline', () => {
 });
 
 test('the reminder for a midnight deadline comes at 20:00', () => {
-  const reminders = buildTaskReminders([buildTask('2027-03-02T00:00')], NOW);
+  const reminders = buildReminders([buildTask('2027-03-02T00:00')]);
 
   expect(reminders).toMatchObject([{delayMs: 10 * HOUR_MS}]);
 });
@@ -62,6 +69,22 @@ test('the reminder for a midnight deadline comes at 20:00', () => {
 test.each([null, '2027-03-01T11:00'])(
   'a task with the expiry %s gets no reminder',
   expiry => {
-    expect(buildTaskReminders([buildTask(expiry)], NOW)).toEqual([]);
+    expect(buildReminders([buildTask(expiry)])).toEqual([]);
   },
 );
+
+test('a repeating task has reminders a week ahead, on its weekdays outside a pause', () => {
+  const task = {
+    id: 'task',
+    dueTime: '18:00',
+    weekdays: [1, 2, 3],
+    scheduledThroughOn: '2027-03-01',
+  };
+
+  const reminders = buildReminders([], {
+    repeatingTasks: [task],
+    pause: {startsOn: '2027-03-03', endsOn: '2027-03-04'},
+  });
+
+  expect(reminders.map(({id}) => id.slice(-5))).toEqual(['03-02', '03-08']);
+});

@@ -63,7 +63,7 @@ export type RootStackParamList = {
   Parents: undefined;
   Invite: {inviteId: string};
   ChildDetail: ChildParams;
-  SendMoney: ChildParams;
+  SendMoney: ChildParams & {amountPaise?: number; note?: string};
   ReturnTransfer: ChildParams;
   AllowanceForm: ChildParams;
   AllowanceRuns: ChildParams;

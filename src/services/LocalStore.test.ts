@@ -43,6 +43,7 @@ test('loads what release 1.0 stored', async () => {
     tokens: {accessToken: 'access-1', refreshToken: 'refresh-1'},
     appPin: {pin: '2468', failedAttemptCount: 2},
     preferencesByUserId: {},
+    unsentCashEntries: [],
     cacheEntries: [
       ['/me', {json: {phone: '+919876543210'}, fetchedAtMs: 1803875400000}],
     ],

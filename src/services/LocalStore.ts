@@ -88,6 +88,27 @@ export class LocalStore {
     return `${SESSION_PREFIX}${this.sessionId}:announcedIds`;
   }
 
+  private get alertedIdsKey(): string {
+    return `${SESSION_PREFIX}${this.sessionId}:alertedIds`;
+  }
+
+  /** `knownIds` are the notifications that have had a toast or a system alert. */
+  async loadAlertState(
+    userId: string,
+  ): Promise<{preferences: Preferences; knownIds: string[]}> {
+    const items = await this.storage.getAllItems();
+    return {
+      preferences:
+        parseStoredValue(
+          preferencesSchema,
+          items[PREFERENCES_PREFIX + userId],
+        ) ?? preferencesSchema.parse({}),
+      knownIds: [this.announcedIdsKey, this.alertedIdsKey].flatMap(
+        key => parseStoredValue(z.array(z.string()), items[key]) ?? [],
+      ),
+    };
+  }
+
   async loadState(): Promise<StoredState> {
     const items = await this.storage.getAllItems();
     const storedSessionId = items[SESSION_ID_KEY];
@@ -153,6 +174,10 @@ export class LocalStore {
 
   saveAnnouncedIds(ids: string[]): Promise<void> {
     return this.storage.setItem(this.announcedIdsKey, JSON.stringify(ids));
+  }
+
+  saveAlertedIds(ids: string[]): Promise<void> {
+    return this.storage.setItem(this.alertedIdsKey, JSON.stringify(ids));
   }
 
   savePendingWrite(write: PendingWrite): Promise<void> {
@@ -238,6 +263,7 @@ export class LocalStore {
       );
     const retainedKeys = new Set([
       this.announcedIdsKey,
+      this.alertedIdsKey,
       ...entries.map(([url]) => this.cachePrefix + url),
     ]);
     const obsoleteKeys = Object.keys(items).filter(

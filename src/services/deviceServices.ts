@@ -13,7 +13,7 @@ export interface Keychain {
   deleteSecret(name: SecretName): Promise<void>;
 }
 
-/** `unavailable` means that the device has no screen lock, or runs Android 10 or older. */
+/** `unavailable` means that the device has no screen lock, has a prompt that failed, or runs Android 10 or older. */
 export type DeviceLockResult = 'authenticated' | 'cancelled' | 'unavailable';
 
 export interface LocalAlert {
@@ -55,6 +55,11 @@ export interface DeviceServices {
   /** `baseName` has no extension. */
   shareCsvFile(baseName: string, csv: string): Promise<void>;
   copyText(text: string): void;
+  playSuccessHaptic(): void;
+  /** On Android, blocks screenshots of the window and of every sheet that opens afterwards. */
+  setScreenProtected(isProtected: boolean): Promise<void>;
+  /** The system runs `task` while the app is not in view, every 15 minutes at best. */
+  registerBackgroundTask(task: () => Promise<void>): void;
   /** Applies the theme to the keyboard and other system controls. */
   setNativeTheme(theme: ThemePreference): void;
   reportError(error: Error): void;

@@ -40,8 +40,7 @@ async function revokeOnServer(
   await api.fetchJson(authApi.revokeSession()).catch(() => null);
 }
 
-/** Loads what the phone stored and creates the API client. `onClose` runs after a sign-out. */
-export async function openSession(
+async function loadSession(
   services: DeviceServices,
   onClose: (cause: SignOutCause) => void,
 ): Promise<OpenedSession> {
@@ -93,4 +92,42 @@ export async function openSession(
     reportUnexpectedError,
     signOut,
   };
+}
+
+// A device has one open session at a time, because a second client's token refresh can revoke it.
+const latestSessions = new WeakMap<DeviceServices, Promise<OpenedSession>>();
+
+/** Closes the device's previous session, loads what the phone stored, and creates the API client. `onClose` runs after a sign-out. */
+export function openSession(
+  services: DeviceServices,
+  onClose: (cause: SignOutCause) => void,
+): Promise<OpenedSession> {
+  async function replaceSession(): Promise<OpenedSession> {
+    const previousSession = await latestSessions
+      .get(services)
+      ?.catch(() => undefined);
+    previousSession?.api.close();
+    await previousSession?.api.waitForRefresh();
+    return loadSession(services, onClose);
+  }
+
+  const session = replaceSession();
+  latestSessions.set(services, session);
+  return session;
+}
+
+/** Returns the session that the screens use or, if none is mounted, opens one. */
+export async function getOpenSession(
+  services: DeviceServices,
+): Promise<Session> {
+  const latestSession = latestSessions.get(services);
+  const session = await latestSession?.catch(() => undefined);
+  if (latestSessions.get(services) !== latestSession) {
+    return getOpenSession(services);
+  }
+  return session && !session.api.signal.aborted
+    ? session
+    : openSession(services, () =>
+        services.notifications.clearAll().catch(services.reportError),
+      );
 }

@@ -8,6 +8,15 @@ import {useMe} from './session';
 
 const MAX_ANNOUNCED_ID_COUNT = 100;
 
+/** Lists the unread `notifications` that are newer than every known one. An older item only moved up as newer ones were read. */
+export function listNewNotifications(
+  notifications: Notification[],
+  knownIds: string[],
+): Notification[] {
+  const knownIndex = notifications.findIndex(({id}) => knownIds.includes(id));
+  return knownIndex === -1 ? notifications : notifications.slice(0, knownIndex);
+}
+
 /** Calls `onNewNotifications` once for each batch of new unread notifications, the newest first. */
 export function useNewNotifications(
   onNewNotifications: (notifications: Notification[]) => void,
@@ -19,12 +28,10 @@ export function useNewNotifications(
 
   const dispatchNewNotifications = useEffectEvent(
     (notifications: Notification[]) => {
-      // An item older than an announced one only moved up as newer ones were read.
-      const knownIndex = notifications.findIndex(({id}) =>
-        announcedIds?.includes(id),
+      const newNotifications = listNewNotifications(
+        notifications,
+        announcedIds ?? [],
       );
-      const newNotifications =
-        knownIndex === -1 ? notifications : notifications.slice(0, knownIndex);
       const ids = [
         ...new Set([
           ...notifications.map(({id}) => id),

@@ -6,14 +6,17 @@ import {createTask} from '../../dev/testing/features/tasks';
 
 const app = setUpTestApp();
 
-/** Starts the app as a child who has one alert and one reminder. */
+/** Starts the app as a child who has an alert and reminders. */
 async function launchWithNotifications() {
   const family = await app.server.createFamily();
   app.device.hasPermission = true;
-  await app.launchAs(family.child);
+  await app.storeSession(family.child);
   await createTask(family);
-  await waitFor(() =>
-    expect([...app.device.alerts, ...app.device.reminders]).toHaveLength(2),
+  await app.device.runBackgroundTask();
+  app.launchApp();
+  await app.waitForEventStream();
+  expect([app.device.alerts.length, app.device.reminders.length]).not.toContain(
+    0,
   );
   return family;
 }

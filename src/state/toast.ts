@@ -1,4 +1,5 @@
 import {atom, useRecoilValue, useSetRecoilState} from 'recoil';
+import type {IconName, Tone} from '../theme/theme';
 
 export interface ToastMessage {
   id: string;
@@ -6,6 +7,7 @@ export interface ToastMessage {
   body?: string;
   /** A success by default. */
   tone?: 'celebration' | 'warning';
+  emblem?: {icon: IconName; color: Tone};
 }
 
 const toastAtom = atom<ToastMessage | null>({key: 'toast', default: null});

@@ -42,6 +42,7 @@ export type ChildSummary = z.infer<typeof childSummarySchema>;
 /** What Child Home and Child Detail show. */
 export const childOverviewSchema = childSummarySchema.extend({
   parentName: z.string(),
+  isSmsEnabled: z.boolean().default(true),
   otherParentName: z.string().nullable().default(null),
   /** Null until the issuer has issued the card. */
   cardLastFour: z.string().nullable(),

@@ -172,8 +172,20 @@ export const taskSummarySchema = z.object({
   /** The other tasks that are submitted, or were due or approved today. */
   recentTasks: z.array(taskSchema).default([]),
   submittedCount: z.int(),
-  /** The rewards of one full week of the repeating tasks. */
-  weeklyRewardPaise: z.int().default(0),
+  /** Their occurrences after `scheduledThroughOn` have not been created yet. */
+  repeatingTasks: z
+    .array(
+      taskDefinitionSchema
+        .pick({
+          id: true,
+          title: true,
+          rewardPaise: true,
+          dueTime: true,
+          weekdays: true,
+        })
+        .extend({scheduledThroughOn: dateSchema}),
+    )
+    .default([]),
   weekEarnedPaise: z.int(),
   unearnedPaise: z.int(),
 });

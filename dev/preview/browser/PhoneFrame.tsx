@@ -13,7 +13,7 @@ function useStoredText(key: string): string | null {
   );
 }
 
-const NetworkCheckbox = ({
+const SwitchCheckbox = ({
   storageKey,
   label,
 }: {
@@ -87,17 +87,21 @@ export const PhoneFrame = ({name}: {name: string}): ReactElement => {
         <a href={url}>Open alone</a>
       </div>
       <div className="toolbar">
-        <NetworkCheckbox
+        <SwitchCheckbox
           storageKey={getPhoneKey(name, 'isOffline')}
           label="Offline"
         />
-        <NetworkCheckbox
+        <SwitchCheckbox
           storageKey={getPhoneKey(name, 'isSlow')}
           label="Slow network"
         />
-        <NetworkCheckbox
+        <SwitchCheckbox
           storageKey={getPhoneKey(name, 'shouldLoseResponse')}
           label="Lose the next response"
+        />
+        <SwitchCheckbox
+          storageKey={getPhoneKey(name, 'isClosed')}
+          label="App closed"
         />
       </div>
       <iframe key={launchCount} title={`${name} app`} src={url} />

@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import App from '../../../App';
 import type {DeviceServices} from '../../../src/services/deviceServices';
+import {startBackgroundRefresh} from '../../../src/state/systemAlerts';
 import {requireValue} from '../../../src/utils/requireValue';
 import {FakeDevice} from '../../device/FakeDevice';
 import {createFaultyXhr} from './faultyNetwork';
@@ -39,6 +40,8 @@ device.onAlertsChange = () => {
 window.addEventListener('storage', ({key, newValue}) => {
   if (key === getPhoneKey(phoneName, 'pressedAlertId') && newValue) {
     localStorage.removeItem(key);
+    localStorage.removeItem(getPhoneKey(phoneName, 'isClosed'));
+    renderApp();
     device.pressAlert(newValue);
   }
 });
@@ -47,9 +50,27 @@ const services: DeviceServices = {
   ...device.createServices(location.origin),
   copyText: text => void navigator.clipboard.writeText(text),
   shareText: text => navigator.clipboard.writeText(text),
+  async shareCsvFile(baseName, csv) {
+    Object.assign(document.createElement('a'), {
+      href: URL.createObjectURL(new Blob(['\uFEFF', csv])),
+      download: `${baseName}.csv`,
+    }).click();
+  },
   reportError: error => console.error(error),
 };
 
-createRoot(requireValue(document.getElementById('root'), '#root')).render(
-  <App services={services} />,
+const root = createRoot(requireValue(document.getElementById('root'), '#root'));
+const appElement = <App services={services} />;
+
+function renderApp(): void {
+  root.render(isSwitchOn(phoneName, 'isClosed') ? null : appElement);
+}
+
+window.addEventListener('storage', renderApp);
+renderApp();
+
+startBackgroundRefresh(services);
+setInterval(
+  () => isSwitchOn(phoneName, 'isClosed') && device.runBackgroundTask?.(),
+  2_000,
 );

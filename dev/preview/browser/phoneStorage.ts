@@ -2,7 +2,8 @@ import type {LocalAlert, Reminder} from '../../../src/services/deviceServices';
 
 // The localStorage entries that the control page and each phone share.
 
-export type NetworkSwitch = 'isOffline' | 'isSlow' | 'shouldLoseResponse';
+export type PhoneSwitch =
+  'isOffline' | 'isSlow' | 'shouldLoseResponse' | 'isClosed';
 
 export interface PhoneAlerts {
   alerts: LocalAlert[];
@@ -11,11 +12,11 @@ export interface PhoneAlerts {
 
 export function getPhoneKey(
   phoneName: string,
-  entryName: NetworkSwitch | 'items' | 'alerts' | 'pressedAlertId',
+  entryName: PhoneSwitch | 'items' | 'alerts' | 'pressedAlertId',
 ): string {
   return `potli:${phoneName}:${entryName}`;
 }
 
-export function isSwitchOn(phoneName: string, name: NetworkSwitch): boolean {
+export function isSwitchOn(phoneName: string, name: PhoneSwitch): boolean {
   return localStorage.getItem(getPhoneKey(phoneName, name)) === 'true';
 }

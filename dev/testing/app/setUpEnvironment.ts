@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import 'react-native-css-interop/dist/runtime/components';
+import {format} from 'node:util';
 import {configure} from '@testing-library/react-native';
 import axios from 'axios';
 import {AppState} from 'react-native';
@@ -19,6 +20,11 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
   default: require('./fakeBackHandler').fakeBackHandler,
 }));
 
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./FakeModal').FakeModal,
+}));
+
 injectData(JSON.parse(process.env.POTLI_TEST_STYLES));
 // The preset's mock records every call, and React makes one for each render.
 globalThis.performance.now = () => Date.now();
@@ -35,3 +41,9 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   AppState.currentState = 'active';
 });
+
+// A warning or an error from React Native, React or a library fails the test.
+const loggedMessages: string[] = [];
+console.warn = console.error = (...values) =>
+  loggedMessages.push(format(...values));
+afterEach(() => expect(loggedMessages.splice(0)).toEqual([]));

@@ -8,6 +8,7 @@ import {
 import type {AppStateStatus} from 'react-native';
 import App from '../../../App';
 import {LocalStore} from '../../../src/services/LocalStore';
+import {startBackgroundRefresh} from '../../../src/state/systemAlerts';
 import {signIn, type TestMember} from '../../client/testFamilies';
 import {FakeDevice} from '../../device/FakeDevice';
 import type {TestServer} from '../testServer';
@@ -99,6 +100,7 @@ export function setUpTestApp(server = setUpSharedServer()): TestApp {
     app.network = new NetworkProxy();
     await app.network.startListening(app.server.url);
     app.services = app.device.createServices(app.network.url);
+    startBackgroundRefresh(app.services);
   });
 
   afterEach(async () => {

@@ -2,6 +2,9 @@ import {cardDetailsSchema, type CardDetails} from '@potli/common';
 import * as z from 'zod';
 import {postGatewayJson, type JsonGatewayConfig} from './gatewayRequest';
 
+// The child waits for this call.
+const DETAILS_TIMEOUT_MS = 4_000;
+
 const issuedCardSchema = z.object({lastFour: z.string().regex(/^\d{4}$/)});
 const closedCardSchema = z.object({status: z.literal('closed')});
 
@@ -18,7 +21,7 @@ export function createHttpCardIssuer(config: JsonGatewayConfig): CardIssuer {
       postGatewayJson(config, '/cards', {cardId}, issuedCardSchema),
     getCardDetails: cardId =>
       postGatewayJson(
-        config,
+        {...config, timeoutMs: config.timeoutMs ?? DETAILS_TIMEOUT_MS},
         `/cards/${cardId}/details`,
         {},
         cardDetailsSchema,

@@ -51,6 +51,7 @@ function listGeneralRequests({child, ids, quizId, cardId, payoutId}: Fixture) {
       ['GET /activity'],
       ['GET /ledger-entries'],
       ['GET /notifications'],
+      ['PUT /notification-settings', {body: {isSmsEnabled: false}}],
       [
         'PUT /me/phone',
         {
@@ -96,7 +97,6 @@ function listGeneralRequests({child, ids, quizId, cardId, payoutId}: Fixture) {
         'POST /invites',
         {body: {childName: 'Dev', childDob: '2014-01-01', hasConsent: true}},
       ],
-      ['PUT /notification-settings', {body: {isSmsEnabled: false}}],
       ['PUT /me', {body: PROFILE}],
     ],
     operations: [

@@ -1,5 +1,4 @@
 import {
-  formatRupees,
   getPaymentId,
   getTotalGroup,
   ledgerEntrySchema,
@@ -12,7 +11,6 @@ import {View} from 'react-native';
 import {AppText, HintText} from '../../components/AppText';
 import {Card, SectionCard} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
-import {DetailRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
@@ -21,12 +19,13 @@ import {useChoiceWrite} from '../../hooks/useChoiceWrite';
 import {useQuery} from '../../hooks/useQuery';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {describeDeclineCause} from '../../presentation/cardText';
-import {formatInstant, joinLines} from '../../presentation/formatters';
+import {joinLines} from '../../presentation/formatters';
 import {getEntryStyle, getEntryTitle} from '../../presentation/ledgerEntries';
 import type {ScreenProps} from '../../routes/types';
 import {ledgerApi} from '../../services/api/ledger';
 import {DeclineAdvice} from '../overrides/DeclineAdvice';
 import {CategoryChips} from './CategoryChips';
+import {EntryDetails} from './EntryDetails';
 import {EntryAmount, TransactionRow} from './TransactionRow';
 
 const CategoryPicker = ({
@@ -45,38 +44,6 @@ const CategoryPicker = ({
     <Card>
       <CategoryChips value={write.value} onChange={write.selectValue} />
       <WriteNotice write={write} />
-    </Card>
-  );
-};
-
-const EntryDetails = ({entry}: {entry: LedgerEntry}): ReactElement => {
-  const {t} = useTranslation();
-  const rows: [label: string, value: string | null][] = [
-    [t('ledger.status'), t(`ledgerStatuses.${entry.status}`)],
-    [t('ledger.kindFilter'), t(`ledgerKinds.${entry.kind}`)],
-    [
-      entry.amountPaise > 0 ? t('ledger.sender') : t('ledger.recipient'),
-      entry.counterpartyName,
-    ],
-    [
-      t('ledger.actor'),
-      entry.actorUserId && (entry.actorName ?? t('ledger.formerMember')),
-    ],
-    [t('ledger.channel'), entry.channel && t(`channels.${entry.channel}`)],
-    [t('ledger.note'), entry.note],
-    [t('ledger.time'), formatInstant(entry.createdAt)],
-    [
-      t('ledger.balanceAfter'),
-      entry.balanceAfterPaise === null
-        ? null
-        : formatRupees(entry.balanceAfterPaise),
-    ],
-  ];
-  return (
-    <Card>
-      {rows.map(([label, value]) =>
-        value ? <DetailRow key={label} label={label} value={value} /> : null,
-      )}
     </Card>
   );
 };

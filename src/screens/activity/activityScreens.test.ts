@@ -7,6 +7,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../dev/testing/app/userActions';
+import {sendTransfer} from '../../../dev/testing/features/accounts';
 
 const app = setUpTestApp();
 let family;
@@ -64,4 +65,17 @@ test('Activity loads its second page at the end of the list', async () => {
   fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
 
   await waitFor(() => expect(countRows()).toBe(52));
+});
+
+test('a transfer can be sent again with its amount and note', async () => {
+  await sendTransfer(family, 12_00, 'Ice cream');
+  await app.launchAs(family.parent);
+  await openTab('Activity');
+  await pressButton(/Ice cream/);
+
+  await pressButton('Send again');
+  await pressButton('Send ₹12');
+
+  await expectText('₹12 sent to Kabir');
+  expect(app.device.hapticCount).toBe(1);
 });

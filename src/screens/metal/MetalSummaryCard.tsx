@@ -63,9 +63,9 @@ export const MetalSummaryCard = ({
     <SectionCard
       title={t('metal.summary')}
       action={{label: t('metal.buyOrSell'), onPress: openHoldings}}>
-      {overview.metalHoldings.map(holding => (
+      {overview.metalHoldings.map((holding, index) => (
         <HoldingRow
-          key={holding.metal}
+          key={index}
           holding={holding}
           onPress={() =>
             openHoldings(metalSchema.safeParse(holding.metal).data)

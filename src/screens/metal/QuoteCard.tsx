@@ -31,10 +31,9 @@ const CountdownBar = ({remainingMs}: {remainingMs: number}): ReactElement => {
       easing: Easing.linear,
     });
   }, [fraction, scale]);
-  const animatedStyle = useAnimatedStyle(
-    () => ({transform: [{scaleX: scale.value}]}),
-    [scale],
-  );
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{scaleX: scale.value}],
+  }));
   return (
     <View className="overflow-hidden rounded-full bg-border">
       <Animated.View style={[styles.bar, {backgroundColor}, animatedStyle]} />

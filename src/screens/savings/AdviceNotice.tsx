@@ -1,3 +1,4 @@
+import {sumBy} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';
@@ -16,7 +17,10 @@ export const AdviceNotice = ({jar, overview}: JarView): ReactElement => {
   const {message, tone, autoDepositPaise} = getSavingAdvice(
     overview,
     jar,
-    overview.taskSummary.weeklyRewardPaise,
+    sumBy(
+      overview.taskSummary.repeatingTasks,
+      task => task.rewardPaise * task.weekdays.length,
+    ),
   );
   useErrorToast(write.error);
   return (

@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from '../../components/ChoiceControls';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {dismissSheets} from '../../components/Sheet';
 import {FieldGroup} from '../../components/TextField';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
@@ -38,7 +39,7 @@ export const CloseJarSheet = ({
         write.sendWrite(
           savingsApi.closeJar(jar.id, nextJarId),
           jar.balancePaise,
-          onClosed,
+          () => dismissSheets().then(onClosed),
         )
       }
       onClose={onDismiss}>

@@ -22,13 +22,10 @@ const FallingCoin = ({distance}: {distance: number}): ReactElement => {
   useEffect(() => {
     progress.value = withTiming(1, {duration: COIN_DROP_MS});
   }, [progress]);
-  const animatedStyle = useAnimatedStyle(
-    () => ({
-      opacity: 1 - progress.value ** 4,
-      transform: [{translateY: distance * (progress.value - 0.6)}],
-    }),
-    [distance, progress],
-  );
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: 1 - progress.value ** 4,
+    transform: [{translateY: distance * (progress.value - 0.6)}],
+  }));
   return (
     <Animated.View style={[styles.coin, animatedStyle]}>
       <View className="h-7 w-7 items-center justify-center rounded-full border-2 border-accent-dark bg-accent-light">

@@ -13,7 +13,7 @@ import {familyApi} from '../../services/api/families';
 import {notificationApi} from '../../services/api/notifications';
 import {alertGroupSchema} from '../../services/storedFormats';
 import {usePreferences} from '../../state/preferences';
-import {useParentOverview, useUser} from '../../state/session';
+import {useMe, useUser} from '../../state/session';
 
 const PermissionNotice = (): ReactElement | null => {
   const {t} = useTranslation();
@@ -50,10 +50,10 @@ const PermissionNotice = (): ReactElement | null => {
 
 const SmsSwitch = (): ReactElement => {
   const {t} = useTranslation();
-  const {isSmsEnabled} = useParentOverview();
+  const {parentOverview, childOverview} = useMe();
   const {refetch} = useQuery(familyApi.getMe());
   const write = useChoiceWrite(
-    isSmsEnabled,
+    (parentOverview ?? childOverview)?.isSmsEnabled,
     notificationApi.setSmsEnabled,
     refetch,
   );
@@ -61,7 +61,9 @@ const SmsSwitch = (): ReactElement => {
     <>
       <SwitchRow
         title={t('alerts.sms')}
-        subtitle={t('alerts.smsDetail')}
+        subtitle={t(
+          childOverview ? 'alerts.smsDetail_child' : 'alerts.smsDetail',
+        )}
         value={write.value === true}
         onChange={write.selectValue}
       />
@@ -72,7 +74,7 @@ const SmsSwitch = (): ReactElement => {
 
 export const NotificationSettingsCard = (): ReactElement => {
   const {t} = useTranslation();
-  const {role} = useUser();
+  const {phone} = useUser();
   const [{mutedAlertGroups}, updatePreferences] = usePreferences();
   return (
     <SectionCard title={t('alerts.title')}>
@@ -91,7 +93,7 @@ export const NotificationSettingsCard = (): ReactElement => {
           }
         />
       ))}
-      {role === 'parent' && <SmsSwitch />}
+      {phone !== null && <SmsSwitch />}
     </SectionCard>
   );
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet, ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {dismissSheets} from '../../components/Sheet';
 import {useSession} from '../../context/SessionContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {describeNextSignIn} from '../../presentation/descriptions';
@@ -27,7 +28,7 @@ export const SignOutRow = (): ReactElement => {
           title={t('settings.signOutTitle')}
           message={describeNextSignIn(me)}
           confirmLabel={t('settings.signOutConfirm')}
-          onConfirm={signOut}
+          onConfirm={() => dismissSheets().then(() => signOut())}
           onClose={() => setIsConfirming(false)}
         />
       )}

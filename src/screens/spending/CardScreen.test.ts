@@ -79,7 +79,7 @@ test('a cancelled device prompt fetches nothing', async () => {
 describe('on a device with no lock', () => {
   test('the child sets an app PIN first', async () => {
     await pressButton('Show card details');
-    await expectText(/This phone has no screen lock/);
+    await expectText(/screen lock can't be used/);
 
     await enterPin(PIN);
     await enterPin(PIN);

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
 import {useAsyncAction, type WriteStatus} from '../../hooks/useAsyncAction';
+import {useScreenProtection} from '../../hooks/useScreenProtection';
 import {spendingApi} from '../../services/api/spending';
 import {useAppState} from '../../state/appState';
 import {useAccount} from '../../state/session';
@@ -28,6 +29,7 @@ export function useCardReveal(): CardReveal {
   const {runAction, ...status} = useAsyncAction();
   const [details, setDetails] = useState<CardDetails>();
   const [needsAppPin, setNeedsAppPin] = useState(false);
+  const isProtected = useScreenProtection();
   const appState = useAppState();
   const isFocused = useIsFocused();
   const isFrozen = useAccount().status === 'frozen';
@@ -50,7 +52,7 @@ export function useCardReveal(): CardReveal {
   return {
     ...status,
     // iOS is `inactive` in the app switcher, whose preview must not show the details.
-    details: appState === 'inactive' ? undefined : details,
+    details: appState === 'inactive' || !isProtected ? undefined : details,
     needsAppPin,
     requestReveal: () =>
       runAction(async () => {

@@ -1,14 +1,16 @@
 import {newMoneyRequestSchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AmountField} from '../../components/AmountField';
-import {Card} from '../../components/Card';
+import {AmountCard} from '../../components/AmountCard';
 import {FormScreen} from '../../components/FormScreen';
+import {IconCircle} from '../../components/Icon';
 import {TextField} from '../../components/TextField';
+import {useServices} from '../../context/ServicesContext';
 import {amountTextSchema} from '../../forms/amountText';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import {describeAskAction} from '../../presentation/descriptions';
+import {joinDetails} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {transferApi} from '../../services/api/transfers';
 import {useOwnOverview} from '../../state/session';
@@ -23,6 +25,7 @@ const MoneyRequestFormScreen = ({
   navigation,
 }: ScreenProps<'MoneyRequestForm'>): ReactElement => {
   const {t} = useTranslation();
+  const {playSuccessHaptic} = useServices();
   const overview = useOwnOverview();
   const write = useWrite({isMoneyAction: true});
   const {control, handleSubmit, formState} = useZodForm(formSchema, {
@@ -30,9 +33,10 @@ const MoneyRequestFormScreen = ({
     reason: '',
   });
   const submitForm = handleSubmit(request =>
-    write.sendWrite(transferApi.createMoneyRequest(request), () =>
-      navigation.goBack(),
-    ),
+    write.sendWrite(transferApi.createMoneyRequest(request), () => {
+      playSuccessHaptic();
+      navigation.goBack();
+    }),
   );
   return (
     <FormScreen
@@ -40,20 +44,18 @@ const MoneyRequestFormScreen = ({
       submitLabel={describeAskAction(overview)}
       hasUnsavedChanges={formState.isDirty}
       onSubmit={submitForm}>
-      <Card>
-        <AmountField
-          control={control}
-          name="amountPaise"
-          label={t('fields.amount')}
-          isLarge
-          presetsPaise={PRESETS_PAISE}
-        />
+      <AmountCard
+        control={control}
+        name="amountPaise"
+        emblem={<IconCircle icon="account-heart" size={56} />}
+        title={joinDetails(overview.parentName, overview.otherParentName)}
+        presetsPaise={PRESETS_PAISE}>
         <TextField
           control={control}
           name="reason"
           label={t('request.reason')}
         />
-      </Card>
+      </AmountCard>
       <PastRequestsButton />
     </FormScreen>
   );

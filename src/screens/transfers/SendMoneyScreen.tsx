@@ -26,7 +26,7 @@ const SendMoneyScreen = ({route}: ScreenProps<'SendMoney'>): ReactElement => {
   const child = useChild(childUserId);
   const wallet = useAccount();
   const write = useMoneyWrite('transfer', childUserId);
-  const form = useTransferForm();
+  const form = useTransferForm(route.params);
   const [receipt, setReceipt] = useState<{transfer: Transfer; note: string}>();
   const amountPaise = getTypedPaise(form.watch('amountPaise'));
   const shortfallPaise = useWalletShortfall(amountPaise, write);

@@ -1,15 +1,12 @@
-import {noteSchema, type ChildSummary} from '@potli/common';
+import {noteSchema, type ChildSummary, type NewTransfer} from '@potli/common';
 import type {ReactElement} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import * as z from 'zod';
-import {AmountField} from '../../components/AmountField';
+import {AmountCard} from '../../components/AmountCard';
 import {Avatar} from '../../components/Avatar';
-import {Card} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
 import {TextField} from '../../components/TextField';
-import {amountTextSchema} from '../../forms/amountText';
+import {amountTextSchema, getAmountText} from '../../forms/amountText';
 import {useZodForm} from '../../hooks/useZodForm';
 
 const formSchema = z.object({
@@ -23,8 +20,14 @@ type TransferForm = UseFormReturn<
   z.output<typeof formSchema>
 >;
 
-export function useTransferForm(): TransferForm {
-  return useZodForm(formSchema, {amountPaise: '', note: ''});
+export function useTransferForm({
+  amountPaise,
+  note = '',
+}: Partial<NewTransfer> = {}): TransferForm {
+  return useZodForm(formSchema, {
+    amountPaise: getAmountText(amountPaise),
+    note,
+  });
 }
 
 export const TransferFields = ({
@@ -40,27 +43,19 @@ export const TransferFields = ({
 }): ReactElement => {
   const {t} = useTranslation();
   return (
-    <Card>
-      <View className="-my-2">
-        <ListRow
-          leading={<Avatar user={child.user} />}
-          title={child.user.displayName}
-          subtitle={t('transfer.childHas', child.account)}
-        />
-      </View>
-      <AmountField
-        control={form.control}
-        name="amountPaise"
-        label={t('fields.amount')}
-        isLarge
-        liveError={liveError}
-        presetsPaise={presetsPaise}
-      />
+    <AmountCard
+      control={form.control}
+      name="amountPaise"
+      emblem={<Avatar user={child.user} size={56} />}
+      title={child.user.displayName}
+      hint={t('transfer.childHas', child.account)}
+      liveError={liveError}
+      presetsPaise={presetsPaise}>
       <TextField
         control={form.control}
         name="note"
         label={t('transfer.note')}
       />
-    </Card>
+    </AmountCard>
   );
 };

@@ -16,6 +16,7 @@ import {RowCard} from '../../components/Card';
 import {IconCircle} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
+import {dismissSheets} from '../../components/Sheet';
 import {SubmitButton} from '../../components/WriteButton';
 import {getAmountText, getTypedPaise} from '../../forms/amountText';
 import {isInProgress} from '../../hooks/useAsyncAction';
@@ -78,7 +79,8 @@ const AddMoneyForm = ({
     write.sendWrite(
       walletApi.createTopup({amountPaise, ...source}),
       amountPaise,
-      ({id}) => {
+      async ({id}) => {
+        await dismissSheets();
         setToast({id, title: t('wallet.added', {amountPaise})});
         setChargePaise(undefined);
         if (params?.isForSkippedRuns) {

@@ -15,6 +15,7 @@ import {TextField} from '../../components/TextField';
 import {SubmitButton} from '../../components/WriteButton';
 import {formatCardNumber, maskExpiry} from '../../forms/inputMasks';
 import type {WriteStatus} from '../../hooks/useAsyncAction';
+import {useScreenProtection} from '../../hooks/useScreenProtection';
 import {useZodForm} from '../../hooks/useZodForm';
 import {i18n} from '../../i18n/i18n';
 import {getServerDate} from '../../services/api/serverTime';
@@ -61,7 +62,8 @@ export const PaymentCardSheet = ({
   write,
   onPay,
   onClose,
-}: Props): ReactElement => {
+}: Props): ReactElement | null => {
+  const isProtected = useScreenProtection();
   const {t} = useTranslation();
   const [paymentMethodId, setPaymentMethodId] = useState(methods[0]?.id);
   const [shouldSaveCard, setShouldSaveCard] = useState(false);
@@ -75,6 +77,11 @@ export const PaymentCardSheet = ({
       ...(paymentMethodId ? {paymentMethodId} : {shouldSaveCard}),
     }),
   );
+  // An Android Modal copies the window's FLAG_SECURE only when it is created.
+  if (!isProtected) {
+    return null;
+  }
+
   return (
     <Sheet
       title={t('paymentCard.title')}

@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@potli/common';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
+import {AccessibilityInfo, RefreshControl} from 'react-native';
 import {TEST_CARDS} from '../../../dev/testCredentials';
 import {setUpTestApp} from '../../../dev/testing/app/testApp';
 import {
@@ -101,4 +101,27 @@ test('a withdrawal warns that the next payday would be short', async () => {
   await pressButton('Continue');
 
   await expectText('Pocket money on Tue, 2 Mar would be ₹30 short.');
+});
+
+test('screenshots are blocked while the card sheet is open, and not afterwards', async () => {
+  await app.launchAs(family.parent);
+  await addMoneyByCard('200', TEST_CARDS.fails.number);
+  expect(app.device.isScreenProtected).toBe(true);
+
+  await pressButton('Close');
+
+  await waitFor(() => expect(app.device.isScreenProtected).toBe(false));
+});
+
+test("a field's error is announced", async () => {
+  await app.launchAs(family.parent);
+  await pressButton('Add Money');
+
+  await pressButton('Continue to pay');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter an amount',
+    ),
+  );
 });

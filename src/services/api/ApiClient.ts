@@ -46,9 +46,13 @@ export class ApiClient {
     return this.abortController.signal;
   }
 
-  /** Aborts every open and future request, so that no late response is used. */
-  close(): void {
+  /** Aborts every open and future request, so that no late response is used. */ close(): void {
     this.abortController.abort();
+  }
+
+  /** Resolves when no token refresh can still write to the keychain. */
+  async waitForRefresh(): Promise<void> {
+    await Promise.allSettled([this.pendingRefresh]);
   }
 
   async setTokens(tokens: Tokens): Promise<void> {
@@ -60,7 +64,7 @@ export class ApiClient {
     return request.schema.parse(await this.fetchJson(request));
   }
 
-  /** Returns the response body as it was sent. A read is retried twice; a write never is. */
+  /** Returns the response body as it was sent. A read is retried twice, unless the server has already waited for a gateway. */
   async fetchJson(
     request: ApiRequest<unknown>,
     idempotencyKey?: string,
@@ -72,7 +76,11 @@ export class ApiClient {
         return await this.sendWithRefresh(request, idempotencyKey);
       } catch (error) {
         const delayMs = retryDelaysMs.shift();
-        if (delayMs === undefined || isRefusal(error)) {
+        if (
+          delayMs === undefined ||
+          isRefusal(error) ||
+          hasErrorCode(error, 'service_unavailable')
+        ) {
           this.reportReachability(!(error instanceof ConnectionError));
           throw error;
         }

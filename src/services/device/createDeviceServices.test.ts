@@ -2,6 +2,8 @@ import {Appearance} from 'react-native';
 import {createDeviceServices} from './createDeviceServices';
 
 jest.mock('./crashReporter', () => ({startCrashReporter: jest.fn()}));
+jest.mock('react-native-haptic-feedback', () => ({}));
+jest.mock('./backgroundTask', () => ({}));
 jest.mock('./deviceLock', () => ({}));
 jest.mock('./keychain', () => ({}));
 jest.mock('./localNotifications', () => ({

@@ -1,6 +1,8 @@
 import {Appearance} from 'react-native';
+import {trigger as triggerHaptic} from 'react-native-haptic-feedback';
 import {requireValue} from '../../utils/requireValue';
 import type {DeviceServices} from '../deviceServices';
+import {registerBackgroundTask} from './backgroundTask';
 import {startCrashReporter} from './crashReporter';
 import {authenticateWithDeviceLock} from './deviceLock';
 import {getDeviceName} from './deviceName';
@@ -8,6 +10,7 @@ import {keychain} from './keychain';
 import {createLocalNotifications} from './localNotifications';
 import {subscribeToNetwork} from './network';
 import {copyText, shareCsvFile, shareText} from './sharing';
+import NativeSecureWindow from './specs/NativeSecureWindow';
 import {createStorage} from './storage';
 
 // Babel replaces this variable when it builds the bundle.
@@ -32,6 +35,10 @@ export function createDeviceServices(): DeviceServices {
     shareText,
     shareCsvFile,
     copyText,
+    registerBackgroundTask,
+    playSuccessHaptic: () => triggerHaptic('impactLight'),
+    setScreenProtected: async isProtected =>
+      NativeSecureWindow?.setSecure(isProtected),
     setNativeTheme: theme =>
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   };

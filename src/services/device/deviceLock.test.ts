@@ -103,3 +103,11 @@ test('deletes an invalidated key', async () => {
     service: 'potli.deviceLock',
   });
 });
+
+test('is unavailable after a vendor error, so that the app PIN is asked', async () => {
+  getGenericPassword.mockRejectedValue(
+    createNativeError(ERROR_CODE.BIOMETRIC_VENDOR_ERROR),
+  );
+
+  expect(await authenticateWithDeviceLock('Show card')).toBe('unavailable');
+});

@@ -22,6 +22,12 @@ const CANCELLATION_CODES = [
   ERROR_CODE.BIOMETRIC_LOCKOUT,
 ];
 
+const UNAVAILABILITY_CODES = [
+  ERROR_CODE.BIOMETRIC_VENDOR_ERROR,
+  ERROR_CODE.BIOMETRIC_UNAVAILABLE,
+  ERROR_CODE.BIOMETRIC_TEMPORARILY_UNAVAILABLE,
+];
+
 /**
  * Reads a keychain item that the system releases only after biometrics or the
  * device's PIN. Android also accepts an authentication from the last 5 seconds.
@@ -48,6 +54,9 @@ export async function authenticateWithDeviceLock(
   } catch (error) {
     if (hasKeychainErrorCode(error, CANCELLATION_CODES)) {
       return 'cancelled';
+    }
+    if (hasKeychainErrorCode(error, UNAVAILABILITY_CODES)) {
+      return 'unavailable';
     }
     // Resetting the screen lock invalidates the key. The next attempt creates a new one.
     await resetGenericPassword({service: ITEM_OPTIONS.service});

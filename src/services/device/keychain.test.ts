@@ -21,8 +21,8 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
-function createNativeError(code) {
-  return Object.assign(new Error(code), {code});
+function createNativeError(code, message = code) {
+  return Object.assign(new Error(message), {code});
 }
 
 beforeEach(() => {
@@ -62,20 +62,24 @@ test('deletes the secret with the given name', async () => {
   expect(resetGenericPassword).toHaveBeenCalledWith({service: 'potli.appPin'});
 });
 
-test('keeps the tokens while the keychain is unavailable', async () => {
-  getGenericPassword.mockRejectedValue(
-    createNativeError(ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED),
-  );
+test.each([ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED, ERROR_CODE.INTERNAL_ERROR])(
+  'keeps the tokens after a transient %s',
+  async code => {
+    getGenericPassword.mockRejectedValue(createNativeError(code));
 
-  await expect(keychain.getSecret('tokens')).rejects.toThrow();
+    await expect(keychain.getSecret('tokens')).rejects.toThrow();
 
-  expect(resetGenericPassword).not.toHaveBeenCalled();
-});
+    expect(resetGenericPassword).not.toHaveBeenCalled();
+  },
+);
 
 describe('when a secret cannot be decrypted', () => {
   beforeEach(() => {
     getGenericPassword.mockRejectedValue(
-      createNativeError(ERROR_CODE.INTERNAL_ERROR),
+      createNativeError(
+        ERROR_CODE.INTERNAL_ERROR,
+        'Decryption failed: Authentication tag verification failed.',
+      ),
     );
   });
 
@@ -85,7 +89,7 @@ describe('when a secret cannot be decrypted', () => {
 
   test('does not treat the app PIN as missing', async () => {
     await expect(keychain.getSecret('appPin')).rejects.toThrow(
-      ERROR_CODE.INTERNAL_ERROR,
+      'Decryption failed',
     );
   });
 

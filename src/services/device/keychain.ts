@@ -9,12 +9,21 @@ import {
 import type {Keychain, SecretName} from '../deviceServices';
 import {hasKeychainErrorCode} from './keychainErrors';
 
+/** True if the key that encrypted the value is gone. `INTERNAL_ERROR` alone also covers a Keystore that is only busy. */
+function isKeyLost(error: unknown): boolean {
+  return (
+    hasKeychainErrorCode(error, [ERROR_CODE.AUTH_INVALIDATED]) ||
+    (hasKeychainErrorCode(error, [ERROR_CODE.INTERNAL_ERROR]) &&
+      String(error).includes('Authentication tag verification failed'))
+  );
+}
+
 async function getSecret(name: SecretName): Promise<string | null> {
   try {
     const credentials = await getGenericPassword({service: `potli.${name}`});
     return credentials ? credentials.password : null;
   } catch (error) {
-    if (!hasKeychainErrorCode(error, [ERROR_CODE.INTERNAL_ERROR])) {
+    if (!isKeyLost(error)) {
       throw error;
     }
     // After an Android keystore reset the value can never be decrypted, so the session ends.

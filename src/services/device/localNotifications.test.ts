@@ -10,6 +10,7 @@ jest.mock('./notificationPresses');
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
   default: {},
+  AlarmType: {SET_AND_ALLOW_WHILE_IDLE: 1},
   AndroidImportance: {HIGH: 4},
   AndroidVisibility: {PRIVATE: 0},
   AuthorizationStatus: {
@@ -148,6 +149,7 @@ describe('replaceReminders', () => {
     expect(triggersById.get('task')).toEqual({
       type: TriggerType.TIMESTAMP,
       timestamp: NOW_MS + 5_000,
+      alarmManager: {type: 1},
     });
   });
 

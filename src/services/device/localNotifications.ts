@@ -1,4 +1,5 @@
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AndroidVisibility,
   AuthorizationStatus,
@@ -77,7 +78,12 @@ async function replaceReminders(
     if (timestamp > Date.now()) {
       await notifee.createTriggerNotification(
         buildNotification(reminder, channelId),
-        {type: TriggerType.TIMESTAMP, timestamp},
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp,
+          // This type fires under Doze, and needs no exact-alarm permission.
+          alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+        },
       );
     }
   }

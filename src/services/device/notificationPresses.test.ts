@@ -98,3 +98,16 @@ test('reports a launching press once when it is also an event', async () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+test('reports a later press on a reminder with the same id', async () => {
+  startPressListener(reportError)(listener);
+  await emitEvent('onForegroundEvent', EventType.PRESS, 'reminder');
+  const clockSpy = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(new Date().getTime() + 60_000);
+
+  await emitEvent('onForegroundEvent', EventType.PRESS, 'reminder');
+
+  clockSpy.mockRestore();
+  expect(listener).toHaveBeenCalledTimes(2);
+});

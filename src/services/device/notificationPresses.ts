@@ -1,6 +1,8 @@
 import notifee, {EventType, type Event} from '@notifee/react-native';
 import type {LocalNotifications} from '../deviceServices';
 
+const DUPLICATE_WINDOW_MS = 5_000;
+
 /**
  * Starts listening for presses, and returns the function that subscribes to them.
  * A press that launches the app precedes the subscriber, and is kept for it.
@@ -9,7 +11,7 @@ export function startPressListener(
   reportError: (error: Error) => void,
 ): LocalNotifications['subscribeToPresses'] {
   let subscriber: ((id: string) => void) | undefined;
-  let lastPressedId: string | undefined;
+  let lastPress = {id: '', timeMs: 0};
   let pendingId: string | undefined;
 
   function deliverPendingPress(): void {
@@ -21,8 +23,12 @@ export function startPressListener(
 
   function recordPress(id: string | undefined): void {
     // A launching press can arrive both as an event and as the initial notification.
-    if (id && id !== lastPressedId) {
-      lastPressedId = id;
+    if (
+      id &&
+      (id !== lastPress.id ||
+        Date.now() - lastPress.timeMs > DUPLICATE_WINDOW_MS)
+    ) {
+      lastPress = {id, timeMs: Date.now()};
       pendingId = id;
       deliverPendingPress();
     }

@@ -3,7 +3,7 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
-    <!-- notifee declares this, but reminders use WorkManager and need no exact alarm. -->
+    <!-- notifee declares this, but reminders use inexact alarms. -->
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to false for a release build. -->

@@ -42,7 +42,7 @@ export function registerNotificationRoutes(
   });
 
   app.put('/notification-settings', {
-    config: {access: 'parent'},
+    config: {access: 'member'},
     schema: {
       summary: 'Turn SMS for urgent notifications on or off',
       body: notificationSettingsSchema,

@@ -106,6 +106,7 @@ export async function getChildOverview(
   );
   return {
     ...summary,
+    isSmsEnabled: child.isSmsEnabled,
     parentName: scope.owner.displayName,
     otherParentName:
       scope.parents.find(parent => !parent.isOwner)?.displayName ?? null,

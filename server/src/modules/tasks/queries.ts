@@ -195,16 +195,18 @@ export async function getTaskSummary(
         .where('approvedAt', '>=', getIndiaInstant(getWeekStart(today)))
         .$asScalar()
         .as('weekEarnedPaise'),
-      sql<number>`(
-        select coalesce(sum(reward_paise * cardinality(weekdays)), 0)::bigint
-        from task_definitions where child_user_id = ${child.id} and repeat = 'daily'
-      )`.as('weeklyRewardPaise'),
     ])
     .executeTakeFirstOrThrow();
 
   const actionableTasks = tasks.filter(task => task.expiresAt !== null);
   return {
     ...totals,
+    repeatingTasks: await database
+      .selectFrom('taskDefinitions')
+      .selectAll()
+      .where('childUserId', '=', child.id)
+      .where('repeat', '=', 'daily')
+      .execute(),
     pause: await findPause(queryContext, child.id),
     actionableTasks,
     recentTasks: tasks.filter(task => task.expiresAt === null),
