@@ -2,7 +2,7 @@ const nodeProject = {
   displayName: 'node',
   testEnvironment: 'node',
   roots: ['common', 'server', 'dev', 'scripts'],
-  testMatch: ['**/*.test.ts'],
+  testMatch: ['**/*.test.ts', '!**/integration/**'],
   transform: {
     '\\.ts$': [
       'babel-jest',
@@ -15,6 +15,13 @@ const nodeProject = {
       },
     ],
   },
+};
+
+// It needs nginx and Kannel.
+const integrationProject = {
+  ...nodeProject,
+  displayName: 'integration',
+  testMatch: ['**/integration/*.test.ts'],
 };
 
 const appProject = {
@@ -34,7 +41,7 @@ const appProject = {
 };
 
 module.exports = {
-  projects: [nodeProject, appProject],
+  projects: [nodeProject, appProject, integrationProject],
   testTimeout: 60_000,
   // Each worker's server has its own pool; PostgreSQL allows 100 connections by default.
   maxWorkers: 3,

@@ -22,4 +22,5 @@ export const TEST_CARDS = {
 };
 
 export const DEV_OPERATIONS_TOKEN = 'dev-operations-token-not-for-production';
+export const DEV_CARD_EVENTS_TOKEN = 'dev-card-events-token-not-for-production';
 export const DEV_HASH_SECRET = 'dev-hash-secret-not-for-production-use';

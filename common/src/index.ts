@@ -31,6 +31,7 @@ export * from './schemas/requests';
 export * from './schemas/ruleIssues';
 export * from './schemas/savings';
 export * from './schemas/spending';
+export * from './schemas/support';
 export * from './schemas/tasks';
 export * from './schemas/topups';
 export * from './schemas/transfers';

@@ -109,10 +109,10 @@ export class ApiClient {
       },
       body: JSON.stringify(body),
     });
-    const isCsv = response.headers.get('content-type')?.startsWith('text/csv');
+    const isText = response.headers.get('content-type')?.startsWith('text/');
     return {
       status: response.status,
-      body: (await (isCsv ? response.text() : response.json())) as Body,
+      body: (await (isText ? response.text() : response.json())) as Body,
       headers: response.headers,
     };
   }

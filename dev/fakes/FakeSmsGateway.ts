@@ -1,5 +1,5 @@
 import {GatewayError} from '../../server/src/gateways/gatewayRequest';
-import type {SmsGateway} from '../../server/src/gateways/smsGateway';
+import type {Sms, SmsGateway} from '../../server/src/gateways/smsGateway';
 
 export interface RecordedSms {
   phone: string;
@@ -13,14 +13,14 @@ export class FakeSmsGateway implements SmsGateway {
   readonly messages: RecordedSms[] = [];
   isAvailable = true;
 
-  async sendSms(phone: string, text: string): Promise<void> {
+  async sendSms({phone, text}: Pick<Sms, 'phone' | 'text'>): Promise<void> {
     if (!this.isAvailable) {
       throw new GatewayError('SMS gateway is unavailable');
     }
     this.messages.unshift({
       phone,
       text,
-      code: /^(\d{6}) is your/.exec(text)?.[1] ?? null,
+      code: /^(\d{6}) /.exec(text)?.[1] ?? null,
     });
   }
 }

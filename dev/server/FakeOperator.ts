@@ -33,7 +33,10 @@ export class FakeOperator {
 
   async publishPrice(price: NewMetalPrice): Promise<void> {
     await requireSuccess(
-      this.operations.post('/operations/metal-prices', price),
+      this.operations.post('/operations/metal-prices', {
+        ...price,
+        isLargeChangeConfirmed: true,
+      }),
     );
   }
 

@@ -1,13 +1,20 @@
 import type {ServerConfig} from '../../server/src/core/context';
 import {createServer, type Server} from '../../server/src/createServer';
-import {createDatabase} from '../../server/src/database/createDatabase';
+import {
+  createDatabase,
+  DEFAULT_DATABASE_TIMEOUT_MS,
+} from '../../server/src/database/createDatabase';
 import {migrateDatabase} from '../../server/src/database/migrateDatabase';
 import {ApiClient} from '../client/ApiClient';
 import {FakeCardIssuer} from '../fakes/FakeCardIssuer';
 import type {FakeClock} from '../fakes/FakeClock';
 import {FakePaymentGateway} from '../fakes/FakePaymentGateway';
 import {FakeSmsGateway} from '../fakes/FakeSmsGateway';
-import {DEV_HASH_SECRET, DEV_OPERATIONS_TOKEN} from '../testCredentials';
+import {
+  DEV_CARD_EVENTS_TOKEN,
+  DEV_HASH_SECRET,
+  DEV_OPERATIONS_TOKEN,
+} from '../testCredentials';
 import {FakeOperator} from './FakeOperator';
 import {registerDevRoutes} from './devRoutes';
 import {loadDevState} from './devState';
@@ -44,6 +51,14 @@ export function buildDevConfig(databaseUrl: string): ServerConfig {
     databaseUrl,
     hashSecret: DEV_HASH_SECRET,
     operationsToken: DEV_OPERATIONS_TOKEN,
+    cardEventsToken: DEV_CARD_EVENTS_TOKEN,
+    grievanceContact: 'Grievance Officer, grievances@potli.example',
+    databaseTimeoutMs: DEFAULT_DATABASE_TIMEOUT_MS,
+    hourlySmsLimits: {
+      codesPerAddress: 1_000_000,
+      codes: 1_000_000,
+      alerts: 1_000_000,
+    },
     trustedProxies: [],
     publicRequestsPerMinute: 1_000_000,
     logLevel: 'error',

@@ -48,6 +48,7 @@ export function registerDevRoutes({
       logins: TEST_LOGINS,
       cards: TEST_CARDS,
       operationsToken: context.config.operationsToken,
+      cardEventsToken: context.config.cardEventsToken,
     }),
   });
 

@@ -8,7 +8,11 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import type {ServerContext, ServerDependencies} from './core/context';
+import {
+  getProbeTimeoutMs,
+  type ServerContext,
+  type ServerDependencies,
+} from './core/context';
 import {EventBus} from './core/events/eventBus';
 import {registerIdempotencyRoutes} from './core/idempotency/routes';
 import {registerNotificationRoutes} from './core/notifications/routes';
@@ -37,6 +41,7 @@ import {registerInviteRoutes} from './modules/invites/routes';
 import {registerLimitOverrideRoutes} from './modules/limitOverrides/routes';
 import {registerLiveUpdateRoutes} from './modules/liveUpdates/routes';
 import {registerMetalRoutes} from './modules/metals/routes';
+import {registerMetrics} from './modules/metrics/routes';
 import {registerMoneyRequestRoutes} from './modules/moneyRequests/routes';
 import {registerOverviewRoutes} from './modules/overviews/routes';
 import {registerParentRoutes} from './modules/parents/routes';
@@ -52,6 +57,7 @@ import {registerWithdrawalRoutes} from './modules/withdrawals/routes';
 
 const ROUTE_REGISTRARS = [
   registerHealthRoute,
+  registerMetrics,
   registerAuthRoutes,
   registerOverviewRoutes,
   registerFamilyRoutes,
@@ -105,7 +111,12 @@ export async function createServer(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
 
-  const eventBus = new EventBus(database, config.databaseUrl, app.log);
+  const eventBus = new EventBus(
+    database,
+    config.databaseUrl,
+    getProbeTimeoutMs(config),
+    app.log,
+  );
   const context: ServerContext = {...dependencies, eventBus, logger: app.log};
   app.addHook('onReady', () => eventBus.connect());
   // Closing the bus ends the event streams, which would keep the server open.

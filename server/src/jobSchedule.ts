@@ -1,4 +1,7 @@
-import type {ServerContext} from './core/context';
+import {MINUTE_MS} from '@potli/common';
+import type {JobContext, ServerContext} from './core/context';
+import {pruneReadNotifications} from './core/notifications/jobs';
+import {recordCompleteRun} from './jobs/jobLag';
 import {startJobTimer} from './jobs/jobTimer';
 import {payDueAllowances, warnOfShortfalls} from './modules/allowances/jobs';
 import {pruneExpiredCredentials} from './modules/auth/jobs';
@@ -8,6 +11,7 @@ import {
   syncCardsWithIssuer,
 } from './modules/cards/jobs';
 import {failStaleTrades} from './modules/metals/jobs';
+import {thinMetalPrices} from './modules/metals/prices';
 import {sendSmsAlerts} from './modules/smsAlerts/jobs';
 import {createDailyOccurrences, expireOverdueTasks} from './modules/tasks/jobs';
 import {
@@ -18,15 +22,25 @@ import {
 } from './modules/topups/jobs';
 import {refundPendingWithdrawals} from './modules/withdrawals/jobs';
 
-// Money that returns to a wallet arrives before the allowances that need it.
-const JOBS = [
+type Job = (context: JobContext) => Promise<void>;
+
+const RUN_DEADLINE_MS = MINUTE_MS;
+
+/** After downtime, money that is due in a wallet counts toward its allowances. No step calls a gateway. */
+async function runPaydays(context: JobContext): Promise<void> {
+  await startAutoTopups(context);
+  await failStaleTrades(context);
+  await payDueAllowances(context);
+}
+
+const JOBS: Job[] = [
   startAutoTopups,
   resolvePendingTopups,
   refundPendingWithdrawals,
   failStaleTrades,
   releaseExpiredHolds,
   collectOutstandingPayments,
-  payDueAllowances,
+  runPaydays,
   warnOfShortfalls,
   announceAutoTopups,
   deleteRemovedCards,
@@ -35,20 +49,45 @@ const JOBS = [
   syncCardsWithIssuer,
   sendSmsAlerts,
   pruneExpiredCredentials,
+  pruneReadNotifications,
+  thinMetalPrices,
 ];
 
-/** Runs all work that is due by the clock. Safe to run concurrently and repeatedly. */
-export async function runDueJobs(context: ServerContext): Promise<void> {
-  for (const runJob of JOBS) {
-    try {
-      await runJob(context);
-    } catch (error) {
-      context.logger.error({err: error, job: runJob.name}, 'job failed');
+async function runJob(
+  context: ServerContext,
+  job: Job,
+  shutdownSignal?: AbortSignal,
+): Promise<void> {
+  const startMs = performance.now();
+  const shouldStop = (): boolean =>
+    shutdownSignal?.aborted || performance.now() - startMs > RUN_DEADLINE_MS;
+  try {
+    await job({...context, shouldStop});
+    if (!shouldStop()) {
+      recordCompleteRun(job.name, startMs);
     }
+  } catch (error) {
+    context.logger.error({err: error, job: job.name}, 'job failed');
   }
 }
 
-/** Keeps running the due jobs. The returned function stops that, and awaits the current run. */
+/** Runs each job once, in order. Safe to run concurrently and repeatedly. */
+export async function runDueJobs(context: ServerContext): Promise<void> {
+  for (const job of JOBS) {
+    await runJob(context, job);
+  }
+}
+
+/** Runs each job on its own timer. The returned function stops them after their current batches. */
 export function scheduleJobs(context: ServerContext): () => Promise<void> {
-  return startJobTimer(() => runDueJobs(context));
+  const shutdown = new AbortController();
+  const stopFunctions = JOBS.map(job => {
+    // A job that never completes then shows its lag since the start.
+    recordCompleteRun(job.name, performance.now());
+    return startJobTimer(() => runJob(context, job, shutdown.signal));
+  });
+  return async () => {
+    shutdown.abort();
+    await Promise.all(stopFunctions.map(stopTimer => stopTimer()));
+  };
 }

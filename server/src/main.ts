@@ -1,15 +1,16 @@
 import {SECOND_MS} from '@potli/common';
 import {createGateways} from './createGateways';
 import {createServer} from './createServer';
-import {createDatabase} from './database/createDatabase';
+import {createDatabase, runMaintenance} from './database/createDatabase';
 import {migrateDatabase} from './database/migrateDatabase';
 import {parseEnvironment} from './environment';
 import {scheduleJobs} from './jobSchedule';
 
 async function startServer(): Promise<void> {
   const environment = parseEnvironment(process.env);
-  const database = createDatabase(environment.DATABASE_URL);
-  await migrateDatabase(database);
+  await runMaintenance(environment.DATABASE_URL, migrateDatabase);
+  const databaseTimeoutMs = environment.DATABASE_TIMEOUT_SECONDS * SECOND_MS;
+  const database = createDatabase(environment.DATABASE_URL, databaseTimeoutMs);
 
   const {app, context} = await createServer({
     database,
@@ -19,6 +20,14 @@ async function startServer(): Promise<void> {
       databaseUrl: environment.DATABASE_URL,
       hashSecret: environment.HASH_SECRET,
       operationsToken: environment.OPERATIONS_TOKEN,
+      cardEventsToken: environment.CARD_EVENTS_TOKEN,
+      grievanceContact: environment.GRIEVANCE_CONTACT,
+      databaseTimeoutMs,
+      hourlySmsLimits: {
+        codesPerAddress: environment.SMS_CODES_PER_ADDRESS_PER_HOUR,
+        codes: environment.SMS_CODES_PER_HOUR,
+        alerts: environment.SMS_ALERTS_PER_HOUR,
+      },
       trustedProxies: environment.TRUSTED_PROXIES,
       publicRequestsPerMinute: environment.PUBLIC_REQUESTS_PER_MINUTE,
       logLevel: environment.LOG_LEVEL,

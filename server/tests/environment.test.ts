@@ -36,6 +36,9 @@ test.each([
   ['DATABASE_URL', 'mysql://potli:password@127.0.0.1/potli'],
   ['PAYMENT_GATEWAY_URL', 'payments.example'],
   ['PORT', '65536'],
+  ['CARD_EVENTS_TOKEN', REQUIRED_VARIABLES.OPERATIONS_TOKEN],
+  ['SMS_DLT_ENTITY_ID', '1101'],
+  ['SMS_DLT_TEMPLATE_IDS', 'en.otp=1107'],
 ])('names an invalid %s without its value', (name, value) => {
   const parseVariables = () =>
     parseEnvironment({...REQUIRED_VARIABLES, [name]: value});

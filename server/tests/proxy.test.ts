@@ -1,26 +1,6 @@
-import {setUpDeployment} from './support/deployment';
+import {sendForwardedRequests, setUpDeployment} from './support/deployment';
 
 const deployment = setUpDeployment();
-
-/** Sends one unknown refresh token for each of `clientAddresses`, and returns the statuses. */
-async function sendForwardedRequests(
-  serverUrl: string,
-  clientAddresses: string[],
-) {
-  const statuses = [];
-  for (const clientAddress of clientAddresses) {
-    const response = await fetch(`${serverUrl}/auth/refresh`, {
-      method: 'POST',
-      headers: {
-        'content-type': 'application/json',
-        'x-forwarded-for': clientAddress,
-      },
-      body: JSON.stringify({refreshToken: 'unknown'}),
-    });
-    statuses.push(response.status);
-  }
-  return statuses;
-}
 
 test('limits each client address that a trusted proxy forwards', async () => {
   const server = await deployment.startServer({

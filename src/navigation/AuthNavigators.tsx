@@ -8,6 +8,7 @@ import OtpScreen from '../screens/auth/OtpScreen';
 import PhoneScreen from '../screens/auth/PhoneScreen';
 import RoleScreen from '../screens/auth/RoleScreen';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
+import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import {RootStack, useStackOptions} from './RootStack';
 
 export const SignInNavigator = (): ReactElement => {
@@ -28,6 +29,11 @@ export const SignInNavigator = (): ReactElement => {
         name="InviteSignIn"
         component={InviteSignInScreen}
         options={{title: t('titles.JoinFamily')}}
+      />
+      <RootStack.Screen
+        name="Privacy"
+        component={PrivacyScreen}
+        options={{title: t('titles.Privacy')}}
       />
       <RootStack.Screen
         name="Otp"

@@ -30,6 +30,7 @@ import DevicesScreen from '../screens/settings/DevicesScreen';
 import FeedbackScreen from '../screens/settings/FeedbackScreen';
 import HelpScreen from '../screens/settings/HelpScreen';
 import PhoneFormScreen from '../screens/settings/PhoneFormScreen';
+import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import BudgetFormScreen from '../screens/spending/BudgetFormScreen';
 import CardScreen from '../screens/spending/CardScreen';
@@ -110,5 +111,6 @@ export const SHARED_SCREENS = {
   PhoneForm: PhoneFormScreen,
   Requests: RequestsScreen,
   Help: HelpScreen,
+  Privacy: PrivacyScreen,
   Feedback: FeedbackScreen,
 } satisfies ScreenTable;

@@ -10,6 +10,7 @@ const KIND_STYLES: Record<
   unknown: {icon: 'cash', color: 'secondary'},
   topup: {icon: 'wallet-plus', color: 'positive'},
   wallet_withdrawal: {icon: 'bank-transfer-out', color: 'link'},
+  correction: {icon: 'scale-balance', color: 'link'},
   transfer: {icon: 'swap-horizontal', color: 'link'},
   allowance: {icon: 'calendar-check', color: 'link'},
   reward: {icon: 'star', color: 'positive'},

@@ -11,6 +11,17 @@ interface NotificationStyle {
 export const NOTIFICATION_STYLES: Record<NotificationKind, NotificationStyle> =
   {
     unknown: {icon: 'bell', color: 'link', group: 'money'},
+    correction_credited: {
+      icon: 'scale-balance',
+      color: 'positive',
+      group: 'money',
+    },
+    correction_debited: {
+      icon: 'scale-balance',
+      color: 'warning',
+      group: 'money',
+    },
+    feedback_answered: {icon: 'message-text', color: 'link', group: 'money'},
     child_joined: {icon: 'account-check', color: 'positive', group: 'money'},
     child_device_joined: {
       icon: 'account-check',

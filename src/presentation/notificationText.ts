@@ -126,6 +126,12 @@ function getNotificationTitle(
         context: endedContext,
         replace: {...names, payment: describeOverridePayment(values)},
       });
+    case 'correction_credited':
+    case 'correction_debited':
+      return i18n.t(`notifications.${kind}`, {
+        context: childName ? role : undefined,
+        replace: {...values, name},
+      });
     case 'task_expired':
       return describeMisses(values, role, name);
     case 'metal_requested':

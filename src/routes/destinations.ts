@@ -113,6 +113,9 @@ export function getNotificationDestination(
   ) {
     return {name: 'Requests'};
   }
+  if (kind === 'feedback_answered') {
+    return {name: 'Notifications'};
+  }
   if (kind === 'auto_topup_failed') {
     return {
       name: 'AddMoney',

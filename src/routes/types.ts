@@ -40,6 +40,8 @@ interface JarParams extends ChildParams {
 
 /** Where `childUserId` is optional, omitting it means the signed-in user. */
 export type RootStackParamList = {
+  Privacy: undefined;
+
   // Signed out
   Welcome: undefined;
   Phone: undefined;

@@ -28,7 +28,8 @@ test('the signed sum of the totals is the change in the balance', () => {
   const movementArbitrary = fc.record({
     id: fc.constantFrom('first', 'second', 'third'),
     kind: fc.constantFrom(
-      ...ledgerKindSchema.exclude(['topup', 'wallet_withdrawal']).options,
+      ...ledgerKindSchema.exclude(['topup', 'wallet_withdrawal', 'correction'])
+        .options,
     ),
     amountPaise: fc.integer({min: -1_000_00, max: 1_000_00}),
   });

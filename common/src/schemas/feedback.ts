@@ -9,6 +9,10 @@ import {
 
 const MAX_FEEDBACK_LENGTH = 1_000;
 
+export const privacyContactSchema = z.object({
+  grievanceContact: z.string().nullable(),
+});
+
 export const newFeedbackSchema = z.object({
   topic: createLabelSchema('topic_missing'),
   message: createRequiredTextSchema(MAX_FEEDBACK_LENGTH, 'message_missing'),
@@ -18,10 +22,10 @@ export type NewFeedback = z.infer<typeof newFeedbackSchema>;
 const feedbackSchema = z.object({
   id: idSchema,
   userId: idSchema,
-  /** The sender's number, so that the team can reply. */
   phone: z.string().nullable(),
   topic: z.string(),
   message: z.string(),
+  repliedAt: instantSchema.nullable().default(null),
   createdAt: instantSchema,
 });
 export type Feedback = z.infer<typeof feedbackSchema>;

@@ -21,6 +21,7 @@ export const ledgerKindSchema = z.enum([
   'metal_sell',
   'jar_move',
   'wallet_withdrawal',
+  'correction',
 ]);
 export type LedgerKind = z.infer<typeof ledgerKindSchema>;
 

@@ -31,6 +31,8 @@ export const newMetalPriceSchema = z
     metal: metalSchema,
     buyPerGramPaise: createAmountSchema(1_00),
     sellPerGramPaise: createAmountSchema(1_00),
+    /** Required for a change of more than 10%, which then voids the metal's earlier quotes. */
+    isLargeChangeConfirmed: z.boolean().optional(),
   })
   .refine(price => price.sellPerGramPaise <= price.buyPerGramPaise, {
     path: ['sellPerGramPaise'],

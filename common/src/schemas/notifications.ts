@@ -182,6 +182,12 @@ const knownNotificationSchema = z.discriminatedUnion('kind', [
   }),
   defineKinds(['override_approved', 'override_cancelled'], overrideValues),
   defineKinds(['account_frozen', 'account_unfrozen'], {}),
+  defineKinds(['correction_credited', 'correction_debited'], {
+    transactionId: idSchema,
+    amountPaise,
+    reason: optionalText,
+  }),
+  defineKinds(['feedback_answered'], {topic: z.string(), note: optionalText}),
   defineKinds(['metal_traded', 'metal_trade_failed'], {
     metal: metalSchema,
     side: tradeSideSchema,

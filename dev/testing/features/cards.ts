@@ -7,8 +7,13 @@ import {
   type LimitsChange,
   type NewLimitOverride,
 } from '@potli/common';
-import {requireSuccess, type ApiResponse} from '../../client/ApiClient';
+import {
+  ApiClient,
+  requireSuccess,
+  type ApiResponse,
+} from '../../client/ApiClient';
 import type {TestFamily, TestMember} from '../../client/testFamilies';
+import {DEV_CARD_EVENTS_TOKEN} from '../../testCredentials';
 import type {TestServer} from '../testServer';
 
 export type CardEventType = 'authorize' | 'capture' | 'reverse' | 'refund';
@@ -44,6 +49,10 @@ export async function getOpenCardId(
   return card.id;
 }
 
+export function createIssuerClient(serverUrl: string): ApiClient {
+  return new ApiClient(serverUrl, {accessToken: DEV_CARD_EVENTS_TOKEN});
+}
+
 /** Sends the events that a card issuer would. */
 export class CardEventClient {
   constructor(private readonly server: TestServer) {}
@@ -53,10 +62,13 @@ export class CardEventClient {
     type: CardEventType,
     event: Partial<CardAuthorization>,
   ): Promise<ApiResponse<CardEventResult>> {
-    return this.server.operations.post(`/operations/card-events/${type}`, {
-      eventId: randomUUID(),
-      ...event,
-    });
+    return createIssuerClient(this.server.url).post(
+      `/operations/card-events/${type}`,
+      {
+        eventId: randomUUID(),
+        ...event,
+      },
+    );
   }
 
   /** Builds an in-store authorization on the child's open card. */

@@ -33,6 +33,7 @@ export class MetalTradeClient {
         metal: 'gold',
         buyPerGramPaise: 7_000_00,
         sellPerGramPaise: 6_800_00,
+        isLargeChangeConfirmed: true,
         ...overrides,
       }),
     );

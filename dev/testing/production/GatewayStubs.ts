@@ -66,7 +66,7 @@ export class GatewayStubs {
     ) {
       return FORBIDDEN_RESPONSE;
     }
-    await this.smsGateway.sendSms(to, text);
+    await this.smsGateway.sendSms({phone: to, text});
     return {status: 202, body: '0: Accepted for delivery'};
   }
 

@@ -1,7 +1,11 @@
 import {spawn} from 'node:child_process';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
-import {DEV_HASH_SECRET, DEV_OPERATIONS_TOKEN} from '../../testCredentials';
+import {
+  DEV_CARD_EVENTS_TOKEN,
+  DEV_HASH_SECRET,
+  DEV_OPERATIONS_TOKEN,
+} from '../../testCredentials';
 import {STUB_CREDENTIALS, type GatewayStubs} from './GatewayStubs';
 
 export interface ServerProcess {
@@ -11,7 +15,7 @@ export interface ServerProcess {
   stopProcess(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Returns every required setting, a free port, and no effective per-address limit. */
+/** Returns every required setting, a free port, and no effective limit by address or on SMS. */
 export function buildServerEnvironment(
   databaseUrl: string,
   gateways: GatewayStubs,
@@ -27,7 +31,11 @@ export function buildServerEnvironment(
     PAYMENT_GATEWAY_URL: gateways.paymentStub.url,
     CARD_ISSUER_URL: gateways.issuerStub.url,
     PORT: '0',
+    CARD_EVENTS_TOKEN: DEV_CARD_EVENTS_TOKEN,
     PUBLIC_REQUESTS_PER_MINUTE: '1000000',
+    SMS_CODES_PER_ADDRESS_PER_HOUR: '1000000',
+    SMS_CODES_PER_HOUR: '1000000',
+    SMS_ALERTS_PER_HOUR: '1000000',
   };
 }
 

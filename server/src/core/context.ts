@@ -13,10 +13,16 @@ export interface ServerConfig extends LogConfig {
   /** The key of the hashes of one-time codes and phone numbers. */
   hashSecret: string;
   operationsToken: string;
+  /** The card issuer's token, which opens only card events. */
+  cardEventsToken?: string;
+  grievanceContact?: string;
+  databaseTimeoutMs: number;
   /** Addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** The limit for one IP address on each route that needs no token. */
   publicRequestsPerMinute: number;
+  /** Shared between all processes. */
+  hourlySmsLimits: {codesPerAddress: number; codes: number; alerts: number};
 }
 
 export interface ServerDependencies {
@@ -31,4 +37,14 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   eventBus: EventBus;
   logger: FastifyBaseLogger;
+}
+
+export interface JobContext extends ServerContext {
+  /** True once the run's deadline has passed or the server is shutting down. The next run continues its work. */
+  shouldStop(): boolean;
+}
+
+/** How long a health check or a heartbeat waits for PostgreSQL. */
+export function getProbeTimeoutMs({databaseTimeoutMs}: ServerConfig): number {
+  return databaseTimeoutMs / 4;
 }

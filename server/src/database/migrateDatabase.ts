@@ -17,6 +17,7 @@ import {CARD_PAYMENTS_SQL} from './migrations/014_card_payments';
 import {SAVINGS_GOALS_SQL} from './migrations/015_savings_goals';
 import {CASH_ENTRIES_SQL, indexHistory} from './migrations/016_cash_and_search';
 import {WALLET_FUNDING_SQL} from './migrations/017_wallet_funding';
+import {OPERATIONS_SQL} from './migrations/018_operations';
 
 function createMigration(
   statements: string,
@@ -49,6 +50,7 @@ const MIGRATIONS = {
   '015_savings_goals': createMigration(SAVINGS_GOALS_SQL),
   '016_cash_and_search': createMigration(CASH_ENTRIES_SQL, indexHistory),
   '017_wallet_funding': createMigration(WALLET_FUNDING_SQL),
+  '018_operations': createMigration(OPERATIONS_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

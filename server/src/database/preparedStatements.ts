@@ -24,6 +24,26 @@ function getStatementName(
   return statementNames.get(text);
 }
 
+async function executeQuery(
+  client: pg.PoolClient,
+  text: string,
+  values: unknown[],
+): Promise<pg.QueryResult> {
+  try {
+    return await client.query({
+      text,
+      values,
+      name: getStatementName(text, values.length),
+    });
+  } catch (error) {
+    // After a timeout the statement may still be running, so the connection must not be reused.
+    if (!(error instanceof pg.DatabaseError)) {
+      void client.end();
+    }
+    throw error;
+  }
+}
+
 /** Names each statement, so that a connection parses and plans it once. Kysely does not do this itself. */
 export function createPreparingPool(pool: pg.Pool): PostgresPool {
   return {
@@ -32,12 +52,8 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       return {
         query: (text: string, values: unknown[]) =>
-          client.query({
-            text,
-            values,
-            name: getStatementName(text, values.length),
-          }),
-        release: () => client.release(),
+          executeQuery(client, text, values),
+        release: client.release,
       } as unknown as PostgresPoolClient;
     },
   };

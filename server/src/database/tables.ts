@@ -1,5 +1,6 @@
 import type {
   AccountStatus,
+  AuditEntry,
   BudgetChange,
   CardEventResult,
   CashEntry,
@@ -42,6 +43,7 @@ export type SystemAccount =
   | 'bank_payouts'
   | 'card_receivables'
   | 'metal_provider'
+  | 'corrections'
   | 'gst';
 
 /** What a transaction is for, where no user wrote a note. `type` is a key of the catalogue's `ledgerNotes`. */
@@ -199,8 +201,10 @@ export interface Tables {
     userId: string;
     topic: string;
     message: string;
+    repliedAt: Date | null;
     createdAt: Date;
   };
+  auditEntries: SequencedRow & Omit<AuditEntry, 'id'>;
   ledgerTransactions: SequencedRow & {
     familyId: string;
     kind: LedgerKind;

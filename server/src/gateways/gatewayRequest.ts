@@ -1,9 +1,19 @@
+import {Counter} from 'prom-client';
 import type * as z from 'zod';
 
 /** Shorter than the app's 15 s timeout, so that the app receives an answer. */
 export const GATEWAY_TIMEOUT_MS = 8_000;
 
+export const gatewayFailureCounter = new Counter({
+  name: 'potli_gateway_failures_total',
+  help: 'Gateway calls that gave no usable answer',
+  labelNames: ['gateway'],
+  registers: [],
+});
+
 export interface JsonGatewayConfig {
+  /** The gateway's label in the metrics. */
+  name: string;
   url: string;
   token: string;
   timeoutMs?: number;
@@ -23,7 +33,11 @@ export class GatewayTimeoutError extends GatewayError {}
  */
 export async function requestGateway<Result>(
   url: URL,
-  {timeoutMs = GATEWAY_TIMEOUT_MS, ...init}: RequestInit & {timeoutMs?: number},
+  {
+    name: gateway,
+    timeoutMs = GATEWAY_TIMEOUT_MS,
+    ...init
+  }: RequestInit & {name: string; timeoutMs?: number},
   readResponse: (response: Response) => Promise<Result>,
 ): Promise<Result> {
   let status = 'none';
@@ -40,11 +54,12 @@ export async function requestGateway<Result>(
     }
     return await readResponse(response);
   } catch (error) {
-    const {name} = error as Error;
+    const {name, cause} = error as Error & {cause?: {code?: string}};
+    gatewayFailureCounter.inc({gateway});
     const ErrorClass =
       name === 'TimeoutError' ? GatewayTimeoutError : GatewayError;
     throw new ErrorClass(
-      `gateway request to ${url.pathname} failed: ${name}, status ${status}`,
+      `gateway request to ${url.pathname} failed: ${cause?.code ?? name}, status ${status}`,
     );
   }
 }
@@ -64,6 +79,7 @@ export function postGatewayJson<Result>(
         'content-type': 'application/json',
       },
       body: JSON.stringify(body),
+      name: config.name,
       timeoutMs: config.timeoutMs,
     },
     async response => responseSchema.parse(await response.json()),

@@ -1,3 +1,5 @@
+import {MINUTE_MS} from '@potli/common';
+import {HttpStub} from '../../../dev/testing/production/HttpStub';
 import {setUpHttpStub} from '../../tests/support/httpStub';
 import {GatewayError, GatewayTimeoutError} from './gatewayRequest';
 import {createKannelSmsGateway} from './smsGateway';
@@ -16,6 +18,15 @@ function createGateway(overrides = {}) {
   });
 }
 
+function buildSms(text: string) {
+  return {
+    phone: PHONE,
+    text,
+    templateName: 'en.otp',
+    validityMs: 5 * MINUTE_MS,
+  };
+}
+
 function getSentParameters() {
   return Object.fromEntries(stub.lastRequest.url.searchParams);
 }
@@ -23,7 +34,7 @@ function getSentParameters() {
 test('sends ASCII text in the 7-bit coding with the sendsms parameters', async () => {
   setResponse(202, '0: Accepted for delivery');
 
-  await createGateway().sendSms(PHONE, 'Rs 50 + 10% & more');
+  await createGateway().sendSms(buildSms('Rs 50 + 10% & more'));
 
   expect(stub.lastRequest.method).toBe('GET');
   expect(stub.lastRequest.url.pathname).toBe('/cgi-bin/sendsms');
@@ -35,13 +46,14 @@ test('sends ASCII text in the 7-bit coding with the sendsms parameters', async (
     text: 'Rs 50 + 10% & more',
     charset: 'UTF-8',
     coding: '0',
+    validity: '5',
   });
 });
 
 test('sends other scripts in the UCS-2 coding', async () => {
   setResponse(202, '0: Accepted for delivery');
 
-  await createGateway().sendSms(PHONE, 'दिया is asking');
+  await createGateway().sendSms(buildSms('दिया is asking'));
 
   expect(getSentParameters()).toMatchObject({
     text: 'दिया is asking',
@@ -56,7 +68,7 @@ test('keeps the parameters of the configured URL', async () => {
     url: `${stub.url}/cgi-bin/sendsms?smsc=india`,
   });
 
-  await gateway.sendSms(PHONE, 'Hello');
+  await gateway.sendSms(buildSms('Hello'));
 
   expect(getSentParameters()).toMatchObject({smsc: 'india'});
 });
@@ -65,7 +77,7 @@ test('accepts a queued message', async () => {
   setResponse(202, '3: Queued for later delivery');
 
   await expect(
-    createGateway().sendSms(PHONE, 'Hello'),
+    createGateway().sendSms(buildSms('Hello')),
   ).resolves.toBeUndefined();
 });
 
@@ -74,7 +86,7 @@ test.each([200, 400, 403, 503])(
   async status => {
     setResponse(status, `Not sent to ${PHONE}`);
 
-    await expect(createGateway().sendSms(PHONE, 'Hello')).rejects.toThrow(
+    await expect(createGateway().sendSms(buildSms('Hello'))).rejects.toThrow(
       new GatewayError(
         `gateway request to /cgi-bin/sendsms failed: Error, status ${status}`,
       ),
@@ -87,6 +99,38 @@ test('throws a GatewayTimeoutError at the timeout', async () => {
   stub.setMode('slow');
 
   await expect(
-    createGateway({timeoutMs: 50}).sendSms(PHONE, 'Hello'),
+    createGateway({timeoutMs: 50}).sendSms(buildSms('Hello')),
   ).rejects.toThrow(GatewayTimeoutError);
+});
+
+test('sends a backtick in the UCS-2 coding', async () => {
+  setResponse(202, '0: Accepted for delivery');
+
+  await createGateway().sendSms(buildSms('D`Souza is asking'));
+
+  expect(getSentParameters().coding).toBe('2');
+});
+
+test('sends the DLT ids of the entity and the template', async () => {
+  setResponse(202, '0: Accepted for delivery');
+  const gateway = createGateway({
+    dltEntityId: '1101',
+    dltTemplateIds: {'en.otp': '1107'},
+  });
+
+  await gateway.sendSms(buildSms('Hello'));
+
+  expect(getSentParameters()['meta-data']).toBe(
+    '?smpp?entity_id=1101&template_id=1107',
+  );
+});
+
+test('names the cause when the gateway is stopped', async () => {
+  const stoppedStub = new HttpStub(jest.fn());
+  await stoppedStub.startListening();
+  await stoppedStub.stopListening();
+
+  await expect(
+    createGateway({url: stoppedStub.url}).sendSms(buildSms('Hello')),
+  ).rejects.toThrow('ECONNREFUSED');
 });

@@ -1,7 +1,13 @@
 import swagger from '@fastify/swagger';
 import {errorResponseSchema} from '@potli/common';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
-import type {App} from './types';
+import type {Access, App} from './types';
+
+const SECURITY_SCHEMES: Partial<Record<Access, string[]>> = {
+  public: [],
+  operations: ['operationsToken'],
+  issuer: ['cardEventsToken', 'operationsToken'],
+};
 
 /** Collects the routes for `app.swagger()`. The document is not served. */
 export async function registerOpenApi(app: App): Promise<void> {
@@ -13,19 +19,19 @@ export async function registerOpenApi(app: App): Promise<void> {
         securitySchemes: {
           accessToken: {type: 'http', scheme: 'bearer'},
           operationsToken: {type: 'http', scheme: 'bearer'},
+          cardEventsToken: {type: 'http', scheme: 'bearer'},
         },
       },
     },
     transform: input => {
-      const access = input.route.config?.access;
-      const scheme =
-        access === 'operations' ? 'operationsToken' : 'accessToken';
+      const access = input.route.config?.access ?? 'public';
+      const schemes = SECURITY_SCHEMES[access] ?? ['accessToken'];
       return jsonSchemaTransform({
         ...input,
         schema: {
           ...input.schema,
           description: `Access: ${access}.`,
-          security: access === 'public' ? [] : [{[scheme]: []}],
+          security: schemes.map(scheme => ({[scheme]: []})),
           response: {
             ...(input.schema?.response ?? {}),
             default: errorResponseSchema,

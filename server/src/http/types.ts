@@ -17,8 +17,9 @@ export type App = FastifyInstance<
   ZodTypeProvider
 >;
 
-/** `session` is any signed-in phone; `member` is a parent or a child. */
-export type Access = 'public' | 'session' | 'member' | Role | 'operations';
+/** `session` is any signed-in phone; `member` is a parent or a child; `issuer` also admits operations. */
+export type Access =
+  'public' | 'session' | 'member' | Role | 'operations' | 'issuer';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

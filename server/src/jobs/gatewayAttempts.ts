@@ -1,4 +1,5 @@
 import {addMilliseconds, SECOND_MS} from '@potli/common';
+import type {FastifyBaseLogger} from 'fastify';
 import {sql} from 'kysely';
 import type {Database} from '../database/createDatabase';
 import type {Tables} from '../database/tables';
@@ -6,12 +7,13 @@ import type {Clock} from '../gateways/clock';
 
 export const RETRY_DELAY_MS = 30 * SECOND_MS;
 
-const CONCURRENT_ATTEMPT_COUNT = 8;
-const MAX_ROUND_COUNT = 50;
+const CONCURRENT_ATTEMPT_COUNT = 32;
 
 interface AttemptContext {
   database: Database;
   clock: Clock;
+  logger: FastifyBaseLogger;
+  shouldStop(): boolean;
 }
 
 /** Any table that has a `nextAttemptAt` column. */
@@ -47,22 +49,24 @@ function claimDueRows(
 /**
  * Calls `attemptRow` for the rows of `table` whose `nextAttemptAt` is due.
  * `attemptRow` clears that column when it is done; otherwise the row is retried.
- * A failure ends the run, so an unresponsive gateway costs one timeout.
  */
 export async function runGatewayAttempts(
   context: AttemptContext,
   table: RetriedTable,
   attemptRow: (id: string) => Promise<void>,
 ): Promise<void> {
-  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+  while (!context.shouldStop()) {
     const rows = await claimDueRows(context, table);
-    const results = await Promise.allSettled(
-      rows.map(row => attemptRow(row.id)),
+    await Promise.all(
+      rows.map(({id}) =>
+        attemptRow(id).catch((error: unknown) =>
+          context.logger.warn(
+            {err: error, table, id},
+            'gateway attempt failed',
+          ),
+        ),
+      ),
     );
-    const failure = results.find(result => result.status === 'rejected');
-    if (failure) {
-      throw failure.reason;
-    }
     if (rows.length < CONCURRENT_ATTEMPT_COUNT) {
       return;
     }

@@ -2,9 +2,9 @@ import {Cron} from 'croner';
 
 const EVERY_FIVE_SECONDS = '*/5 * * * * *';
 
-/** Calls `runJobs` now and on every tick. The returned function stops the tick and awaits the current run. */
+/** Calls `runJob` now and on every tick. The returned function stops the tick and awaits the current run. */
 export function startJobTimer(
-  runJobs: () => Promise<void>,
+  runJob: () => Promise<void>,
 ): () => Promise<void> {
   let currentRun = Promise.resolve();
   // In UTC, the tick does not pause when the host's zone leaves daylight saving.
@@ -12,7 +12,7 @@ export function startJobTimer(
     EVERY_FIVE_SECONDS,
     {protect: true, utcOffset: 0},
     () => {
-      currentRun = runJobs();
+      currentRun = runJob();
       return currentRun;
     },
   );

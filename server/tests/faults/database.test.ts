@@ -20,6 +20,7 @@ function waitForStreamEnd(stream: EventStreamReader) {
 
 test('keeps each acknowledged write exactly once when connections are terminated under load', async () => {
   const server = await deployment.startServer();
+  await deployment.disableRateLimits();
   const load = new WriteLoad([
     await deployment.createFamily(server),
     await deployment.createFamily(server),

@@ -29,6 +29,7 @@ test(
   `keeps each acknowledged write exactly once across ${KILL_COUNT} kills under load`,
   async () => {
     let server = await deployment.startServer();
+    await deployment.disableRateLimits();
     const load = new WriteLoad([
       await deployment.createFamily(server),
       await deployment.createFamily(server),

@@ -8,6 +8,7 @@ import {
   joinWithoutPhone,
   signIn,
 } from '../../../dev/client/testFamilies';
+import {createIssuerClient} from '../../../dev/testing/features/cards';
 import {setUpTestServer} from '../../../dev/testing/testServer';
 import {createFixture, type Fixture} from './fixture';
 import {
@@ -22,7 +23,7 @@ import {
 } from './routeTable';
 
 const USER_ACCESS_LEVELS = ['session', 'member', 'child', 'parent'];
-const TOKEN_ACCESS_LEVELS = [...USER_ACCESS_LEVELS, 'operations'];
+const TOKEN_ACCESS_LEVELS = [...USER_ACCESS_LEVELS, 'operations', 'issuer'];
 
 const server = setUpTestServer();
 let fixture: Fixture;
@@ -64,6 +65,7 @@ const CALLERS = {
     }),
   'an expired token': expireParentToken,
   'the operations token': () => server.operations,
+  "the issuer's token": () => createIssuerClient(server.url),
   'a phone with no family': () => signIn(server.url),
   'the parent': () => fixture.parent,
   'the child': () => fixture.child,
@@ -99,6 +101,7 @@ test("each request in the table reaches its resource with the permitted caller's
     child,
     parent,
     operations: server.operations,
+    issuer: createIssuerClient(server.url),
   };
 
   const responses = [];
@@ -122,7 +125,8 @@ test.each([
   ['a deleted child', 401, TOKEN_ACCESS_LEVELS],
   ["a re-invited child's old phone", 401, TOKEN_ACCESS_LEVELS],
   ['the operations token', 401, USER_ACCESS_LEVELS],
-  ['the parent', 401, ['operations']],
+  ['the parent', 401, ['operations', 'issuer']],
+  ["the issuer's token", 401, [...USER_ACCESS_LEVELS, 'operations']],
   ['the parent', 403, ['child']],
   ['the child', 403, ['parent']],
   ['a sibling with no number', 403, ['parent']],

@@ -185,6 +185,10 @@ export async function createFixture(server: TestServer) {
     cardId,
     paymentMethodId: paymentMethod.id,
     payoutId: payout.id,
+    feedbackId: await createResource(child, '/feedback', {
+      topic: 'Question',
+      message: 'Hello',
+    }),
   };
 }
 

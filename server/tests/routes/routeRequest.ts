@@ -63,7 +63,7 @@ export async function sendRouteRequest(
   return {
     route,
     status,
-    body: response.headers.get('content-type').startsWith('text/csv')
+    body: response.headers.get('content-type').startsWith('text/')
       ? {text}
       : JSON.parse(text),
   };

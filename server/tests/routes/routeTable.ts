@@ -9,6 +9,7 @@ import type {RouteRequest} from './routeRequest';
 
 const PROFILE = {name: 'Priya', dob: '1985-01-01'};
 const REJECTION = {reason: 'Not today'};
+const AGENT = {agentName: 'Nisha'};
 const AMOUNT = {amountPaise: 14_00};
 
 function flattenTable(
@@ -24,11 +25,20 @@ function buildIdRequest(id: string, body?: object) {
 }
 
 /** The requests that any caller with the required access may send. */
-function listGeneralRequests({child, ids, quizId, cardId, payoutId}: Fixture) {
+function listGeneralRequests({
+  parent,
+  child,
+  ids,
+  quizId,
+  cardId,
+  payoutId,
+  feedbackId,
+}: Fixture) {
   const payment = {authorizationId: 'authorization-1', ...AMOUNT};
   return flattenTable({
     public: [
       ['GET /health'],
+      ['GET /privacy-contact'],
       ['POST /auth/otp/verify', {body: {phone: '9876543210', code: '123456'}}],
       ['POST /auth/otp/request', {body: {phone: '9876543210'}}],
       ['POST /auth/invite-otp/request', {body: {inviteCode: 'ABCDEFGH'}}],
@@ -101,6 +111,32 @@ function listGeneralRequests({child, ids, quizId, cardId, payoutId}: Fixture) {
     ],
     operations: [
       ['GET /operations/feedback'],
+      ['GET /operations/metrics'],
+      ['GET /operations/audit-entries'],
+      [
+        'POST /operations/family-lookups',
+        {body: {...AGENT, phone: child.phone}},
+      ],
+      [
+        'PUT /operations/parents/{id}/phone',
+        buildIdRequest(parent.id, {...AGENT, ...REJECTION, phone: child.phone}),
+      ],
+      [
+        'POST /operations/corrections',
+        {
+          body: {
+            ...AGENT,
+            ...REJECTION,
+            ...AMOUNT,
+            userId: child.id,
+            direction: 'credit',
+          },
+        },
+      ],
+      [
+        'POST /operations/feedback/{id}/replies',
+        buildIdRequest(feedbackId, {...AGENT, message: 'Hello'}),
+      ],
       ['GET /operations/bank-payouts'],
       [
         'POST /operations/bank-payouts/{id}/settle',
@@ -126,6 +162,8 @@ function listGeneralRequests({child, ids, quizId, cardId, payoutId}: Fixture) {
         'POST /operations/metal-trades/{id}/settle',
         buildIdRequest(ids.trade, {status: 'done'}),
       ],
+    ],
+    issuer: [
       [
         'POST /operations/card-events/authorize',
         {

@@ -51,6 +51,11 @@ const PhoneScreen = ({navigation}: ScreenProps<'Phone'>): ReactElement => {
         label={t('signIn.noNumber')}
         onPress={() => navigation.navigate('InviteSignIn')}
       />
+      <Button
+        variant="text"
+        label={t('privacy.open')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </FormScreen>
   );
 };

@@ -101,6 +101,11 @@ const SettingsScreen = (): ReactElement => {
           onPress={() => navigation.navigate('Help')}
         />
         <ListRow
+          leading={<IconCircle icon="shield-lock" />}
+          title={t('titles.Privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
           leading={<IconCircle icon="message-text" />}
           title={t('feedback.open')}
           onPress={() => navigation.navigate('Feedback')}

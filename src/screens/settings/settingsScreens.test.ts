@@ -70,3 +70,12 @@ test('deleting the parent’s account signs out and clears the phone', async () 
   await expectText('Get started');
   expect(app.getStoredText()).toBe('');
 });
+
+test('the privacy notice opens before sign-up, with the grievance contact', async () => {
+  app.launchApp();
+  await pressButton('Get started');
+
+  await pressButton('How Potli uses your data');
+
+  await expectText('Grievance Officer, grievances@potli.example');
+});

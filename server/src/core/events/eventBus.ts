@@ -23,10 +23,12 @@ export class EventBus {
   private isClosed = false;
   private client?: pg.Client;
   private reconnectTimer?: NodeJS.Timeout;
+  private heartbeatTimer?: NodeJS.Timeout;
 
   constructor(
     private readonly database: Database,
     private readonly databaseUrl: string,
+    private readonly probeTimeoutMs: number,
     private readonly logger: FastifyBaseLogger,
   ) {}
 
@@ -34,9 +36,8 @@ export class EventBus {
   async connect(): Promise<void> {
     const client = new pg.Client({
       connectionString: this.databaseUrl,
-      connectionTimeoutMillis: 10_000,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10_000,
+      connectionTimeoutMillis: this.probeTimeoutMs,
+      query_timeout: this.probeTimeoutMs,
     });
     this.client = client;
     client.on('notification', ({payload = ''}) => this.emitter.emit(payload));
@@ -48,6 +49,10 @@ export class EventBus {
       await client.connect();
       await client.query(`listen ${CHANNEL}`);
       this.isConnected = true;
+      this.heartbeatTimer = setInterval(
+        () => void this.sendHeartbeat(client),
+        this.probeTimeoutMs,
+      );
     } catch (error) {
       this.logger.warn({err: error}, 'LISTEN connection could not be opened');
       await client.end();
@@ -91,7 +96,18 @@ export class EventBus {
     this.isSending = false;
   }
 
+  /** A silent connection reports no error, so only an unanswered statement reveals it. */
+  private async sendHeartbeat(client: pg.Client): Promise<void> {
+    try {
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      this.logger.warn({err: error}, 'LISTEN connection does not answer');
+      await client.end();
+    }
+  }
+
   private handleDisconnect(): void {
+    clearInterval(this.heartbeatTimer);
     this.isConnected = false;
     this.emitter.emit(DISCONNECTED_TOPIC);
     if (!this.isClosed) {

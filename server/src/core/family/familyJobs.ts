@@ -1,4 +1,4 @@
-import type {ServerContext} from '../context';
+import type {JobContext} from '../context';
 import {
   runInAvailableFamilies,
   runInLockedFamily,
@@ -24,7 +24,7 @@ interface FamilyJob {
  * family cannot stop the others.
  */
 export async function runFamilyJob(
-  context: ServerContext,
+  context: JobContext,
   job: FamilyJob,
 ): Promise<void> {
   const dueIds = (await job.listDueFamilies()).map(family => family.familyId);
@@ -32,7 +32,7 @@ export async function runFamilyJob(
     return;
   }
   async function processBatches(): Promise<void> {
-    while (dueIds.length > 0) {
+    while (dueIds.length > 0 && !context.shouldStop()) {
       try {
         await runInAvailableFamilies(
           context,
@@ -49,6 +49,9 @@ export async function runFamilyJob(
   );
 
   for (const {familyId} of await job.listDueFamilies()) {
+    if (context.shouldStop()) {
+      return;
+    }
     try {
       await runInLockedFamily(context, familyId, transaction =>
         job.processFamilies(transaction, [familyId]),

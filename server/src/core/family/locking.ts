@@ -1,5 +1,6 @@
+import AsyncLock from 'async-lock';
 import {sql} from 'kysely';
-import type {Database} from '../../database/createDatabase';
+import {LOCK_TIMEOUT_MS, type Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import type {ServerContext} from '../context';
 
@@ -27,6 +28,9 @@ export interface LockedTransaction extends QueryContext {
   /** The member whose request this is. Transactions and notifications record them. */
   actorUserId: string | null;
 }
+
+// Writes wait here for their family, so at most one of them holds a pool connection.
+const familyQueues = new AsyncLock({timeout: LOCK_TIMEOUT_MS});
 
 async function runWithLock<Result>(
   context: ServerContext,
@@ -74,7 +78,9 @@ export function runInLockedFamily<Result>(
     );
     return [familyId];
   }
-  return runWithLock(context, lockFamily, write);
+  return familyQueues.acquire(familyId, () =>
+    runWithLock(context, lockFamily, write),
+  );
 }
 
 /** Like `runInLockedFamily`, for those of `candidateIds` that no other transaction has locked. */

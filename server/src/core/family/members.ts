@@ -108,3 +108,14 @@ export async function loadChildLookup(
     return {...buildFamily(membersByFamilyId.get(child.familyId) ?? []), child};
   };
 }
+
+export function findUserByPhone(
+  database: Database,
+  phone: string,
+): Promise<{id: string; familyId: string} | undefined> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'familyId'])
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+}

@@ -5,6 +5,7 @@ import type {Tables} from '../../database/tables';
 import {ApiError} from '../../http/ApiError';
 import type {ServerContext} from '../context';
 import {getMembership, runFamilyWrite, type LockedScope} from '../family/scope';
+import {getFixedLimit, recordLimitedAction} from '../sessions/rateLimits';
 import type {Caller} from '../sessions/sessions';
 import {renderStoredBody, type StoredResponse} from './storedResponses';
 
@@ -130,10 +131,20 @@ export async function resolveKey(
   key: string,
 ): Promise<KeyResolution> {
   const recordId = {userId: getMembership(caller).userId, key};
-  await claimKey(database, {
-    ...recordId,
-    status: 'cancelled',
-    createdAt: clock.getTime(),
+  const now = clock.getTime();
+  await database.transaction().execute(async transaction => {
+    if (
+      await claimKey(transaction, {
+        ...recordId,
+        status: 'cancelled',
+        createdAt: now,
+      })
+    ) {
+      await recordLimitedAction(
+        {database: transaction, now},
+        getFixedLimit('key_cancellation', recordId.userId),
+      );
+    }
   });
   const record = await getRecord(database, recordId);
   if (record.status !== 'completed') {

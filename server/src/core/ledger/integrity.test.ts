@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {getReconciliation} from '../../../../dev/testing/features/accounts';
 import {setUpTestServer} from '../../../../dev/testing/testServer';
 import {runInLockedFamily} from '../family/locking';
@@ -82,4 +83,10 @@ describe('posting', () => {
       database.deleteFrom('ledgerEntries').execute(),
     ).rejects.toThrow('append-only');
   });
+});
+
+test('the entries cannot be truncated', async () => {
+  await expect(
+    sql`truncate ledger_transactions cascade`.execute(server.context.database),
+  ).rejects.toThrow('append-only');
 });

@@ -1,8 +1,16 @@
-import {MINUTE_MS, type Notification, type Page} from '@potli/common';
+import {DAY_MS, MINUTE_MS, type Notification, type Page} from '@potli/common';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
-import {addChild, type TestMember} from '../../../../dev/client/testFamilies';
-import {listItems} from '../../../../dev/testing/features/accounts';
 import {
+  addChild,
+  signIn,
+  type TestMember,
+} from '../../../../dev/client/testFamilies';
+import {
+  listItems,
+  sendTransfer,
+} from '../../../../dev/testing/features/accounts';
+import {
+  runJobsAfter,
   setUpTestServer,
   TEST_START_TIME,
 } from '../../../../dev/testing/testServer';
@@ -126,4 +134,18 @@ test('a cursor still continues the list after its row is deleted', async () => {
   expect(
     await listItems(family.parent, `/notifications?cursor=${body.nextCursor}`),
   ).toMatchObject([{childName: 'Kabir'}]);
+});
+
+test('after a year, a read notification is deleted and an unread one stays', async () => {
+  const family = await server.createFamily({walletBalancePaise: 500_00});
+  await sendTransfer(family, 10_00);
+  await family.child.post('/notifications/read', {});
+  await sendTransfer(family, 20_00);
+
+  await runJobsAfter(server, 366 * DAY_MS);
+
+  const client = await signIn(server.url, family.child.phone);
+  expect(await listItems(client, '/notifications')).toMatchObject([
+    {values: {amountPaise: 20_00}},
+  ]);
 });

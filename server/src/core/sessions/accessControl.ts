@@ -2,6 +2,7 @@ import {timingSafeEqual} from 'node:crypto';
 import {MINUTE_MS} from '@potli/common';
 import type {FastifyContextConfig, FastifyRequest} from 'fastify';
 import {ApiError} from '../../http/ApiError';
+import {ConcurrencyLimit} from '../../http/ConcurrencyLimit';
 import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
 import type {ServerContext} from '../context';
@@ -10,13 +11,23 @@ import {findCaller, type Caller} from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Set on every route whose access is neither `public` nor `operations`. */
+    /** Set on every route that needs a user's access token. */
     caller: Caller;
   }
 }
 
+const MAX_OPEN_REQUEST_COUNT = 32;
+
+function isMatchingToken(token: string, expectedToken?: string): boolean {
+  return (
+    expectedToken !== undefined &&
+    timingSafeEqual(hashToken(token), hashToken(expectedToken))
+  );
+}
+
 async function authorizeRequest(
   context: ServerContext,
+  requestLimit: ConcurrencyLimit,
   request: FastifyRequest,
 ): Promise<void> {
   const {access} = request.routeOptions.config;
@@ -25,21 +36,25 @@ async function authorizeRequest(
   }
   const token =
     /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  if (access === 'operations') {
-    if (
-      !timingSafeEqual(
-        hashToken(token),
-        hashToken(context.config.operationsToken),
-      )
-    ) {
+  if (
+    access === 'issuer' &&
+    isMatchingToken(token, context.config.cardEventsToken)
+  ) {
+    return;
+  }
+  if (access === 'operations' || access === 'issuer') {
+    if (!isMatchingToken(token, context.config.operationsToken)) {
       throw new ApiError(
         'unauthenticated',
-        'operations token is missing or invalid',
+        `${access} token is missing or invalid`,
       );
     }
     return;
   }
-  const caller = await findCaller(context, token, getRequestLocale(request));
+  // The user is not known yet, so a burst's lookups are bounded by its token.
+  const caller = await requestLimit.runOperation(`token:${token}`, () =>
+    findCaller(context, token, getRequestLocale(request)),
+  );
   if (!caller) {
     throw new ApiError(
       'unauthenticated',
@@ -57,6 +72,7 @@ async function authorizeRequest(
 }
 
 export function registerAccessControl(app: App, context: ServerContext): void {
+  const requestLimit = new ConcurrencyLimit('requests', MAX_OPEN_REQUEST_COUNT);
   app.decorateRequest('caller');
   app.addHook('onRoute', route => {
     if (!route.config?.access) {
@@ -64,8 +80,22 @@ export function registerAccessControl(app: App, context: ServerContext): void {
         `${route.method} ${route.url} does not set config.access`,
       );
     }
+    // The handler holds the slot, so a client that disconnects does not free it early.
+    const {handler} = route;
+    route.handler = (request, reply) => {
+      const runHandler = (): unknown => handler.call(app, request, reply);
+      const {caller} = request;
+      return caller
+        ? requestLimit.runOperation(
+            caller.userId ?? caller.sessionId,
+            runHandler,
+          )
+        : runHandler();
+    };
   });
-  app.addHook('onRequest', request => authorizeRequest(context, request));
+  app.addHook('onRequest', request =>
+    authorizeRequest(context, requestLimit, request),
+  );
 }
 
 /** The `config` of a route that needs no token, and is therefore limited by address. */

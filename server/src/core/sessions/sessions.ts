@@ -8,6 +8,7 @@ import {
   type Tokens,
 } from '@potli/common';
 import {sql} from 'kysely';
+import {lockKey} from '../../database/advisoryLocks';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
 import type {ServerContext} from '../context';
@@ -176,7 +177,5 @@ export async function lockPhone(
   database: Database,
   phone: string,
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${phone}, 0))`.execute(
-    database,
-  );
+  await lockKey(database, phone);
 }

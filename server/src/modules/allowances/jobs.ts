@@ -1,11 +1,11 @@
 import {getLatestDueDate} from '@potli/common';
-import type {ServerContext} from '../../core/context';
+import type {JobContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
 import {createQueryContext} from '../../core/family/locking';
 import {processDueRuns} from './runs';
 import {listOutdatedWarnings, updateWarnings} from './warnings';
 
-export function payDueAllowances(context: ServerContext): Promise<void> {
+export function payDueAllowances(context: JobContext): Promise<void> {
   const latestDueDate = getLatestDueDate(context.clock.getTime());
   return runFamilyJob(context, {
     listDueFamilies: () =>
@@ -19,7 +19,7 @@ export function payDueAllowances(context: ServerContext): Promise<void> {
   });
 }
 
-export function warnOfShortfalls(context: ServerContext): Promise<void> {
+export function warnOfShortfalls(context: JobContext): Promise<void> {
   return runFamilyJob(context, {
     listDueFamilies: () => listOutdatedWarnings(createQueryContext(context)),
     processFamilies: updateWarnings,

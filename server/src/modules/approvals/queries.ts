@@ -4,8 +4,7 @@ import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import {countRows} from '../../database/expressions';
 import {listCurrentOverrides} from '../cards/overrides';
 
-function selectApprovals(scope: FamilyScope): RawBuilder<Approval> {
-  const childIds = listChildIds(scope);
+export function selectApprovals(childIds: string[]): RawBuilder<Approval> {
   return sql`(
     select 'task' as kind, id, child_user_id, submitted_at as created_at, title,
       reward_paise as amount_paise, null as metal, null as side, null as size_unit, null::bigint as size,
@@ -28,7 +27,7 @@ function selectApprovals(scope: FamilyScope): RawBuilder<Approval> {
 /** Lists the open limit overrides and the newest 100 other items. Older ones appear as these are handled. */
 export async function listApprovals(scope: FamilyScope): Promise<Approval[]> {
   const {rows} =
-    await sql<Approval>`${selectApprovals(scope)} order by created_at desc, id limit ${MAX_PAGE_SIZE}`.execute(
+    await sql<Approval>`${selectApprovals(listChildIds(scope))} order by created_at desc, id limit ${MAX_PAGE_SIZE}`.execute(
       scope.database,
     );
   const overrides = await listCurrentOverrides(scope, listChildIds(scope));
@@ -44,7 +43,7 @@ export async function listApprovals(scope: FamilyScope): Promise<Approval[]> {
 
 export async function countApprovals(scope: FamilyScope): Promise<number> {
   const {rowCount} = await scope.database
-    .selectFrom(selectApprovals(scope).as('approvals'))
+    .selectFrom(selectApprovals(listChildIds(scope)).as('approvals'))
     .select(countRows().as('rowCount'))
     .executeTakeFirstOrThrow();
   return rowCount;

@@ -1,20 +1,28 @@
 import {randomInt} from 'node:crypto';
+import {normalizeIP} from '@fastify/rate-limit';
 import {
   addMilliseconds,
   MINUTE_MS,
   OTP_LENGTH,
+  type Locale,
   type OtpDelivery,
 } from '@potli/common';
+import type {FastifyRequest} from 'fastify';
 import type {ServerContext} from '../../core/context';
 import {hashWithSecret} from '../../core/sessions/hashing';
 import {
-  consumeRateLimit,
+  buildHourlyLimit,
+  consumeRateLimits,
   countSecondsUntil,
-  releaseRateLimit,
+  getFixedLimit,
+  hashSubject,
+  releaseRateLimits,
 } from '../../core/sessions/rateLimits';
 import type {Database} from '../../database/createDatabase';
 import {GatewayTimeoutError} from '../../gateways/gatewayRequest';
+import {composeSms, type SmsTemplate} from '../../gateways/smsGateway';
 import {ApiError} from '../../http/ApiError';
+import {getRequestLocale} from '../../http/requestLocale';
 
 const OTP_LIFETIME_MS = 5 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
@@ -25,7 +33,18 @@ interface OtpMessage {
   /** Whose request limit it counts against. It defaults to `subject`. */
   limitSubject?: string;
   phone: string;
-  composeText(code: string): string;
+  template: SmsTemplate;
+  values?: object;
+}
+
+/** The request that asks for a code. */
+export interface OtpRequester {
+  ip: string;
+  locale: Locale;
+}
+
+export function getOtpRequester(request: FastifyRequest): OtpRequester {
+  return {ip: normalizeIP(request.ip), locale: getRequestLocale(request)};
 }
 
 function hashOtp(
@@ -39,19 +58,30 @@ function hashOtp(
   };
 }
 
-/** A code that the gateway refused does not count toward the limit, and leaves the previous code valid. */
+/** A code that the gateway refused does not count toward the limits, and leaves the previous code valid. */
 export async function sendOtp(
   context: ServerContext,
-  {subject, limitSubject = subject, phone, composeText}: OtpMessage,
+  {ip, locale}: OtpRequester,
+  {subject, limitSubject = subject, phone, template, values}: OtpMessage,
 ): Promise<OtpDelivery> {
-  await consumeRateLimit(context, 'otp_request', limitSubject);
+  const {codesPerAddress, codes} = context.config.hourlySmsLimits;
+  const limits = [
+    getFixedLimit('otp_request', hashSubject(context, limitSubject)),
+    buildHourlyLimit('otp_address', codesPerAddress, hashSubject(context, ip)),
+    buildHourlyLimit('sms_code', codes),
+  ];
+  await consumeRateLimits(context, limits);
   const code = String(randomInt(10 ** OTP_LENGTH)).padStart(OTP_LENGTH, '0');
   let isDeliveryConfirmed = true;
   try {
-    await context.smsGateway.sendSms(phone, composeText(code));
+    await context.smsGateway.sendSms({
+      phone,
+      validityMs: OTP_LIFETIME_MS,
+      ...composeSms(locale, template, {...values, code}),
+    });
   } catch (error) {
     if (!(error instanceof GatewayTimeoutError)) {
-      await releaseRateLimit(context, 'otp_request', limitSubject);
+      await releaseRateLimits(context, limits);
       throw error;
     }
     context.logger.warn({err: error}, 'delivery of a code is unconfirmed');

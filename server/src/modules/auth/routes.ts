@@ -12,8 +12,8 @@ import type {ServerContext} from '../../core/context';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import {buildPublicConfig} from '../../core/sessions/accessControl';
 import {refreshSession, revokeSession} from '../../core/sessions/sessions';
-import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
+import {getOtpRequester} from './otp';
 import {preparePhoneChange} from './phoneChange';
 import {sendSignInCode, signInWithCode} from './service';
 
@@ -26,7 +26,7 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
       response: {200: otpDeliverySchema},
     },
     handler: request =>
-      sendSignInCode(context, request.body.phone, getRequestLocale(request)),
+      sendSignInCode(context, request.body.phone, getOtpRequester(request)),
   });
 
   app.post('/auth/otp/verify', {

@@ -1,31 +1,20 @@
-import {
-  translateMessage,
-  type Locale,
-  type OtpDelivery,
-  type OtpVerification,
-  type Tokens,
-} from '@potli/common';
+import type {OtpDelivery, OtpVerification, Tokens} from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {
   runInLockedFamily,
   type LockedTransaction,
 } from '../../core/family/locking';
-import {loadFamily} from '../../core/family/members';
+import {findUserByPhone, loadFamily} from '../../core/family/members';
 import {createNotifications} from '../../core/notifications/service';
 import {createSession, lockPhone} from '../../core/sessions/sessions';
-import type {Database} from '../../database/createDatabase';
-import {checkOtp, sendOtp} from './otp';
+import {checkOtp, sendOtp, type OtpRequester} from './otp';
 
 export function sendSignInCode(
   context: ServerContext,
   phone: string,
-  locale: Locale,
+  requester: OtpRequester,
 ): Promise<OtpDelivery> {
-  return sendOtp(context, {
-    subject: phone,
-    phone,
-    composeText: code => translateMessage(locale, 'sms.otp', {code}),
-  });
+  return sendOtp(context, requester, {subject: phone, phone, template: 'otp'});
 }
 
 async function announceSignIn(
@@ -45,17 +34,6 @@ async function announceSignIn(
       },
     ]);
   }
-}
-
-function findUserByPhone(
-  database: Database,
-  phone: string,
-): Promise<{id: string; familyId: string} | undefined> {
-  return database
-    .selectFrom('users')
-    .select(['id', 'familyId'])
-    .where('phone', '=', phone)
-    .executeTakeFirst();
 }
 
 export async function signInWithCode(

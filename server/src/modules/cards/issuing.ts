@@ -2,6 +2,10 @@ import type {CardDetails} from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import type {LockedTransaction} from '../../core/family/locking';
 import type {Member} from '../../core/family/members';
+import {
+  getFixedLimit,
+  recordLimitedAction,
+} from '../../core/sessions/rateLimits';
 import type {Database} from '../../database/createDatabase';
 import {RefusalError} from '../../http/ApiError';
 
@@ -10,6 +14,10 @@ export async function requestCard(
   {database, now}: LockedTransaction,
   owner: {familyId: string; childUserId: string; accountId: string},
 ): Promise<void> {
+  await recordLimitedAction(
+    {database, now},
+    getFixedLimit('card_issue', owner.familyId),
+  );
   await database
     .insertInto('cards')
     .values({...owner, nextAttemptAt: now})

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import type {ServerContext} from '../../core/context';
+import type {JobContext, ServerContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
 import type {LockedTransaction} from '../../core/family/locking';
 import type {Database} from '../../database/createDatabase';
@@ -33,7 +33,7 @@ async function syncCard(
   eventBus.publish([card.familyId]);
 }
 
-export function syncCardsWithIssuer(context: ServerContext): Promise<void> {
+export function syncCardsWithIssuer(context: JobContext): Promise<void> {
   return runGatewayAttempts(context, 'cards', cardId =>
     syncCard(context, cardId),
   );
@@ -58,7 +58,7 @@ async function processExpiredHolds(
   }
 }
 
-export function releaseExpiredHolds(context: ServerContext): Promise<void> {
+export function releaseExpiredHolds(context: JobContext): Promise<void> {
   const now = context.clock.getTime();
   return runFamilyJob(context, {
     listDueFamilies: () =>
@@ -112,9 +112,7 @@ async function processOutstandingPayments(
   }
 }
 
-export function collectOutstandingPayments(
-  context: ServerContext,
-): Promise<void> {
+export function collectOutstandingPayments(context: JobContext): Promise<void> {
   return runFamilyJob(context, {
     listDueFamilies: () => listCollectablePayments(context.database),
     processFamilies: processOutstandingPayments,

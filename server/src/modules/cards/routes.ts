@@ -43,7 +43,7 @@ export function registerCardRoutes(app: App, context: ServerContext): void {
   });
 
   app.post('/operations/card-events/authorize', {
-    config: {access: 'operations'},
+    config: {access: 'issuer'},
     schema: {
       summary: 'Approve or decline a card payment',
       body: cardAuthorizationSchema,
@@ -53,7 +53,7 @@ export function registerCardRoutes(app: App, context: ServerContext): void {
   });
 
   app.post('/operations/card-events/capture', {
-    config: {access: 'operations'},
+    config: {access: 'issuer'},
     schema: {
       summary: 'Capture a card payment',
       body: cardAmountEventSchema,
@@ -69,7 +69,7 @@ export function registerCardRoutes(app: App, context: ServerContext): void {
   });
 
   app.post('/operations/card-events/reverse', {
-    config: {access: 'operations'},
+    config: {access: 'issuer'},
     schema: {
       summary: 'Reverse an authorization',
       body: cardEventSchema,
@@ -80,7 +80,7 @@ export function registerCardRoutes(app: App, context: ServerContext): void {
   });
 
   app.post('/operations/card-events/refund', {
-    config: {access: 'operations'},
+    config: {access: 'issuer'},
     schema: {
       summary: 'Refund a captured payment',
       body: cardAmountEventSchema,

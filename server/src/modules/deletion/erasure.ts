@@ -38,6 +38,18 @@ async function deleteDuplicateInvites(
   return invites.map(invite => invite.id);
 }
 
+async function deleteUser(
+  {database}: LockedScope,
+  {id}: Member,
+): Promise<void> {
+  await database
+    .updateTable('auditEntries')
+    .set({reason: null})
+    .where('userId', '=', id)
+    .execute();
+  await database.deleteFrom('users').where('id', '=', id).execute();
+}
+
 export async function eraseChild(
   scope: LockedScope,
   child: Member,
@@ -49,7 +61,7 @@ export async function eraseChild(
     child.account.id,
     ...inviteIds,
   ]);
-  await scope.database.deleteFrom('users').where('id', '=', child.id).execute();
+  await deleteUser(scope, child);
 }
 
 export async function eraseParent(
@@ -76,7 +88,7 @@ export async function eraseParent(
     .deleteFrom('idempotencyRecords')
     .where('userId', '=', parent.id)
     .execute();
-  await database.deleteFrom('users').where('id', '=', parent.id).execute();
+  await deleteUser(scope, parent);
 }
 
 export async function eraseFamily(scope: LockedScope): Promise<void> {
@@ -86,6 +98,12 @@ export async function eraseFamily(scope: LockedScope): Promise<void> {
     .where('familyId', '=', familyId)
     .execute();
   await cancelParentInvite(scope, familyId);
+  await database
+    .updateTable('ledgerTransactions')
+    .set({note: null, searchText: ''})
+    .where('walletAccountId', '=', scope.wallet.id)
+    .where('kind', '=', 'correction')
+    .execute();
   await database
     .updateTable('families')
     .set({name: null})

@@ -4,9 +4,11 @@ import {
   newFeedbackSchema,
   optionalIdempotencyHeadersSchema,
   pageQuerySchema,
+  privacyContactSchema,
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
+import {buildPublicConfig} from '../../core/sessions/accessControl';
 import type {App} from '../../http/types';
 import {createFeedback, listFeedback} from './service';
 
@@ -20,9 +22,18 @@ export function registerFeedbackRoutes(app: App, context: ServerContext): void {
       response: {200: idResponseSchema},
     },
     handler: ({body}, reply) =>
-      sendIdempotentWrite(context, reply, scope =>
-        createFeedback(context, scope, body),
-      ),
+      sendIdempotentWrite(context, reply, scope => createFeedback(scope, body)),
+  });
+
+  app.get('/privacy-contact', {
+    config: buildPublicConfig(context),
+    schema: {
+      summary: "Get the privacy notice's grievance contact",
+      response: {200: privacyContactSchema},
+    },
+    handler: async () => ({
+      grievanceContact: context.config.grievanceContact ?? null,
+    }),
   });
 
   app.get('/operations/feedback', {

@@ -1,17 +1,18 @@
 import type {Feedback, NewFeedback, Page, PageQuery} from '@potli/common';
-import type {ServerContext} from '../../core/context';
 import type {LockedScope} from '../../core/family/scope';
-import {recordLimitedAction} from '../../core/sessions/rateLimits';
+import {
+  getFixedLimit,
+  recordLimitedAction,
+} from '../../core/sessions/rateLimits';
 import type {Database} from '../../database/createDatabase';
 import {fetchPage} from '../../http/pagination';
 
 export async function createFeedback(
-  context: ServerContext,
   scope: LockedScope,
   feedback: NewFeedback,
 ): Promise<{id: string}> {
   const {database, member, now} = scope;
-  await recordLimitedAction(context, scope, 'feedback', member.id);
+  await recordLimitedAction(scope, getFixedLimit('feedback', member.id));
   return database
     .insertInto('feedback')
     .values({...feedback, userId: member.id, createdAt: now})

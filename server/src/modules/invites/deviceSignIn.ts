@@ -1,16 +1,10 @@
-import {
-  translateMessage,
-  type InviteOtpVerification,
-  type Locale,
-  type OtpDelivery,
-  type Tokens,
-} from '@potli/common';
+import type {InviteOtpVerification, OtpDelivery, Tokens} from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {createQueryContext, runInLockedFamily} from '../../core/family/locking';
 import {findMember, loadFamily} from '../../core/family/members';
 import {createSession} from '../../core/sessions/sessions';
 import {requireFound} from '../../http/ApiError';
-import {checkOtp, sendOtp} from '../auth/otp';
+import {checkOtp, sendOtp, type OtpRequester} from '../auth/otp';
 import {
   announceJoinedChild,
   consumeInvite,
@@ -27,7 +21,7 @@ function getOtpSubject(inviteCode: string): string {
 export async function sendInviteOtp(
   context: ServerContext,
   inviteCode: string,
-  locale: Locale,
+  requester: OtpRequester,
 ): Promise<OtpDelivery> {
   const {familyId, inviterUserId, childName} = await getRedeemableInvite(
     createQueryContext(context),
@@ -35,13 +29,13 @@ export async function sendInviteOtp(
   );
   const family = await loadFamily(context.database, familyId);
   const {phone} = findMember(family, inviterUserId) ?? family.owner;
-  return sendOtp(context, {
+  return sendOtp(context, requester, {
     subject: getOtpSubject(inviteCode),
     // A renewed invite does not reset the limit, and the parent's own sign-in does not share it.
     limitSubject: familyId,
     phone: requireFound(phone ?? undefined, "parent's phone"),
-    composeText: code =>
-      translateMessage(locale, 'sms.invite_otp', {code, childName}),
+    template: 'invite_otp',
+    values: {childName},
   });
 }
 

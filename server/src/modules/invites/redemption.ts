@@ -15,7 +15,11 @@ import {
 } from '../../core/family/membership';
 import {eraseStoredText} from '../../core/idempotency/storedResponses';
 import {createNotifications} from '../../core/notifications/service';
-import {consumeRateLimit} from '../../core/sessions/rateLimits';
+import {
+  consumeRateLimits,
+  getFixedLimit,
+  hashSubject,
+} from '../../core/sessions/rateLimits';
 import type {Caller} from '../../core/sessions/sessions';
 import type {Tables} from '../../database/tables';
 import {RefusalError} from '../../http/ApiError';
@@ -118,7 +122,9 @@ export async function redeemInvite(
   code: string,
 ): Promise<{id: string}> {
   const phone = requireUnattachedPhone(caller);
-  await consumeRateLimit(context, 'invite_redemption', phone);
+  await consumeRateLimits(context, [
+    getFixedLimit('invite_redemption', hashSubject(context, phone)),
+  ]);
   const {familyId} = await getRedeemableInvite(
     createQueryContext(context),
     code,

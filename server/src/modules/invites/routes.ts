@@ -13,8 +13,8 @@ import {
 import type {ServerContext} from '../../core/context';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import {buildPublicConfig} from '../../core/sessions/accessControl';
-import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
+import {getOtpRequester} from '../auth/otp';
 import {sendInviteOtp, signInWithInvite} from './deviceSignIn';
 import {redeemInvite} from './redemption';
 import {
@@ -55,11 +55,7 @@ export function registerInviteRoutes(app: App, context: ServerContext): void {
       response: {200: otpDeliverySchema},
     },
     handler: request =>
-      sendInviteOtp(
-        context,
-        request.body.inviteCode,
-        getRequestLocale(request),
-      ),
+      sendInviteOtp(context, request.body.inviteCode, getOtpRequester(request)),
   });
 
   app.post('/auth/invite-otp/verify', {

@@ -1,3 +1,4 @@
+import Negotiator from 'negotiator';
 import * as z from 'zod';
 import type {ServerContext} from '../../core/context';
 import {DISCONNECTED_TOPIC} from '../../core/events/eventBus';
@@ -7,20 +8,34 @@ import {
   hasSession,
 } from '../../core/sessions/sessions';
 import {ApiError} from '../../http/ApiError';
+import {ConcurrencyLimit} from '../../http/ConcurrencyLimit';
 import type {App} from '../../http/types';
+
+const MAX_OPEN_STREAM_COUNT = 20;
 
 export function registerLiveUpdateRoutes(
   app: App,
   {database, eventBus}: ServerContext,
 ): void {
+  const streamLimit = new ConcurrencyLimit(
+    'event streams',
+    MAX_OPEN_STREAM_COUNT,
+  );
+
   app.get('/events', {
-    sse: 'only',
+    sse: 'manual',
     config: {access: 'member'},
     schema: {
       summary: 'Stream server-sent events: connected once, then family_updated',
       response: {200: {content: {'text/event-stream': {schema: z.string()}}}},
     },
-    handler: async ({caller, socket}, {sse}) => {
+    handler: async ({caller, socket, headers}, {sse}) => {
+      if (!new Negotiator({headers}).mediaType(['text/event-stream'])) {
+        throw new ApiError(
+          'not_acceptable',
+          'Accept must allow text/event-stream',
+        );
+      }
       if (!eventBus.isConnected) {
         throw new ApiError('service_unavailable', 'event bus is reconnecting');
       }
@@ -28,15 +43,14 @@ export function registerLiveUpdateRoutes(
         // The client left during authentication, so `onClose` would never run.
         return;
       }
+      const {userId, familyId} = getMembership(caller);
+      sse.onClose(streamLimit.acquireSlot(userId));
       const closeStream = (): void => sse.close();
       const sendEvent = (event: string): Promise<void> =>
         sse.send({event, data: ''}).catch(closeStream);
 
       const subscriptions = [
-        eventBus.subscribe(
-          getMembership(caller).familyId,
-          () => void sendEvent('family_updated'),
-        ),
+        eventBus.subscribe(familyId, () => void sendEvent('family_updated')),
         eventBus.subscribe(caller.sessionId, closeStream),
         // The client reconnects and refetches, which recovers any missed signal.
         eventBus.subscribe(DISCONNECTED_TOPIC, closeStream),

@@ -1,12 +1,12 @@
 import {addMilliseconds, DAY_MS} from '@potli/common';
-import type {ServerContext} from '../../core/context';
+import type {JobContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
 import {isAnyOf} from '../../database/expressions';
 import {resolveTrade} from './settlement';
 
 const MAX_PENDING_MS = DAY_MS;
 
-export function failStaleTrades(context: ServerContext): Promise<void> {
+export function failStaleTrades(context: JobContext): Promise<void> {
   const cutoff = addMilliseconds(context.clock.getTime(), -MAX_PENDING_MS);
   return runFamilyJob(context, {
     listDueFamilies: () =>

@@ -30,7 +30,7 @@ describe('a quote', () => {
     const {parent} = await server.createFamily({walletBalancePaise: 100_00});
     const {quoteId} = await metals.publishPrice({buyPerGramPaise: 7_000_00});
     server.clock.advanceTime(5 * MINUTE_MS - 1);
-    await metals.publishPrice({buyPerGramPaise: 14_000_00});
+    await metals.publishPrice({buyPerGramPaise: 7_700_00});
 
     const response = await parent.post('/metal/trades', {quoteId, ...PURCHASE});
 

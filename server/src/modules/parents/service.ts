@@ -22,7 +22,11 @@ import {
 } from '../../core/family/membership';
 import type {FamilyScope, LockedScope} from '../../core/family/scope';
 import {createNotifications} from '../../core/notifications/service';
-import {consumeRateLimit} from '../../core/sessions/rateLimits';
+import {
+  consumeRateLimits,
+  getFixedLimit,
+  hashSubject,
+} from '../../core/sessions/rateLimits';
 import type {Caller} from '../../core/sessions/sessions';
 import {
   ApiError,
@@ -103,7 +107,9 @@ export async function redeemParentInvite(
     'dob',
     getAgeRefusal('parent', profile.dob, getIndiaDate(queryContext.now)),
   );
-  await consumeRateLimit(context, 'invite_redemption', phone);
+  await consumeRateLimits(context, [
+    getFixedLimit('invite_redemption', hashSubject(context, phone)),
+  ]);
   const familyId = await getInvitingFamilyId(queryContext, code, phone);
 
   return runInLockedFamily(context, familyId, async transaction => {

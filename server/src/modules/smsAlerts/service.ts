@@ -4,15 +4,18 @@ import {
   DEFAULT_LOCALE,
   getIndiaDate,
   getIndiaInstant,
-  translateMessage,
+  HOUR_MS,
 } from '@potli/common';
 import {sql} from 'kysely';
 import type {QueryContext} from '../../core/family/locking';
 import {findSmsRule, isSmsKind} from '../../core/notifications/smsSchedule';
 import {countRows} from '../../database/expressions';
+import {composeSms, type Sms} from '../../gateways/smsGateway';
 
 const MAX_DAILY_SMS_COUNT = 5;
 const MAX_SMS_AGE_MS = DAY_MS;
+// The evening's warning is of no use after the morning's payday.
+const VALIDITY_MS = 12 * HOUR_MS;
 
 /** Counts the notification toward its recipient's daily cap. Returns false if the cap is reached. */
 async function reserveDailySlot(
@@ -42,7 +45,7 @@ async function reserveDailySlot(
 export async function reserveSms(
   context: QueryContext,
   id: string,
-): Promise<{phone: string; text: string; dueAt: Date} | null> {
+): Promise<(Sms & {dueAt: Date}) | null> {
   // Locking the recipient serializes the daily count.
   const notification = await context.database
     .selectFrom('notifications')
@@ -88,10 +91,8 @@ export async function reserveSms(
   return shouldSend
     ? {
         phone: notification.phone,
-        text: translateMessage(DEFAULT_LOCALE, `sms.${kind}`, {
-          ...values,
-          childName,
-        }),
+        ...composeSms(DEFAULT_LOCALE, kind, {...values, childName}),
+        validityMs: VALIDITY_MS,
         dueAt: addMilliseconds(notification.createdAt, rule.delayMs),
       }
     : null;

@@ -1,6 +1,6 @@
 import {getIndiaDate, hasOccurrenceOn, type TaskPause} from '@potli/common';
 import {sql} from 'kysely';
-import type {ServerContext} from '../../core/context';
+import type {JobContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
 import type {LockedTransaction} from '../../core/family/locking';
 import {isAnyOf} from '../../database/expressions';
@@ -35,7 +35,7 @@ async function processDueDefinitions(
   await insertRows(database, 'tasks', occurrences, {shouldSkipExisting: true});
 }
 
-export function createDailyOccurrences(context: ServerContext): Promise<void> {
+export function createDailyOccurrences(context: JobContext): Promise<void> {
   const today = getIndiaDate(context.clock.getTime());
   return runFamilyJob(context, {
     listDueFamilies: () =>
@@ -65,7 +65,7 @@ async function processOverdueTasks(
   await reportMissedTasks(transaction, familyIds, tasks);
 }
 
-export function expireOverdueTasks(context: ServerContext): Promise<void> {
+export function expireOverdueTasks(context: JobContext): Promise<void> {
   const now = context.clock.getTime();
   return runFamilyJob(context, {
     listDueFamilies: () =>

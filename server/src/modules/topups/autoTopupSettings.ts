@@ -13,12 +13,14 @@ import type {Updateable} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import type {LockedTransaction} from '../../core/family/locking';
 import {
+  getMembership,
   readFamilyScope,
   runFamilyWrite,
   type FamilyScope,
   type LockedScope,
 } from '../../core/family/scope';
 import {recordOutcome} from '../../core/notifications/outcomes';
+import {consumeRateLimits, getFixedLimit} from '../../core/sessions/rateLimits';
 import type {Caller} from '../../core/sessions/sessions';
 import type {Tables} from '../../database/tables';
 import {RefusalError, requireStatus} from '../../http/ApiError';
@@ -112,6 +114,9 @@ export async function saveAutoTopup(
     await readFamilyScope(context, caller),
     paymentMethodId,
   );
+  await consumeRateLimits(context, [
+    getFixedLimit('card_charge', getMembership(caller).familyId),
+  ]);
   const mandate = await context.paymentGateway.createMandate({
     token,
     cvv,

@@ -1,4 +1,4 @@
-import type {ServerContext} from '../../core/context';
+import type {JobContext, ServerContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
 import type {ChargeResult} from '../../gateways/paymentGateway';
 import {runGatewayAttempts} from '../../jobs/gatewayAttempts';
@@ -33,7 +33,7 @@ async function fetchChargeResult(
     : paymentGateway.resolveCharge(topupId);
 }
 
-export function resolvePendingTopups(context: ServerContext): Promise<void> {
+export function resolvePendingTopups(context: JobContext): Promise<void> {
   return runGatewayAttempts(context, 'topups', async id => {
     await settleTopup(context, id, await fetchChargeResult(context, id), {
       shouldNotify: true,
@@ -41,7 +41,7 @@ export function resolvePendingTopups(context: ServerContext): Promise<void> {
   });
 }
 
-export function startAutoTopups(context: ServerContext): Promise<void> {
+export function startAutoTopups(context: JobContext): Promise<void> {
   return runFamilyJob(context, {
     listDueFamilies: () =>
       context.database
@@ -53,7 +53,7 @@ export function startAutoTopups(context: ServerContext): Promise<void> {
   });
 }
 
-export function announceAutoTopups(context: ServerContext): Promise<void> {
+export function announceAutoTopups(context: JobContext): Promise<void> {
   return runFamilyJob(context, {
     listDueFamilies: () =>
       context.database
@@ -65,7 +65,7 @@ export function announceAutoTopups(context: ServerContext): Promise<void> {
   });
 }
 
-export function deleteRemovedCards(context: ServerContext): Promise<void> {
+export function deleteRemovedCards(context: JobContext): Promise<void> {
   const {database} = context;
   return runGatewayAttempts(context, 'paymentMethods', async id => {
     const {token} = await database

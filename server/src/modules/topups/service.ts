@@ -13,6 +13,10 @@ import {
 } from '../../core/idempotency/gatewayWrite';
 import type {IdempotentRequest} from '../../core/idempotency/service';
 import type {StoredResponse} from '../../core/idempotency/storedResponses';
+import {
+  getFixedLimit,
+  recordLimitedAction,
+} from '../../core/sessions/rateLimits';
 import {GATEWAY_TIMEOUT_MS} from '../../gateways/gatewayRequest';
 import type {NewCharge} from '../../gateways/paymentGateway';
 import {RefusalError, requireField, requireValid} from '../../http/ApiError';
@@ -64,6 +68,10 @@ export function createTopup(
       const method = await resolvePaymentMethod(scope, topup);
       charge.token = method?.token;
       await requireWalletCapacity(scope, amountPaise);
+      await recordLimitedAction(
+        scope,
+        getFixedLimit('card_charge', scope.familyId),
+      );
       await scope.database
         .insertInto('topups')
         .values({

@@ -1,10 +1,8 @@
-import type {ServerContext} from '../../core/context';
+import type {JobContext} from '../../core/context';
 import {runGatewayAttempts} from '../../jobs/gatewayAttempts';
 import {refundPart} from './settlement';
 
-export function refundPendingWithdrawals(
-  context: ServerContext,
-): Promise<void> {
+export function refundPendingWithdrawals(context: JobContext): Promise<void> {
   return runGatewayAttempts(context, 'withdrawalParts', partId =>
     refundPart(context, partId),
   );
