@@ -24,7 +24,7 @@ const QUIZ_CYCLE_START = '2024-01-01';
 /** Does the operations team's work through the /operations routes. */
 export class FakeOperator {
   prices = {...INITIAL_PRICES};
-  private publishedWeekStart?: string;
+  private publishedWeekStart: string | null = null;
 
   constructor(
     private readonly operations: ApiClient,

@@ -76,11 +76,8 @@ export function registerDevRoutes({
       await operator.publishQuiz();
       await runDueJobs(context);
       // Open apps refetch, and so learn the new time.
-      const families = await database
-        .selectFrom('families')
-        .select('id')
-        .execute();
-      context.eventBus.publish(families.map(family => family.id));
+      const users = await database.selectFrom('users').select('id').execute();
+      context.eventBus.publish(users.map(user => user.id));
       return {now: clock.getTime()};
     },
   });

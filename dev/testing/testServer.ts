@@ -1,6 +1,10 @@
-import {afterAll, afterEach, beforeAll, beforeEach} from '@jest/globals';
+import {afterAll, afterEach, beforeAll, beforeEach, jest} from '@jest/globals';
+import {sql} from 'kysely';
 import type {ServerConfig} from '../../server/src/core/context';
-import {createDatabase} from '../../server/src/database/createDatabase';
+import {
+  createDatabase,
+  type Database,
+} from '../../server/src/database/createDatabase';
 import {migrateDatabase} from '../../server/src/database/migrateDatabase';
 import {runDueJobs} from '../../server/src/jobSchedule';
 import {
@@ -9,7 +13,11 @@ import {
   type TestFamily,
 } from '../client/testFamilies';
 import {createTemporaryDatabase, dropDatabase} from '../databases';
+import {FakeCardIssuer} from '../fakes/FakeCardIssuer';
 import {FakeClock} from '../fakes/FakeClock';
+import {FakePaymentGateway} from '../fakes/FakePaymentGateway';
+import {FakeSmsGateway} from '../fakes/FakeSmsGateway';
+import {FakeOperator} from '../server/FakeOperator';
 import {createDevServer, type DevServer} from '../server/createDevServer';
 
 /** A Monday, 10:00 India time. */
@@ -58,12 +66,55 @@ async function createSchema(databaseUrl: string): Promise<void> {
   await database.destroy();
 }
 
-/**
- * Gives each test of the file its own server, on a copy of the database that
- * `fillTemplate` writes. The clock is stopped at `TEST_START_TIME`, and jobs run
- * only when the test runs them. The returned object is filled in before each test.
- */
-export function setUpTestServer(
+/** One statement empties every table, so foreign keys are checked only at its end. */
+async function deleteAllRows(database: Database): Promise<void> {
+  const {rows} = await sql<{tablename: string}>`
+    select tablename from pg_tables where schemaname = 'public' and tablename not like 'kysely%'
+  `.execute(database);
+  const deletions = rows.map(
+    ({tablename}) => `deleted_${tablename} as (delete from ${tablename})`,
+  );
+  await sql
+    .raw(
+      `
+    alter table ledger_entries disable trigger append_only;
+    with ${deletions.join()} select;
+    alter table ledger_entries enable trigger append_only
+  `,
+    )
+    .execute(database);
+}
+
+/** Starts one server for the file, and resets its clock before each test. Tests share its data. */
+export function setUpSharedServer(config?: Partial<ServerConfig>): TestServer {
+  const testServer = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(testServer, await startTestServer(config));
+  });
+  beforeEach(() => testServer.clock.setTime(TEST_START_TIME));
+  afterAll(() => destroyTestServer(testServer));
+  return testServer;
+}
+
+/** Gives each test empty tables and fresh fakes. Jobs run only when the test runs them. */
+export function setUpTestServer(config?: Partial<ServerConfig>): TestServer {
+  const server = setUpSharedServer(config);
+  beforeEach(async () => {
+    await deleteAllRows(server.context.database);
+    Object.assign(server.smsGateway, new FakeSmsGateway());
+    Object.assign(server.paymentGateway, new FakePaymentGateway());
+    Object.assign(server.cardIssuer, new FakeCardIssuer());
+    Object.assign(
+      server.operator,
+      new FakeOperator(server.operations, server.clock),
+    );
+  });
+  afterEach(() => void jest.restoreAllMocks());
+  return server;
+}
+
+/** Gives each test its own server, on a copy of the database that `fillTemplate` writes. It is for tests that change either. */
+export function setUpIsolatedServer(
   config?: Partial<ServerConfig>,
   fillTemplate = createSchema,
 ): TestServer {

@@ -4,7 +4,6 @@ import rateLimit from '@fastify/rate-limit';
 import sse from '@fastify/sse';
 import Fastify, {LogController} from 'fastify';
 import {
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
@@ -25,6 +24,7 @@ import {
 } from './http/errorHandlers';
 import {createLoggerOptions, registerRequestLogging} from './http/logging';
 import {registerOpenApi} from './http/openApi';
+import {compileSerializer} from './http/serializer';
 import type {App} from './http/types';
 import {registerAllowanceRoutes} from './modules/allowances/routes';
 import {registerApprovalRoutes} from './modules/approvals/routes';
@@ -109,7 +109,7 @@ export async function createServer(
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
 
   const eventBus = new EventBus(
     database,

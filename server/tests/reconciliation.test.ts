@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
 import {getReconciliation} from '../../dev/testing/features/accounts';
-import {setUpTestServer} from '../../dev/testing/testServer';
+import {setUpIsolatedServer} from '../../dev/testing/testServer';
 
-const server = setUpTestServer();
+const server = setUpIsolatedServer();
 
 test('reports an intact ledger as consistent', async () => {
   await server.createFamily({walletBalancePaise: 500_00});

@@ -73,14 +73,14 @@ export function splitPayday(
     });
 }
 
-export function applyDeposit({
-  jar,
-  sharePaise,
-  autoDepositPaise,
-}: PaydayDeposit): PaydayJar {
+export function applyDeposit(
+  {jar, sharePaise, autoDepositPaise}: PaydayDeposit,
+  paydayCount = 1,
+): PaydayJar {
   return {
     ...jar,
-    balancePaise: jar.balancePaise + sharePaise + autoDepositPaise,
+    balancePaise:
+      jar.balancePaise + paydayCount * (sharePaise + autoDepositPaise),
   };
 }
 
@@ -108,6 +108,18 @@ export function getUnsavedAllowancePaise(plan: SavingsPlan): number {
     : 0;
 }
 
+/** Returns how many paydays repeat `deposit` before its jar fills, or Infinity if it advances no goal. */
+function countEqualPaydays({
+  jar,
+  sharePaise,
+  autoDepositPaise,
+}: PaydayDeposit): number {
+  const remainingPaise = getRemainingPaise(jar);
+  return remainingPaise === 0
+    ? Infinity
+    : Math.max(Math.floor(remainingPaise / (sharePaise + autoDepositPaise)), 1);
+}
+
 /** Runs paydays on `plan`, with `jar` in place of the jar of its id, until it is full or `maxPaydayCount` have run. */
 export function simulatePaydays(
   {savingsJars, allowance}: SavingsPlan,
@@ -118,19 +130,18 @@ export function simulatePaydays(
   let remainingPaise = getRemainingPaise(jar);
   let paydayCount = 0;
   while (remainingPaise > 0 && paydayCount < maxPaydayCount) {
-    const nextJars = splitNextPayday({savingsJars: jars, allowance}).map(
-      applyDeposit,
-    );
-    // If no goal advanced, no later payday differs.
-    if (sumBy(nextJars, getRemainingPaise) === sumBy(jars, getRemainingPaise)) {
+    const deposits = splitNextPayday({savingsJars: jars, allowance});
+    const repeatCount = Math.min(...deposits.map(countEqualPaydays));
+    if (repeatCount === Infinity) {
       break;
     }
-    jars = nextJars;
+    const stepCount = Math.min(repeatCount, maxPaydayCount - paydayCount);
+    jars = deposits.map(deposit => applyDeposit(deposit, stepCount));
     remainingPaise = sumBy(
       jars.filter(({id}) => id === jar.id),
       getRemainingPaise,
     );
-    paydayCount += 1;
+    paydayCount += stepCount;
   }
   return {paydayCount, remainingPaise};
 }

@@ -12,3 +12,15 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+type AwaitedFields<Fields> = {[Name in keyof Fields]: Awaited<Fields[Name]>};
+
+/** `Promise.all` for the fields of an object. */
+export async function awaitFields<Fields extends object>(
+  fields: Fields,
+): Promise<AwaitedFields<Fields>> {
+  const values = await Promise.all(Object.values(fields));
+  return Object.fromEntries(
+    Object.keys(fields).map((name, index) => [name, values[index]]),
+  ) as AwaitedFields<Fields>;
+}

@@ -11,11 +11,10 @@ import {LocalStore} from '../../../src/services/LocalStore';
 import {startBackgroundRefresh} from '../../../src/state/systemAlerts';
 import {signIn, type TestMember} from '../../client/testFamilies';
 import {FakeDevice} from '../../device/FakeDevice';
-import type {TestServer} from '../testServer';
+import {setUpSharedServer, type TestServer} from '../testServer';
 import {NetworkProxy} from './NetworkProxy';
 import {fakeAppState} from './fakeAppState';
 import {fakeBackHandler} from './fakeBackHandler';
-import {setUpSharedServer} from './sharedServer';
 
 /** The whole app on a fake device, connected through a proxy to a real server. */
 export class TestApp {

@@ -3,7 +3,7 @@ import {beforeEach} from '@jest/globals';
 import {ApiClient} from '../../client/ApiClient';
 import {TestMember} from '../../client/testFamilies';
 import {executeStatement} from '../../databases';
-import {setUpTestServer, type TestServer} from '../testServer';
+import {setUpIsolatedServer, type TestServer} from '../testServer';
 import manifest from './1.0.0/manifest.json';
 
 // Release 1.0.0 wrote the files in ./1.0.0. They must never be edited.
@@ -12,7 +12,7 @@ export type ReleaseMemberName = keyof typeof manifest.members;
 
 /** Gives each test the database of release 1.0.0, with the clock at the instant of its dump. */
 export function setUpReleaseServer(): TestServer {
-  const server = setUpTestServer({}, async databaseUrl =>
+  const server = setUpIsolatedServer({}, async databaseUrl =>
     executeStatement(
       databaseUrl,
       await readFile('dev/testing/releases/1.0.0/database.sql', 'utf8'),

@@ -1,5 +1,5 @@
 import type {FastifyBaseLogger} from 'fastify';
-import type {Database} from '../database/createDatabase';
+import {DatabasePool} from '../database/createDatabase';
 import type {CardIssuer} from '../gateways/cardIssuer';
 import type {Clock} from '../gateways/clock';
 import type {PaymentGateway} from '../gateways/paymentGateway';
@@ -26,7 +26,7 @@ export interface ServerConfig extends LogConfig {
 }
 
 export interface ServerDependencies {
-  database: Database;
+  database: DatabasePool;
   clock: Clock;
   smsGateway: SmsGateway;
   paymentGateway: PaymentGateway;

@@ -1,4 +1,5 @@
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import type {Database} from './createDatabase';
 
 /** Matches any of `ids`. Unlike `in`, it accepts an empty list and is one parameter. */
 export function isAnyOf(column: string, ids: string[]): RawBuilder<SqlBool> {
@@ -11,5 +12,17 @@ export function sumColumn(column: string): RawBuilder<number> {
 }
 
 export function countRows(): RawBuilder<number> {
-  return sql`count(*)`;
+  return sql`count(1)`;
+}
+
+/** Evaluates named scalar subqueries in one statement. */
+export async function selectScalars<Name extends string>(
+  database: Database,
+  subqueries: Record<Name, RawBuilder<number>>,
+): Promise<Record<Name, number>> {
+  const columns = Object.entries<RawBuilder<number>>(subqueries).map(
+    ([name, subquery]) => subquery.as(name),
+  );
+  const {rows} = await sql`select ${sql.join(columns)}`.execute(database);
+  return rows[0] as Record<Name, number>;
 }

@@ -1,24 +1,32 @@
-import type {InsertObject} from 'kysely';
+import {sql, type Selectable} from 'kysely';
 import type {Database} from './createDatabase';
 import type {Tables} from './tables';
 
-// A statement takes at most 65,535 parameters, one for each value.
-const ROWS_PER_STATEMENT = 1_000;
+function convertToSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, '_$&').toLowerCase();
+}
 
-/** Inserts any number of rows, including none. */
+/** Inserts any number of rows, including none, as one JSON parameter. The first row's keys name the columns. */
 export async function insertRows<Table extends keyof Tables>(
   database: Database,
   table: Table,
-  rows: InsertObject<Tables, Table>[],
+  rows: Partial<Selectable<Tables[Table]>>[],
   {shouldSkipExisting = false} = {},
 ): Promise<void> {
-  for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
-    await database
-      .insertInto(table)
-      .values(rows.slice(index, index + ROWS_PER_STATEMENT))
-      .$if(shouldSkipExisting, query =>
-        query.onConflict(conflict => conflict.doNothing()),
-      )
-      .execute();
+  if (!rows[0]) {
+    return;
   }
+  const columns = Object.keys(rows[0]).map(key => ({
+    key,
+    name: convertToSnakeCase(key),
+  }));
+  const records = rows.map((row: Record<string, unknown>) =>
+    Object.fromEntries(columns.map(({key, name}) => [name, row[key]])),
+  );
+  const columnList = sql.raw(columns.map(({name}) => name).join());
+  await sql`
+    insert into ${sql.table(table)} (${columnList})
+    select ${columnList} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+    ${sql.raw(shouldSkipExisting ? 'on conflict do nothing' : '')}
+  `.execute(database);
 }

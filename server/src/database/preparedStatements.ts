@@ -1,8 +1,5 @@
-import type {PostgresPool, PostgresPoolClient} from 'kysely';
+import {PostgresDialect, type PostgresPoolClient} from 'kysely';
 import pg from 'pg';
-
-// A multi-row insert has a different text for each row count, so a long one is not prepared.
-const MAX_PARAMETER_COUNT = 16;
 
 const statementNames = new Map<string, string>();
 
@@ -11,24 +8,24 @@ function getStatementName(
   parameterCount: number,
 ): string | undefined {
   // A prepared `select *` fails once a newer release adds a column to its table.
-  if (
-    parameterCount === 0 ||
-    parameterCount > MAX_PARAMETER_COUNT ||
-    text.includes('*')
-  ) {
+  if (parameterCount === 0 || text.includes('*')) {
     return undefined;
   }
-  if (!statementNames.has(text)) {
-    statementNames.set(text, `statement_${statementNames.size}`);
-  }
-  return statementNames.get(text);
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
 }
 
-async function executeQuery(
+/** Names the statement, so that a connection parses it once. Kysely does not do this itself. */
+export async function executeQuery(
   client: pg.PoolClient,
   text: string,
-  values: unknown[],
+  values: unknown[] = [],
 ): Promise<pg.QueryResult> {
+  // The statements of one tick share one write to the socket.
+  const {stream} = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
   try {
     return await client.query({
       text,
@@ -44,17 +41,31 @@ async function executeQuery(
   }
 }
 
-/** Names each statement, so that a connection parses and plans it once. Kysely does not do this itself. */
-export function createPreparingPool(pool: pg.Pool): PostgresPool {
+function adaptClient(
+  client: pg.PoolClient,
+  release: pg.PoolClient['release'],
+): PostgresPoolClient {
   return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      return {
-        query: (text: string, values: unknown[]) =>
-          executeQuery(client, text, values),
-        release: client.release,
-      } as unknown as PostgresPoolClient;
+    query: (text: string, values: unknown[]) =>
+      executeQuery(client, text, values),
+    release,
+  } as unknown as PostgresPoolClient;
+}
+
+export function createPoolDialect(pool: pg.Pool): PostgresDialect {
+  return new PostgresDialect({
+    pool: {
+      connect: () =>
+        pool.connect().then(client => adaptClient(client, client.release)),
+      end: () => pool.end(),
     },
-  };
+  });
+}
+
+/** Sends every statement to `client`, which the caller releases. */
+export function createClientDialect(client: pg.PoolClient): PostgresDialect {
+  const sharedClient = adaptClient(client, () => {});
+  return new PostgresDialect({
+    pool: {connect: async () => sharedClient, end: async () => {}},
+  });
 }

@@ -13,7 +13,10 @@ import {
   type StubMode,
 } from '../../../dev/testing/production/HttpStub';
 import {buildServerEnvironment} from '../../../dev/testing/production/serverProcess';
-import {runJobsAfter, setUpTestServer} from '../../../dev/testing/testServer';
+import {
+  runJobsAfter,
+  setUpIsolatedServer,
+} from '../../../dev/testing/testServer';
 import {createGateways} from '../../src/createGateways';
 import {parseEnvironment} from '../../src/environment';
 import {waitUntil} from '../support/waitUntil';
@@ -21,7 +24,7 @@ import {waitUntil} from '../support/waitUntil';
 const SLOW_MODE_TIMEOUT_MS = 200;
 const UNAVAILABLE_RESPONSE = {status: 503, body: {code: 'service_unavailable'}};
 
-const server = setUpTestServer({logLevel: 'silent'});
+const server = setUpIsolatedServer({logLevel: 'silent'});
 let gateways: GatewayStubs;
 
 beforeEach(async () => {

@@ -13,7 +13,7 @@ import {
   listLedgerAmounts,
 } from './ledgerChecks';
 
-const KILL_COUNT = IS_LONG_RUN ? 20 : 2;
+const KILL_COUNT = IS_LONG_RUN ? 50 : 2;
 const TIMEOUT_PER_KILL_MS = 30_000;
 
 // A transaction that has written ledger entries and now waits for a lock.

@@ -90,7 +90,7 @@ export function applyAllowanceJob(family: FamilyModel) {
         family.skippedRuns.push({
           ...rule,
           dueOn: rule.lastRunOn,
-          isPaid: false,
+          isClosed: false,
         });
       }
     }
@@ -132,7 +132,7 @@ async function saveAllowance(family: FamilyModel, {childIndex, ...fields}) {
   expect(allowance.nextRunOn).toBe(rule.nextRunOn);
 }
 
-async function paySkippedRun(family: FamilyModel, {index}) {
+async function closeSkippedRun(family: FamilyModel, {index, action}) {
   const run = selectRecentItem(family.skippedRuns, index);
   if (!run) {
     return 'skipped';
@@ -144,19 +144,18 @@ async function paySkippedRun(family: FamilyModel, {index}) {
     ),
   );
   const {id} = items.find(({dueOn}) => dueOn === run.dueOn);
-  const refusalCode = run.isPaid
+  const amountPaise = action === 'dismiss' ? 0 : run.amountPaise;
+  const refusalCode = run.isClosed
     ? 'status_conflict'
-    : getBalanceRefusal(parent, run.amountPaise);
-  await postMoneyWrite(
-    family,
-    parent.client,
-    `/allowance-runs/${id}/pay`,
-    {},
-    refusalCode,
-  );
-  if (!refusalCode) {
+    : getBalanceRefusal(parent, amountPaise);
+  const [path, body] =
+    action === 'payAll'
+      ? ['/allowance-run-payments', {runIds: [id]}]
+      : [`/allowance-runs/${id}/${action}`, {}];
+  await postMoneyWrite(family, parent.client, path, body, refusalCode);
+  run.isClosed ||= !refusalCode;
+  if (!refusalCode && action !== 'dismiss') {
     applyPayment(family, run);
-    run.isPaid = true;
   }
 }
 
@@ -168,5 +167,8 @@ export const ALLOWANCE_OPERATIONS = [
     enabled: mostlyTrueArbitrary,
     savingsPercent: fc.constantFrom(0, 1, 33, 50, 100),
   }),
-  defineOperation(2, paySkippedRun, {index: indexArbitrary}),
+  defineOperation(3, closeSkippedRun, {
+    index: indexArbitrary,
+    action: fc.constantFrom('pay', 'payAll', 'dismiss'),
+  }),
 ];

@@ -1,4 +1,4 @@
-import {addDays} from '@potli/common';
+import {addDays, sumBy} from '@potli/common';
 import fc from 'fast-check';
 import {requireSuccess} from '../../../dev/client/ApiClient';
 import {
@@ -135,6 +135,32 @@ async function approveItem(family: FamilyModel, {index}) {
   }
 }
 
+async function approveAllTasks(family: FamilyModel) {
+  const {parent} = family;
+  const tasks = family.approvals.filter(
+    ({path, isOpen}) => isOpen && path.startsWith('/tasks'),
+  );
+  if (tasks.length === 0) {
+    return 'skipped';
+  }
+  const refusalCode = getBalanceRefusal(
+    parent,
+    sumBy(tasks, task => task.amountPaise),
+  );
+  const taskIds = tasks.map(({path}) => path.split('/').pop());
+  await postMoneyWrite(
+    family,
+    parent.client,
+    '/task-approvals',
+    {taskIds},
+    refusalCode,
+  );
+  for (const task of refusalCode ? [] : tasks) {
+    moveMoney(parent, task.child, task.amountPaise);
+    task.isOpen = false;
+  }
+}
+
 async function rejectItem(family: FamilyModel, {index}) {
   const approval = selectRecentItem(family.approvals, index);
   if (!approval) {
@@ -167,6 +193,7 @@ export const APPROVAL_OPERATIONS = [
     repeat: fc.constantFrom('once', 'daily'),
   }),
   defineOperation(2, submitTask, {}),
+  defineOperation(1, approveAllTasks, {}),
   defineOperation(2, attemptQuiz, {
     childIndex: childIndexArbitrary,
     answers: fc.tuple(

@@ -78,12 +78,12 @@ export async function applyAutoTopups(family: FamilyModel) {
       parent.balancePaise += AUTO_TOPUP_PAISE;
       for (const run of family.skippedRuns) {
         if (
-          !run.isPaid &&
+          !run.isClosed &&
           getIndiaInstant(run.dueOn, '06:00') > noticedAt &&
           run.amountPaise <= parent.balancePaise
         ) {
           applyPayment(family, run);
-          run.isPaid = true;
+          run.isClosed = true;
         }
       }
     }

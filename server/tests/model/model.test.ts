@@ -1,20 +1,20 @@
 import {sumBy} from '@potli/common';
 import fc from 'fast-check';
 import {listUnbalancedEntries} from '../../../dev/testing/features/accounts';
-import {setUpTestServer} from '../../../dev/testing/testServer';
+import {setUpIsolatedServer} from '../../../dev/testing/testServer';
 import {IS_LONG_RUN} from '../support/longRun';
 import {createFamilyModel} from './familyModel';
 import {FAMILY_COUNT, roundArbitrary, runJobs, runRound} from './rounds';
 
 const SEEDS = Array.from(
-  {length: IS_LONG_RUN ? 100 : 1},
+  {length: IS_LONG_RUN ? 300 : 1},
   (_, index) => index + 1,
 );
 const OPERATIONS_PER_SEED = 1_000;
 const MAX_ROUND_COUNT = 100;
 const TIMEOUT_MS = 300_000;
 
-const server = setUpTestServer();
+const server = setUpIsolatedServer();
 
 test.each(SEEDS)(
   `matches the model and reconciles after ${OPERATIONS_PER_SEED} operations from seed %i`,

@@ -128,7 +128,9 @@ export async function runJobs(
     releaseExpiredHolds,
     collectOutstandingPayments,
   ]) {
-    await runConcurrently(() => runJob(server.context));
+    await runConcurrently(() =>
+      runJob({...server.context, shouldStop: () => false}),
+    );
   }
   await runConcurrently(() => server.runJobs());
   for (const family of families) {

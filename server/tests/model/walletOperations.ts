@@ -55,6 +55,31 @@ async function transferMoney(
   }
 }
 
+async function correctBalance(
+  family: FamilyModel,
+  {memberIndex, amount, isCredit},
+) {
+  const member = [family.parent, ...family.children][memberIndex];
+  const amountPaise = resolveAmount(amount, member.balancePaise);
+  const response = await family.server.operations.post(
+    '/operations/corrections',
+    {
+      agentName: 'Nisha',
+      reason: 'Correction',
+      userId: member.client.id,
+      amountPaise,
+      direction: isCredit ? 'credit' : 'debit',
+    },
+  );
+  expectOutcome(
+    response,
+    isCredit ? null : getBalanceRefusal(member, amountPaise),
+  );
+  if (response.status === 200) {
+    member.balancePaise += isCredit ? amountPaise : -amountPaise;
+  }
+}
+
 async function transferWithCancelledKey(
   {parent, children}: FamilyModel,
   {childIndex},
@@ -128,6 +153,11 @@ export const WALLET_OPERATIONS = [
     childIndex: childIndexArbitrary,
   }),
   defineOperation(4, switchActingParent, {}),
+  defineOperation(1, correctBalance, {
+    memberIndex: fc.nat(2),
+    amount: amountArbitrary,
+    isCredit: fc.boolean(),
+  }),
   defineOperation(1, replaceOtherParent, {}),
   defineOperation(5, replayWrite, {index: indexArbitrary}),
 ];

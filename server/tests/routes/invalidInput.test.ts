@@ -21,7 +21,11 @@ beforeEach(async () => {
 /** Sends each request as its permitted caller, and describes each answer that is not a 4xx naming the field. */
 async function listUnexpectedResponses(invalidRequests: InvalidRequest[]) {
   expect(invalidRequests).not.toHaveLength(0);
-  const clients = {child: fixture.child, operations: server.operations};
+  const clients = {
+    child: fixture.child,
+    operations: server.operations,
+    issuer: server.operations,
+  };
   const descriptions = [];
   for (const {request, field, value} of invalidRequests) {
     const {route, status, body} = await sendRouteRequest(

@@ -107,7 +107,7 @@ function listGeneralRequests({
         'POST /invites',
         {body: {childName: 'Dev', childDob: '2014-01-01', hasConsent: true}},
       ],
-      ['PUT /me', {body: PROFILE}],
+      ['PUT /me', {body: {...PROFILE, displayName: 'Amma'}}],
     ],
     operations: [
       ['GET /operations/feedback'],

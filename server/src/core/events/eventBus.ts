@@ -12,7 +12,8 @@ export const DISCONNECTED_TOPIC = 'disconnected';
 
 /**
  * Signals between server processes, over PostgreSQL NOTIFY. A topic is the id
- * of a family that changed or of a session that was revoked.
+ * of a family whose parents' data changed, of a member whose own data changed,
+ * or of a session that was revoked.
  */
 export class EventBus {
   isConnected = false;

@@ -23,7 +23,7 @@ const LOCK_BRAND = Symbol('familyLock');
 /** A `QueryContext` whose transaction holds the lock of each family that it changes. */
 export interface LockedTransaction extends QueryContext {
   readonly [LOCK_BRAND]: true;
-  /** The event topics to publish after the commit. */
+  /** The event topics to publish after the commit. It starts with the family's, which reaches the parents. */
   topics: Set<string>;
   /** The member whose request this is. Transactions and notifications record them. */
   actorUserId: string | null;
@@ -32,20 +32,17 @@ export interface LockedTransaction extends QueryContext {
 // Writes wait here for their family, so at most one of them holds a pool connection.
 const familyQueues = new AsyncLock({timeout: LOCK_TIMEOUT_MS});
 
-async function runWithLock<Result>(
+async function runWithLock<Locked extends {familyIds: string[]}, Result>(
   context: ServerContext,
-  lockFamilies: (database: Database) => Promise<string[]>,
-  write: (
-    transaction: LockedTransaction,
-    familyIds: string[],
-  ) => Promise<Result>,
+  lockFamilies: (database: Database) => Promise<Locked>,
+  write: (transaction: LockedTransaction, locked: Locked) => Promise<Result>,
 ): Promise<Result> {
   const topics = new Set<string>();
-  const result = await context.database
-    .transaction()
-    .execute(async database => {
-      const familyIds = await lockFamilies(database);
-      familyIds.forEach(familyId => topics.add(familyId));
+  const result = await context.database.runPipelinedTransaction(
+    'read committed',
+    async database => {
+      const locked = await lockFamilies(database);
+      locked.familyIds.forEach(familyId => topics.add(familyId));
       return write(
         {
           database,
@@ -54,11 +51,38 @@ async function runWithLock<Result>(
           actorUserId: null,
           [LOCK_BRAND]: true,
         },
-        familyIds,
+        locked,
       );
-    });
+    },
+  );
   context.eventBus.publish([...topics]);
   return result;
+}
+
+/** Like `runInLockedFamily`. `read` shares the lock's round trip, and PostgreSQL runs it once the lock is held. */
+export function readAndWriteFamily<State, Result>(
+  context: ServerContext,
+  familyId: string,
+  read: (database: Database) => Promise<State>,
+  write: (transaction: LockedTransaction, state: State) => Promise<Result>,
+): Promise<Result> {
+  async function lockFamily(
+    database: Database,
+  ): Promise<{familyIds: string[]; state: State}> {
+    const [, state] = await Promise.all([
+      // Nothing is joined here: such a read would see rows from before the lock.
+      sql`select from families where id = ${familyId} for no key update`.execute(
+        database,
+      ),
+      read(database),
+    ]);
+    return {familyIds: [familyId], state};
+  }
+  return familyQueues.acquire(familyId, () =>
+    runWithLock(context, lockFamily, (transaction, {state}) =>
+      write(transaction, state),
+    ),
+  );
 }
 
 /**
@@ -71,16 +95,7 @@ export function runInLockedFamily<Result>(
   familyId: string,
   write: (transaction: LockedTransaction) => Promise<Result>,
 ): Promise<Result> {
-  async function lockFamily(database: Database): Promise<string[]> {
-    // Nothing is joined here: such a read would see rows from before the lock.
-    await sql`select from families where id = ${familyId} for no key update`.execute(
-      database,
-    );
-    return [familyId];
-  }
-  return familyQueues.acquire(familyId, () =>
-    runWithLock(context, lockFamily, write),
-  );
+  return readAndWriteFamily(context, familyId, async () => {}, write);
 }
 
 /** Like `runInLockedFamily`, for those of `candidateIds` that no other transaction has locked. */
@@ -89,7 +104,9 @@ export function runInAvailableFamilies(
   candidateIds: string[],
   write: (transaction: LockedTransaction, familyIds: string[]) => Promise<void>,
 ): Promise<void> {
-  async function lockFamilies(database: Database): Promise<string[]> {
+  async function lockFamilies(
+    database: Database,
+  ): Promise<{familyIds: string[]}> {
     const families = await database
       .selectFrom('families')
       .select('id')
@@ -97,7 +114,9 @@ export function runInAvailableFamilies(
       .forNoKeyUpdate()
       .skipLocked()
       .execute();
-    return families.map(family => family.id);
+    return {familyIds: families.map(family => family.id)};
   }
-  return runWithLock(context, lockFamilies, write);
+  return runWithLock(context, lockFamilies, (transaction, {familyIds}) =>
+    write(transaction, familyIds),
+  );
 }

@@ -1,10 +1,11 @@
 import type {Locale} from '@potli/common';
+import type {Database} from '../../database/createDatabase';
+import type {Clock} from '../../gateways/clock';
 import {ApiError, requireField, requireFound} from '../../http/ApiError';
 import type {ServerContext} from '../context';
 import type {Caller} from '../sessions/sessions';
 import {
-  createQueryContext,
-  runInLockedFamily,
+  readAndWriteFamily,
   type LockedTransaction,
   type QueryContext,
 } from './locking';
@@ -18,6 +19,8 @@ export interface FamilyScope extends QueryContext, Family {
   children: Member[];
   sessionId: string;
   locale: Locale;
+  /** Present in a write. */
+  topics?: Set<string>;
 }
 
 /** A `FamilyScope` that was loaded under the family's lock. Every write takes one. */
@@ -33,17 +36,22 @@ export function getMembership({userId, familyId}: Caller): {
   return {userId, familyId};
 }
 
-async function loadFamilyScope<Context extends QueryContext>(
-  queryContext: Context,
+function listCallerMembers(
+  database: Database,
   caller: Caller,
-): Promise<FamilyScope & Context> {
-  const {sessionId, locale} = caller;
-  const {userId, familyId} = getMembership(caller);
-  const members = await listMembers(
-    queryContext.database,
-    [familyId],
-    sessionId,
+): Promise<Member[]> {
+  return listMembers(
+    database,
+    [getMembership(caller).familyId],
+    caller.sessionId,
   );
+}
+
+function buildFamilyScope<Context extends QueryContext>(
+  queryContext: Context,
+  {userId, sessionId, locale}: Caller,
+  members: Member[],
+): FamilyScope & Context {
   const member = members.find(({id}) => id === userId);
   if (!member) {
     throw new ApiError('unauthenticated', 'session ended during the request');
@@ -55,11 +63,15 @@ async function loadFamilyScope<Context extends QueryContext>(
 }
 
 /** Loads the scope without a lock, for reading. */
-export function readFamilyScope(
-  context: ServerContext,
+export async function readFamilyScope(
+  {database, clock}: {database: Database; clock: Clock},
   caller: Caller,
 ): Promise<FamilyScope> {
-  return loadFamilyScope(createQueryContext(context), caller);
+  return buildFamilyScope(
+    {database, now: clock.getTime()},
+    caller,
+    await listCallerMembers(database, caller),
+  );
 }
 
 /** Runs `read` on one snapshot, so that money in motion is counted in exactly one account. */
@@ -68,14 +80,11 @@ export function readFamilySnapshot<Result>(
   caller: Caller,
   read: (scope: FamilyScope) => Promise<Result>,
 ): Promise<Result> {
-  return context.database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async database =>
-      read(
-        await loadFamilyScope({database, now: context.clock.getTime()}, caller),
-      ),
-    );
+  return context.database.runPipelinedTransaction(
+    'repeatable read',
+    async database =>
+      read(await readFamilyScope({database, clock: context.clock}, caller)),
+  );
 }
 
 /** Locks the caller's family, then runs `write` with its current members and balances. */
@@ -84,25 +93,29 @@ export function runFamilyWrite<Result>(
   caller: Caller,
   write: (scope: LockedScope) => Promise<Result>,
 ): Promise<Result> {
-  return runInLockedFamily(
+  return readAndWriteFamily(
     context,
     getMembership(caller).familyId,
-    async transaction =>
-      write(
-        await loadFamilyScope(
-          {...transaction, actorUserId: caller.userId},
-          caller,
-        ),
-      ),
+    database => listCallerMembers(database, caller),
+    (transaction, members) => {
+      const scope = buildFamilyScope(
+        {...transaction, actorUserId: caller.userId},
+        caller,
+        members,
+      );
+      signalChildren(scope, [scope.member]);
+      return write(scope);
+    },
   );
 }
 
-/** Returns a child whom the caller may see, or throws a 404. A child may omit `childUserId`. */
+/** Returns a child whom the caller may see, or throws a 404. A child may omit `childUserId`. A write also signals that child. */
 export function getChild(scope: FamilyScope, childUserId?: string): Member {
   const id =
     scope.member.role === 'parent'
       ? requireField('childUserId', childUserId)
       : (childUserId ?? scope.member.id);
+  scope.topics?.add(id);
   return requireFound(
     scope.children.find(child => child.id === id),
     'child',
@@ -127,4 +140,26 @@ export function listCounterparties(
   child: Member,
 ): Member[] {
   return scope.member.role === 'parent' ? [child] : scope.parents;
+}
+
+/** Sends an event after the commit to the children among `members`. The parents get the family's. */
+export function signalChildren(
+  {topics}: LockedTransaction,
+  members: Member[],
+): void {
+  for (const {id, role} of members) {
+    if (role === 'child') {
+      topics.add(id);
+    }
+  }
+}
+
+/** For a write that no other member can see. */
+export function signalOnlyCaller({
+  topics,
+  familyId,
+  member,
+}: LockedScope): void {
+  topics.delete(familyId);
+  topics.add(member.id);
 }

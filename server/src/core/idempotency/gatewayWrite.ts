@@ -1,7 +1,7 @@
 import type {ServerContext} from '../context';
 import type {LockedScope} from '../family/scope';
 import {
-  getStoredResponse,
+  findStoredResponse,
   runIdempotentWrite,
   type IdempotentRequest,
 } from './service';
@@ -35,7 +35,7 @@ export async function runGatewayWrite(
   } catch (error) {
     context.logger.warn({err: error}, 'gateway operation stays pending');
   }
-  return getStoredResponse(context.database, request);
+  return (await findStoredResponse(context.database, request)) ?? response;
 }
 
 export function buildStatusResponse(

@@ -35,7 +35,7 @@ export async function sendStoredResponse(
 }
 
 /**
- * Answers a route that takes an Idempotency-Key. `write` runs at most once for
+ * Answers a route that takes an Idempotency-Key. `write` commits at most once for
  * a key, under the family lock, and a replay gets the stored response.
  */
 export async function sendIdempotentWrite<Body extends Record<string, unknown>>(

@@ -1,8 +1,7 @@
 import type {KeyResolution} from '@potli/common';
-import {sql, type Insertable} from 'kysely';
+import {sql} from 'kysely';
 import type {Database} from '../../database/createDatabase';
-import type {Tables} from '../../database/tables';
-import {ApiError} from '../../http/ApiError';
+import {ApiError, requireFound} from '../../http/ApiError';
 import type {ServerContext} from '../context';
 import {getMembership, runFamilyWrite, type LockedScope} from '../family/scope';
 import {getFixedLimit, recordLimitedAction} from '../sessions/rateLimits';
@@ -21,40 +20,22 @@ interface RecordId {
 }
 
 type WriteStatus = 'pending' | 'completed';
+
 type IdempotencyRecord =
   | {status: 'cancelled'}
   | (StoredResponse & {status: WriteStatus; requestHash: Buffer});
 
-/** Returns false if the key has a record. Waits for a concurrent claim to end. */
-async function claimKey(
-  database: Database,
-  {
-    userId,
-    key,
-    status,
-    requestHash = null,
-    createdAt,
-  }: Insertable<Tables['idempotencyRecords']>,
-): Promise<boolean> {
-  const {numAffectedRows} = await sql`
-    insert into idempotency_records (user_id, key, status, request_hash, created_at)
-    values (${userId}, ${key}, ${status}, ${requestHash}, ${createdAt})
-    on conflict do nothing
-  `.execute(database);
-  return numAffectedRows === 1n;
-}
-
-function getRecord(
+function findRecord(
   database: Database,
   {userId, key}: RecordId,
-): Promise<IdempotencyRecord> {
+): Promise<IdempotencyRecord | undefined> {
   return database
     .selectFrom('idempotencyRecords')
     .select(['status', 'requestHash', 'statusCode', 'bodyJson'])
     .where('userId', '=', userId)
     .where('key', '=', key)
     .$castTo<IdempotencyRecord>()
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
 }
 
 export async function storeResponse(
@@ -70,21 +51,22 @@ export async function storeResponse(
   `.execute(database);
 }
 
-export async function getStoredResponse(
+/** Throws a 409 if the key was cancelled, or used for another request. */
+export async function findStoredResponse(
   database: Database,
   {caller, key, requestHash}: IdempotentRequest,
-): Promise<StoredResponse> {
-  const record = await getRecord(database, {
+): Promise<StoredResponse | undefined> {
+  const record = await findRecord(database, {
     userId: getMembership(caller).userId,
     key,
   });
-  if (record.status === 'cancelled') {
+  if (record?.status === 'cancelled') {
     throw new ApiError(
       'idempotency_key_cancelled',
       'Idempotency-Key was resolved as cancelled',
     );
   }
-  if (!record.requestHash.equals(requestHash)) {
+  if (record && !record.requestHash.equals(requestHash)) {
     throw new ApiError(
       'idempotency_key_reused',
       'Idempotency-Key was used for a different request',
@@ -94,59 +76,61 @@ export async function getStoredResponse(
 }
 
 /**
- * Claims the key, runs `write` and stores its response with `status`, in one
- * transaction. A refusal rolls the claim back.
+ * Runs `write` and stores its response with `status`, in one transaction. A
+ * replay always rolls back, on a refusal or on the record's primary key, and
+ * gets the stored response.
  */
-export function runIdempotentWrite(
+export async function runIdempotentWrite(
   context: ServerContext,
   request: IdempotentRequest,
   status: WriteStatus,
   write: (scope: LockedScope) => Promise<StoredResponse>,
 ): Promise<{response: StoredResponse; isReplay: boolean}> {
-  return runFamilyWrite(context, request.caller, async scope => {
-    const {database, member, now} = scope;
-    const recordId = {userId: member.id, key: request.key};
-    const isClaimed = await claimKey(database, {
-      ...recordId,
-      status,
-      requestHash: request.requestHash,
-      createdAt: now,
+  const {caller, key, requestHash} = request;
+  try {
+    return await runFamilyWrite(context, caller, async scope => {
+      const response = await write(scope);
+      await sql`
+        insert into idempotency_records (user_id, key, status, request_hash, status_code, body_json, created_at)
+        values (${scope.member.id}, ${key}, ${status}, ${requestHash}, ${response.statusCode}, ${response.bodyJson}, ${scope.now})
+      `.execute(scope.database);
+      return {response, isReplay: false};
     });
-    if (!isClaimed) {
-      return {
-        response: await getStoredResponse(database, request),
-        isReplay: true,
-      };
+  } catch (error) {
+    const response = await findStoredResponse(context.database, request);
+    if (!response) {
+      throw error;
     }
-    const response = await write(scope);
-    await storeResponse(database, recordId, status, response);
-    return {response, isReplay: false};
-  });
+    return {response, isReplay: true};
+  }
 }
 
 /** Returns a key's result. An unseen key is cancelled, so its request is refused if it arrives late. */
 export async function resolveKey(
-  {database, clock}: ServerContext,
+  context: ServerContext,
   caller: Caller,
   key: string,
 ): Promise<KeyResolution> {
-  const recordId = {userId: getMembership(caller).userId, key};
-  const now = clock.getTime();
-  await database.transaction().execute(async transaction => {
-    if (
-      await claimKey(transaction, {
-        ...recordId,
-        status: 'cancelled',
-        createdAt: now,
-      })
-    ) {
+  const {userId} = getMembership(caller);
+  const now = context.clock.getTime();
+  await context.database.transaction().execute(async database => {
+    const cancellation = await database
+      .insertInto('idempotencyRecords')
+      .values({userId, key, status: 'cancelled', createdAt: now})
+      .onConflict(conflict => conflict.doNothing())
+      .returning('key')
+      .executeTakeFirst();
+    if (cancellation) {
       await recordLimitedAction(
-        {database: transaction, now},
-        getFixedLimit('key_cancellation', recordId.userId),
+        {database, now},
+        getFixedLimit('key_cancellation', userId),
       );
     }
   });
-  const record = await getRecord(database, recordId);
+  const record = requireFound(
+    await findRecord(context.database, {userId, key}),
+    'idempotency record',
+  );
   if (record.status !== 'completed') {
     return {status: record.status};
   }

@@ -106,10 +106,13 @@ function convertToRow(transaction: NewTransaction): object {
  * applies only one matching row to each account.
  */
 export async function createLedgerTransactions(
-  {database, now, actorUserId}: LockedTransaction,
+  {database, now, actorUserId, topics}: LockedTransaction,
   transactions: NewTransaction[],
 ): Promise<void> {
   const entries = transactions.flatMap(buildEntryRows);
+  transactions.forEach(
+    ({childUserId}) => childUserId && topics.add(childUserId),
+  );
   await sql`
     with new_transactions as (
       insert into ledger_transactions (
@@ -159,14 +162,18 @@ export async function createLedgerTransactions(
 
 /** Ends a hold. Money that returns or follows is a new transaction, which refers to `transactionId`. */
 export async function setHoldStatus(
-  {database}: LockedTransaction,
+  {database, topics}: LockedTransaction,
   transactionId: string,
   status: 'posted' | 'reversed',
 ): Promise<void> {
-  await database
+  const hold = await database
     .updateTable('ledgerTransactions')
     .set({status})
     .where('id', '=', transactionId)
     .where('status', '=', 'pending')
-    .execute();
+    .returning('childUserId')
+    .executeTakeFirst();
+  if (hold?.childUserId) {
+    topics.add(hold.childUserId);
+  }
 }

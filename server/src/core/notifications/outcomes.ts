@@ -14,11 +14,11 @@ import type {FamilyScope} from '../family/scope';
 
 /** Records how an item ended on every parent's notification. They become read, so no SMS follows. */
 export async function recordOutcome(
-  {database, now, actorUserId}: LockedTransaction,
+  {database, now, actorUserId, topics}: LockedTransaction,
   subjectId: string,
   outcome: Outcome,
 ): Promise<void> {
-  await database
+  const notifications = await database
     .updateTable('notifications')
     .set(eb => ({
       outcome,
@@ -28,7 +28,11 @@ export async function recordOutcome(
     }))
     .where('subjectId', '=', subjectId)
     .where('outcome', 'is', null)
+    .returning('childUserId')
     .execute();
+  notifications.forEach(
+    ({childUserId}) => childUserId && topics.add(childUserId),
+  );
 }
 
 export async function listRecentOutcomes(

@@ -3,7 +3,11 @@ import {isAnyOf} from '../../database/expressions';
 import {insertRows} from '../../database/insertRows';
 import type {LockedTransaction} from '../family/locking';
 import type {Member} from '../family/members';
-import type {LockedScope} from '../family/scope';
+import {
+  signalChildren,
+  signalOnlyCaller,
+  type LockedScope,
+} from '../family/scope';
 import {isInInbox} from './queries';
 import {getSmsDueTime} from './smsSchedule';
 
@@ -16,9 +20,13 @@ export type NewNotification = NotificationContent & {
 };
 
 export async function createNotifications(
-  {database, now, actorUserId}: LockedTransaction,
+  transaction: LockedTransaction,
   notifications: NewNotification[],
 ): Promise<void> {
+  const {database, now, actorUserId} = transaction;
+  notifications.forEach(({recipients}) =>
+    signalChildren(transaction, recipients),
+  );
   const rows = notifications.flatMap(
     ({recipients, child, subjectId, ...content}) =>
       recipients.map(recipient => ({
@@ -26,7 +34,7 @@ export async function createNotifications(
         childUserId: child?.id ?? null,
         subjectId: subjectId ?? null,
         actorUserId,
-        content: JSON.stringify(content),
+        content,
         nextAttemptAt: getSmsDueTime(content.kind, recipient, now),
         createdAt: now,
       })),
@@ -38,6 +46,7 @@ export async function markNotificationsRead(
   scope: LockedScope,
   ids: string[] | undefined,
 ): Promise<void> {
+  signalOnlyCaller(scope);
   const query = scope.database
     .updateTable('notifications')
     .set({readAt: scope.now})

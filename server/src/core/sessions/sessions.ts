@@ -102,6 +102,7 @@ export async function revokeSession(
   const session = await database
     .deleteFrom('sessions')
     .where('id', '=', sessionId)
+    .returning('userId')
     .returning(eb =>
       eb
         .selectFrom('users')
@@ -112,7 +113,9 @@ export async function revokeSession(
     .executeTakeFirst();
   // The family's device lists have changed too.
   eventBus.publish(
-    session?.familyId ? [sessionId, session.familyId] : [sessionId],
+    session?.userId && session.familyId
+      ? [sessionId, session.userId, session.familyId]
+      : [sessionId],
   );
 }
 

@@ -20,10 +20,10 @@ import {
   TUESDAY,
 } from '../../../../dev/testing/features/dates';
 import {createJar, listJars} from '../../../../dev/testing/features/savings';
-import {setUpTestServer} from '../../../../dev/testing/testServer';
+import {setUpIsolatedServer} from '../../../../dev/testing/testServer';
 import {runDueJobs} from '../../jobSchedule';
 
-const server = setUpTestServer();
+const server = setUpIsolatedServer();
 
 async function runJobsOnNewServer() {
   const newServer = await createDevServer(

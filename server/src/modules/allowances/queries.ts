@@ -16,6 +16,18 @@ import type {Database} from '../../database/createDatabase';
 import {fetchPage} from '../../http/pagination';
 import type {RunRow} from './payment';
 
+const RUN_COLUMNS = [
+  'id',
+  'childUserId',
+  'dueOn',
+  'amountPaise',
+  'savingsPaise',
+  'autoDepositPaise',
+  'status',
+  'skipReason',
+  'paidAt',
+] as const;
+
 export function getWarningInstant(nextRunOn: string): Date {
   return getIndiaInstant(addDays(nextRunOn, -1), ALLOWANCE_WARNING_TIME);
 }
@@ -49,7 +61,7 @@ export function listRuns(
   return fetchPage(
     database
       .selectFrom('allowanceRuns')
-      .selectAll()
+      .select(RUN_COLUMNS)
       .where('childUserId', '=', childUserId),
     'allowanceRuns',
     query,
@@ -63,7 +75,7 @@ export async function listSkippedRuns(
   Pick<ParentOverview, 'olderSkippedRuns'> & {skippedAllowanceRuns: RunRow[]}
 > {
   const {rows} = await sql<RunRow & {runCount: number; totalPaise: number}>`
-    select id, child_user_id, due_on, amount_paise, savings_paise, auto_deposit_paise, status, skip_reason, paid_at,
+    select ${sql.join(RUN_COLUMNS.map(sql.ref))},
       count(1) over () as run_count, (sum(amount_paise) over ())::bigint as total_paise
     from allowance_runs where child_user_id = any(${childUserIds}) and status = 'skipped'
     order by sequence desc limit ${sql.lit(MAX_PAGE_SIZE)}

@@ -1,7 +1,6 @@
 import {MAX_PAGE_SIZE, type Approval} from '@potli/common';
 import {sql, type RawBuilder} from 'kysely';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
-import {countRows} from '../../database/expressions';
 import {listCurrentOverrides} from '../cards/overrides';
 
 export function selectApprovals(childIds: string[]): RawBuilder<Approval> {
@@ -41,10 +40,7 @@ export async function listApprovals(scope: FamilyScope): Promise<Approval[]> {
 
 /** Counts every kind of item but limit overrides. */
 
-export async function countApprovals(scope: FamilyScope): Promise<number> {
-  const {rowCount} = await scope.database
-    .selectFrom(selectApprovals(listChildIds(scope)).as('approvals'))
-    .select(countRows().as('rowCount'))
-    .executeTakeFirstOrThrow();
-  return rowCount;
+/** Counts every kind of item but limit overrides. */
+export function selectApprovalCount(childIds: string[]): RawBuilder<number> {
+  return sql`(select count(1) from ${selectApprovals(childIds)} as approvals)`;
 }

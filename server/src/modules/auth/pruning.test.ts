@@ -13,7 +13,7 @@ function listRows(table: keyof Tables) {
 test.each([
   {table: 'otpCodes', ageMs: 5 * MINUTE_MS - 1, rowCount: 1},
   {table: 'otpCodes', ageMs: 5 * MINUTE_MS, rowCount: 0},
-  {table: 'rateLimitEvents', ageMs: DAY_MS - 1, rowCount: 1},
+  {table: 'rateLimitEvents', ageMs: DAY_MS - 1, rowCount: 3},
   {table: 'rateLimitEvents', ageMs: DAY_MS, rowCount: 0},
 ] as const)(
   'leaves $rowCount rows in $table $ageMs ms after a code request',

@@ -15,7 +15,7 @@ async function syncCard(
 ): Promise<void> {
   const card = await database
     .selectFrom('cards')
-    .select(['familyId', 'closedAt'])
+    .select(['familyId', 'childUserId', 'closedAt'])
     .where('id', '=', cardId)
     .executeTakeFirstOrThrow();
   const cardUpdate = database.updateTable('cards').where('id', '=', cardId);
@@ -30,7 +30,7 @@ async function syncCard(
     .set({lastFour, nextAttemptAt: null})
     .where('closedAt', 'is', null)
     .execute();
-  eventBus.publish([card.familyId]);
+  eventBus.publish([card.familyId, card.childUserId]);
 }
 
 export function syncCardsWithIssuer(context: JobContext): Promise<void> {

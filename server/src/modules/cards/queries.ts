@@ -1,8 +1,8 @@
 import type {Category, Channel, DeclineCode, LedgerStatus} from '@potli/common';
-import {sql, type NotNull} from 'kysely';
+import {sql, type NotNull, type RawBuilder} from 'kysely';
 import type {Member} from '../../core/family/members';
 import type {Database} from '../../database/createDatabase';
-import {sumColumn} from '../../database/expressions';
+import {selectScalars, sumColumn} from '../../database/expressions';
 
 export interface CardPayment {
   authorizationId: string;
@@ -73,15 +73,16 @@ export async function hasPendingPayment(
   return payment !== undefined;
 }
 
+export function selectOutstandingPaise(familyId: string): RawBuilder<number> {
+  return sql`(select ${sumColumn('outstandingPaise')} from card_payments where family_id = ${familyId} and outstanding_paise > 0)`;
+}
+
 export async function sumOutstandingPayments(
   database: Database,
   familyId: string,
 ): Promise<number> {
-  const {totalPaise} = await database
-    .selectFrom('cardPayments')
-    .select(sumColumn('outstandingPaise').as('totalPaise'))
-    .where('familyId', '=', familyId)
-    .where('outstandingPaise', '>', sql.lit(0))
-    .executeTakeFirstOrThrow();
+  const {totalPaise} = await selectScalars(database, {
+    totalPaise: selectOutstandingPaise(familyId),
+  });
   return totalPaise;
 }

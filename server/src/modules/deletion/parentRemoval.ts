@@ -1,7 +1,7 @@
 import type {EmptyResponse} from '@potli/common';
 import type {Member} from '../../core/family/members';
 import {revokeMemberSessions} from '../../core/family/membership';
-import type {LockedScope} from '../../core/family/scope';
+import {signalChildren, type LockedScope} from '../../core/family/scope';
 import {createNotifications} from '../../core/notifications/service';
 import {ApiError, requireFound} from '../../http/ApiError';
 import {transferHoldings} from '../metals/holdings';
@@ -24,6 +24,7 @@ export async function removeParent(
     .execute();
   await revokeMemberSessions(scope, parent);
   await eraseParent(scope, parent);
+  signalChildren(scope, scope.children);
   if (scope.member === parent) {
     await createNotifications(scope, [
       {recipients: [remainingParent], kind: 'parent_left', values: {}},

@@ -8,7 +8,7 @@ import {hasPendingPayment, sumOutstandingPayments} from '../cards/queries';
 import {getHeldMilligrams} from '../metals/holdings';
 import {hasPendingTrade} from '../metals/queries';
 import {listJarRows} from '../savings/queries';
-import {getTaskSummary} from '../tasks/queries';
+import {getTaskSummary} from '../tasks/summary';
 import {sumPendingTopups} from '../topups/queries';
 import {sumPendingWithdrawals} from '../withdrawals/queries';
 import {eraseChild, eraseFamily, eraseParent} from './erasure';

@@ -14,7 +14,11 @@ import {
   insertParent,
   requireUnattachedPhone,
 } from '../../core/family/membership';
-import {getChild, type LockedScope} from '../../core/family/scope';
+import {
+  getChild,
+  signalChildren,
+  type LockedScope,
+} from '../../core/family/scope';
 import {createNotifications} from '../../core/notifications/service';
 import type {Caller} from '../../core/sessions/sessions';
 import {requireValid} from '../../http/ApiError';
@@ -76,6 +80,9 @@ export async function updateProfile(
     .where('id', '=', member.id)
     .returning('displayName')
     .executeTakeFirstOrThrow();
+  if (member.role === 'parent') {
+    signalChildren(scope, scope.children);
+  }
   if (member.isOwner) {
     await database
       .updateTable('families')

@@ -1,5 +1,5 @@
 import type {Feedback, NewFeedback, Page, PageQuery} from '@potli/common';
-import type {LockedScope} from '../../core/family/scope';
+import {signalOnlyCaller, type LockedScope} from '../../core/family/scope';
 import {
   getFixedLimit,
   recordLimitedAction,
@@ -12,6 +12,7 @@ export async function createFeedback(
   feedback: NewFeedback,
 ): Promise<{id: string}> {
   const {database, member, now} = scope;
+  signalOnlyCaller(scope);
   await recordLimitedAction(scope, getFixedLimit('feedback', member.id));
   return database
     .insertInto('feedback')

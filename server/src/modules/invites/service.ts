@@ -6,6 +6,7 @@ import {
   type Invite,
   type NewInvite,
 } from '@potli/common';
+import {sql} from 'kysely';
 import {requireUnusedDisplayName} from '../../core/family/displayNames';
 import {revokeMemberSessions} from '../../core/family/membership';
 import {
@@ -27,18 +28,17 @@ const INVITE_COLUMNS = [
 ] as const;
 
 /** Includes expired invites, which the parent can renew. */
-export function listUnusedInvites({
+export async function listUnusedInvites({
   database,
   familyId,
 }: FamilyScope): Promise<Invite[]> {
-  return database
-    .selectFrom('invites')
-    .select(INVITE_COLUMNS)
-    .where('familyId', '=', familyId)
-    .where('usedAt', 'is', null)
-    .orderBy('expiresAt', 'desc')
-    .limit(MAX_PAGE_SIZE)
-    .execute();
+  const {rows} = await sql<Invite>`
+    select id, code, child_name, child_user_id, expires_at from invites
+    where family_id = ${familyId} and used_at is null
+    order by expires_at desc
+    limit ${sql.lit(MAX_PAGE_SIZE)}
+  `.execute(database);
+  return rows;
 }
 
 async function getUnusedInvite(

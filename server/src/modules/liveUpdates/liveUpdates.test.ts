@@ -11,10 +11,10 @@ import {
   openEventStream,
 } from '../../../../dev/testing/eventStreamReader';
 import {saveAllowance} from '../../../../dev/testing/features/allowances';
-import {setUpTestServer} from '../../../../dev/testing/testServer';
+import {setUpIsolatedServer} from '../../../../dev/testing/testServer';
 
 // Writes go to `server`. Streams connect to `streamServer`, on the same database.
-const server = setUpTestServer();
+const server = setUpIsolatedServer();
 let streamServer: DevServer;
 let streamUrl: string;
 const onAuthenticated = jest.fn();

@@ -49,8 +49,12 @@ export function registerLiveUpdateRoutes(
       const sendEvent = (event: string): Promise<void> =>
         sse.send({event, data: ''}).catch(closeStream);
 
+      const updateTopics =
+        caller.role === 'parent' ? [userId, familyId] : [userId];
       const subscriptions = [
-        eventBus.subscribe(familyId, () => void sendEvent('family_updated')),
+        ...updateTopics.map(topic =>
+          eventBus.subscribe(topic, () => void sendEvent('family_updated')),
+        ),
         eventBus.subscribe(caller.sessionId, closeStream),
         // The client reconnects and refetches, which recovers any missed signal.
         eventBus.subscribe(DISCONNECTED_TOPIC, closeStream),

@@ -1,4 +1,5 @@
 import {
+  awaitFields,
   getMetalValuePaise,
   metalSchema,
   type Metal,
@@ -30,21 +31,23 @@ export async function listHoldings(
   queryContext: QueryContext,
   userId: string,
 ): Promise<MetalHolding[]> {
-  const heldMilligrams = await getHeldMilligrams(queryContext.database, userId);
-  const holdings: MetalHolding[] = [];
-  for (const metal of metalSchema.options) {
+  const {heldMilligrams, ...prices} = await awaitFields({
+    heldMilligrams: getHeldMilligrams(queryContext.database, userId),
+    gold: findFreshPrice(queryContext, 'gold'),
+    silver: findFreshPrice(queryContext, 'silver'),
+  });
+  return metalSchema.options.map(metal => {
     const milligrams = heldMilligrams[metal];
-    const price = await findFreshPrice(queryContext, metal);
-    holdings.push({
+    const price = prices[metal];
+    return {
       userId,
       metal,
       milligrams,
       price,
       valuePaise:
         price && getMetalValuePaise(milligrams, price.sellPerGramPaise),
-    });
-  }
-  return holdings;
+    };
+  });
 }
 
 export async function changeHolding(

@@ -7,6 +7,7 @@ import {
   type MetalTrade,
   type NewMetalTrade,
 } from '@potli/common';
+import {sql} from 'kysely';
 import type {Member} from '../../core/family/members';
 import {
   getChild,
@@ -78,17 +79,16 @@ export async function placeOrder(
   return executeOrder(scope, quotedOrder);
 }
 
-export function listOpenMetalRequests(
+export async function listOpenMetalRequests(
   database: Database,
   childUserId: string,
 ): Promise<MetalRequest[]> {
-  return database
-    .selectFrom('metalRequests')
-    .select(['id', 'metal', 'side', 'sizeUnit', 'size'])
-    .where('childUserId', '=', childUserId)
-    .where('status', '=', 'open')
-    .orderBy('createdAt', 'desc')
-    .execute();
+  const {rows} = await sql<MetalRequest>`
+    select id, metal, side, size_unit, size from metal_requests
+    where child_user_id = ${childUserId} and status = 'open'
+    order by created_at desc
+  `.execute(database);
+  return rows;
 }
 
 async function closeMetalRequest(

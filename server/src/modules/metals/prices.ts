@@ -38,18 +38,19 @@ function buildInterval(days: ChartRange): RawBuilder<unknown> {
   return sql`${`${SERIES_INTERVALS_MS[days]} milliseconds`}::interval`;
 }
 
-function findLatestPrice(
+const PRICE_COLUMNS = sql`metal, buy_per_gram_paise, sell_per_gram_paise, quote_id, published_at, valid_until`;
+
+async function findLatestPrice(
   database: Database,
   metal: Metal,
 ): Promise<MetalPrice | undefined> {
-  return database
-    .selectFrom('metalPrices')
-    .selectAll()
-    .where('metal', '=', metal)
-    .orderBy('publishedAt', 'desc')
-    .orderBy('sequence', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const {rows} = await sql<MetalPrice>`
+    select ${PRICE_COLUMNS} from metal_prices
+    where metal = ${metal}
+    order by published_at desc, sequence desc
+    limit 1
+  `.execute(database);
+  return rows[0];
 }
 
 function isLargeChange(
@@ -156,13 +157,13 @@ export async function listPriceSeries(
   const pointCount = (Number(days) * DAY_MS) / SERIES_INTERVALS_MS[days];
   const interval = buildInterval(days);
   const {rows} = await sql<MetalPrice>`
-    select metal, buy_per_gram_paise, sell_per_gram_paise, quote_id, published_at, valid_until
+    select ${PRICE_COLUMNS}
     from generate_series(0, ${pointCount - 1}::integer) as point_index
     cross join lateral (
       select ${buildIntervalStart(interval, sql`${now}::timestamptz`)} - point_index * ${interval} as starts_at
     ) as point
     cross join lateral (
-      select metal, buy_per_gram_paise, sell_per_gram_paise, quote_id, published_at, valid_until
+      select ${PRICE_COLUMNS}
       from metal_prices
       where metal = ${metal} and published_at >= starts_at and published_at < starts_at + ${interval}
       order by published_at desc, sequence desc

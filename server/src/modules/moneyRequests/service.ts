@@ -1,4 +1,5 @@
 import type {MoneyRequest, NewMoneyRequest} from '@potli/common';
+import {sql} from 'kysely';
 import {
   getChild,
   listChildIds,
@@ -15,17 +16,16 @@ import {
 } from '../requests/service';
 import {createTransfer} from '../transfers/service';
 
-export function listOpenMoneyRequests(
+export async function listOpenMoneyRequests(
   database: Database,
   childUserId: string,
 ): Promise<MoneyRequest[]> {
-  return database
-    .selectFrom('moneyRequests')
-    .selectAll()
-    .where('childUserId', '=', childUserId)
-    .where('status', '=', 'open')
-    .orderBy('createdAt', 'desc')
-    .execute();
+  const {rows} = await sql<MoneyRequest>`
+    select id, child_user_id, amount_paise, reason, status, created_at from money_requests
+    where child_user_id = ${childUserId} and status = 'open'
+    order by created_at desc
+  `.execute(database);
+  return rows;
 }
 
 export async function createMoneyRequest(

@@ -1,5 +1,7 @@
+import pg from 'pg';
 import {requireSuccess} from '../../../../dev/client/ApiClient';
 import {addChild, signIn} from '../../../../dev/client/testFamilies';
+import {flushEventBus} from '../../../../dev/testing/eventStreamReader';
 import {CardEventClient} from '../../../../dev/testing/features/cards';
 import {
   createJar,
@@ -104,4 +106,24 @@ test("shows a child neither the wallet, the parent's number nor a sibling", asyn
   for (const text of ['18765432', parent.phone, sibling.id, 'Anaya']) {
     expect(responseJson).not.toContain(text);
   }
+});
+
+test("a parent's Home takes as many statements for ten children as for one", async () => {
+  const {parent} = await server.createFamily();
+  async function countHomeStatements() {
+    await flushEventBus(server.context);
+    const query = jest.spyOn(pg.Client.prototype, 'query');
+    await parent.getMe();
+    // The LISTEN connection's heartbeat has no `text`.
+    const statementCount = query.mock.calls.filter(
+      ([config]) => config.text,
+    ).length;
+    query.mockRestore();
+    return statementCount;
+  }
+  const expectedCount = await countHomeStatements();
+
+  await Promise.all(Array.from({length: 9}, () => addChild(parent)));
+
+  expect(await countHomeStatements()).toBe(expectedCount);
 });

@@ -1,4 +1,5 @@
 import {
+  awaitFields,
   calculateTotals,
   getIndiaDate,
   getPeriod,
@@ -23,14 +24,15 @@ import {
   listNotifications,
 } from '../../core/notifications/queries';
 import type {Caller} from '../../core/sessions/sessions';
+import {selectScalars} from '../../database/expressions';
 import {requireFound} from '../../http/ApiError';
 import {listAllowances, listRuns, listSkippedRuns} from '../allowances/queries';
 import {findShortfall} from '../allowances/shortfall';
-import {countApprovals} from '../approvals/queries';
+import {selectApprovalCount} from '../approvals/queries';
 import {findOpenCard} from '../cards/issuing';
 import {buildSpendingState, listCardControls} from '../cards/limits';
 import {listCurrentOverrides} from '../cards/overrides';
-import {sumOutstandingPayments} from '../cards/queries';
+import {selectOutstandingPaise} from '../cards/queries';
 import {listSignedOutChildIds} from '../devices/queries';
 import {loadEntries} from '../history/entries';
 import {listUnusedInvites} from '../invites/service';
@@ -41,8 +43,8 @@ import {findParentInvite} from '../parents/queries';
 import {getCurrentQuiz} from '../quizzes/queries';
 import {buildJars, listJarRows} from '../savings/queries';
 import {findRewardPrompt} from '../savings/rewardPrompt';
-import {getTaskSummary} from '../tasks/queries';
-import {findAutoTopup, sumPendingTopups} from '../topups/queries';
+import {getTaskSummary} from '../tasks/summary';
+import {findAutoTopup, selectPendingTopupPaise} from '../topups/queries';
 
 const RECENT_ENTRY_COUNT = 5;
 const ALERT_NOTIFICATION_COUNT = 10;
@@ -51,17 +53,19 @@ async function listChildSummaries(
   scope: FamilyScope,
   children: Member[],
 ): Promise<ChildSummary[]> {
-  const controls = await listCardControls(scope.database, children);
-  const allowances = await listAllowances(scope.database, children);
-  const familyActivity = await listActivity(
-    scope.database,
-    children,
-    getPeriod('week', getIndiaDate(scope.now)),
-  );
-  const overrides = await listCurrentOverrides(
-    scope,
-    children.map(child => child.id),
-  );
+  const [controls, allowances, familyActivity, overrides] = await Promise.all([
+    listCardControls(scope.database, children),
+    listAllowances(scope.database, children),
+    listActivity(
+      scope.database,
+      children,
+      getPeriod('week', getIndiaDate(scope.now)),
+    ),
+    listCurrentOverrides(
+      scope,
+      children.map(child => child.id),
+    ),
+  ]);
   return children.map(child => {
     const activity = familyActivity.filter(row => row.childUserId === child.id);
     const state = buildSpendingState(
@@ -92,63 +96,68 @@ export async function getChildOverview(
   child: Member,
 ): Promise<ChildOverview> {
   const {database} = scope;
-  const card = await findOpenCard(database, child.account.id);
-  const runs = await listRuns(database, child.id, {limit: 1});
-  const entries = await loadEntries(
-    scope,
-    child.account.id,
-    sql`child_account_id = ${child.account.id}`,
-    RECENT_ENTRY_COUNT,
-  );
-  const summary = requireFound(
-    (await listChildSummaries(scope, [child]))[0],
-    'child',
-  );
+  const {summaries, card, runs, jars, ...fields} = await awaitFields({
+    summaries: listChildSummaries(scope, [child]),
+    card: findOpenCard(database, child.account.id),
+    runs: listRuns(database, child.id, {limit: 1}),
+    jars: listJarRows(database, [child.id]),
+    rewardPrompt: findRewardPrompt(scope, child),
+    taskSummary: getTaskSummary(scope, child),
+    moneyRequests: listOpenMoneyRequests(database, child.id),
+    metalHoldings: listHoldings(scope, child.id),
+    metalRequests: listOpenMetalRequests(database, child.id),
+    quiz: getCurrentQuiz(scope, child),
+    recentEntries: loadEntries(
+      scope,
+      child.account.id,
+      sql`child_account_id = ${child.account.id}`,
+      RECENT_ENTRY_COUNT,
+    ),
+    recentOutcomes: listRecentOutcomes(scope, [child.id]),
+  });
+  const summary = requireFound(summaries[0], 'child');
   return {
     ...summary,
+    ...fields,
     isSmsEnabled: child.isSmsEnabled,
     parentName: scope.owner.displayName,
     otherParentName:
       scope.parents.find(parent => !parent.isOwner)?.displayName ?? null,
     cardLastFour: card?.lastFour ?? null,
     latestAllowanceRun: runs.items[0] ?? null,
-    savingsJars: buildJars(
-      child,
-      await listJarRows(database, [child.id]),
-      summary.allowance,
-    ),
-    rewardPrompt: await findRewardPrompt(scope, child),
-    taskSummary: await getTaskSummary(scope, child),
-    moneyRequests: await listOpenMoneyRequests(database, child.id),
-    metalHoldings: await listHoldings(scope, child.id),
-    metalRequests: await listOpenMetalRequests(database, child.id),
-    quiz: await getCurrentQuiz(scope, child),
-    recentEntries: entries,
-    recentOutcomes: await listRecentOutcomes(scope, [child.id]),
+    savingsJars: buildJars(child, jars, summary.allowance),
   };
 }
 
 async function getParentOverview(scope: FamilyScope): Promise<ParentOverview> {
-  const {familyId, wallet, member, parents} = scope;
-  const children = await listChildSummaries(scope, scope.children);
+  const {database, familyId, wallet, member, parents} = scope;
+  const {children, skippedRuns, totals, ...fields} = await awaitFields({
+    children: listChildSummaries(scope, scope.children),
+    skippedRuns: listSkippedRuns(database, listChildIds(scope)),
+    totals: selectScalars(database, {
+      approvalCount: selectApprovalCount(listChildIds(scope)),
+      outstandingPaise: selectOutstandingPaise(familyId),
+      pendingTopupPaise: selectPendingTopupPaise(familyId),
+    }),
+    invites: listUnusedInvites(scope),
+    autoTopup: findAutoTopup(scope, familyId),
+    parentInvite: findParentInvite(scope),
+    signedOutChildIds: listSignedOutChildIds(scope),
+  });
   const openOverrides = children
     .flatMap(child => child.limitOverrides)
     .filter(({status}) => status === 'open');
   const allowances = children.flatMap(child => child.allowance ?? []);
   return {
+    ...fields,
+    ...skippedRuns,
     children,
-    invites: await listUnusedInvites(scope),
-    approvalCount: (await countApprovals(scope)) + openOverrides.length,
-    outstandingPaise: await sumOutstandingPayments(scope.database, familyId),
+    ...totals,
+    approvalCount: totals.approvalCount + openOverrides.length,
     allowanceShortfall: findShortfall(allowances, wallet.balancePaise),
-    ...(await listSkippedRuns(scope.database, listChildIds(scope))),
-    autoTopup: await findAutoTopup(scope, familyId),
-    pendingTopupPaise: await sumPendingTopups(scope.database, familyId),
     isSmsEnabled: member.isSmsEnabled,
     parents,
     isOwner: member.isOwner,
-    parentInvite: await findParentInvite(scope),
-    signedOutChildIds: await listSignedOutChildIds(scope),
   };
 }
 
@@ -173,19 +182,23 @@ export async function getMe(
 
 async function getMemberHome(scope: FamilyScope): Promise<Me> {
   const {member} = scope;
-  const unreadPage = await listNotifications(scope, {
-    isUnreadOnly: true,
-    limit: ALERT_NOTIFICATION_COUNT,
+  const {unreadPage, ...overviews} = await awaitFields({
+    unreadPage: listNotifications(scope, {
+      isUnreadOnly: true,
+      limit: ALERT_NOTIFICATION_COUNT,
+    }),
+    parentOverview: member.role === 'parent' ? getParentOverview(scope) : null,
+    childOverview:
+      member.role === 'child' ? getChildOverview(scope, member) : null,
   });
   return {
+    ...overviews,
     phone: member.phone,
     user: member,
     account: member.account,
-    parentOverview:
-      member.role === 'parent' ? await getParentOverview(scope) : null,
-    childOverview:
-      member.role === 'child' ? await getChildOverview(scope, member) : null,
-    unreadNotificationCount: await countUnreadNotifications(scope),
+    unreadNotificationCount: unreadPage.nextCursor
+      ? await countUnreadNotifications(scope)
+      : unreadPage.items.length,
     unreadNotifications: unreadPage.items,
   };
 }

@@ -1,4 +1,9 @@
-import {MAX_PARENT_COUNT, type ParentOverview} from '@potli/common';
+import {
+  MAX_PARENT_COUNT,
+  type ParentInvite,
+  type ParentOverview,
+} from '@potli/common';
+import {sql} from 'kysely';
 import type {FamilyScope} from '../../core/family/scope';
 
 export async function findParentInvite({
@@ -9,10 +14,9 @@ export async function findParentInvite({
   if (parents.length >= MAX_PARENT_COUNT) {
     return null;
   }
-  const invite = await database
-    .selectFrom('parentInvites')
-    .select(['code', 'phone', 'expiresAt'])
-    .where('familyId', '=', familyId)
-    .executeTakeFirst();
-  return invite ?? null;
+  const {rows} =
+    await sql<ParentInvite & {phone: string}>`select code, phone, expires_at from parent_invites where family_id = ${familyId}`.execute(
+      database,
+    );
+  return rows[0] ?? null;
 }

@@ -20,7 +20,11 @@ import {
   insertParent,
   requireUnattachedPhone,
 } from '../../core/family/membership';
-import type {FamilyScope, LockedScope} from '../../core/family/scope';
+import {
+  signalChildren,
+  type FamilyScope,
+  type LockedScope,
+} from '../../core/family/scope';
 import {createNotifications} from '../../core/notifications/service';
 import {
   consumeRateLimits,
@@ -126,7 +130,11 @@ export async function redeemParentInvite(
     await insertParent(transaction, {id, familyId, phone}, profile);
     await cancelParentInvite(transaction, familyId);
 
-    const {parents} = await loadFamily(transaction.database, familyId);
+    const {parents, children} = await loadFamily(
+      transaction.database,
+      familyId,
+    );
+    signalChildren(transaction, children);
     await createNotifications(
       {...transaction, actorUserId: id},
       parents.map(parent => ({

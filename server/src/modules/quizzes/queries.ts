@@ -43,11 +43,18 @@ export async function getCurrentQuiz(
   child: Member,
 ): Promise<CurrentQuiz> {
   const rewardPerAnswerPaise = child.quizRewardPaise;
-  const quiz = await database
-    .selectFrom('quizzes')
-    .select(['id', 'title', 'questions'])
-    .where('weekStart', '=', getWeekStart(getIndiaDate(now)))
-    .executeTakeFirst();
+  const weekStart = getWeekStart(getIndiaDate(now));
+  const [quiz, attempt] = await Promise.all([
+    database
+      .selectFrom('quizzes')
+      .select(['id', 'title', 'questions'])
+      .where('weekStart', '=', weekStart)
+      .executeTakeFirst(),
+    selectAttempts(database)
+      .where('weekStart', '=', weekStart)
+      .where('userId', '=', child.id)
+      .executeTakeFirst(),
+  ]);
   if (!quiz) {
     return {
       id: null,
@@ -57,10 +64,6 @@ export async function getCurrentQuiz(
       attempt: null,
     };
   }
-  const attempt = await selectAttempts(database)
-    .where('quizId', '=', quiz.id)
-    .where('userId', '=', child.id)
-    .executeTakeFirst();
   const questions = quiz.questions.map(({text, options}) => ({text, options}));
   return {...quiz, questions, rewardPerAnswerPaise, attempt: attempt ?? null};
 }

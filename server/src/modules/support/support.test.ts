@@ -159,7 +159,7 @@ describe('a correction', () => {
     await sendCorrection({direction: 'debit'});
     await requireSuccess(parent.delete(`/children/${child.id}`));
 
-    expect(await listAudit()).toMatchObject([{reason: null}]);
+    expect(await listAudit()).toMatchObject([{reason: null}, {reason: null}]);
   });
 });
 

@@ -10,7 +10,7 @@ import {buildOccurrence} from './occurrences';
 
 /** Creates only today's occurrences, also after downtime. */
 async function processDueDefinitions(
-  {database, now}: LockedTransaction,
+  {database, now, topics}: LockedTransaction,
   familyIds: string[],
 ): Promise<void> {
   const today = getIndiaDate(now);
@@ -31,6 +31,7 @@ async function processDueDefinitions(
   const occurrences = definitions
     .filter(definition => hasOccurrenceOn(definition, today))
     .map(definition => buildOccurrence(definition, today));
+  occurrences.forEach(({childUserId}) => topics.add(childUserId));
   // Creating or editing a task may have opened this occurrence in advance.
   await insertRows(database, 'tasks', occurrences, {shouldSkipExisting: true});
 }
@@ -62,6 +63,7 @@ async function processOverdueTasks(
     .where('expiresAt', '<=', now)
     .returning(['childUserId', 'title', 'rewardPaise'])
     .execute();
+  tasks.forEach(({childUserId}) => transaction.topics.add(childUserId));
   await reportMissedTasks(transaction, familyIds, tasks);
 }
 

@@ -1,9 +1,5 @@
 import {
   getIndiaDate,
-  getIndiaInstant,
-  getWeekStart,
-  MAX_PAGE_SIZE,
-  sumBy,
   type Page,
   type Task,
   type TaskDefinition,
@@ -11,14 +7,13 @@ import {
   type TaskPause,
   type TaskQuery,
   type TaskStatus,
-  type TaskSummary,
 } from '@potli/common';
-import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
+import {sql, type Selectable} from 'kysely';
 import type {QueryContext} from '../../core/family/locking';
 import type {Member} from '../../core/family/members';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
-import {countRows, isAnyOf, sumColumn} from '../../database/expressions';
+import {isAnyOf} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
 import {fetchPage} from '../../http/pagination';
@@ -48,34 +43,18 @@ const STREAK_DAY_COUNT = sql<number>`
       )
   ) end`;
 
-function selectTasks(
-  database: Database,
-): SelectQueryBuilder<Tables, 'tasks', Task> {
-  return database
-    .selectFrom('tasks')
-    .select([
-      'id',
-      'definitionId',
-      'childUserId',
-      'title',
-      'icon',
-      'rewardPaise',
-      'repeat',
-      'dueTime',
-      'occurrenceDate',
-      'status',
-      'expiresAt',
-      sql<
-        string | null
-      >`case when status in ('rejected', 'expired') then reject_reason end`.as(
-        'rejectReason',
-      ),
-      STREAK_DAY_COUNT.as('streakDayCount'),
-    ]);
-}
+/** Every occurrence as a `Task`, with the columns that lists filter and sort by. */
+export const TASK_VIEW = sql<Task>`(
+  select id, sequence, definition_id, child_user_id, title, icon, reward_paise, repeat, due_time,
+    occurrence_date, status, expires_at, approved_at, ${STREAK_DAY_COUNT} as streak_day_count,
+    case when status in ('rejected', 'expired') then reject_reason end as reject_reason
+  from tasks
+)`.as('taskView');
 
 export function getTask(database: Database, taskId: string): Promise<Task> {
-  return selectTasks(database)
+  return database
+    .selectFrom(TASK_VIEW)
+    .selectAll()
     .where('id', '=', taskId)
     .executeTakeFirstOrThrow();
 }
@@ -111,12 +90,15 @@ export function listTasks(
   child: Member,
   query: TaskQuery,
 ): Promise<Page<Task>> {
-  const childTasks = selectTasks(database).where('childUserId', '=', child.id);
+  const childTasks = database
+    .selectFrom(TASK_VIEW)
+    .selectAll()
+    .where('childUserId', '=', child.id);
   return fetchPage(
     query.group
       ? childTasks.where('status', 'in', GROUP_STATUSES[query.group])
       : childTasks,
-    'tasks',
+    'taskView',
     query,
   );
 }
@@ -150,66 +132,9 @@ export async function findPause(
   {database, now}: QueryContext,
   childUserId: string,
 ): Promise<TaskPause | null> {
-  const pause = await database
-    .selectFrom('taskPauses')
-    .select(['startsOn', 'endsOn'])
-    .where('childUserId', '=', childUserId)
-    .where('endsOn', '>=', getIndiaDate(now))
-    .executeTakeFirst();
-  return pause ?? null;
-}
-
-export async function getTaskSummary(
-  queryContext: QueryContext,
-  child: Member,
-): Promise<TaskSummary> {
-  const {database, now} = queryContext;
-  const today = getIndiaDate(now);
-  const childTasks = database
-    .selectFrom('tasks')
-    .where('childUserId', '=', child.id);
-
-  const tasks = await selectTasks(database)
-    .where('childUserId', '=', child.id)
-    .where(eb =>
-      eb.or([
-        eb('status', 'in', ['open', 'rejected', 'submitted']),
-        eb('occurrenceDate', '=', today),
-        eb('approvedAt', '>=', getIndiaInstant(today)),
-      ]),
-    )
-    .orderBy('expiresAt')
-    .orderBy('occurrenceDate', 'desc')
-    .orderBy('sequence')
-    .limit(MAX_PAGE_SIZE)
-    .execute();
-  const totals = await database
-    .selectNoFrom([
-      childTasks
-        .select(countRows().as('rowCount'))
-        .where('status', '=', 'submitted')
-        .$asScalar()
-        .as('submittedCount'),
-      childTasks
-        .select(sumColumn('rewardPaise').as('totalPaise'))
-        .where('approvedAt', '>=', getIndiaInstant(getWeekStart(today)))
-        .$asScalar()
-        .as('weekEarnedPaise'),
-    ])
-    .executeTakeFirstOrThrow();
-
-  const actionableTasks = tasks.filter(task => task.expiresAt !== null);
-  return {
-    ...totals,
-    repeatingTasks: await database
-      .selectFrom('taskDefinitions')
-      .selectAll()
-      .where('childUserId', '=', child.id)
-      .where('repeat', '=', 'daily')
-      .execute(),
-    pause: await findPause(queryContext, child.id),
-    actionableTasks,
-    recentTasks: tasks.filter(task => task.expiresAt === null),
-    unearnedPaise: sumBy(actionableTasks, task => task.rewardPaise),
-  };
+  const {rows} = await sql<TaskPause>`
+    select starts_on, ends_on from task_pauses
+    where child_user_id = ${childUserId} and ends_on >= ${getIndiaDate(now)}
+  `.execute(database);
+  return rows[0] ?? null;
 }

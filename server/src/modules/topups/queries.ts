@@ -1,22 +1,23 @@
 import type {AutoTopup, PaymentMethod} from '@potli/common';
-import {sql, type Selectable} from 'kysely';
+import {sql, type RawBuilder, type Selectable} from 'kysely';
 import type {QueryContext} from '../../core/family/locking';
 import type {FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
-import {sumColumn} from '../../database/expressions';
+import {selectScalars, sumColumn} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
+
+export function selectPendingTopupPaise(familyId: string): RawBuilder<number> {
+  return sql`(select ${sumColumn('amountPaise')} from topups where family_id = ${familyId} and status = 'pending')`;
+}
 
 export async function sumPendingTopups(
   database: Database,
   familyId: string,
 ): Promise<number> {
-  const {totalPaise} = await database
-    .selectFrom('topups')
-    .select(sumColumn('amountPaise').as('totalPaise'))
-    .where('familyId', '=', familyId)
-    .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow();
+  const {totalPaise} = await selectScalars(database, {
+    totalPaise: selectPendingTopupPaise(familyId),
+  });
   return totalPaise;
 }
 

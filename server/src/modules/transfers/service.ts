@@ -27,14 +27,16 @@ export async function createTransfer(
     amountPaise,
     note,
   });
-  await createLedgerTransactions(scope, [transaction]);
-  await createNotifications(scope, [
-    {
-      recipients: [child],
-      child,
-      kind: isToChild ? 'transfer_received' : 'transfer_returned',
-      values: {transactionId: transaction.id, amountPaise, note},
-    },
+  await Promise.all([
+    createLedgerTransactions(scope, [transaction]),
+    createNotifications(scope, [
+      {
+        recipients: [child],
+        child,
+        kind: isToChild ? 'transfer_received' : 'transfer_returned',
+        values: {transactionId: transaction.id, amountPaise, note},
+      },
+    ]),
   ]);
 
   const childChangePaise = isToChild ? amountPaise : -amountPaise;
