@@ -36,6 +36,8 @@ async function startServer(): Promise<void> {
   const url = await app.listen({
     host: environment.HOST,
     port: environment.PORT,
+    // With Node's default of 511, a burst makes other clients retry their connection after a second.
+    backlog: 4_096,
   });
   const stopJobs = scheduleJobs(context);
 
