@@ -16,7 +16,7 @@ module.exports = {
       base: ['16px', '22px'],
       lg: ['18px', '24px'],
       xl: ['24px', '32px'],
-      balance: ['32px', '40px'],
+      balance: ['32px', '42px'],
       // A line height misaligns the text of a single-line input on iOS.
       input: '16px',
       'input-lg': '32px',

@@ -1,3 +1,5 @@
+export * from './i18n/catalogues';
+export * from './i18n/localFormats';
 export * from './i18n/messages';
 export * from './i18n/translator';
 export * from './rules/ages';

@@ -3,10 +3,9 @@ import {
   addChild,
   addSecondParent,
   createParent,
-  topUpWallet,
   type TestMember,
 } from '../client/testFamilies';
-import {TEST_LOGINS} from '../testCredentials';
+import {TEST_CARDS, TEST_LOGINS} from '../testCredentials';
 import {getJarPath} from './memberActions';
 
 export interface DemoFamily {
@@ -23,7 +22,19 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
   const secondParent = await addSecondParent(parent, TEST_LOGINS.secondParent);
   await requireSuccess(parent.put('/me', {displayName: 'Mummy'}));
   await requireSuccess(secondParent.put('/me', {displayName: 'Papa'}));
-  await topUpWallet(parent, 4_000_00);
+  await requireSuccess(
+    parent.post('/topups', {
+      amountPaise: 4_000_00,
+      card: TEST_CARDS.succeeds,
+      shouldSaveCard: true,
+    }),
+  );
+  await requireSuccess(
+    teen.put('/me/appearance', {avatar: 'guitar-electric', color: 'teal'}),
+  );
+  await requireSuccess(
+    tween.put('/me/appearance', {avatar: 'panda', color: 'purple'}),
+  );
 
   await requireSuccess(
     teen.put(await getJarPath(teen, 0), {
@@ -35,7 +46,7 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
   await requireSuccess(
     teen.post('/savings-jars', {
       goalName: "Nani's birthday gift",
-      targetPaise: 400_00,
+      targetPaise: 200_00,
       icon: 'gift',
     }),
   );
@@ -44,6 +55,12 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
       goalName: 'Bicycle',
       targetPaise: 3_000_00,
       icon: 'bike',
+      autoDepositPaise: 20_00,
+    }),
+  );
+  await requireSuccess(
+    secondParent.put(`${await getJarPath(tween, 0)}/match`, {
+      matchPaise: 500_00,
     }),
   );
 
@@ -79,6 +96,7 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
     parent.post('/tasks', {
       childUserId: teen.id,
       title: 'Walk Bruno',
+      icon: 'dog',
       rewardPaise: 15_00,
       repeat: 'daily',
     }),
@@ -87,6 +105,7 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
     parent.post('/tasks', {
       childUserId: tween.id,
       title: 'Water the plants',
+      icon: 'sprout',
       rewardPaise: 5_00,
       repeat: 'daily',
     }),
@@ -98,6 +117,8 @@ export async function createDemoFamily(baseUrl: string): Promise<DemoFamily> {
       rewardPaise: 10_00,
       repeat: 'daily',
       dueTime: '21:00',
+      icon: 'book-open-variant',
+      weekdays: [1, 2, 3, 4, 5],
     }),
   );
   await requireSuccess(

@@ -3,7 +3,6 @@ import {
   getIndiaDate,
   getIndiaInstant,
   type Channel,
-  type Task,
 } from '@potli/common';
 import {runDueJobs} from '../../server/src/jobSchedule';
 import {requireSuccess} from '../client/ApiClient';
@@ -77,7 +76,41 @@ function listRoutines(
     await buyMetal(teen, 'silver', 50_00);
     await operator.settleTrades();
   }
+  /** The teen fills the second jar, buys its goal and starts another. */
+  async function buyGift(): Promise<void> {
+    const jarPath = await getJarPath(teen, 1);
+    await requireSuccess(
+      teen.post(`${jarPath}/deposits`, {amountPaise: 100_00}),
+    );
+    await requireSuccess(
+      teen.post(`${jarPath}/purchase`, {amountPaise: 200_00}),
+    );
+    await createPurchase(teen, 'Khushi Gifts', '5947', 200)(0);
+    await requireSuccess(
+      teen.post('/savings-jars', {
+        goalName: 'Cricket bat',
+        targetPaise: 1_200_00,
+        icon: 'cricket',
+      }),
+    );
+  }
+
   return [
+    {weekdays: [4], time: '11:00', weekInterval: 5, runAction: buyGift},
+    {
+      weekdays: [5],
+      time: '16:50',
+      runAction: variation =>
+        requireSuccess(
+          teen.post('/cash-entries', {
+            direction: 'out',
+            amountPaise: 20_00 + 10_00 * variation,
+            category: 'food',
+            note: 'Pani puri',
+            occurredOn: getIndiaDate(clock.getTime()),
+          }),
+        ),
+    },
     {weekdays: EVERY_DAY, time: '00:00', runAction: () => runDueJobs(context)},
     {weekdays: [1, 6], time: '06:00', runAction: () => runDueJobs(context)},
     {weekdays: [1], time: '09:00', runAction: () => operator.publishQuiz()},
@@ -140,7 +173,7 @@ function listRoutines(
     },
     {weekdays: [7], time: '18:00', runAction: createDeposit(teen, 0, 40)},
     {weekdays: [3], time: '20:00', runAction: createDeposit(teen, 1, 20)},
-    {weekdays: [7], time: '18:30', runAction: createDeposit(tween, 0, 90)},
+    {weekdays: [7], time: '18:30', runAction: createDeposit(tween, 0, 50)},
     {weekdays: [6], time: '11:00', weekInterval: 3, runAction: tradeMetals},
     {
       weekdays: [5],
@@ -196,42 +229,4 @@ export function planFamilyHistory(
     }
   }
   return steps.filter(({instant}) => instant >= start && instant < end);
-}
-
-/** Clears the old notifications, then leaves the parent something to approve. */
-export async function createOpenItems(
-  {parent, secondParent, teen, tween}: DemoFamily,
-  today: string,
-): Promise<void> {
-  for (const member of [parent, secondParent, teen, tween]) {
-    await requireSuccess(member.post('/notifications/read', {}));
-  }
-  const oneTimeTask = {
-    repeat: 'once',
-    occurrenceDate: addDays(today, 2),
-    dueTime: '18:00',
-  };
-  await requireSuccess(
-    parent.post('/tasks', {
-      ...oneTimeTask,
-      childUserId: teen.id,
-      title: 'Wash the car',
-      rewardPaise: 60_00,
-    }),
-  );
-  const task = await requireSuccess(
-    parent.post<Task>('/tasks', {
-      ...oneTimeTask,
-      childUserId: tween.id,
-      title: 'Tidy the bookshelf',
-      rewardPaise: 30_00,
-    }),
-  );
-  await requireSuccess(tween.post(`/tasks/${task.id}/submit`));
-  await requireSuccess(
-    teen.post('/money-requests', {
-      amountPaise: 120_00,
-      reason: 'Chart paper for the science project',
-    }),
-  );
 }

@@ -11,11 +11,8 @@ import {FakeClock} from '../fakes/FakeClock';
 import {createDevServer, type DevServer} from '../server/createDevServer';
 import {createDemoFamily} from './demoFamily';
 import {runSteps} from './demoSteps';
-import {
-  createOpenItems,
-  HISTORY_WEEK_COUNT,
-  planFamilyHistory,
-} from './familyHistory';
+import {HISTORY_WEEK_COUNT, planFamilyHistory} from './familyHistory';
+import {createOpenItems} from './openItems';
 import {planPriceHistory} from './priceHistory';
 
 /** An empty table that exists from the start of a seed until it completes. */

@@ -1,3 +1,4 @@
+import {DEFAULT_LOCALE} from '@potli/common';
 import type {
   DeviceLockResult,
   DeviceServices,
@@ -15,6 +16,7 @@ export class FakeDevice {
   /** What the user answers when asked to allow alerts. */
   willGrantPermission = true;
   hasPermission = false;
+  locale = DEFAULT_LOCALE;
   alerts: LocalAlert[] = [];
   reminders: Reminder[] = [];
   sharedTexts: string[] = [];
@@ -59,6 +61,7 @@ export class FakeDevice {
     return {
       apiUrl,
       deviceName: 'Preview phone',
+      getDeviceLocale: () => this.locale,
       storage: {
         getAllItems: async () =>
           Object.fromEntries(

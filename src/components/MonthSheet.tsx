@@ -1,7 +1,8 @@
-import {addMonths, formatDate, getMonth} from '@potli/common';
+import {addMonths, getMonth} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {formatDate} from '../presentation/formatters';
 import {getServerDate} from '../services/api/serverTime';
 import {ChipGroup} from './ChoiceControls';
 import {Sheet} from './Sheet';

@@ -1,8 +1,14 @@
-import {formatDate} from '@potli/common';
+import {getCalendarNames, localeSchema} from '@potli/common';
 import {createContext, useContext, type ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import type {CalendarProps, DateData} from 'react-native-calendars';
-import Calendar from 'react-native-calendars/src/calendar';
+import {
+  Calendar,
+  LocaleConfig,
+  type CalendarProps,
+  type DateData,
+} from 'react-native-calendars';
+import {i18n} from '../i18n/i18n';
+import {formatDate} from '../presentation/formatters';
 import {getServerDate} from '../services/api/serverTime';
 import {ColorSchemeContext, useColors} from '../theme/theme';
 import {requireValue} from '../utils/requireValue';
@@ -13,6 +19,17 @@ import {Icon} from './Icon';
 const styles = StyleSheet.create({
   calendar: {paddingLeft: 0, paddingRight: 0, marginHorizontal: -12},
 });
+
+for (const locale of localeSchema.options) {
+  const names = getCalendarNames(locale);
+  LocaleConfig.locales[locale] = {
+    monthNames: names.months,
+    monthNamesShort: names.monthsShort,
+    dayNames: names.weekdays,
+    dayNamesShort: names.weekdaysShort,
+  };
+}
+i18n.on('languageChanged', locale => (LocaleConfig.defaultLocale = locale));
 
 interface DayProps {
   date?: DateData;

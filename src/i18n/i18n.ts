@@ -5,8 +5,12 @@ import {
   type Locale,
 } from '@potli/common';
 import english from './en.json';
+import hindi from './hi.json';
 
-const CATALOGUES = {en: {...SHARED_CATALOGUES.en, ...english}};
+export const CATALOGUES = {
+  en: {...SHARED_CATALOGUES.en, ...english},
+  hi: {...SHARED_CATALOGUES.hi, ...hindi},
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,4 +22,15 @@ export const i18n = createTranslator(CATALOGUES);
 
 export function getLocale(): Locale {
   return localeSchema.parse(i18n.language);
+}
+
+/** It takes effect at once, because every catalogue is in the bundle. */
+export function setLocale(locale: Locale): void {
+  void i18n.changeLanguage(locale);
+}
+
+/** Returns the function that unsubscribes. */
+export function subscribeToLocale(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
 }

@@ -19,6 +19,7 @@ import {REMINDER_ID_PREFIX} from '../presentation/taskReminders';
 import {useTaskCelebration} from '../screens/tasks/useTaskCelebration';
 import {familyApi} from '../services/api/families';
 import {useNewNotifications} from '../state/announcements';
+import {useLocaleSync} from '../state/locale';
 import {useTrackedWrites} from '../state/pendingWrites';
 import {usePreferences} from '../state/preferences';
 import {useMe, useUser} from '../state/session';
@@ -129,6 +130,7 @@ export const MemberLayout = ({children}: PropsWithChildren): ReactElement => {
   useMidnightRefetch();
   useLateOutcomes();
   useCashSync();
+  useLocaleSync();
   useTaskCelebration();
   useAlertPresses();
   useAlertSync();

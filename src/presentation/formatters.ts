@@ -3,13 +3,27 @@ import {
   ALL_WEEKDAYS,
   countDaysBetween,
   DAYS_PER_WEEK,
-  formatDate,
+  formatLocalDate,
+  formatLocalGrams,
+  formatLocalTime,
   getIndiaDate,
   getIndiaTime,
   getWeekStart,
 } from '@potli/common';
-import {i18n} from '../i18n/i18n';
+import {getLocale, i18n} from '../i18n/i18n';
 import {getServerDate} from '../services/api/serverTime';
+
+export function formatDate(date: string, template: string): string {
+  return formatLocalDate(getLocale(), date, template);
+}
+
+export function formatTime(time: string): string {
+  return formatLocalTime(getLocale(), time);
+}
+
+export function formatGrams(milligrams: number): string {
+  return formatLocalGrams(getLocale(), milligrams);
+}
 
 /** Formats a date relative to the server's today. */
 export function formatDay(date: string): string {

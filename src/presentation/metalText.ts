@@ -1,10 +1,10 @@
 import {
-  formatGrams,
   formatRupees,
   type MetalTrade,
   type OpenMetalOrder,
 } from '@potli/common';
 import {i18n} from '../i18n/i18n';
+import {formatGrams} from './formatters';
 
 // Each sentence has a variant for each side and metal. A value that this release
 // does not know matches no variant, and gets the general sentence.

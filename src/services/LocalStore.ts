@@ -1,4 +1,9 @@
-import {tokensSchema, type Tokens} from '@potli/common';
+import {
+  localeSchema,
+  tokensSchema,
+  type Locale,
+  type Tokens,
+} from '@potli/common';
 import uuid from 'react-native-uuid';
 import * as z from 'zod';
 import {familyApi} from './api/families';
@@ -22,6 +27,7 @@ const SESSION_ID_KEY = 'sessionId';
 const PREFERENCES_PREFIX = 'preferences:';
 /** Release 1.0.0 stored one set of preferences for the phone under this key. */
 const UNOWNED_PREFERENCES_KEY = 'preferences';
+const UNSENT_LOCALE_KEY = 'unsentLocale';
 const SESSION_PREFIX = 'session:';
 const PENDING_WRITE_PREFIX = 'pendingWrite:';
 const UNSENT_CASH_PREFIX = 'unsentCash:';
@@ -38,6 +44,8 @@ export interface StoredState {
   announcedIds: string[] | null;
   pendingWrites: PendingWrite[];
   unsentCashEntries: UnsentCashEntry[];
+  /** A language that was chosen on this phone, until the server has it. */
+  unsentLocale: Locale | null;
 }
 
 /** Lists the items whose key starts with `prefix`, with the prefix removed. */
@@ -134,6 +142,8 @@ export class LocalStore {
         parseStoredValue(z.array(z.string()), items[this.announcedIdsKey]) ??
         null,
       pendingWrites: parsePendingWrites(items),
+      unsentLocale:
+        localeSchema.safeParse(items[UNSENT_LOCALE_KEY]).data ?? null,
       unsentCashEntries: listItems(items, UNSENT_CASH_PREFIX).flatMap(
         ([, text]) => parseStoredValue(unsentCashEntrySchema, text) ?? [],
       ),
@@ -166,6 +176,12 @@ export class LocalStore {
       PREFERENCES_PREFIX + userId,
       JSON.stringify(preferences),
     );
+  }
+
+  saveUnsentLocale(locale: Locale | null): Promise<void> {
+    return locale
+      ? this.storage.setItem(UNSENT_LOCALE_KEY, locale)
+      : this.storage.removeItems([UNSENT_LOCALE_KEY]);
   }
 
   saveCacheEntry(url: string, entry: CacheEntry): Promise<void> {

@@ -1,3 +1,5 @@
+import type {Locale} from '@potli/common';
+
 export type SecretName = 'tokens' | 'appPin';
 export type ThemePreference = 'system' | 'light' | 'dark';
 
@@ -45,6 +47,8 @@ export interface DeviceServices {
   apiUrl: string;
   /** The make or model, for the list of signed-in devices. */
   deviceName: string;
+  /** The supported language that the phone's settings prefer. */
+  getDeviceLocale(): Locale;
   storage: KeyValueStorage;
   keychain: Keychain;
   notifications: LocalNotifications;

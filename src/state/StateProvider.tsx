@@ -21,11 +21,13 @@ import {
   preferencesAtom,
   queryStateAtoms,
   signOutCauseAtom,
+  unsentLocaleAtom,
 } from './atoms';
 
 function initializeAtoms({set}: MutableSnapshot, state: StoredState): void {
   set(isSignedInAtom, state.tokens !== null);
   set(preferencesAtom, state.preferencesByUserId);
+  set(unsentLocaleAtom, state.unsentLocale);
   set(appPinAtom, state.appPin);
   set(isLockedAtom, state.appPin !== null);
   set(announcedIdsAtom, state.announcedIds);

@@ -1,3 +1,4 @@
+import type {Locale} from '@potli/common';
 import {atom, atomFamily} from 'recoil';
 import type {StoredState} from '../services/LocalStore';
 import type {SignOutCause} from '../services/openSession';
@@ -13,6 +14,7 @@ export const signOutCauseAtom = atom<SignOutCause>({key: 'signOutCause'});
 export const preferencesAtom = atom<StoredState['preferencesByUserId']>({
   key: 'preferences',
 });
+export const unsentLocaleAtom = atom<Locale | null>({key: 'unsentLocale'});
 export const appPinAtom = atom<AppPin | null>({key: 'appPin'});
 export const isLockedAtom = atom<boolean>({key: 'isLocked'});
 export const announcedIdsAtom = atom<string[] | null>({key: 'announcedIds'});

@@ -1,9 +1,11 @@
 import type {Me, Notification} from '@potli/common';
 import {useEffect} from 'react';
 import {useServices} from '../context/ServicesContext';
+import {getLocale, setLocale} from '../i18n/i18n';
 import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
 import {describeNotification} from '../presentation/notificationText';
 import {buildTaskReminders, getReminderId} from '../presentation/taskReminders';
+import {ApiClient} from '../services/api/ApiClient';
 import {createUnexpectedErrorReporter} from '../services/api/errors';
 import {familyApi} from '../services/api/families';
 import {getServerTime} from '../services/api/serverTime';
@@ -15,6 +17,7 @@ import {getOpenSession} from '../services/openSession';
 import type {Preferences} from '../services/storedFormats';
 import {listNewNotifications} from './announcements';
 import {useAppState} from './appState';
+import {getUserLocale} from './locale';
 import {usePreferences} from './preferences';
 import {useMe} from './session';
 
@@ -56,13 +59,27 @@ export function useAlertSync(): void {
   }, [appState, me, notifications, preferences, reportError]);
 }
 
+/** With no screen mounted, nothing else has set the language. `/me` holds text, so a change fetches it again. */
+async function fetchLocalizedMe(
+  api: ApiClient,
+  services: DeviceServices,
+): Promise<Me> {
+  const me = await api.sendRequest(familyApi.getMe());
+  const locale = getUserLocale(me.user, services);
+  if (locale === getLocale()) {
+    return me;
+  }
+  setLocale(locale);
+  return api.sendRequest(familyApi.getMe());
+}
+
 /** Posts an alert for each inbox item that the user has neither seen in the app nor been alerted to. */
 async function refreshInBackground(services: DeviceServices): Promise<void> {
   const {api, store} = await getOpenSession(services);
   if (!api.tokens) {
     return;
   }
-  const me = await api.sendRequest(familyApi.getMe());
+  const me = await fetchLocalizedMe(api, services);
   const {preferences, knownIds} = await store.loadAlertState(me.user?.id ?? '');
   if (api.signal.aborted) {
     return;

@@ -1,5 +1,6 @@
+import {SHARED_CATALOGUES, type Locale} from './catalogues';
 import type english from './en.json';
-import {createTranslator, SHARED_CATALOGUES, type Locale} from './translator';
+import {createTranslator} from './translator';
 
 type Catalogue = typeof english;
 

@@ -1,18 +1,19 @@
 import {createInstance, type i18n as Translator} from 'i18next';
-import * as z from 'zod';
-import {formatDate, formatTime} from '../values/dates';
 import {formatRupeeDigits, formatRupees} from '../values/money';
 import {formatPhone} from '../values/phone';
-import {formatGrams} from '../values/weights';
-import english from './en.json';
+import {DEFAULT_LOCALE, localeSchema, type Locale} from './catalogues';
+import {
+  formatLocalDate,
+  formatLocalGrams,
+  formatLocalTime,
+} from './localFormats';
 
-export const localeSchema = z.enum(['en']);
-export type Locale = z.infer<typeof localeSchema>;
-
-export const DEFAULT_LOCALE: Locale = 'en';
-
-/** The messages that the server writes, or that it shares with the app. */
-export const SHARED_CATALOGUES: Record<Locale, typeof english> = {en: english};
+const DATE_TEMPLATES = {
+  weekday: 'dddd',
+  day: 'ddd, D MMM',
+  shortDate: 'D MMM',
+  date: 'D MMM YYYY',
+};
 
 /** Creates an i18next instance with the formats that the catalogues name. */
 export function createTranslator(
@@ -35,12 +36,17 @@ export function createTranslator(
   const {formatter} = translator.services;
   formatter?.add('rupees', formatRupees);
   formatter?.add('rupeeDigits', formatRupeeDigits);
-  formatter?.add('grams', formatGrams);
   formatter?.add('phone', formatPhone);
-  formatter?.add('time', formatTime);
-  formatter?.add('weekday', date => formatDate(date, 'dddd'));
-  formatter?.add('day', date => formatDate(date, 'ddd, D MMM'));
-  formatter?.add('shortDate', date => formatDate(date, 'D MMM'));
-  formatter?.add('date', date => formatDate(date, 'D MMM YYYY'));
+  formatter?.add('grams', (milligrams, locale) =>
+    formatLocalGrams(locale as Locale, milligrams),
+  );
+  formatter?.add('time', (time, locale) =>
+    formatLocalTime(locale as Locale, time),
+  );
+  for (const [name, template] of Object.entries(DATE_TEMPLATES)) {
+    formatter?.add(name, (date, locale) =>
+      formatLocalDate(locale as Locale, date, template),
+    );
+  }
   return translator;
 }

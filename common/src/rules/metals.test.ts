@@ -1,8 +1,9 @@
 import fc from 'fast-check';
+import {formatLocalGrams} from '../i18n/localFormats';
 import {describeRefusal} from '../i18n/messages';
 import type {MetalOrder, TradeSide} from '../schemas/metals';
 import {MAX_AMOUNT_PAISE} from '../values/money';
-import {formatGrams, parseGrams} from '../values/weights';
+import {parseGrams} from '../values/weights';
 import {
   calculateTrade,
   findLargestPurchasePaise,
@@ -189,13 +190,13 @@ test.each([
   [1, '0.001 g'],
   [12_340, '12.340 g'],
 ])('formats %d mg as %s', (milligrams, expected) => {
-  expect(formatGrams(milligrams)).toBe(expected);
+  expect(formatLocalGrams('en', milligrams)).toBe(expected);
 });
 
 test('parses every formatted weight back to its milligrams', () => {
   fc.assert(
     fc.property(fc.integer({min: 1, max: 10_000_000}), milligrams => {
-      expect(parseGrams(formatGrams(milligrams))).toMatchObject({
+      expect(parseGrams(formatLocalGrams('en', milligrams))).toMatchObject({
         value: milligrams,
       });
     }),

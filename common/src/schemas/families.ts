@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {DEFAULT_LOCALE, localeSchema} from '../i18n/catalogues';
 import {removeSeparators} from '../values/digits';
 import {
   createOpenEnum,
@@ -52,6 +53,10 @@ export const userSchema = z
     role: roleSchema,
     name: z.string(),
     displayName: z.string().default(''),
+    locale: createOpenEnum(localeSchema, DEFAULT_LOCALE).default(
+      DEFAULT_LOCALE,
+    ),
+    isLocaleChosen: z.boolean().default(false),
     avatar: createOpenEnum(avatarSchema, 'cat').nullable().default(null),
     color: createOpenEnum(memberColorSchema, 'blue').nullable().default(null),
     dob: dateSchema,
@@ -129,3 +134,10 @@ export const parentRedemptionSchema = profileSchema.extend({
 export type ParentRedemption = z.infer<typeof parentRedemptionSchema>;
 
 export const statusChangeSchema = z.object({status: accountStatusSchema});
+
+export const localeChangeSchema = z.object({
+  locale: localeSchema,
+  /** False if `locale` only follows the phone's language. */
+  isChosen: z.boolean().default(true),
+});
+export type LocaleChange = z.infer<typeof localeChangeSchema>;

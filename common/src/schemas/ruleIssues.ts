@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import type {Locale} from '../i18n/catalogues';
 import {describeRefusal, type Refusal} from '../i18n/messages';
-import type {Locale} from '../i18n/translator';
 
 // A product rule in a schema fails with a `Refusal`: forms show its message beside
 // the field, and the server answers 422 with it. Any other failure is a 400.

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
+import {formatLocalDate} from '../i18n/localFormats';
 import {
   addDays,
   addMonths,
   countDaysBetween,
-  formatDate,
-  formatTime,
   getAge,
   getIndiaDate,
   getIndiaInstant,
@@ -92,7 +91,7 @@ describe('date arithmetic', () => {
       fc.property(dateArbitrary, date => {
         const weekStart = getWeekStart(date);
 
-        expect(formatDate(weekStart, 'dddd')).toBe('Monday');
+        expect(formatLocalDate('en', weekStart, 'dddd')).toBe('Monday');
         expect([0, 1, 2, 3, 4, 5, 6]).toContain(
           countDaysBetween(weekStart, date),
         );
@@ -107,14 +106,6 @@ describe('date arithmetic', () => {
   ])('on %s, someone born on 29 February 2012 is %i', (today, age) => {
     expect(getAge('2012-02-29', today)).toBe(age);
   });
-});
-
-test('formats times on the 12-hour clock', () => {
-  expect(['00:05', '12:00', '23:59'].map(formatTime)).toEqual([
-    '12:05 am',
-    '12:00 pm',
-    '11:59 pm',
-  ]);
 });
 
 describe('parseTypedDate', () => {
@@ -148,7 +139,9 @@ describe('parseTypedDate', () => {
   test('reads back every formatted date', () => {
     fc.assert(
       fc.property(dateArbitrary, date => {
-        expect(parseTypedDate(formatDate(date, 'DD/MM/YYYY'))).toBe(date);
+        expect(parseTypedDate(formatLocalDate('en', date, 'DD/MM/YYYY'))).toBe(
+          date,
+        );
       }),
     );
   });

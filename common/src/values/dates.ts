@@ -65,16 +65,6 @@ export function getAge(dob: string, today: string): number {
   return today.slice(5) < dob.slice(5) ? yearCount - 1 : yearCount;
 }
 
-/** Formats `date` with a dayjs `template`. */
-export function formatDate(date: string, template: string): string {
-  return dayjs.utc(date).format(template);
-}
-
-/** Formats an HH:mm `time` on the 12-hour clock. */
-export function formatTime(time: string): string {
-  return dayjs.utc(`2000-01-01T${time}`).format('h:mm a');
-}
-
 /** Parses a date typed day first. Returns null if it is not a calendar date. */
 export function parseTypedDate(text: string): string | null {
   const normalizedText = normalizeTypedText(text);
@@ -86,7 +76,7 @@ export function parseTypedDate(text: string): string | null {
   }
   const [, day = '', month = '', year] = match;
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return formatDate(date, DATE_FORMAT) === date ? date : null;
+  return dayjs.utc(date).format(DATE_FORMAT) === date ? date : null;
 }
 
 export function listDates(firstDate: string, dayCount: number): string[] {

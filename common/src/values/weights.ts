@@ -13,7 +13,3 @@ export function formatGramDigits(milligrams: number): string {
   const digits = String(milligrams).padStart(4, '0');
   return `${digits.slice(0, -3)}.${digits.slice(-3)}`;
 }
-
-export function formatGrams(milligrams: number): string {
-  return `${formatGramDigits(milligrams)} g`;
-}

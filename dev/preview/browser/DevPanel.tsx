@@ -4,7 +4,7 @@ import {
   ALLOWANCE_RUN_TIME,
   DAY_MS,
   DAYS_PER_WEEK,
-  formatDate,
+  formatLocalDate,
   formatPhone,
   getIndiaDate,
   getIndiaInstant,
@@ -116,7 +116,8 @@ export const DevPanel = (): ReactElement => {
       <TestCredentials />
       <h2>India time</h2>
       <time>
-        {formatDate(getIndiaDate(now), 'dddd, D MMM YYYY')}, {getIndiaTime(now)}
+        {formatLocalDate('en', getIndiaDate(now), 'dddd, D MMM YYYY')},{' '}
+        {getIndiaTime(now)}
       </time>
       <div className="toolbar">
         {Object.entries(CLOCK_JUMPS).map(([label, getTarget]) => (

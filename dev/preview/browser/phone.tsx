@@ -1,3 +1,4 @@
+import {DEFAULT_LOCALE, localeSchema} from '@potli/common';
 import {createRoot} from 'react-dom/client';
 import App from '../../../App';
 import type {DeviceServices} from '../../../src/services/deviceServices';
@@ -14,6 +15,9 @@ const device = new FakeDevice(
     JSON.parse(localStorage.getItem(getPhoneKey(phoneName, 'items')) ?? '[]'),
   ),
 );
+device.locale = localeSchema
+  .catch(DEFAULT_LOCALE)
+  .parse(navigator.language.slice(0, 2));
 device.onItemsChange = () =>
   localStorage.setItem(
     getPhoneKey(phoneName, 'items'),

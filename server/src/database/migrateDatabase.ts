@@ -18,6 +18,7 @@ import {SAVINGS_GOALS_SQL} from './migrations/015_savings_goals';
 import {CASH_ENTRIES_SQL, indexHistory} from './migrations/016_cash_and_search';
 import {WALLET_FUNDING_SQL} from './migrations/017_wallet_funding';
 import {OPERATIONS_SQL} from './migrations/018_operations';
+import {LANGUAGES_SQL} from './migrations/019_languages';
 
 function createMigration(
   statements: string,
@@ -51,6 +52,7 @@ const MIGRATIONS = {
   '016_cash_and_search': createMigration(CASH_ENTRIES_SQL, indexHistory),
   '017_wallet_funding': createMigration(WALLET_FUNDING_SQL),
   '018_operations': createMigration(OPERATIONS_SQL),
+  '019_languages': createMigration(LANGUAGES_SQL),
 };
 
 export async function migrateDatabase(database: Database): Promise<void> {

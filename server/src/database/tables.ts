@@ -12,6 +12,7 @@ import type {
   LedgerKind,
   LedgerStatus,
   Limits,
+  Locale,
   MerchantGroup,
   Metal,
   MetalOrder,
@@ -108,6 +109,8 @@ export interface Tables {
     dob: string;
     phone: string | null;
     isSmsEnabled: Generated<boolean>;
+    locale: Generated<Locale>;
+    isLocaleChosen: Generated<boolean>;
     quizRewardPaise: Generated<number>;
     avatar: User['avatar'];
     color: User['color'];

@@ -52,7 +52,11 @@ export function composeSms(
   values: object,
 ): Pick<Sms, 'text' | 'templateName'> {
   return {
-    text: translateMessage(locale, `sms.${template}`, values),
+    // A no-break space is not in the GSM alphabet.
+    text: translateMessage(locale, `sms.${template}`, values).replaceAll(
+      '\u00a0',
+      ' ',
+    ),
     templateName: `${locale}.${template}`,
   };
 }

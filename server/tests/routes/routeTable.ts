@@ -60,6 +60,7 @@ function listGeneralRequests({
       ['GET /events'],
       ['GET /activity'],
       ['GET /ledger-entries'],
+      ['PUT /me/locale', {body: {locale: 'en'}}],
       ['GET /notifications'],
       ['PUT /notification-settings', {body: {isSmsEnabled: false}}],
       [

@@ -1,5 +1,4 @@
 import {
-  formatDate,
   formatRupees,
   getIndiaDate,
   getIndiaTime,
@@ -15,7 +14,11 @@ import {DetailRow} from '../../components/ListRow';
 import {MoneyActionButton} from '../../components/WriteButton';
 import {useServices} from '../../context/ServicesContext';
 import {i18n} from '../../i18n/i18n';
-import {joinDetails, joinLines} from '../../presentation/formatters';
+import {
+  formatDate,
+  joinDetails,
+  joinLines,
+} from '../../presentation/formatters';
 import {getEntryTitle} from '../../presentation/ledgerEntries';
 import {useMe} from '../../state/session';
 

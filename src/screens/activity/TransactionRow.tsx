@@ -1,7 +1,6 @@
 import {
   formatRupees,
   formatSignedRupees,
-  formatTime,
   getIndiaTime,
   ledgerEntrySchema,
   type LedgerEntry,
@@ -12,7 +11,11 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {getEntryDay, joinDetails} from '../../presentation/formatters';
+import {
+  formatTime,
+  getEntryDay,
+  joinDetails,
+} from '../../presentation/formatters';
 import {
   getAmountColor,
   getEntryStyle,

@@ -1,10 +1,10 @@
-import {formatDate} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useChildTitle} from '../../hooks/useScreenTitle';
+import {formatDate} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {allowanceApi} from '../../services/api/allowances';
 import {AllowanceRunRow} from './AllowanceRunRow';
@@ -14,9 +14,7 @@ const AllowanceRunsScreen = ({
 }: ScreenProps<'AllowanceRuns'>): ReactElement => {
   const {t} = useTranslation();
   useChildTitle('runs');
-  const result = usePagedQuery(
-    allowanceApi.listRuns(route.params.childUserId),
-  );
+  const result = usePagedQuery(allowanceApi.listRuns(route.params.childUserId));
   return (
     <PagedList
       result={result}

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {IconCircle} from '../../components/Icon';
+import {LanguagePicker} from '../../components/LanguagePicker';
 import {ListRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
 import {Notice} from '../../components/Notice';
@@ -51,6 +52,7 @@ const WelcomeScreen = ({navigation}: ScreenProps<'Welcome'>): ReactElement => {
         {signOutCause !== 'user' && (
           <Notice message={t(`signOutCauses.${signOutCause}`)} />
         )}
+        <LanguagePicker />
         <Button
           label={t('welcome.start')}
           onPress={() => navigation.navigate('Phone')}

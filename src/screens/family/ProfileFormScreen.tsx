@@ -1,9 +1,4 @@
-import {
-  dateTextSchema,
-  displayNameSchema,
-  formatDate,
-  nameSchema,
-} from '@potli/common';
+import {dateTextSchema, displayNameSchema, nameSchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
@@ -14,6 +9,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
+import {formatDate} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {familyApi} from '../../services/api/families';
 import {useChildren, useUser} from '../../state/session';

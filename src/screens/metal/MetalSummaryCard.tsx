@@ -1,5 +1,4 @@
 import {
-  formatGrams,
   formatRupees,
   metalSchema,
   type ChildOverview,
@@ -14,6 +13,7 @@ import {AppText} from '../../components/AppText';
 import {SectionCard} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {formatGrams} from '../../presentation/formatters';
 
 export const MetalIcon = ({
   metal,

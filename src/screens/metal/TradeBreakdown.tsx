@@ -1,5 +1,4 @@
 import {
-  formatGrams,
   formatRupees,
   getMetalValuePaise,
   getTradeTotalPaise,
@@ -11,6 +10,7 @@ import {
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DetailRow} from '../../components/ListRow';
+import {formatGrams} from '../../presentation/formatters';
 
 interface Props extends PropsWithChildren {
   side: TradeSide;

@@ -1,4 +1,4 @@
-import {formatTime, getIndiaTime, type Notification} from '@potli/common';
+import {getIndiaTime, type Notification} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,6 +11,7 @@ import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {useWrite} from '../../hooks/useWrite';
 import {
+  formatTime,
   getEntryDay,
   joinDetails,
   joinLines,

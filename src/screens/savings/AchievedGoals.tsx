@@ -1,7 +1,6 @@
 import {
   countDaysBetween,
   DAYS_PER_WEEK,
-  formatDate,
   formatRupees,
   getIndiaDate,
   type AchievedGoal,
@@ -19,7 +18,7 @@ import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {useQuery} from '../../hooks/useQuery';
 import {i18n} from '../../i18n/i18n';
-import {joinDetails} from '../../presentation/formatters';
+import {formatDate, joinDetails} from '../../presentation/formatters';
 import {savingsApi} from '../../services/api/savings';
 import {useUser} from '../../state/session';
 import {OverrideNotice} from '../overrides/OverrideNotice';

@@ -6,6 +6,7 @@ import {Avatar} from '../../components/Avatar';
 import {RowCard, SectionCard} from '../../components/Card';
 import {SegmentedControl} from '../../components/ChoiceControls';
 import {IconCircle} from '../../components/Icon';
+import {LanguagePicker} from '../../components/LanguagePicker';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {joinDetails} from '../../presentation/formatters';
@@ -74,6 +75,9 @@ const SettingsScreen = (): ReactElement => {
           />
         )}
       </RowCard>
+      <SectionCard title={t('settings.language')}>
+        <LanguagePicker />
+      </SectionCard>
       <SectionCard title={t('settings.theme')}>
         <SegmentedControl
           label={t('settings.theme')}

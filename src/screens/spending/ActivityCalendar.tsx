@@ -1,5 +1,4 @@
 import {
-  formatDate,
   formatRupeeDigits,
   formatRupees,
   getMonth,
@@ -21,6 +20,7 @@ import {
 } from '../../components/SummaryColumns';
 import {ThemedCalendar} from '../../components/ThemedCalendar';
 import {useQuery} from '../../hooks/useQuery';
+import {formatDate} from '../../presentation/formatters';
 import {spendingApi} from '../../services/api/spending';
 import {requireValue} from '../../utils/requireValue';
 

@@ -1,6 +1,5 @@
 import {
   divideToStep,
-  formatDate,
   formatRupees,
   type PeriodTotals,
   type PeriodUnit,
@@ -9,6 +8,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {formatDate} from '../../presentation/formatters';
 
 const CHART_HEIGHT = 120;
 const SERIES = [

@@ -1,6 +1,5 @@
 import {
   DEFAULT_DUE_TIME,
-  formatTime,
   getIndiaInstant,
   getIndiaTime,
   HOUR_MS,
@@ -14,6 +13,7 @@ import {Button} from '../../components/Button';
 import {ChipGroup} from '../../components/ChoiceControls';
 import {PickerRow} from '../../components/PickerRow';
 import {Stepper} from '../../components/Stepper';
+import {formatTime} from '../../presentation/formatters';
 
 const NAMED_TIMES = {
   beforeSchool: '07:30',

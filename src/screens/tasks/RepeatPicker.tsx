@@ -28,7 +28,7 @@ export const RepeatPicker = ({
       <FieldGroup label={t('tasks.repeat')}>
         <ChipGroup
           label={t('tasks.repeat')}
-          chipClassName="grow"
+          chipClassName="w-[40%] grow"
           choices={(['once', ...WEEKDAY_SET_NAMES] as const).map(value => ({
             value,
             label: t(`taskRepeats.${value}`),

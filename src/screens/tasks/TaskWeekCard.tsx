@@ -2,7 +2,6 @@ import {
   addDays,
   canApproveUnsubmitted,
   DAYS_PER_WEEK,
-  formatDate,
   formatRupees,
   getWeekStart,
   listDates,
@@ -19,7 +18,7 @@ import {DetailRow} from '../../components/ListRow';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {Stepper} from '../../components/Stepper';
 import {useQuery} from '../../hooks/useQuery';
-import {formatWeek} from '../../presentation/formatters';
+import {formatDate, formatWeek} from '../../presentation/formatters';
 import {getServerDate, getServerTime} from '../../services/api/serverTime';
 import {taskApi} from '../../services/api/tasks';
 import type {ColorRole, IconName} from '../../theme/theme';

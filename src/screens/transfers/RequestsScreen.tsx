@@ -1,9 +1,4 @@
-import {
-  formatRupees,
-  formatTime,
-  getIndiaTime,
-  type ChildRequest,
-} from '@potli/common';
+import {formatRupees, getIndiaTime, type ChildRequest} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
@@ -15,6 +10,7 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {i18n} from '../../i18n/i18n';
 import {describeOverridePayment} from '../../presentation/cardText';
 import {
+  formatTime,
   getEntryDay,
   joinDetails,
   joinLines,

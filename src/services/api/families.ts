@@ -4,11 +4,13 @@ import {
   deletionCheckSchema,
   emptyResponseSchema,
   idResponseSchema,
+  localeChangeSchema,
   meSchema,
   profileSchema,
   statusChangeSchema,
   type AccountStatus,
   type Appearance,
+  type LocaleChange,
   type Profile,
   type ProfileChange,
 } from '@potli/common';
@@ -17,6 +19,8 @@ import {buildKeyedWrite, buildQuery, buildWrite} from './requests';
 export const familyApi = {
   saveAppearance: (appearance: Appearance) =>
     buildWrite('PUT', '/me/appearance', appearanceSchema, appearance),
+  saveLocale: (change: LocaleChange) =>
+    buildWrite('PUT', '/me/locale', localeChangeSchema, change),
   getMe: () => buildQuery('/me', meSchema),
   getChildOverview: (childUserId: string) =>
     buildQuery(`/children/${childUserId}`, childOverviewSchema),

@@ -3,6 +3,7 @@ import {createDeviceServices} from './createDeviceServices';
 
 jest.mock('./crashReporter', () => ({startCrashReporter: jest.fn()}));
 jest.mock('react-native-haptic-feedback', () => ({}));
+jest.mock('react-native-localize', () => ({}));
 jest.mock('./backgroundTask', () => ({}));
 jest.mock('./deviceLock', () => ({}));
 jest.mock('./keychain', () => ({}));

@@ -1,5 +1,7 @@
+import {DEFAULT_LOCALE, localeSchema} from '@potli/common';
 import {Appearance} from 'react-native';
 import {trigger as triggerHaptic} from 'react-native-haptic-feedback';
+import {findBestLanguageTag} from 'react-native-localize';
 import {requireValue} from '../../utils/requireValue';
 import type {DeviceServices} from '../deviceServices';
 import {registerBackgroundTask} from './backgroundTask';
@@ -26,6 +28,8 @@ export function createDeviceServices(): DeviceServices {
       'POTLI_API_URL',
     ),
     deviceName: getDeviceName(),
+    getDeviceLocale: () =>
+      findBestLanguageTag(localeSchema.options)?.languageTag ?? DEFAULT_LOCALE,
     reportError,
     storage: createStorage(),
     keychain,

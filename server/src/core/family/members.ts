@@ -38,7 +38,7 @@ export async function listMembers(
 ): Promise<Member[]> {
   const {rows} = await sql<MemberRow>`
     select users.id, users.family_id, role, users.name, coalesce(display_name, users.name) as display_name,
-      dob, phone, avatar, color, is_sms_enabled, quiz_reward_paise, users.created_at, users.id = owner_user_id as is_owner,
+      dob, phone, avatar, color, locale, is_locale_chosen, is_sms_enabled, quiz_reward_paise, users.created_at, users.id = owner_user_id as is_owner,
       account.id as account_id, type, balance_paise, status
     from users
     join families on families.id = users.family_id
@@ -112,10 +112,12 @@ export async function loadChildLookup(
 export function findUserByPhone(
   database: Database,
   phone: string,
-): Promise<{id: string; familyId: string} | undefined> {
+): Promise<
+  Pick<User, 'id' | 'familyId' | 'locale' | 'isLocaleChosen'> | undefined
+> {
   return database
     .selectFrom('users')
-    .select(['id', 'familyId'])
+    .select(['id', 'familyId', 'locale', 'isLocaleChosen'])
     .where('phone', '=', phone)
     .executeTakeFirst();
 }

@@ -9,12 +9,17 @@ import {createNotifications} from '../../core/notifications/service';
 import {createSession, lockPhone} from '../../core/sessions/sessions';
 import {checkOtp, sendOtp, type OtpRequester} from './otp';
 
-export function sendSignInCode(
+export async function sendSignInCode(
   context: ServerContext,
   phone: string,
-  requester: OtpRequester,
+  {ip, locale}: OtpRequester,
 ): Promise<OtpDelivery> {
-  return sendOtp(context, requester, {subject: phone, phone, template: 'otp'});
+  const user = await findUserByPhone(context.database, phone);
+  return sendOtp(
+    context,
+    {ip, locale: user?.isLocaleChosen ? user.locale : locale},
+    {subject: phone, phone, template: 'otp'},
+  );
 }
 
 async function announceSignIn(

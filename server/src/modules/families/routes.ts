@@ -2,6 +2,7 @@ import {
   appearanceSchema,
   idParamsSchema,
   idResponseSchema,
+  localeChangeSchema,
   profileChangeSchema,
   profileSchema,
   statusChangeSchema,
@@ -12,6 +13,7 @@ import type {App} from '../../http/types';
 import {
   createFamily,
   saveAppearance,
+  saveLocale,
   setChildStatus,
   updateProfile,
 } from './service';
@@ -38,6 +40,17 @@ export function registerFamilyRoutes(app: App, context: ServerContext): void {
       runFamilyWrite(context, caller, scope =>
         updateProfile(scope, scope.member, body),
       ),
+  });
+
+  app.put('/me/locale', {
+    config: {access: 'member'},
+    schema: {
+      summary: "Set the language of the caller's SMS and apps",
+      body: localeChangeSchema,
+      response: {200: localeChangeSchema},
+    },
+    handler: ({caller, body}) =>
+      runFamilyWrite(context, caller, scope => saveLocale(scope, body)),
   });
 
   app.put('/me/appearance', {

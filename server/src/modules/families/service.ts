@@ -4,6 +4,7 @@ import {
   getIndiaDate,
   type AccountStatus,
   type Appearance,
+  type LocaleChange,
   type Profile,
   type ProfileChange,
 } from '@potli/common';
@@ -17,6 +18,7 @@ import {
 import {
   getChild,
   signalChildren,
+  signalOnlyCaller,
   type LockedScope,
 } from '../../core/family/scope';
 import {createNotifications} from '../../core/notifications/service';
@@ -133,4 +135,19 @@ export async function saveAppearance(
     .where('id', '=', member.id)
     .execute();
   return appearance;
+}
+
+export async function saveLocale(
+  scope: LockedScope,
+  change: LocaleChange,
+): Promise<LocaleChange> {
+  signalOnlyCaller(scope);
+  await scope.database
+    .updateTable('users')
+    .set({locale: change.locale, isLocaleChosen: change.isChosen})
+    .where('id', '=', scope.member.id)
+    // A phone's language never replaces a choice.
+    .where('isLocaleChosen', 'in', [false, change.isChosen])
+    .execute();
+  return change;
 }

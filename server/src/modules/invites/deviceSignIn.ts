@@ -1,4 +1,9 @@
-import type {InviteOtpVerification, OtpDelivery, Tokens} from '@potli/common';
+import type {
+  InviteOtpVerification,
+  Locale,
+  OtpDelivery,
+  Tokens,
+} from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {createQueryContext, runInLockedFamily} from '../../core/family/locking';
 import {findMember, loadFamily} from '../../core/family/members';
@@ -21,27 +26,32 @@ function getOtpSubject(inviteCode: string): string {
 export async function sendInviteOtp(
   context: ServerContext,
   inviteCode: string,
-  requester: OtpRequester,
+  {ip}: OtpRequester,
 ): Promise<OtpDelivery> {
   const {familyId, inviterUserId, childName} = await getRedeemableInvite(
     createQueryContext(context),
     inviteCode,
   );
   const family = await loadFamily(context.database, familyId);
-  const {phone} = findMember(family, inviterUserId) ?? family.owner;
-  return sendOtp(context, requester, {
-    subject: getOtpSubject(inviteCode),
-    // A renewed invite does not reset the limit, and the parent's own sign-in does not share it.
-    limitSubject: familyId,
-    phone: requireFound(phone ?? undefined, "parent's phone"),
-    template: 'invite_otp',
-    values: {childName},
-  });
+  const {phone, locale} = findMember(family, inviterUserId) ?? family.owner;
+  return sendOtp(
+    context,
+    {ip, locale},
+    {
+      subject: getOtpSubject(inviteCode),
+      // A renewed invite does not reset the limit, and the parent's own sign-in does not share it.
+      limitSubject: familyId,
+      phone: requireFound(phone ?? undefined, "parent's phone"),
+      template: 'invite_otp',
+      values: {childName},
+    },
+  );
 }
 
 export async function signInWithInvite(
   context: ServerContext,
   {inviteCode, code, deviceName}: InviteOtpVerification,
+  locale: Locale,
 ): Promise<Tokens> {
   const {familyId} = await getRedeemableInvite(
     createQueryContext(context),
@@ -55,7 +65,7 @@ export async function signInWithInvite(
 
   return runInLockedFamily(context, familyId, async transaction => {
     await markCodeAsUsed(transaction.database);
-    const userId = await consumeInvite(transaction, inviteCode);
+    const userId = await consumeInvite(transaction, inviteCode, locale);
     await announceJoinedChild(transaction, familyId, userId, {
       kind: 'child_device_joined',
       values: {deviceName: deviceName ?? null},

@@ -1,5 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {DEFAULT_LIMITS, type NotificationContent} from '@potli/common';
+import {
+  DEFAULT_LIMITS,
+  type Locale,
+  type NotificationContent,
+} from '@potli/common';
 import type {Selectable} from 'kysely';
 import type {ServerContext} from '../../core/context';
 import {
@@ -53,6 +57,7 @@ async function createChild(
   transaction: LockedTransaction,
   invite: InviteRow,
   childUserId: string,
+  locale: Locale,
 ): Promise<void> {
   const {database, now} = transaction;
   const {familyId} = invite;
@@ -65,6 +70,7 @@ async function createChild(
       name: invite.childName,
       displayName: invite.childDisplayName,
       dob: invite.childDob,
+      locale,
       createdAt: now,
     })
     .execute();
@@ -77,7 +83,7 @@ async function createChild(
     .insertInto('spendingLimits')
     .values({accountId, ...DEFAULT_LIMITS})
     .execute();
-  await insertDefaultJar(transaction, {id: childUserId, familyId});
+  await insertDefaultJar(transaction, {id: childUserId, familyId, locale});
   await requestCard(transaction, {familyId, childUserId, accountId});
 }
 
@@ -101,11 +107,12 @@ export async function announceJoinedChild(
 export async function consumeInvite(
   transaction: LockedTransaction,
   code: string,
+  locale: Locale,
 ): Promise<string> {
   const invite = await getRedeemableInvite(transaction, code);
   const childUserId = invite.childUserId ?? randomUUID();
   if (invite.childUserId === null) {
-    await createChild(transaction, invite, childUserId);
+    await createChild(transaction, invite, childUserId, locale);
   }
   await transaction.database
     .updateTable('invites')
@@ -131,7 +138,7 @@ export async function redeemInvite(
   );
 
   return runInLockedFamily(context, familyId, async transaction => {
-    const id = await consumeInvite(transaction, code);
+    const id = await consumeInvite(transaction, code, caller.locale);
     await attachPhone(transaction.database, id, phone);
     await announceJoinedChild(transaction, familyId, id, {
       kind: 'child_joined',

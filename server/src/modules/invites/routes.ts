@@ -13,6 +13,7 @@ import {
 import type {ServerContext} from '../../core/context';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import {buildPublicConfig} from '../../core/sessions/accessControl';
+import {getRequestLocale} from '../../http/requestLocale';
 import type {App} from '../../http/types';
 import {getOtpRequester} from '../auth/otp';
 import {sendInviteOtp, signInWithInvite} from './deviceSignIn';
@@ -66,7 +67,8 @@ export function registerInviteRoutes(app: App, context: ServerContext): void {
       body: inviteOtpVerificationSchema,
       response: {200: tokensSchema},
     },
-    handler: ({body}) => signInWithInvite(context, body),
+    handler: request =>
+      signInWithInvite(context, request.body, getRequestLocale(request)),
   });
 
   app.post('/invites/:id/renew', {

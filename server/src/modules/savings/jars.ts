@@ -1,6 +1,5 @@
 import {
   awaitsFirstGoal,
-  DEFAULT_LOCALE,
   getIndiaDate,
   getRemainingPaise,
   hasFields,
@@ -67,10 +66,10 @@ async function insertJar(
 /** Gives a child who has no primary jar an empty one. */
 export async function insertDefaultJar(
   transaction: LockedTransaction,
-  child: Pick<Member, 'id' | 'familyId'>,
+  child: Pick<Member, 'id' | 'familyId' | 'locale'>,
 ): Promise<void> {
   await insertJar(transaction, child, {
-    goalName: translateMessage(DEFAULT_LOCALE, 'defaults.goalName'),
+    goalName: translateMessage(child.locale, 'defaults.goalName'),
     icon: 'piggy-bank',
     isPrimary: true,
   });

@@ -1,7 +1,6 @@
 import {
   addMilliseconds,
   DAY_MS,
-  DEFAULT_LOCALE,
   getIndiaDate,
   getIndiaInstant,
   HOUR_MS,
@@ -57,6 +56,7 @@ export async function reserveSms(
       'readAt',
       'users.phone',
       'users.role',
+      'users.locale',
       'users.isSmsEnabled',
       sql<string | null>`coalesce(children.display_name, children.name)`.as(
         'childName',
@@ -91,7 +91,7 @@ export async function reserveSms(
   return shouldSend
     ? {
         phone: notification.phone,
-        ...composeSms(DEFAULT_LOCALE, kind, {...values, childName}),
+        ...composeSms(notification.locale, kind, {...values, childName}),
         validityMs: VALIDITY_MS,
         dueAt: addMilliseconds(notification.createdAt, rule.delayMs),
       }
