@@ -6,11 +6,8 @@ import {scheduleJobs} from '../server/src/jobSchedule';
 import {createDatabaseIfMissing, getDevDatabaseUrl} from './databases';
 import {seedEmptyDatabase} from './demo/seedEmptyDatabase';
 import {FakeClock} from './fakes/FakeClock';
-import {
-  createDevServer,
-  DEFAULT_HOST,
-  type DevServer,
-} from './server/createDevServer';
+import {createDevServer, DEFAULT_HOST} from './server/createDevServer';
+import type {DevServer} from './server/types';
 import {DEV_OPERATIONS_TOKEN, TEST_CARDS, TEST_LOGINS} from './testCredentials';
 
 /** Rejects with EADDRINUSE if another process listens on `port`. */

@@ -42,7 +42,9 @@ test('a swipe to the left rejects a request, and the child reads the reason', as
   await parentPhone.tapButton('Reject and tell them');
 
   await expect(
-    childPhone.getValue('Your request for ₹80 for “Game skin” was declined'),
+    childPhone
+      .getValue('Your request for ₹80 for “Game skin” was declined')
+      .first(),
   ).toContainText('After your exams');
   expect(await child.getBalance()).toBe(0);
 });

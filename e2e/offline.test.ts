@@ -18,7 +18,7 @@ test('check 11: opened offline, the app shows cached balances with their time an
   await phone.restartApp();
 
   await expect(
-    phone.getText(/^You're offline · Last updated: .+, 10:00 am$/),
+    phone.getText(/^You're offline · Last updated: .+, 10:00\sam$/),
   ).toBeVisible();
   await expect(phone.getValue('Wallet balance')).toHaveText('₹300');
   await expect(phone.getValue('Balance')).toHaveText('₹200');

@@ -65,13 +65,11 @@ test.describe("saving part of a task's reward", () => {
     });
     parentPhone = await openPhone(parent);
     childPhone = await openPhone(child);
-    await childPhone.tapText('My savings');
-    await childPhone.tapText('Edit goal');
+    await childPhone.tapText('Pick a goal to save for');
     await childPhone.getField('What is it for?').fill('Cricket ball');
     await childPhone.getField('Target (optional)').fill('50');
     await childPhone.tapButton('Save jar');
-    await expect(childPhone.getText(/₹50 to go/)).toBeVisible();
-    await childPhone.goBack();
+    await expect(childPhone.getText(/₹0 of ₹50/)).toBeVisible();
     await completeTask(parentPhone, childPhone, '100', 'Once');
     await childPhone.tapButton('Save ₹50');
   });

@@ -1,11 +1,11 @@
-import {addDays, listDates} from '@potli/common';
+import {addDays, getIndiaInstant, listDates} from '@potli/common';
 import {sendTransfer} from '../dev/testing/features/accounts';
 import {
   listRuns,
   saveAllowance,
   WEEKDAYS,
 } from '../dev/testing/features/allowances';
-import {buildInstant, MONDAY} from '../dev/testing/features/dates';
+import {MONDAY} from '../dev/testing/features/dates';
 import {MetalTradeClient} from '../dev/testing/features/metals';
 import {createJar, depositIntoJar} from '../dev/testing/features/savings';
 import {saveCard} from '../dev/testing/features/wallet';
@@ -30,8 +30,8 @@ test('an automatic top-up pays eight weeks with no action and no skipped payday'
   await expect(phone.getText('₹600 · •••• 1111')).toBeVisible();
 
   for (const date of listDates(MONDAY, 8 * 7)) {
-    await server.runJobs(buildInstant(date, '18:00'));
-    await server.runJobs(buildInstant(addDays(date, 1), '06:00'));
+    await server.runJobs(getIndiaInstant(date, '18:00'));
+    await server.runJobs(getIndiaInstant(addDays(date, 1), '06:00'));
   }
 
   expect((await listRuns(family)).map(run => run.skipReason)).toEqual(
@@ -70,6 +70,7 @@ test('Delete Account leads a funded family to its end', async ({
   await phone.tapButton('Confirm sale');
   await phone.tapButton('Done');
   await server.operator.settleTrades();
+  await expect(phone.getText(/^Move the ₹160/)).toBeVisible();
   await phone.tapText(/^Take ₹50 out/);
   await phone.getRadio('₹50').tap();
   await phone.tapButton('Take it out');

@@ -7,7 +7,7 @@ import {
 import {runDueJobs} from '../../server/src/jobSchedule';
 import {requireSuccess} from '../client/ApiClient';
 import {topUpWallet, type TestMember} from '../client/testFamilies';
-import type {DevServer} from '../server/createDevServer';
+import type {DevServer} from '../server/types';
 import type {DemoFamily} from './demoFamily';
 import type {DemoStep} from './demoSteps';
 import {

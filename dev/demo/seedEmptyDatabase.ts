@@ -8,7 +8,8 @@ import {
 import {sql} from 'kysely';
 import type {Database} from '../../server/src/database/createDatabase';
 import {FakeClock} from '../fakes/FakeClock';
-import {createDevServer, type DevServer} from '../server/createDevServer';
+import {createDevServer} from '../server/createDevServer';
+import type {DevServer} from '../server/types';
 import {createDemoFamily} from './demoFamily';
 import {runSteps} from './demoSteps';
 import {HISTORY_WEEK_COUNT, planFamilyHistory} from './familyHistory';

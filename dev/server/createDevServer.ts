@@ -1,5 +1,5 @@
 import type {ServerConfig} from '../../server/src/core/context';
-import {createServer, type Server} from '../../server/src/createServer';
+import {createServer} from '../../server/src/createServer';
 import {
   createDatabase,
   DEFAULT_DATABASE_TIMEOUT_MS,
@@ -19,21 +19,9 @@ import {FakeOperator} from './FakeOperator';
 import {registerDevRoutes} from './devRoutes';
 import {loadDevState} from './devState';
 import {registerGatewayRoutes} from './gatewayRoutes';
+import type {DevServer} from './types';
 
 export const DEFAULT_HOST = '127.0.0.1';
-
-export interface DevServer extends Server {
-  clock: FakeClock;
-  smsGateway: FakeSmsGateway;
-  paymentGateway: FakePaymentGateway;
-  cardIssuer: FakeCardIssuer;
-  operator: FakeOperator;
-  /** A client that holds the operations token. */
-  operations: ApiClient;
-  /** Returns the server's address. Port 0 takes a free one. */
-  startListening(port?: number, host?: string): Promise<string>;
-  stopServer(): Promise<void>;
-}
 
 export function createFakeGateways(): Pick<
   DevServer,

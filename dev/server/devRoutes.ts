@@ -11,9 +11,9 @@ import {RefusalError} from '../../server/src/http/ApiError';
 import {createSinglePage} from '../../server/src/http/pagination';
 import {runDueJobs} from '../../server/src/jobSchedule';
 import {TEST_CARDS, TEST_LOGINS} from '../testCredentials';
-import type {DevServer} from './createDevServer';
 import {saveDevState} from './devState';
 import {setBalance} from './simulations';
+import type {DevServer} from './types';
 
 const config = {access: 'public'} as const;
 

@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {cardAmountEventSchema} from '@potli/common';
 import * as z from 'zod';
 import {createSinglePage} from '../../server/src/http/pagination';
-import type {DevServer} from './createDevServer';
 import {cardSpendSchema, simulateCardSpend} from './simulations';
+import type {DevServer} from './types';
 
 const config = {access: 'public'} as const;
 const VISIBLE_PAYMENT_COUNT = 3;

@@ -18,7 +18,8 @@ import {FakeClock} from '../fakes/FakeClock';
 import {FakePaymentGateway} from '../fakes/FakePaymentGateway';
 import {FakeSmsGateway} from '../fakes/FakeSmsGateway';
 import {FakeOperator} from '../server/FakeOperator';
-import {createDevServer, type DevServer} from '../server/createDevServer';
+import {createDevServer} from '../server/createDevServer';
+import type {DevServer} from '../server/types';
 
 /** A Monday, 10:00 India time. */
 export const TEST_START_TIME = '2027-03-01T10:00:00+05:30';

@@ -79,7 +79,7 @@ export class Phone {
     text: string,
     direction: keyof typeof SWIPE_STEPS,
   ): Promise<void> {
-    const target = this.getText(text);
+    const target = this.getText(text).first();
     // A trial tap waits until the target is stable and uncovered.
     await target.tap({trial: true});
     const box = await target.boundingBox();

@@ -68,7 +68,7 @@ export const AmountCard = <Values extends FieldValues, Output>({
               allowFontScaling={false}
               value={field.value}
               onChangeText={field.onChange}
-              className="absolute h-full w-full py-0 pl-1 text-input-xl font-bold text-foreground outline-none"
+              className="absolute h-full w-full py-0 pl-1 text-input-xl font-bold text-foreground"
             />
           </View>
         </View>

@@ -31,6 +31,7 @@ export const AmountPresets = ({
   return choices.length === 0 ? null : (
     <ChipGroup
       label={t('fields.presets')}
+      chipClassName="grow"
       choices={choices}
       value={getTypedPaise(text)}
       onChange={amountPaise => onChangeText(getAmountText(amountPaise))}

@@ -92,7 +92,10 @@ export const TextField = <Values extends FieldValues, Output>({
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
-            field.onBlur();
+            // A field that was left empty is reported only on submitting.
+            if (field.value !== '') {
+              field.onBlur();
+            }
           }}
           placeholderTextColor={colors.secondary}
           maxFontSizeMultiplier={isLarge ? 1.25 : 2}

@@ -29,7 +29,7 @@ describe('dates and names', () => {
 
   test('an instant is shown in India time', () => {
     expect(formatInstant(new Date('2027-02-28T18:35:00Z'))).toBe(
-      'Today, 12:05 am',
+      'Today, 12:05\u00a0am',
     );
   });
 

@@ -37,12 +37,10 @@ beforeEach(() => {
   api = {
     signal: new AbortController().signal,
     fetchJson: jest.fn().mockResolvedValue(RESULT),
-    sendRequest: jest
-      .fn()
-      .mockResolvedValue({
-        status: 'completed',
-        response: {statusCode: 200, body: RESULT},
-      }),
+    sendRequest: jest.fn().mockResolvedValue({
+      status: 'completed',
+      response: {statusCode: 200, body: RESULT},
+    }),
   };
   caller = new AbortController();
   tracker = createTracker();

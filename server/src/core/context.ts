@@ -1,5 +1,5 @@
 import type {FastifyBaseLogger} from 'fastify';
-import {DatabasePool} from '../database/createDatabase';
+import {DatabasePool, type Database} from '../database/createDatabase';
 import type {CardIssuer} from '../gateways/cardIssuer';
 import type {Clock} from '../gateways/clock';
 import type {PaymentGateway} from '../gateways/paymentGateway';
@@ -47,4 +47,17 @@ export interface JobContext extends ServerContext {
 /** How long a health check or a heartbeat waits for PostgreSQL. */
 export function getProbeTimeoutMs({databaseTimeoutMs}: ServerConfig): number {
   return databaseTimeoutMs / 4;
+}
+
+/** A database and the instant at which a request or a job reads it. */
+export interface QueryContext {
+  database: Database;
+  now: Date;
+}
+
+export function createQueryContext({
+  database,
+  clock,
+}: ServerContext): QueryContext {
+  return {database, now: clock.getTime()};
 }

@@ -14,7 +14,7 @@ export async function registerOpenApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: {title: 'Potli API', version: '1.0.0'},
+      info: {title: 'Potli API', version: '1.1.0'},
       components: {
         securitySchemes: {
           accessToken: {type: 'http', scheme: 'bearer'},

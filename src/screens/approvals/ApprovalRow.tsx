@@ -55,11 +55,15 @@ export const ApprovalRow = ({
   return (
     <SwipeCard {...(!outcome && swipeActions)}>
       <StableHeight>
-        <ListRow
-          title={title}
-          subtitle={subtitle}
-          control={outcome ? <OutcomeLabel {...outcome} /> : buttons}
-        />
+        {/* Where the buttons would squeeze the text, they wrap below it. */}
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          <View className="min-w-36 flex-1">
+            <ListRow title={title} subtitle={subtitle} />
+          </View>
+          <View className="py-1.5">
+            {outcome ? <OutcomeLabel {...outcome} /> : buttons}
+          </View>
+        </View>
         {children}
       </StableHeight>
     </SwipeCard>

@@ -2,7 +2,10 @@ import {isJarFull, multiplyAndDivide, type SavingsJar} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AnimatedCircularProgress, CircularProgress} from 'react-native-circular-progress';
+import {
+  AnimatedCircularProgress,
+  CircularProgress,
+} from 'react-native-circular-progress';
 import {useReducedMotion} from 'react-native-reanimated';
 import {Path, Svg} from 'react-native-svg';
 import {useColors} from '../../theme/theme';

@@ -109,9 +109,7 @@ describe('failures', () => {
       data: {code: 'over_monthly_limit', message: 'Over monthly limit'},
     }));
 
-    await expect(
-      api.fetchJson(authApi.revokeSession()),
-    ).rejects.toMatchObject({
+    await expect(api.fetchJson(authApi.revokeSession())).rejects.toMatchObject({
       statusCode: 422,
       body: {message: 'Over monthly limit'},
     });
@@ -154,9 +152,7 @@ describe('token refresh', () => {
 
       app.network.restoreNetwork();
 
-      expect(await api.fetchJson(familyApi.getMe())).toHaveProperty(
-        'phone',
-      );
+      expect(await api.fetchJson(familyApi.getMe())).toHaveProperty('phone');
       expect(onSessionExpired).not.toHaveBeenCalled();
     },
   );

@@ -2,20 +2,7 @@ import AsyncLock from 'async-lock';
 import {sql} from 'kysely';
 import {LOCK_TIMEOUT_MS, type Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
-import type {ServerContext} from '../context';
-
-/** A database and the instant at which a request or a job reads it. */
-export interface QueryContext {
-  database: Database;
-  now: Date;
-}
-
-export function createQueryContext({
-  database,
-  clock,
-}: ServerContext): QueryContext {
-  return {database, now: clock.getTime()};
-}
+import type {QueryContext, ServerContext} from '../context';
 
 // Not exported, so only this file can create a `LockedTransaction`.
 const LOCK_BRAND = Symbol('familyLock');

@@ -2,8 +2,9 @@ import type {Profile} from '@potli/common';
 import pg from 'pg';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
+import type {QueryContext} from '../context';
 import {lockPhone, type Caller} from '../sessions/sessions';
-import type {LockedTransaction, QueryContext} from './locking';
+import type {LockedTransaction} from './locking';
 import type {Member} from './members';
 
 const UNIQUE_VIOLATION_CODE = '23505';

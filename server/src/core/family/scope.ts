@@ -2,13 +2,9 @@ import type {Locale} from '@potli/common';
 import type {Database} from '../../database/createDatabase';
 import type {Clock} from '../../gateways/clock';
 import {ApiError, requireField, requireFound} from '../../http/ApiError';
-import type {ServerContext} from '../context';
+import type {QueryContext, ServerContext} from '../context';
 import type {Caller} from '../sessions/sessions';
-import {
-  readAndWriteFamily,
-  type LockedTransaction,
-  type QueryContext,
-} from './locking';
+import {readAndWriteFamily, type LockedTransaction} from './locking';
 import {buildFamily, listMembers, type Family, type Member} from './members';
 
 /** The caller's family, as far as the caller may see it. Services reach users only through it. */

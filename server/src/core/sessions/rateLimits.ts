@@ -8,8 +8,7 @@ import {
 import {sql} from 'kysely';
 import {lockKey} from '../../database/advisoryLocks';
 import {ApiError} from '../../http/ApiError';
-import type {ServerContext} from '../context';
-import type {QueryContext} from '../family/locking';
+import type {QueryContext, ServerContext} from '../context';
 import {hashWithSecret} from './hashing';
 
 export const MAX_WINDOW_MS = DAY_MS;

@@ -11,8 +11,7 @@ import {sql} from 'kysely';
 import {lockKey} from '../../database/advisoryLocks';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
-import type {ServerContext} from '../context';
-import type {QueryContext} from '../family/locking';
+import type {QueryContext, ServerContext} from '../context';
 import {hashToken} from './hashing';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;

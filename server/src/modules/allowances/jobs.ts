@@ -1,7 +1,6 @@
 import {getLatestDueDate} from '@potli/common';
-import type {JobContext} from '../../core/context';
+import {createQueryContext, type JobContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
-import {createQueryContext} from '../../core/family/locking';
 import {processDueRuns} from './runs';
 import {listOutdatedWarnings, updateWarnings} from './warnings';
 

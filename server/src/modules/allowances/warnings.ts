@@ -4,7 +4,8 @@ import {
   type AllowanceShortfall,
 } from '@potli/common';
 import {sql, type RawBuilder, type SqlBool} from 'kysely';
-import type {LockedTransaction, QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
+import type {LockedTransaction} from '../../core/family/locking';
 import {listMembers} from '../../core/family/members';
 import {recordOutcome} from '../../core/notifications/outcomes';
 import {

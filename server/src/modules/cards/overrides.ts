@@ -1,6 +1,7 @@
 import type {LimitOverride} from '@potli/common';
 import {sql, type RawBuilder} from 'kysely';
-import type {LockedTransaction, QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
+import type {LockedTransaction} from '../../core/family/locking';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import {recordOutcome} from '../../core/notifications/outcomes';
 import {requireFound} from '../../http/ApiError';

@@ -4,8 +4,8 @@ import type {
   OtpDelivery,
   Tokens,
 } from '@potli/common';
-import type {ServerContext} from '../../core/context';
-import {createQueryContext, runInLockedFamily} from '../../core/family/locking';
+import {createQueryContext, type ServerContext} from '../../core/context';
+import {runInLockedFamily} from '../../core/family/locking';
 import {findMember, loadFamily} from '../../core/family/members';
 import {createSession} from '../../core/sessions/sessions';
 import {requireFound} from '../../http/ApiError';

@@ -5,12 +5,14 @@ import {
   type NotificationContent,
 } from '@potli/common';
 import type {Selectable} from 'kysely';
-import type {ServerContext} from '../../core/context';
 import {
   createQueryContext,
+  type QueryContext,
+  type ServerContext,
+} from '../../core/context';
+import {
   runInLockedFamily,
   type LockedTransaction,
-  type QueryContext,
 } from '../../core/family/locking';
 import {findMember, loadFamily} from '../../core/family/members';
 import {

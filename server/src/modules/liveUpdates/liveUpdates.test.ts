@@ -2,10 +2,8 @@ import {setImmediate} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {ApiClient, requireSuccess} from '../../../../dev/client/ApiClient';
 import {signIn} from '../../../../dev/client/testFamilies';
-import {
-  createDevServer,
-  type DevServer,
-} from '../../../../dev/server/createDevServer';
+import {createDevServer} from '../../../../dev/server/createDevServer';
+import type {DevServer} from '../../../../dev/server/types';
 import {
   flushEventBus,
   openEventStream,

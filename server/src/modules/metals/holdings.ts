@@ -5,7 +5,8 @@ import {
   type Metal,
   type MetalHolding,
 } from '@potli/common';
-import type {LockedTransaction, QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
+import type {LockedTransaction} from '../../core/family/locking';
 import type {Member} from '../../core/family/members';
 import type {Database} from '../../database/createDatabase';
 import {findFreshPrice} from './prices';

@@ -11,8 +11,7 @@ import {
   type PriceSeriesQuery,
 } from '@potli/common';
 import {sql, type RawBuilder, type Selectable} from 'kysely';
-import type {ServerContext} from '../../core/context';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext, ServerContext} from '../../core/context';
 import {lockKey} from '../../database/advisoryLocks';
 import type {Database} from '../../database/createDatabase';
 import type {Tables} from '../../database/tables';

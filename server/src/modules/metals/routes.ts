@@ -19,8 +19,7 @@ import {
   tradeSettlementSchema,
   userQuerySchema,
 } from '@potli/common';
-import type {ServerContext} from '../../core/context';
-import {createQueryContext} from '../../core/family/locking';
+import {createQueryContext, type ServerContext} from '../../core/context';
 import {getSelfOrChild, readFamilyScope} from '../../core/family/scope';
 import {sendIdempotentWrite} from '../../core/idempotency/idempotentWrite';
 import {createSinglePage} from '../../http/pagination';

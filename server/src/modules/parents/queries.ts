@@ -14,9 +14,10 @@ export async function findParentInvite({
   if (parents.length >= MAX_PARENT_COUNT) {
     return null;
   }
-  const {rows} =
-    await sql<ParentInvite & {phone: string}>`select code, phone, expires_at from parent_invites where family_id = ${familyId}`.execute(
-      database,
-    );
+  const {rows} = await sql<
+    ParentInvite & {phone: string}
+  >`select code, phone, expires_at from parent_invites where family_id = ${familyId}`.execute(
+    database,
+  );
   return rows[0] ?? null;
 }

@@ -7,13 +7,15 @@ import {
   type ParentInvite,
   type ParentRedemption,
 } from '@potli/common';
-import type {ServerContext} from '../../core/context';
-import {requireUnusedDisplayName} from '../../core/family/displayNames';
 import {
   createQueryContext,
+  type QueryContext,
+  type ServerContext,
+} from '../../core/context';
+import {requireUnusedDisplayName} from '../../core/family/displayNames';
+import {
   runInLockedFamily,
   type LockedTransaction,
-  type QueryContext,
 } from '../../core/family/locking';
 import {loadFamily} from '../../core/family/members';
 import {

@@ -8,7 +8,7 @@ import {
   type QuizReview,
 } from '@potli/common';
 import type {SelectQueryBuilder} from 'kysely';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';

@@ -13,7 +13,8 @@ import {
   type SavingsJar,
 } from '@potli/common';
 import type {Insertable} from 'kysely';
-import type {LockedTransaction, QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
+import type {LockedTransaction} from '../../core/family/locking';
 import type {Member} from '../../core/family/members';
 import {
   getChild,

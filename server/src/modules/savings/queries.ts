@@ -9,7 +9,7 @@ import {
   type SavingsPlan,
 } from '@potli/common';
 import {sql} from 'kysely';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {
   getChild,

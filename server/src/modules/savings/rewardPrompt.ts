@@ -5,7 +5,7 @@ import {
   type RewardPrompt,
 } from '@potli/common';
 import {sql} from 'kysely';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import type {LockedScope} from '../../core/family/scope';
 import {requireFound} from '../../http/ApiError';

@@ -6,7 +6,7 @@ import {
   HOUR_MS,
 } from '@potli/common';
 import {sql} from 'kysely';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import {findSmsRule, isSmsKind} from '../../core/notifications/smsSchedule';
 import {countRows} from '../../database/expressions';
 import {composeSms, type Sms} from '../../gateways/smsGateway';

@@ -18,7 +18,7 @@ import {
   type SpendingCalendar,
   type SpendingSummary,
 } from '@potli/common';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {
   filterByPeriod,

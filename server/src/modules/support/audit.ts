@@ -1,5 +1,5 @@
 import type {AuditEntry, Page, PageQuery} from '@potli/common';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {Database} from '../../database/createDatabase';
 import {fetchPage} from '../../http/pagination';
 

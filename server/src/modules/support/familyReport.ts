@@ -1,7 +1,10 @@
 import {sumBy, type FamilyLookup, type FamilyReport} from '@potli/common';
 import {sql} from 'kysely';
-import type {ServerContext} from '../../core/context';
-import {createQueryContext, type QueryContext} from '../../core/family/locking';
+import {
+  createQueryContext,
+  type QueryContext,
+  type ServerContext,
+} from '../../core/context';
 import {
   findUserByPhone,
   loadFamily,

@@ -9,7 +9,7 @@ import {
   type TaskStatus,
 } from '@potli/common';
 import {sql, type Selectable} from 'kysely';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {listChildIds, type FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';

@@ -10,7 +10,7 @@ import {
   type TaskSummary,
 } from '@potli/common';
 import {sql} from 'kysely';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {requireFound} from '../../http/ApiError';
 import {findPause, TASK_VIEW} from './queries';

@@ -10,7 +10,7 @@ import {
   type TaskWeek,
   type TaskWeekRow,
 } from '@potli/common';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
 import {findPause, listDefinitions} from './queries';
 

@@ -1,6 +1,6 @@
 import type {AutoTopup, PaymentMethod} from '@potli/common';
 import {sql, type RawBuilder, type Selectable} from 'kysely';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import type {FamilyScope} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
 import {selectScalars, sumColumn} from '../../database/expressions';

@@ -8,7 +8,7 @@ import {
   sumBy,
 } from '@potli/common';
 import {sql, type NotNull, type SqlBool} from 'kysely';
-import type {QueryContext} from '../../core/family/locking';
+import type {QueryContext} from '../../core/context';
 import {isAnyOf} from '../../database/expressions';
 import type {DefinitionRow} from '../tasks/queries';
 
