@@ -44,5 +44,5 @@ module.exports = {
   projects: [nodeProject, appProject, integrationProject],
   testTimeout: 60_000,
   // Each worker's server has its own pool; PostgreSQL allows 100 connections by default.
-  maxWorkers: 3,
+  maxWorkers: 4,
 };

@@ -7,7 +7,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   reporter: 'list',
   retries: 0,
-  workers: 2,
+  workers: 3,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

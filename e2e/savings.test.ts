@@ -1,12 +1,8 @@
-import {DEFAULT_LIMITS} from '@potli/common';
+import {DEFAULT_LIMITS, getIndiaInstant} from '@potli/common';
 import {getChildOverview} from '../dev/testing/features/accounts';
 import {saveAllowance} from '../dev/testing/features/allowances';
 import {CardEventClient} from '../dev/testing/features/cards';
-import {
-  buildInstant,
-  NEXT_TUESDAY,
-  TUESDAY,
-} from '../dev/testing/features/dates';
+import {NEXT_TUESDAY, TUESDAY} from '../dev/testing/features/dates';
 import {createTask} from '../dev/testing/features/tasks';
 import {expect, test} from './support/fixtures';
 import {openChildDetail} from './support/flows';
@@ -49,8 +45,8 @@ test("a goal is saved from tasks, paydays and a parent's part, and ends in a ₹
   await parentPhone.tapButton('Save');
   await expect(childPhone.getText(/full on 9 Mar 2027/)).toBeVisible();
 
-  await server.runJobs(buildInstant(TUESDAY, '06:00'));
-  await server.runJobs(buildInstant(NEXT_TUESDAY, '06:00'));
+  await server.runJobs(getIndiaInstant(TUESDAY, '06:00'));
+  await server.runJobs(getIndiaInstant(NEXT_TUESDAY, '06:00'));
   await childPhone.tapButton('Buy it');
   await childPhone.tapButton('Ask Priya');
   await parentPhone.restartApp();

@@ -44,6 +44,7 @@ test('loads what release 1.0 stored', async () => {
     appPin: {pin: '2468', failedAttemptCount: 2},
     preferencesByUserId: {},
     unsentCashEntries: [],
+    unsentLocale: null,
     cacheEntries: [
       ['/me', {json: {phone: '+919876543210'}, fetchedAtMs: 1803875400000}],
     ],

@@ -6,6 +6,7 @@ import {
   fillField,
   openSettings,
   pressButton,
+  signOut,
   toggleSwitch,
 } from '../../../dev/testing/app/userActions';
 
@@ -72,7 +73,7 @@ test('deleting the parent’s account signs out and clears the phone', async () 
 });
 
 test('the privacy notice opens before sign-up, with the grievance contact', async () => {
-  app.launchApp();
+  await signOut();
   await pressButton('Get started');
 
   await pressButton('How Potli uses your data');

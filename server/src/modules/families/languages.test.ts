@@ -10,6 +10,7 @@ import {
   runJobsAfter,
   setUpTestServer,
 } from '../../../../dev/testing/testServer';
+import {sendRouteRequest} from '../../../tests/routes/routeRequest';
 
 const server = setUpTestServer();
 
@@ -52,19 +53,25 @@ test("an invite's code is sent in the parent's language, not the child's", async
   expect(getLatestText(family.parent)).toContain('का डिवाइस जोड़ने के लिए');
 });
 
-test('a refusal and a statement follow Accept-Language', async () => {
-  const getInHindi = path =>
-    fetch(server.url + path, {
-      headers: {
-        authorization: `Bearer ${family.parent.tokens.accessToken}`,
-        'accept-language': 'hi-IN',
-      },
-    }).then(response => response.text());
-
-  expect(
-    await getInHindi('/wallet-withdrawals/preview?amountPaise=0'),
-  ).toContain('कम से कम');
-  expect(await getInHindi('/statements?month=2027-03')).toContain(
+test.each([
+  [
+    'a refusal',
+    {route: 'POST /wallet-withdrawals', body: {amountPaise: 600_00}},
+    'वॉलेट में ₹100 कम हैं',
+  ],
+  [
+    'a statement',
+    {route: 'GET /statements', query: {month: '2027-03'}},
     'तारीख,ब्योरा',
-  );
-});
+  ],
+])(
+  '%s follows Accept-Language',
+  async (_description, request, expectedText) => {
+    const {body} = await sendRouteRequest(family.parent, {
+      ...request,
+      header: {'accept-language': 'hi-IN'},
+    });
+
+    expect(JSON.stringify(body)).toContain(expectedText);
+  },
+);
