@@ -18,6 +18,10 @@ declare module 'fastify' {
 
 const MAX_OPEN_REQUEST_COUNT = 32;
 
+function getBearerToken({headers}: FastifyRequest): string {
+  return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+}
+
 function isMatchingToken(token: string, expectedToken?: string): boolean {
   return (
     expectedToken !== undefined &&
@@ -27,15 +31,14 @@ function isMatchingToken(token: string, expectedToken?: string): boolean {
 
 async function authorizeRequest(
   context: ServerContext,
-  requestLimit: ConcurrencyLimit,
+  tokenLimit: ConcurrencyLimit,
   request: FastifyRequest,
 ): Promise<void> {
   const {access} = request.routeOptions.config;
   if (request.is404 || access === 'public') {
     return;
   }
-  const token =
-    /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+  const token = getBearerToken(request);
   if (
     access === 'issuer' &&
     isMatchingToken(token, context.config.cardEventsToken)
@@ -51,8 +54,7 @@ async function authorizeRequest(
     }
     return;
   }
-  // The user is not known yet, so a burst's lookups are bounded by its token.
-  const caller = await requestLimit.runOperation(`token:${token}`, () =>
+  const caller = await tokenLimit.runOperation(token, () =>
     findCaller(context, token, getRequestLocale(request)),
   );
   if (!caller) {
@@ -72,7 +74,9 @@ async function authorizeRequest(
 }
 
 export function registerAccessControl(app: App, context: ServerContext): void {
-  const requestLimit = new ConcurrencyLimit('requests', MAX_OPEN_REQUEST_COUNT);
+  const userLimit = new ConcurrencyLimit('requests', MAX_OPEN_REQUEST_COUNT);
+  // The same limit by token refuses most of a burst before any database lookup.
+  const tokenLimit = new ConcurrencyLimit('requests', MAX_OPEN_REQUEST_COUNT);
   app.decorateRequest('caller');
   app.addHook('onRoute', route => {
     if (!route.config?.access) {
@@ -86,15 +90,14 @@ export function registerAccessControl(app: App, context: ServerContext): void {
       const runHandler = (): unknown => handler.call(app, request, reply);
       const {caller} = request;
       return caller
-        ? requestLimit.runOperation(
-            caller.userId ?? caller.sessionId,
-            runHandler,
+        ? userLimit.runOperation(caller.userId ?? caller.sessionId, () =>
+            tokenLimit.runOperation(getBearerToken(request), runHandler),
           )
         : runHandler();
     };
   });
   app.addHook('onRequest', request =>
-    authorizeRequest(context, requestLimit, request),
+    authorizeRequest(context, tokenLimit, request),
   );
 }
 
