@@ -85,7 +85,7 @@ test.describe("saving part of a task's reward", () => {
     await parentPhone.openInbox();
 
     await expect(
-      parentPhone.getText('Kabir reached the goal “Cricket ball”!'),
+      parentPhone.getButton(/^Kabir reached the goal “Cricket ball”!/),
     ).toBeVisible();
   });
 });
