@@ -129,7 +129,13 @@ export async function createServer(
     reply.header('cache-control', 'no-store');
   });
 
-  await app.register(helmet);
+  await app.register(helmet, {
+    // No response is a page, so none may load anything.
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {defaultSrc: "'none'"},
+    },
+  });
   await app.register(rateLimit, {global: false});
   await app.register(sse, {serializer: String});
   await registerOpenApi(app);

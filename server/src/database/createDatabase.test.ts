@@ -33,6 +33,19 @@ test('a failed statement rolls back the statements that were pipelined with it',
   expect(await listEvents()).toEqual([]);
 });
 
+test('a failed final statement rolls back the transaction', async () => {
+  const transaction = server.context.database.runPipelinedTransaction(
+    'read committed',
+    async (database, finalStatements) => {
+      await insertEvent(database);
+      finalStatements.push(sql`select 1 / ${0}`);
+    },
+  );
+
+  await expect(transaction).rejects.toThrow('division by zero');
+  expect(await listEvents()).toEqual([]);
+});
+
 test('a failed transaction refuses a later statement', async () => {
   let failedTransaction;
   await expect(

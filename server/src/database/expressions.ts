@@ -16,13 +16,13 @@ export function countRows(): RawBuilder<number> {
 }
 
 /** Evaluates named scalar subqueries in one statement. */
-export async function selectScalars<Name extends string>(
+export async function selectScalars<Values>(
   database: Database,
-  subqueries: Record<Name, RawBuilder<number>>,
-): Promise<Record<Name, number>> {
-  const columns = Object.entries<RawBuilder<number>>(subqueries).map(
+  subqueries: {[Name in keyof Values]: RawBuilder<Values[Name]>},
+): Promise<Values> {
+  const columns = Object.entries<RawBuilder<unknown>>(subqueries).map(
     ([name, subquery]) => subquery.as(name),
   );
   const {rows} = await sql`select ${sql.join(columns)}`.execute(database);
-  return rows[0] as Record<Name, number>;
+  return rows[0] as Values;
 }

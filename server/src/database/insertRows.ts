@@ -1,10 +1,7 @@
-import {sql, type Selectable} from 'kysely';
+import {type Selectable, sql} from 'kysely';
 import type {Database} from './createDatabase';
+import {convertToSnakeCase} from './nameCase';
 import type {Tables} from './tables';
-
-function convertToSnakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, '_$&').toLowerCase();
-}
 
 /** Inserts any number of rows, including none, as one JSON parameter. The first row's keys name the columns. */
 export async function insertRows<Table extends keyof Tables>(

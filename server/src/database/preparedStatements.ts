@@ -1,5 +1,6 @@
 import {PostgresDialect, type PostgresPoolClient} from 'kysely';
 import pg from 'pg';
+import {SnakeCaseDialect} from './nameCase';
 
 const statementNames = new Map<string, string>();
 
@@ -53,7 +54,7 @@ function adaptClient(
 }
 
 export function createPoolDialect(pool: pg.Pool): PostgresDialect {
-  return new PostgresDialect({
+  return new SnakeCaseDialect({
     pool: {
       connect: () =>
         pool.connect().then(client => adaptClient(client, client.release)),
@@ -65,7 +66,7 @@ export function createPoolDialect(pool: pg.Pool): PostgresDialect {
 /** Sends every statement to `client`, which the caller releases. */
 export function createClientDialect(client: pg.PoolClient): PostgresDialect {
   const sharedClient = adaptClient(client, () => {});
-  return new PostgresDialect({
+  return new SnakeCaseDialect({
     pool: {connect: async () => sharedClient, end: async () => {}},
   });
 }

@@ -100,3 +100,13 @@ test('reading the inbox signals only the reader', async () => {
     await listTopics(() => parent.post('/notifications/read', {})),
   ).toEqual([parent.id]);
 });
+
+test('a write that changes nothing signals nobody', async () => {
+  const {parent, child} = await server.createFamily();
+
+  expect(
+    await listTopics(() =>
+      parent.put(`/children/${child.id}/status`, {status: 'active'}),
+    ),
+  ).toEqual([]);
+});

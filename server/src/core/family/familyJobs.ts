@@ -7,7 +7,7 @@ import {
 
 const BATCH_SIZE = 100;
 // While PostgreSQL works on one batch, this process prepares the next.
-const CONCURRENT_BATCH_COUNT = 4;
+const CONCURRENT_BATCH_COUNT = 6;
 
 interface FamilyJob {
   listDueFamilies(): Promise<{familyId: string}[]>;

@@ -1,6 +1,7 @@
 import AsyncLock from 'async-lock';
-import {sql} from 'kysely';
-import {LOCK_TIMEOUT_MS, type Database} from '../../database/createDatabase';
+import {type RawBuilder, sql} from 'kysely';
+import {ChangeDetector} from '../../database/ChangeDetector';
+import {type Database, LOCK_TIMEOUT_MS} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import type {QueryContext, ServerContext} from '../context';
 
@@ -10,8 +11,10 @@ const LOCK_BRAND = Symbol('familyLock');
 /** A `QueryContext` whose transaction holds the lock of each family that it changes. */
 export interface LockedTransaction extends QueryContext {
   readonly [LOCK_BRAND]: true;
-  /** The event topics to publish after the commit. It starts with the family's, which reaches the parents. */
+  /** The event topics to publish after a commit that changed a row. It starts with the family's, which reaches the parents. */
   topics: Set<string>;
+  /** Statements that run last, in the round trip of the commit. */
+  finalStatements: RawBuilder<unknown>[];
   /** The member whose request this is. Transactions and notifications record them. */
   actorUserId: string | null;
 }
@@ -25,16 +28,18 @@ async function runWithLock<Locked extends {familyIds: string[]}, Result>(
   write: (transaction: LockedTransaction, locked: Locked) => Promise<Result>,
 ): Promise<Result> {
   const topics = new Set<string>();
+  const changeDetector = new ChangeDetector();
   const result = await context.database.runPipelinedTransaction(
     'read committed',
-    async database => {
+    async (database, finalStatements) => {
       const locked = await lockFamilies(database);
       locked.familyIds.forEach(familyId => topics.add(familyId));
       return write(
         {
-          database,
+          database: database.withPlugin(changeDetector),
           now: context.clock.getTime(),
           topics,
+          finalStatements,
           actorUserId: null,
           [LOCK_BRAND]: true,
         },
@@ -42,7 +47,9 @@ async function runWithLock<Locked extends {familyIds: string[]}, Result>(
       );
     },
   );
-  context.eventBus.publish([...topics]);
+  if (changeDetector.hasChanges) {
+    context.eventBus.publish([...topics]);
+  }
   return result;
 }
 

@@ -53,8 +53,8 @@ export async function listMembers(
     order by sequence
   `.execute(database);
   return rows.map(({accountId, type, balancePaise, status, ...user}) => ({
-    ...user,
     account: {id: accountId, userId: user.id, type, balancePaise, status},
+    ...user,
   }));
 }
 

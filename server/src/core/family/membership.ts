@@ -1,9 +1,10 @@
 import type {Profile} from '@potli/common';
 import pg from 'pg';
+import {lockKey} from '../../database/advisoryLocks';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
 import type {QueryContext} from '../context';
-import {lockPhone, type Caller} from '../sessions/sessions';
+import type {Caller} from '../sessions/sessions';
 import type {LockedTransaction} from './locking';
 import type {Member} from './members';
 
@@ -30,7 +31,8 @@ export async function setUserPhone(
   userId: string,
   phone: string,
 ): Promise<void> {
-  await lockPhone(database, phone);
+  // `signInWithCode` takes the same lock, so no session is left without its user.
+  await lockKey(database, phone);
   try {
     await database
       .updateTable('users')

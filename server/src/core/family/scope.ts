@@ -4,8 +4,9 @@ import type {Clock} from '../../gateways/clock';
 import {ApiError, requireField, requireFound} from '../../http/ApiError';
 import type {QueryContext, ServerContext} from '../context';
 import type {Caller} from '../sessions/sessions';
-import {readAndWriteFamily, type LockedTransaction} from './locking';
-import {buildFamily, listMembers, type Family, type Member} from './members';
+import {type LockedTransaction, readAndWriteFamily} from './locking';
+import {buildFamily, type Family, listMembers, type Member} from './members';
+import {signalChild, signalChildren} from './signals';
 
 /** The caller's family, as far as the caller may see it. Services reach users only through it. */
 export interface FamilyScope extends QueryContext, Family {
@@ -15,8 +16,6 @@ export interface FamilyScope extends QueryContext, Family {
   children: Member[];
   sessionId: string;
   locale: Locale;
-  /** Present in a write. */
-  topics?: Set<string>;
 }
 
 /** A `FamilyScope` that was loaded under the family's lock. Every write takes one. */
@@ -55,7 +54,7 @@ function buildFamilyScope<Context extends QueryContext>(
 
   const family = buildFamily(members);
   const children = member.role === 'parent' ? family.children : [member];
-  return {...queryContext, ...family, member, children, sessionId, locale};
+  return {member, sessionId, locale, ...queryContext, ...family, children};
 }
 
 /** Loads the scope without a lock, for reading. */
@@ -106,12 +105,17 @@ export function runFamilyWrite<Result>(
 }
 
 /** Returns a child whom the caller may see, or throws a 404. A child may omit `childUserId`. A write also signals that child. */
-export function getChild(scope: FamilyScope, childUserId?: string): Member {
+export function getChild(
+  scope: FamilyScope | LockedScope,
+  childUserId?: string,
+): Member {
   const id =
     scope.member.role === 'parent'
       ? requireField('childUserId', childUserId)
       : (childUserId ?? scope.member.id);
-  scope.topics?.add(id);
+  if ('topics' in scope) {
+    signalChild(scope, id);
+  }
   return requireFound(
     scope.children.find(child => child.id === id),
     'child',
@@ -136,26 +140,4 @@ export function listCounterparties(
   child: Member,
 ): Member[] {
   return scope.member.role === 'parent' ? [child] : scope.parents;
-}
-
-/** Sends an event after the commit to the children among `members`. The parents get the family's. */
-export function signalChildren(
-  {topics}: LockedTransaction,
-  members: Member[],
-): void {
-  for (const {id, role} of members) {
-    if (role === 'child') {
-      topics.add(id);
-    }
-  }
-}
-
-/** For a write that no other member can see. */
-export function signalOnlyCaller({
-  topics,
-  familyId,
-  member,
-}: LockedScope): void {
-  topics.delete(familyId);
-  topics.add(member.id);
 }

@@ -51,6 +51,13 @@ export async function storeResponse(
   `.execute(database);
 }
 
+export function createReusedKeyError(): ApiError {
+  return new ApiError(
+    'idempotency_key_reused',
+    'Idempotency-Key was used for a different request',
+  );
+}
+
 /** Throws a 409 if the key was cancelled, or used for another request. */
 export async function findStoredResponse(
   database: Database,
@@ -67,10 +74,7 @@ export async function findStoredResponse(
     );
   }
   if (record && !record.requestHash.equals(requestHash)) {
-    throw new ApiError(
-      'idempotency_key_reused',
-      'Idempotency-Key was used for a different request',
-    );
+    throw createReusedKeyError();
   }
   return record;
 }
@@ -90,10 +94,10 @@ export async function runIdempotentWrite(
   try {
     return await runFamilyWrite(context, caller, async scope => {
       const response = await write(scope);
-      await sql`
+      scope.finalStatements.push(sql`
         insert into idempotency_records (user_id, key, status, request_hash, status_code, body_json, created_at)
         values (${scope.member.id}, ${key}, ${status}, ${requestHash}, ${response.statusCode}, ${response.bodyJson}, ${scope.now})
-      `.execute(scope.database);
+      `);
       return {response, isReplay: false};
     });
   } catch (error) {

@@ -1,12 +1,12 @@
 import {
   buildSearchText,
-  sumBy,
   type Category,
   type Channel,
   type DeclineCode,
   type DeclineValues,
   type LedgerKind,
   type LedgerStatus,
+  sumBy,
 } from '@potli/common';
 import {sql} from 'kysely';
 import type {
@@ -15,6 +15,7 @@ import type {
   SystemAccount,
 } from '../../database/tables';
 import type {LockedTransaction} from '../family/locking';
+import {signalChild} from '../family/signals';
 
 export interface CustomerAccount {
   id: string;
@@ -106,12 +107,13 @@ function convertToRow(transaction: NewTransaction): object {
  * applies only one matching row to each account.
  */
 export async function createLedgerTransactions(
-  {database, now, actorUserId, topics}: LockedTransaction,
+  lockedTransaction: LockedTransaction,
   transactions: NewTransaction[],
 ): Promise<void> {
+  const {database, now, actorUserId} = lockedTransaction;
   const entries = transactions.flatMap(buildEntryRows);
-  transactions.forEach(
-    ({childUserId}) => childUserId && topics.add(childUserId),
+  transactions.forEach(({childUserId}) =>
+    signalChild(lockedTransaction, childUserId),
   );
   await sql`
     with new_transactions as (
@@ -162,18 +164,16 @@ export async function createLedgerTransactions(
 
 /** Ends a hold. Money that returns or follows is a new transaction, which refers to `transactionId`. */
 export async function setHoldStatus(
-  {database, topics}: LockedTransaction,
+  transaction: LockedTransaction,
   transactionId: string,
   status: 'posted' | 'reversed',
 ): Promise<void> {
-  const hold = await database
+  const hold = await transaction.database
     .updateTable('ledgerTransactions')
     .set({status})
     .where('id', '=', transactionId)
     .where('status', '=', 'pending')
     .returning('childUserId')
     .executeTakeFirst();
-  if (hold?.childUserId) {
-    topics.add(hold.childUserId);
-  }
+  signalChild(transaction, hold?.childUserId);
 }

@@ -1,8 +1,8 @@
 import {
   addMilliseconds,
   DAY_MS,
-  MAX_PAGE_SIZE,
   type ItemOutcome,
+  MAX_PAGE_SIZE,
   type Outcome,
 } from '@potli/common';
 import type {NotNull} from 'kysely';
@@ -11,13 +11,15 @@ import {ApiError} from '../../http/ApiError';
 import type {LockedTransaction} from '../family/locking';
 import {findDisplayName} from '../family/members';
 import type {FamilyScope} from '../family/scope';
+import {signalChild} from '../family/signals';
 
 /** Records how an item ended on every parent's notification. They become read, so no SMS follows. */
 export async function recordOutcome(
-  {database, now, actorUserId, topics}: LockedTransaction,
+  transaction: LockedTransaction,
   subjectId: string,
   outcome: Outcome,
 ): Promise<void> {
+  const {database, now, actorUserId} = transaction;
   const notifications = await database
     .updateTable('notifications')
     .set(eb => ({
@@ -30,8 +32,8 @@ export async function recordOutcome(
     .where('outcome', 'is', null)
     .returning('childUserId')
     .execute();
-  notifications.forEach(
-    ({childUserId}) => childUserId && topics.add(childUserId),
+  notifications.forEach(({childUserId}) =>
+    signalChild(transaction, childUserId),
   );
 }
 

@@ -41,12 +41,6 @@ function convertToNotification(
     (typeof NOTIFICATION_COLUMNS)[number]
   >,
 ): Notification {
-  const envelope = {
-    ...row,
-    childName: findDisplayName(scope, row.childUserId),
-    actorName: findDisplayName(scope, row.actorUserId),
-    outcomeActorName: findDisplayName(scope, row.outcomeUserId),
-  };
   const values =
     'declineCode' in content.values
       ? {
@@ -56,7 +50,14 @@ function convertToNotification(
           }),
         }
       : content.values;
-  return {...envelope, kind: content.kind, values} as Notification;
+  return {
+    kind: content.kind,
+    values,
+    childName: findDisplayName(scope, row.childUserId),
+    actorName: findDisplayName(scope, row.actorUserId),
+    outcomeActorName: findDisplayName(scope, row.outcomeUserId),
+    ...row,
+  } as Notification;
 }
 
 export async function listNotifications(

@@ -3,11 +3,8 @@ import {isAnyOf} from '../../database/expressions';
 import {insertRows} from '../../database/insertRows';
 import type {LockedTransaction} from '../family/locking';
 import type {Member} from '../family/members';
-import {
-  signalChildren,
-  signalOnlyCaller,
-  type LockedScope,
-} from '../family/scope';
+import type {LockedScope} from '../family/scope';
+import {signalChildren, signalOnlyCaller} from '../family/signals';
 import {isInInbox} from './queries';
 import {getSmsDueTime} from './smsSchedule';
 

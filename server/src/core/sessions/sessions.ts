@@ -2,13 +2,12 @@ import {randomBytes} from 'node:crypto';
 import {
   addMilliseconds,
   DAY_MS,
-  MINUTE_MS,
   type Locale,
+  MINUTE_MS,
   type Role,
   type Tokens,
 } from '@potli/common';
 import {sql} from 'kysely';
-import {lockKey} from '../../database/advisoryLocks';
 import type {Database} from '../../database/createDatabase';
 import {ApiError} from '../../http/ApiError';
 import type {QueryContext, ServerContext} from '../context';
@@ -79,7 +78,7 @@ export async function findCaller(
     where access_token_hash = ${hashToken(accessToken)}
       and session_tokens.created_at > ${issuedAfter}
   `.execute(database);
-  return rows[0] && {...rows[0], locale};
+  return rows[0] && {locale, ...rows[0]};
 }
 
 export async function hasSession(
@@ -172,12 +171,4 @@ export async function refreshSession(
     );
   }
   return tokens;
-}
-
-/** Serializes signing in with `phone` against giving it to a user, until the transaction ends. */
-export async function lockPhone(
-  database: Database,
-  phone: string,
-): Promise<void> {
-  await lockKey(database, phone);
 }

@@ -37,6 +37,14 @@ describe('a payday with a pending top-up that covers it', () => {
     ]);
   });
 
+  test('sends no event while it waits', async () => {
+    const publish = jest.spyOn(server.context.eventBus, 'publish');
+
+    await server.runJobs(buildInstant(TUESDAY, '06:01'));
+
+    expect(publish).not.toHaveBeenCalled();
+  });
+
   test('is skipped after an hour', async () => {
     await server.runJobs(buildInstant(TUESDAY, '07:00'));
 

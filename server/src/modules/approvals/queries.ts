@@ -39,8 +39,6 @@ export async function listApprovals(scope: FamilyScope): Promise<Approval[]> {
 }
 
 /** Counts every kind of item but limit overrides. */
-
-/** Counts every kind of item but limit overrides. */
 export function selectApprovalCount(childIds: string[]): RawBuilder<number> {
   return sql`(select count(1) from ${selectApprovals(childIds)} as approvals)`;
 }

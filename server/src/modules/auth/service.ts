@@ -1,13 +1,14 @@
 import type {OtpDelivery, OtpVerification, Tokens} from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {
-  runInLockedFamily,
   type LockedTransaction,
+  runInLockedFamily,
 } from '../../core/family/locking';
 import {findUserByPhone, loadFamily} from '../../core/family/members';
 import {createNotifications} from '../../core/notifications/service';
-import {createSession, lockPhone} from '../../core/sessions/sessions';
-import {checkOtp, sendOtp, type OtpRequester} from './otp';
+import {createSession} from '../../core/sessions/sessions';
+import {lockKey} from '../../database/advisoryLocks';
+import {checkOtp, type OtpRequester, sendOtp} from './otp';
 
 export async function sendSignInCode(
   context: ServerContext,
@@ -49,7 +50,8 @@ export async function signInWithCode(
   const {user, session} = await context.database
     .transaction()
     .execute(async database => {
-      await lockPhone(database, phone);
+      // `setUserPhone` takes the same lock.
+      await lockKey(database, phone);
       await markCodeAsUsed(database);
       const phoneUser = await findUserByPhone(database, phone);
       const owner = phoneUser ? {userId: phoneUser.id} : {phone};

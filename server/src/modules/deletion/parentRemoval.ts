@@ -1,7 +1,8 @@
 import type {EmptyResponse} from '@potli/common';
 import type {Member} from '../../core/family/members';
 import {revokeMemberSessions} from '../../core/family/membership';
-import {signalChildren, type LockedScope} from '../../core/family/scope';
+import type {LockedScope} from '../../core/family/scope';
+import {signalChildren} from '../../core/family/signals';
 import {createNotifications} from '../../core/notifications/service';
 import {ApiError, requireFound} from '../../http/ApiError';
 import {transferHoldings} from '../metals/holdings';

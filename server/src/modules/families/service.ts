@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {
-  getAgeRefusal,
-  getIndiaDate,
   type AccountStatus,
   type Appearance,
+  getAgeRefusal,
+  getIndiaDate,
   type LocaleChange,
   type Profile,
   type ProfileChange,
@@ -15,12 +15,8 @@ import {
   insertParent,
   requireUnattachedPhone,
 } from '../../core/family/membership';
-import {
-  getChild,
-  signalChildren,
-  signalOnlyCaller,
-  type LockedScope,
-} from '../../core/family/scope';
+import {getChild, type LockedScope} from '../../core/family/scope';
+import {signalChildren, signalOnlyCaller} from '../../core/family/signals';
 import {createNotifications} from '../../core/notifications/service';
 import type {Caller} from '../../core/sessions/sessions';
 import {requireValid} from '../../http/ApiError';

@@ -1,5 +1,6 @@
 import type {Feedback, NewFeedback, Page, PageQuery} from '@potli/common';
-import {signalOnlyCaller, type LockedScope} from '../../core/family/scope';
+import type {LockedScope} from '../../core/family/scope';
+import {signalOnlyCaller} from '../../core/family/signals';
 import {
   getFixedLimit,
   recordLimitedAction,

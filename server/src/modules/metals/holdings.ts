@@ -1,15 +1,15 @@
 import {
   awaitFields,
   getMetalValuePaise,
-  metalSchema,
   type Metal,
   type MetalHolding,
+  metalSchema,
 } from '@potli/common';
 import type {QueryContext} from '../../core/context';
 import type {LockedTransaction} from '../../core/family/locking';
 import type {Member} from '../../core/family/members';
 import type {Database} from '../../database/createDatabase';
-import {findFreshPrice} from './prices';
+import {listFreshPrices} from './prices';
 
 export async function getHeldMilligrams(
   database: Database,
@@ -32,14 +32,13 @@ export async function listHoldings(
   queryContext: QueryContext,
   userId: string,
 ): Promise<MetalHolding[]> {
-  const {heldMilligrams, ...prices} = await awaitFields({
+  const {heldMilligrams, prices} = await awaitFields({
     heldMilligrams: getHeldMilligrams(queryContext.database, userId),
-    gold: findFreshPrice(queryContext, 'gold'),
-    silver: findFreshPrice(queryContext, 'silver'),
+    prices: listFreshPrices(queryContext, metalSchema.options),
   });
   return metalSchema.options.map(metal => {
     const milligrams = heldMilligrams[metal];
-    const price = prices[metal];
+    const price = prices.find(candidate => candidate.metal === metal) ?? null;
     return {
       userId,
       metal,

@@ -39,17 +39,19 @@ function buildInterval(days: ChartRange): RawBuilder<unknown> {
 
 const PRICE_COLUMNS = sql`metal, buy_per_gram_paise, sell_per_gram_paise, quote_id, published_at, valid_until`;
 
-async function findLatestPrice(
+/** Lists the latest price of each of `metals` that has one. */
+async function listLatestPrices(
   database: Database,
-  metal: Metal,
-): Promise<MetalPrice | undefined> {
+  metals: Metal[],
+): Promise<MetalPrice[]> {
   const {rows} = await sql<MetalPrice>`
-    select ${PRICE_COLUMNS} from metal_prices
-    where metal = ${metal}
-    order by published_at desc, sequence desc
-    limit 1
+    select ${PRICE_COLUMNS} from unnest(${metals}::text[]) as name
+    cross join lateral (
+      select ${PRICE_COLUMNS} from metal_prices where metal = name
+      order by published_at desc, sequence desc limit 1
+    ) as price
   `.execute(database);
-  return rows[0];
+  return rows;
 }
 
 function isLargeChange(
@@ -71,7 +73,7 @@ export function publishPrice(
   return context.database.transaction().execute(async database => {
     await lockKey(database, price.metal);
     const publishedAt = context.clock.getTime();
-    const previousPrice = await findLatestPrice(database, price.metal);
+    const [previousPrice] = await listLatestPrices(database, [price.metal]);
     if (previousPrice && isLargeChange(previousPrice, price)) {
       if (!isLargeChangeConfirmed) {
         throw new RefusalError(
@@ -104,20 +106,20 @@ export function publishPrice(
   });
 }
 
-/** Returns the latest price, or null if it has expired. */
-export async function findFreshPrice(
+/** Lists those latest prices of `metals` that have not expired. */
+export async function listFreshPrices(
   {database, now}: QueryContext,
-  metal: Metal,
-): Promise<MetalPrice | null> {
-  const price = await findLatestPrice(database, metal);
-  return price && price.validUntil > now ? price : null;
+  metals: Metal[],
+): Promise<MetalPrice[]> {
+  const prices = await listLatestPrices(database, metals);
+  return prices.filter(price => price.validUntil > now);
 }
 
 export async function getCurrentQuote(
   queryContext: QueryContext,
   metal: Metal,
 ): Promise<MetalPrice> {
-  const price = await findFreshPrice(queryContext, metal);
+  const [price] = await listFreshPrices(queryContext, [metal]);
   if (!price) {
     throw new ApiError(
       'price_unavailable',

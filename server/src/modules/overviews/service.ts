@@ -75,9 +75,7 @@ async function listChildSummaries(
       getIndiaDate(scope.now),
     );
     return {
-      ...state,
       user: child,
-      account: child.account,
       allowance:
         allowances.find(
           ({childAccountId}) => childAccountId === child.account.id,
@@ -87,6 +85,8 @@ async function listChildSummaries(
       limitOverrides: overrides.filter(
         ({childUserId}) => childUserId === child.id,
       ),
+      ...state,
+      account: child.account,
     };
   });
 }
@@ -117,8 +117,6 @@ export async function getChildOverview(
   });
   const summary = requireFound(summaries[0], 'child');
   return {
-    ...summary,
-    ...fields,
     isSmsEnabled: child.isSmsEnabled,
     parentName: scope.owner.displayName,
     otherParentName:
@@ -126,6 +124,8 @@ export async function getChildOverview(
     cardLastFour: card?.lastFour ?? null,
     latestAllowanceRun: runs.items[0] ?? null,
     savingsJars: buildJars(child, jars, summary.allowance),
+    ...summary,
+    ...fields,
   };
 }
 
@@ -149,9 +149,9 @@ async function getParentOverview(scope: FamilyScope): Promise<ParentOverview> {
     .filter(({status}) => status === 'open');
   const allowances = children.flatMap(child => child.allowance ?? []);
   return {
+    children,
     ...fields,
     ...skippedRuns,
-    children,
     ...totals,
     approvalCount: totals.approvalCount + openOverrides.length,
     allowanceShortfall: findShortfall(allowances, wallet.balancePaise),
@@ -192,7 +192,6 @@ async function getMemberHome(scope: FamilyScope): Promise<Me> {
       member.role === 'child' ? getChildOverview(scope, member) : null,
   });
   return {
-    ...overviews,
     phone: member.phone,
     user: member,
     account: member.account,
@@ -200,5 +199,6 @@ async function getMemberHome(scope: FamilyScope): Promise<Me> {
       ? await countUnreadNotifications(scope)
       : unreadPage.items.length,
     unreadNotifications: unreadPage.items,
+    ...overviews,
   };
 }

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {
+  type EmptyResponse,
   getAgeRefusal,
   getIndiaDate,
   MAX_PARENT_COUNT,
-  type EmptyResponse,
   type ParentInvite,
   type ParentRedemption,
 } from '@potli/common';
@@ -14,19 +14,16 @@ import {
 } from '../../core/context';
 import {requireUnusedDisplayName} from '../../core/family/displayNames';
 import {
-  runInLockedFamily,
   type LockedTransaction,
+  runInLockedFamily,
 } from '../../core/family/locking';
 import {loadFamily} from '../../core/family/members';
 import {
   insertParent,
   requireUnattachedPhone,
 } from '../../core/family/membership';
-import {
-  signalChildren,
-  type FamilyScope,
-  type LockedScope,
-} from '../../core/family/scope';
+import type {FamilyScope, LockedScope} from '../../core/family/scope';
+import {signalChildren} from '../../core/family/signals';
 import {createNotifications} from '../../core/notifications/service';
 import {
   consumeRateLimits,

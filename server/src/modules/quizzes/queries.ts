@@ -1,16 +1,16 @@
 import {
+  type CurrentQuiz,
   getIndiaDate,
   getWeekStart,
-  type CurrentQuiz,
   type Page,
   type PageQuery,
   type QuizAttempt,
   type QuizReview,
 } from '@potli/common';
-import type {SelectQueryBuilder} from 'kysely';
+import {type SelectQueryBuilder, sql} from 'kysely';
 import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
-import {listChildIds, type FamilyScope} from '../../core/family/scope';
+import {type FamilyScope, listChildIds} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
 import {isAnyOf} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
@@ -43,19 +43,14 @@ export async function getCurrentQuiz(
   child: Member,
 ): Promise<CurrentQuiz> {
   const rewardPerAnswerPaise = child.quizRewardPaise;
-  const weekStart = getWeekStart(getIndiaDate(now));
-  const [quiz, attempt] = await Promise.all([
-    database
-      .selectFrom('quizzes')
-      .select(['id', 'title', 'questions'])
-      .where('weekStart', '=', weekStart)
-      .executeTakeFirst(),
-    selectAttempts(database)
-      .where('weekStart', '=', weekStart)
-      .where('userId', '=', child.id)
-      .executeTakeFirst(),
-  ]);
-  if (!quiz) {
+  const {rows} = await sql<QuizReview & {isAttempted: boolean}>`
+    select quizzes.id as quiz_id, title, week_start, questions, user_id is not null as is_attempted,
+      quiz_attempts.id, user_id, answers, score, reward_paise, reward_status, submitted_at
+    from quizzes
+    left join quiz_attempts on quiz_id = quizzes.id and user_id = ${child.id}
+    where week_start = ${getWeekStart(getIndiaDate(now))}
+  `.execute(database);
+  if (!rows[0]) {
     return {
       id: null,
       title: null,
@@ -64,8 +59,14 @@ export async function getCurrentQuiz(
       attempt: null,
     };
   }
-  const questions = quiz.questions.map(({text, options}) => ({text, options}));
-  return {...quiz, questions, rewardPerAnswerPaise, attempt: attempt ?? null};
+  const {questions, isAttempted, ...attempt} = rows[0];
+  return {
+    id: attempt.quizId,
+    title: attempt.title,
+    questions: questions.map(({text, options}) => ({text, options})),
+    rewardPerAnswerPaise,
+    attempt: isAttempted ? attempt : null,
+  };
 }
 
 export async function getQuizReview(

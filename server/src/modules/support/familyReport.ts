@@ -86,10 +86,7 @@ export async function lookUpFamily(
     userId: user?.id,
   });
   const {familyId} = requireFound(user, 'family');
-  return context.database
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(database =>
-      buildFamilyReport({database, now: context.clock.getTime()}, familyId),
-    );
+  return context.database.runPipelinedTransaction('repeatable read', database =>
+    buildFamilyReport({database, now: context.clock.getTime()}, familyId),
+  );
 }

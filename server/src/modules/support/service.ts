@@ -7,20 +7,21 @@ import type {
 } from '@potli/common';
 import type {ServerContext} from '../../core/context';
 import {
-  runInLockedFamily,
   type LockedTransaction,
+  runInLockedFamily,
 } from '../../core/family/locking';
 import {
+  type Family,
   findMember,
   loadFamily,
-  type Family,
   type Member,
 } from '../../core/family/members';
 import {revokeMemberSessions} from '../../core/family/membership';
+import {createReusedKeyError} from '../../core/idempotency/service';
 import {requireBalance} from '../../core/ledger/movements';
 import {createLedgerTransactions} from '../../core/ledger/posting';
 import {createNotifications} from '../../core/notifications/service';
-import {ApiError, requireFound, requireValid} from '../../http/ApiError';
+import {requireFound, requireValid} from '../../http/ApiError';
 import {replacePhone} from '../auth/phoneChange';
 import {insertAuditEntry} from './audit';
 
@@ -102,10 +103,7 @@ export function postCorrection(
         return {id: previousEntry.subjectId};
       }
       if (previousEntry) {
-        throw new ApiError(
-          'idempotency_key_reused',
-          'Idempotency-Key was used for a different request',
-        );
+        throw createReusedKeyError();
       }
 
       requireBalance(member.account, -changePaise);

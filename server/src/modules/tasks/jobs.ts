@@ -1,18 +1,21 @@
-import {getIndiaDate, hasOccurrenceOn, type TaskPause} from '@potli/common';
+import {getIndiaDate, hasOccurrenceOn} from '@potli/common';
 import {sql} from 'kysely';
 import type {JobContext} from '../../core/context';
 import {runFamilyJob} from '../../core/family/familyJobs';
 import type {LockedTransaction} from '../../core/family/locking';
+import {signalChild} from '../../core/family/signals';
 import {isAnyOf} from '../../database/expressions';
 import {insertRows} from '../../database/insertRows';
 import {reportMissedTasks} from './missNotifications';
 import {buildOccurrence} from './occurrences';
+import {selectPause} from './queries';
 
 /** Creates only today's occurrences, also after downtime. */
 async function processDueDefinitions(
-  {database, now, topics}: LockedTransaction,
+  transaction: LockedTransaction,
   familyIds: string[],
 ): Promise<void> {
+  const {database, now} = transaction;
   const today = getIndiaDate(now);
   const definitions = await database
     .updateTable('taskDefinitions')
@@ -22,16 +25,13 @@ async function processDueDefinitions(
     .where('scheduledThroughOn', '<', today)
     .returningAll()
     .returning(
-      sql<TaskPause | null>`(
-      select json_build_object('startsOn', starts_on, 'endsOn', ends_on) from task_pauses
-      where task_pauses.child_user_id = task_definitions.child_user_id
-    )`.as('pause'),
+      selectPause(sql.ref('taskDefinitions.childUserId'), today).as('pause'),
     )
     .execute();
   const occurrences = definitions
     .filter(definition => hasOccurrenceOn(definition, today))
     .map(definition => buildOccurrence(definition, today));
-  occurrences.forEach(({childUserId}) => topics.add(childUserId));
+  occurrences.forEach(({childUserId}) => signalChild(transaction, childUserId));
   // Creating or editing a task may have opened this occurrence in advance.
   await insertRows(database, 'tasks', occurrences, {shouldSkipExisting: true});
 }
@@ -63,7 +63,7 @@ async function processOverdueTasks(
     .where('expiresAt', '<=', now)
     .returning(['childUserId', 'title', 'rewardPaise'])
     .execute();
-  tasks.forEach(({childUserId}) => transaction.topics.add(childUserId));
+  tasks.forEach(({childUserId}) => signalChild(transaction, childUserId));
   await reportMissedTasks(transaction, familyIds, tasks);
 }
 

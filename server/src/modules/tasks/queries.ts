@@ -8,12 +8,12 @@ import {
   type TaskQuery,
   type TaskStatus,
 } from '@potli/common';
-import {sql, type Selectable} from 'kysely';
+import {type RawBuilder, type Selectable, sql} from 'kysely';
 import type {QueryContext} from '../../core/context';
 import type {Member} from '../../core/family/members';
-import {listChildIds, type FamilyScope} from '../../core/family/scope';
+import {type FamilyScope, listChildIds} from '../../core/family/scope';
 import type {Database} from '../../database/createDatabase';
-import {isAnyOf} from '../../database/expressions';
+import {isAnyOf, selectScalars} from '../../database/expressions';
 import type {Tables} from '../../database/tables';
 import {requireFound} from '../../http/ApiError';
 import {fetchPage} from '../../http/pagination';
@@ -127,14 +127,23 @@ export async function listDefinitions(
   return rows;
 }
 
-/** Returns the child's pause, unless it has ended. */
+/** Selects the pause of `childUserId`, unless it ended before `today`. */
+export function selectPause(
+  childUserId: string | RawBuilder<string>,
+  today: string,
+): RawBuilder<TaskPause | null> {
+  return sql`(
+    select json_build_object('startsOn', starts_on, 'endsOn', ends_on) from task_pauses
+    where child_user_id = ${childUserId} and ends_on >= ${today}
+  )`;
+}
+
 export async function findPause(
   {database, now}: QueryContext,
   childUserId: string,
 ): Promise<TaskPause | null> {
-  const {rows} = await sql<TaskPause>`
-    select starts_on, ends_on from task_pauses
-    where child_user_id = ${childUserId} and ends_on >= ${getIndiaDate(now)}
-  `.execute(database);
-  return rows[0] ?? null;
+  const {pause} = await selectScalars(database, {
+    pause: selectPause(childUserId, getIndiaDate(now)),
+  });
+  return pause;
 }
