@@ -64,22 +64,49 @@ async function setAccountStatus(family: FamilyModel, {childIndex, isActive}) {
   child.isFrozen = !isActive;
 }
 
-/** Asks for an override, which the parent approves with as much of the shortfall as the wallet holds. */
-async function allowPayment(family: FamilyModel, child, amountPaise: number) {
+function buildAuthorization(child, amountPaise: number, channel: string) {
+  return {
+    authorizationId: randomUUID(),
+    cardId: child.cardId,
+    amountPaise,
+    channel,
+    merchantName: 'Book shop',
+  };
+}
+
+/** The parent approves a request, or allows a decline, with as much of the shortfall as the wallet holds. */
+async function allowPayment(
+  family: FamilyModel,
+  child,
+  {amountPaise, channel, overrideSource},
+) {
   const {parent} = family;
-  const {id} = await requestOverride(child.client, {amountPaise});
   const transferPaise = Math.min(
     Math.max(amountPaise - child.balancePaise, 0),
     parent.balancePaise,
   );
   moveMoney(parent, child, transferPaise);
-  return postMoneyWrite(
+  const postApproval = (path: string, fields = {}) =>
+    postMoneyWrite(
+      family,
+      parent.client,
+      path,
+      {transferPaise, ...fields},
+      null,
+    );
+
+  if (overrideSource === 'request') {
+    const {id} = await requestOverride(child.client, {amountPaise});
+    return postApproval(`/limit-overrides/${id}/approve`);
+  }
+  const decline = await postCardEvent(
     family,
-    parent.client,
-    `/limit-overrides/${id}/approve`,
-    {transferPaise},
-    null,
+    'authorize',
+    buildAuthorization(child, amountPaise, channel),
   );
+  return postApproval('/limit-override-grants', {
+    declinedTransactionId: decline.transactionId,
+  });
 }
 
 /** The model tracks no usable override between operations. An expired one answers 409. */
@@ -91,20 +118,20 @@ async function cancelOverride({child, override}) {
 
 async function authorizePayment(
   family: FamilyModel,
-  {childIndex, amount, channel, isAllowedOnce},
+  {childIndex, amount, channel, overrideSource},
 ) {
   const child = family.children[childIndex];
   const amountPaise = resolveAmount(amount, child.balancePaise);
   const date = getToday(family);
-  const authorizationId = randomUUID();
+  const authorization = buildAuthorization(child, amountPaise, channel);
   const needsOverride =
-    isAllowedOnce &&
+    overrideSource !== 'none' &&
     getSpendingRefusal(child, date, amountPaise, channel)?.startsWith(
       'over_',
     ) &&
     !getRequestCountRefusal(family, child);
   const override = needsOverride
-    ? await allowPayment(family, child, amountPaise)
+    ? await allowPayment(family, child, {amountPaise, channel, overrideSource})
     : undefined;
   const declineCode = getSpendingRefusal(
     child,
@@ -114,17 +141,11 @@ async function authorizePayment(
     needsOverride,
   );
 
-  const result = await postCardEvent(family, 'authorize', {
-    authorizationId,
-    cardId: child.cardId,
-    amountPaise,
-    channel,
-    merchantName: 'Book shop',
-  });
+  const result = await postCardEvent(family, 'authorize', authorization);
 
   expect(result.declineCode).toBe(declineCode);
   const payment = {
-    authorizationId,
+    authorizationId: authorization.authorizationId,
     child,
     date,
     override: declineCode ? undefined : override,
@@ -221,7 +242,7 @@ export const CARD_OPERATIONS = [
     childIndex: childIndexArbitrary,
     amount: amountArbitrary,
     channel: fc.constantFrom('online', 'in_store'),
-    isAllowedOnce: fc.boolean(),
+    overrideSource: fc.constantFrom('none', 'request', 'decline'),
   }),
   defineOperation(3, capturePayment, {
     index: indexArbitrary,

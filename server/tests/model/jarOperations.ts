@@ -4,16 +4,18 @@ import {requestOverride} from '../../../dev/testing/features/cards';
 import {setJarMatch} from '../../../dev/testing/features/savings';
 import {
   buildJarModel,
+  type FamilyModel,
   getBalanceRefusal,
   getRequestCountRefusal,
+  getSpendingRefusal,
   moveMoney,
-  type FamilyModel,
 } from './familyModel';
 import {
   amountArbitrary,
   childIndexArbitrary,
   defineOperation,
   expectOutcome,
+  getToday,
   indexArbitrary,
   postMoneyWrite,
   resolveAmount,
@@ -108,7 +110,7 @@ async function transferJarMoney(
 }
 
 /** The parent offers what a jar lacks, and approves its purchase. */
-async function purchaseGoal(family: FamilyModel, {childIndex}) {
+async function purchaseMatchedGoal(family: FamilyModel, {childIndex}) {
   const {parent} = family;
   const child = family.children[childIndex];
   const jar = child.jars.slice(1).find(({targetPaise}) => targetPaise !== null);
@@ -142,8 +144,43 @@ async function purchaseGoal(family: FamilyModel, {childIndex}) {
   child.jars = child.jars.filter(other => other !== jar);
 }
 
+async function purchaseOwnGoal(family: FamilyModel, {childIndex, amount}) {
+  const child = family.children[childIndex];
+  const jar = child.jars.slice(1).find(({targetPaise}) => targetPaise !== null);
+  if (!jar) {
+    return 'skipped';
+  }
+  const balancePaise = child.balancePaise + jar.balancePaise;
+  const amountPaise = resolveAmount(amount, balancePaise);
+  const refusalCode =
+    jar.balancePaise < jar.targetPaise
+      ? 'goal_not_reached'
+      : getSpendingRefusal(
+          {...child, balancePaise},
+          getToday(family),
+          amountPaise,
+        );
+
+  if (
+    await postMoneyWrite(
+      family,
+      child.client,
+      `/savings-jars/${jar.id}/purchase`,
+      {amountPaise},
+      refusalCode,
+    )
+  ) {
+    moveMoney(jar, child, jar.balancePaise);
+    child.jars = child.jars.filter(other => other !== jar);
+  }
+}
+
 export const JAR_OPERATIONS = [
-  defineOperation(1, purchaseGoal, {childIndex: childIndexArbitrary}),
+  defineOperation(2, purchaseOwnGoal, {
+    childIndex: childIndexArbitrary,
+    amount: amountArbitrary,
+  }),
+  defineOperation(1, purchaseMatchedGoal, {childIndex: childIndexArbitrary}),
   defineOperation(2, transferJarMoney, {
     childIndex: childIndexArbitrary,
     index: indexArbitrary,
