@@ -1,12 +1,14 @@
 import {
   addDays,
+  type Channel,
   getIndiaDate,
   getIndiaInstant,
-  type Channel,
+  type LimitOverride,
+  type MoneyRequest,
 } from '@potli/common';
 import {runDueJobs} from '../../server/src/jobSchedule';
 import {requireSuccess} from '../client/ApiClient';
-import {topUpWallet, type TestMember} from '../client/testFamilies';
+import {type TestMember, topUpWallet} from '../client/testFamilies';
 import type {DevServer} from '../server/types';
 import type {DemoFamily} from './demoFamily';
 import type {DemoStep} from './demoSteps';
@@ -95,7 +97,34 @@ function listRoutines(
     );
   }
 
+  async function answerRequests(): Promise<void> {
+    const request = await requireSuccess(
+      tween.post<MoneyRequest>('/money-requests', {
+        amountPaise: 90_00,
+        reason: 'Glitter pens',
+      }),
+    );
+    await requireSuccess(
+      parent.post(`/money-requests/${request.id}/reject`, {
+        reason: 'Use your pocket money for this one',
+      }),
+    );
+    const override = await requireSuccess(
+      teen.post<LimitOverride>('/limit-overrides', {
+        amountPaise: 240_00,
+        reason: 'School atlas',
+      }),
+    );
+    await requireSuccess(
+      secondParent.post(`/limit-overrides/${override.id}/approve`, {
+        transferPaise: override.shortfallPaise,
+      }),
+    );
+    await createPurchase(teen, 'Gupta Book Depot', '5942', 240)(0);
+  }
+
   return [
+    {weekdays: [2], time: '18:30', weekInterval: 7, runAction: answerRequests},
     {weekdays: [4], time: '11:00', weekInterval: 5, runAction: buyGift},
     {
       weekdays: [5],

@@ -1,8 +1,9 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
-import {useController, type FieldValues} from 'react-hook-form';
+import {type FieldValues, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Text, TextInput, View} from 'react-native';
 import {useColors} from '../theme/theme';
+import {useIsNarrow} from '../theme/useIsNarrow';
 import {AmountPresets} from './AmountField';
 import {AppText, HintText} from './AppText';
 import {Card} from './Card';
@@ -18,7 +19,7 @@ interface Props<Values extends FieldValues, Output>
       'control' | 'name' | 'hint' | 'liveError'
     > {
   /** An avatar or an icon. */
-  emblem: ReactNode;
+  image: ReactNode;
   title: string;
   presetsPaise: number[];
 }
@@ -27,7 +28,7 @@ interface Props<Values extends FieldValues, Output>
 export const AmountCard = <Values extends FieldValues, Output>({
   control,
   name,
-  emblem,
+  image,
   title,
   hint,
   liveError,
@@ -36,12 +37,13 @@ export const AmountCard = <Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactElement => {
   const {t} = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const {field, fieldState} = useController({control, name});
   const errorMessage = fieldState.error?.message ?? liveError;
   return (
     <Card>
       <View className="items-center gap-1">
-        {emblem}
+        {!isNarrow && image}
         <AppText variant="heading" className="text-center">
           {title}
         </AppText>
@@ -73,12 +75,12 @@ export const AmountCard = <Values extends FieldValues, Output>({
           </View>
         </View>
         <FieldError message={errorMessage} />
-        <AmountPresets
-          presetsPaise={presetsPaise}
-          text={field.value}
-          onChangeText={field.onChange}
-        />
       </View>
+      <AmountPresets
+        presetsPaise={presetsPaise}
+        text={field.value}
+        onChangeText={field.onChange}
+      />
       {children}
     </Card>
   );

@@ -1,11 +1,12 @@
 import {formatRupees} from '@potli/common';
 import type {ReactElement} from 'react';
-import {useController, type FieldValues} from 'react-hook-form';
+import {type FieldValues, useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getAmountText, getTypedPaise} from '../forms/amountText';
+import {useIsNarrow} from '../theme/useIsNarrow';
 import {ChipGroup} from './ChoiceControls';
-import {TextField, type FieldProps} from './TextField';
+import {type FieldProps, TextField} from './TextField';
 
 interface Props<Values extends FieldValues, Output> extends FieldProps<
   Values,
@@ -25,13 +26,14 @@ export const AmountPresets = ({
   onChangeText(text: string): void;
 }): ReactElement | null => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const choices = [...new Set(presetsPaise)]
     .filter(value => value > 0)
     .map(value => ({value, label: formatRupees(value)}));
   return choices.length === 0 ? null : (
     <ChipGroup
       label={t('fields.presets')}
-      chipClassName="grow"
+      chipClassName={isNarrow && choices.length > 3 ? 'w-[40%] grow' : 'grow'}
       choices={choices}
       value={getTypedPaise(text)}
       onChange={amountPaise => onChangeText(getAmountText(amountPaise))}

@@ -14,7 +14,7 @@ interface Props extends PropsWithChildren {
   caption?: string;
   color?: MemberColor | null;
   /** Replaces the logo. */
-  emblem?: ReactNode;
+  image?: ReactNode;
 }
 
 export const BalanceCard = ({
@@ -22,7 +22,7 @@ export const BalanceCard = ({
   balancePaise,
   caption,
   color,
-  emblem = <Logo size={56} />,
+  image = <Logo size={56} />,
   children,
 }: Props): ReactElement => (
   <View
@@ -53,7 +53,7 @@ export const BalanceCard = ({
         </AppText>
       ) : null}
     </View>
-    <View className="absolute right-4 top-4">{emblem}</View>
+    <View className="absolute right-4 top-4">{image}</View>
     {children}
   </View>
 );

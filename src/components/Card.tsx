@@ -19,6 +19,13 @@ export const RowCard = ({children}: PropsWithChildren): ReactElement => (
   <View className="rounded-card bg-card px-4 py-1.5">{children}</View>
 );
 
+/** Lets a card of seven columns extend into the page's margin, so that each column is 44 points wide. */
+export const WeekGridContainer = ({
+  children,
+}: PropsWithChildren): ReactElement => (
+  <View className="w-full min-w-[308px] self-center">{children}</View>
+);
+
 interface SectionProps extends PropsWithChildren {
   title: string;
   action?: {label: string; onPress(): void};

@@ -34,7 +34,7 @@ const Chip = ({
     role={role}
     aria-checked={isSelected}
     onPress={onPress}
-    className={`min-h-11 min-w-14 max-w-full items-center justify-center rounded-full border px-3 active:opacity-60 ${className} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}>
+    className={`min-h-11 min-w-14 max-w-full items-center justify-center rounded-3xl border px-3 py-1 active:opacity-60 ${className} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}>
     <AppText variant="label" color={isSelected ? 'inverse' : 'foreground'}>
       {label}
     </AppText>
@@ -120,7 +120,9 @@ export const ToggleChips = <Value,>({
   choices,
   values,
   onChange,
+  chipClassName,
 }: {
+  chipClassName?: string;
   choices: Choice<Value>[];
   values: Value[];
   onChange(values: Value[]): void;
@@ -132,6 +134,7 @@ export const ToggleChips = <Value,>({
         role="checkbox"
         label={label}
         isSelected={values.includes(value)}
+        className={chipClassName}
         onPress={() =>
           onChange(
             values.includes(value)

@@ -26,7 +26,7 @@ export const Icon = ({
   />
 );
 
-export const TintedCircle = ({
+const TintedCircle = ({
   color,
   size = 40,
   children,

@@ -8,7 +8,7 @@ const WIDTH = 148;
 const HEIGHT = 92;
 const COIN_TOPS = [80, 72, 64];
 
-/** An icon among coins and sparkles, for an invitation or good news. */
+/** An icon among coins and sparkles, for an empty state or a success. */
 export const Illustration = ({
   icon,
   color,

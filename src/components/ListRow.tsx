@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, Switch, View} from 'react-native';
-import {useColors, type TextColor} from '../theme/theme';
+import {type TextColor, useColors} from '../theme/theme';
+import {useIsNarrow} from '../theme/useIsNarrow';
 import {AppText, HintText} from './AppText';
 import {Icon} from './Icon';
 
@@ -8,8 +9,9 @@ interface Props {
   title: string;
   subtitle?: string | null;
   subtitleColor?: TextColor;
-  /** An icon or an avatar. */
+  /** An icon or an avatar. A narrow layout omits it, unless `isLeadingRequired`. */
   leading?: ReactNode;
+  isLeadingRequired?: boolean;
   /** Shown on the right, inside the pressable area. A pressable row defaults to a chevron. */
   trailing?: ReactNode;
   /** A control on the right, outside the pressable area. */
@@ -17,21 +19,23 @@ interface Props {
   onPress?(): void;
 }
 
-const CONTENT_CLASS = 'min-h-14 flex-1 flex-row items-center gap-3 py-2';
-
 export const ListRow = ({
   title,
   subtitle,
   subtitleColor = 'secondary',
   leading,
+  isLeadingRequired = false,
   trailing,
   control,
   onPress,
 }: Props): ReactElement => {
+  const isNarrow = useIsNarrow();
+  // In a narrow layout, a wide `trailing` wraps below the text.
+  const contentClassName = `min-h-14 flex-1 flex-row items-center gap-x-3 py-2 ${isNarrow ? 'flex-wrap content-center justify-end' : ''}`;
   const content = (
     <>
-      {leading}
-      <View className="flex-1">
+      {(isLeadingRequired || !isNarrow) && leading}
+      <View className={`flex-1 ${isNarrow ? 'min-w-[60%]' : ''}`}>
         <AppText>{title}</AppText>
         {subtitle ? (
           <AppText variant="subtitle" color={subtitleColor}>
@@ -48,11 +52,11 @@ export const ListRow = ({
         <Pressable
           role="button"
           onPress={() => onPress()}
-          className={`${CONTENT_CLASS} active:opacity-60`}>
+          className={`${contentClassName} active:opacity-60`}>
           {content}
         </Pressable>
       ) : (
-        <View className={CONTENT_CLASS}>{content}</View>
+        <View className={contentClassName}>{content}</View>
       )}
       {control}
     </View>

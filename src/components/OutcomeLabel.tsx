@@ -17,7 +17,7 @@ export const OutcomeLabel = ({
   const {icon, color} = OUTCOME_STYLES[outcome];
   const isOwnAction = actorName === useUser().displayName;
   return (
-    <View className="min-h-11 max-w-[45%] flex-row items-center gap-1">
+    <View className="min-h-11 max-w-40 flex-row items-center gap-1">
       <Icon name={icon} color={color} size={18} />
       <AppText
         variant="label"

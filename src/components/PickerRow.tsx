@@ -13,7 +13,7 @@ interface Props {
   renderPicker(closeSheet: () => void): ReactElement;
 }
 
-/** A quiet row that shows a value, and opens a sheet to change it. */
+/** A list row that shows a value, and opens a sheet to change it. */
 export const PickerRow = ({
   icon,
   label,

@@ -32,7 +32,7 @@ export const QueryPlaceholder = ({
         variant="secondary"
         label={t('actions.retry')}
         isBusy={isBusy}
-        onPress={() => runAction(result.refetch)}
+        onPress={() => runAction(result.refetchData)}
       />
     </EmptyState>
   );

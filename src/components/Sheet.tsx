@@ -121,7 +121,7 @@ export const Sheet = ({
                   {children}
                 </ScrollView>
                 {footer ? (
-                  <View className="gap-2 px-4 pb-3">{footer}</View>
+                  <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>
                 ) : null}
               </DraggablePanel>
             </KeyboardInset>

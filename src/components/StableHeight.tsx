@@ -1,7 +1,7 @@
 import {useState, type PropsWithChildren, type ReactElement} from 'react';
 import {View} from 'react-native';
 
-/** Never shrinks, so the rows after it stay in place when its buttons give way to an outcome. */
+/** Never shrinks, so the rows after it keep their positions when an outcome replaces its buttons. */
 export const StableHeight = ({children}: PropsWithChildren): ReactElement => {
   const [minHeight, setMinHeight] = useState(0);
   return (

@@ -17,7 +17,7 @@ import {Icon} from './Icon';
 
 // It extends into its card's padding, so that a day is 44 points wide on a narrow phone.
 const styles = StyleSheet.create({
-  calendar: {paddingLeft: 0, paddingRight: 0, marginHorizontal: -12},
+  calendar: {paddingLeft: 0, paddingRight: 0, marginHorizontal: -16},
 });
 
 for (const locale of localeSchema.options) {
@@ -87,7 +87,7 @@ export const ThemedCalendar = (calendarProps: CalendarProps): ReactElement => {
           <Icon name={`chevron-${direction}`} color="link" />
         )}
         theme={{
-          calendarBackground: colors.card,
+          calendarBackground: 'transparent',
           monthTextColor: colors.link,
           textMonthFontWeight: 'bold',
           textSectionTitleColor: colors.secondary,

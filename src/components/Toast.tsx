@@ -8,8 +8,8 @@ import {IconCircle} from './Icon';
 import {Logo} from './Logo';
 
 const VISIBLE_MS = 4_000;
-const SUCCESS_EMBLEM = {icon: 'check-bold', color: 'positive'} as const;
-const WARNING_EMBLEM = {icon: 'alert', color: 'warning'} as const;
+const SUCCESS_ICON_STYLE = {icon: 'check-bold', color: 'positive'} as const;
+const WARNING_ICON_STYLE = {icon: 'alert', color: 'warning'} as const;
 
 /** A short message over the header. Touches pass through it. */
 export const Toast = (): ReactElement | null => {
@@ -25,8 +25,8 @@ export const Toast = (): ReactElement | null => {
     }
   }, [setToast, toast]);
 
-  const emblem =
-    toast?.emblem ?? (toast?.tone ? WARNING_EMBLEM : SUCCESS_EMBLEM);
+  const iconStyle =
+    toast?.iconStyle ?? (toast?.tone ? WARNING_ICON_STYLE : SUCCESS_ICON_STYLE);
   return (
     toast && (
       <View
@@ -40,7 +40,11 @@ export const Toast = (): ReactElement | null => {
           {toast.tone === 'celebration' ? (
             <Logo size={44} />
           ) : (
-            <IconCircle icon={emblem.icon} color={emblem.color} size={36} />
+            <IconCircle
+              icon={iconStyle.icon}
+              color={iconStyle.color}
+              size={36}
+            />
           )}
           <View className="flex-1">
             <AppText isBold>{toast.title}</AppText>

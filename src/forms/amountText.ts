@@ -10,6 +10,8 @@ import * as z from 'zod';
 /** Typed rupees within the bounds of any amount. */
 export const amountTextSchema = rupeesTextSchema.pipe(amountSchema);
 
+export const amountFormSchema = z.object({amountPaise: amountTextSchema});
+
 /** Returns typed rupees as paise for a live preview, or 0 while the text is not a valid amount. */
 export function getTypedPaise(text: string): number {
   return amountTextSchema.safeParse(text).data ?? 0;

@@ -12,12 +12,12 @@ interface ChoiceWrite<Value> extends WriteStatus {
 
 /**
  * Saves a choice as soon as it is made. The writes go out one at a time, and
- * the last selection wins. `refetch` reloads `savedValue`.
+ * the last selection wins. `refetchData` reloads `savedValue`.
  */
 export function useChoiceWrite<Value>(
   savedValue: Value | undefined,
   buildRequest: (value: Value) => ApiRequest<unknown>,
-  refetch: () => Promise<void>,
+  refetchData: () => Promise<void>,
 ): ChoiceWrite<Value> {
   const {api} = useSession();
   const invalidateQueries = useInvalidateQueries();
@@ -31,7 +31,7 @@ export function useChoiceWrite<Value>(
       unsentValueRef.current = undefined;
       await api.sendRequest(request);
       if (unsentValueRef.current === undefined) {
-        await refetch();
+        await refetchData();
       }
     }
   }

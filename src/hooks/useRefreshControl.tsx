@@ -19,7 +19,7 @@ export function useRefreshControl(
         colors={[colors.primary]}
         onRefresh={() => {
           invalidateQueries();
-          void runAction(result.refetch);
+          void runAction(result.refetchData);
         }}
       />
     )

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import english from '../i18n/en.json';
-import {useMe} from '../state/session';
+import {useOptionalChild, useUser} from '../state/session';
 import {useSubjectUserId} from './useSubjectUserId';
 
 /** Replaces the header's title, unless `title` is undefined. */
@@ -17,14 +17,15 @@ export function useScreenTitle(title: string | undefined): void {
 
 type ChildTitleName = keyof (typeof english)['childTitles'];
 
+/** Returns the name of the route's child, if the user is a parent. */
+export function useSubjectChildName(): string | undefined {
+  const child = useOptionalChild(useSubjectUserId());
+  return useUser().role === 'parent' ? child?.user.displayName : undefined;
+}
+
 /** For a parent, puts the name of the route's child into the header. */
 export function useChildTitle(titleName: ChildTitleName): void {
   const {t} = useTranslation();
-  const userId = useSubjectUserId();
-  const child = useMe().parentOverview?.children.find(
-    ({user}) => user.id === userId,
-  );
-  useScreenTitle(
-    child && t(`childTitles.${titleName}`, {name: child.user.displayName}),
-  );
+  const name = useSubjectChildName();
+  useScreenTitle(name && t(`childTitles.${titleName}`, {name}));
 }

@@ -6,17 +6,17 @@ import {useAsyncAction, type WriteStatus} from './useAsyncAction';
 
 export interface UncachedResult<Data> extends QueryResult<Data>, WriteStatus {}
 
-/** Fetches once, past the cache, and keeps the response until `refetch` is called. */
+/** Fetches once, past the cache, and keeps the response until `refetchData` is called. */
 export function useUncachedQuery<Data>(
   request: ApiRequest<Data>,
 ): UncachedResult<Data> {
   const {api} = useSession();
   const {runAction, ...status} = useAsyncAction();
   const [data, setData] = useState<Data>();
-  const refetch = (): Promise<void> =>
+  const refetchData = (): Promise<void> =>
     runAction(async () => setData(await api.sendRequest(request)));
 
-  const fetchOnMount = useEffectEvent(refetch);
+  const fetchOnMount = useEffectEvent(refetchData);
   useEffect(() => void fetchOnMount(), []);
-  return {...status, data, fetchedAtMs: undefined, refetch};
+  return {...status, data, fetchedAtMs: undefined, refetchData};
 }

@@ -118,7 +118,7 @@ function useNotificationToasts(): void {
         id: notification.id,
         ...describeNotification(notification, role),
         tone: celebration && 'celebration',
-        emblem: NOTIFICATION_STYLES[notification.kind],
+        iconStyle: NOTIFICATION_STYLES[notification.kind],
       });
     }
   });

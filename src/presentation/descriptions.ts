@@ -116,3 +116,11 @@ export function describeAskAction({
     ? i18n.t('request.askBoth', {parentName, otherParentName})
     : i18n.t('request.askOne', {parentName});
 }
+
+/** The error for an amount above `availablePaise`. */
+export function describeAvailableLimit(availablePaise: number): string {
+  return i18n.t(
+    availablePaise > 0 ? 'savings.tooMuch' : 'savings.nothingToMove',
+    {availablePaise},
+  );
+}

@@ -21,8 +21,8 @@ describe('dates and names', () => {
     ['2027-02-28', 'Yesterday'],
     ['2027-03-01', 'Today'],
     ['2027-03-02', 'Tomorrow'],
-    ['2027-03-03', 'Wed, 3 Mar'],
-    ['2026-12-31', '31 Dec 2026'],
+    ['2027-03-03', 'Wed, 3\u00a0Mar'],
+    ['2026-12-31', '31\u00a0Dec 2026'],
   ])('the day %s is "%s"', (date, expected) => {
     expect(formatDay(date)).toBe(expected);
   });
@@ -161,7 +161,7 @@ test.each([
   [{targetPaise: 300_00}, '₹200 to go'],
   [
     {targetPaise: 300_00, forecastDate: '2027-03-15'},
-    '₹200 to go · full on 15 Mar 2027',
+    '₹200 to go · full on 15\u00a0Mar 2027',
   ],
 ])('the forecast of a ₹100 jar with %j is "%s"', (overrides, expected) => {
   const jar = {

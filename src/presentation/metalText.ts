@@ -10,7 +10,7 @@ import {formatGrams} from './formatters';
 // does not know matches no variant, and gets the general sentence.
 
 type OrderSentence =
-  'wanted' | 'asked' | 'requested' | 'rejected' | 'reviewed' | 'titled';
+  'pending' | 'asked' | 'requested' | 'rejected' | 'reviewed' | 'titled';
 type TradeSentence =
   'done' | 'ordered' | 'doneByChild' | 'doneForChild' | 'failed';
 

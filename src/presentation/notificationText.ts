@@ -28,20 +28,18 @@ function getQuotedText({values}: Notification): string | null {
 
 function getNotificationBody(notification: Notification): string | null {
   const {kind, values} = notification;
-  if (kind === 'allowance_paid') {
+  if (kind === 'allowance_paid' || kind === 'allowance_changed') {
     return describeAllowanceSplit(values);
   }
   if (kind === 'auto_topup_failed' && values.isTurnedOff) {
     return i18n.t('autoTopup.turnedOff');
   }
-  if (kind === 'allowance_changed') {
-    return describeAllowanceSplit(values);
-  }
+
   if (kind === 'parent_joined') {
     return i18n.t('parents.termsForOwner');
   }
   if (kind === 'family_joined') {
-    return i18n.t('parents.termsForGuest');
+    return i18n.t('parents.termsForSecondParent');
   }
   if (kind === 'parent_signed_in' || kind === 'child_device_joined') {
     return values.deviceName;

@@ -33,7 +33,7 @@ test.each([
   ['2027-03-01T10:59', '59 minutes left'],
   ['2027-03-01T11:00', '1 hour left'],
   ['2027-03-02T00:00', '14 hours left'],
-  ['2027-03-03T00:00', 'Due Tue, 2 Mar, 11:59\u00a0pm'],
+  ['2027-03-03T00:00', 'Due Tue, 2\u00a0Mar, 11:59\u00a0pm'],
 ])('at 10:00, a task that expires at %s says "%s"', (expiry, expected) => {
   expect(describeTaskState(buildTask(expiry), NOW)).toBe(expected);
 });

@@ -107,7 +107,7 @@ export type RootStackParamList = {
     side: TradeSide;
     request?: MetalOrder & {id: string};
   };
-  QuizReview: {attemptId: string};
+  QuizReview: Partial<ChildParams> & {attemptId: string};
   AppPin: undefined;
   Devices: Partial<ChildParams>;
   PhoneForm: undefined;

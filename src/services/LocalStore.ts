@@ -58,6 +58,10 @@ function listItems(
     .map(([key, text]) => [key.slice(prefix.length), text]);
 }
 
+function parseUnsentLocale(items: StoredItems): Locale | null {
+  return localeSchema.safeParse(items[UNSENT_LOCALE_KEY]).data ?? null;
+}
+
 function getPendingWriteKey({userId, key}: PendingWrite): string {
   return `${PENDING_WRITE_PREFIX}${userId}:${key}`;
 }
@@ -117,6 +121,10 @@ export class LocalStore {
     };
   }
 
+  async loadUnsentLocale(): Promise<Locale | null> {
+    return parseUnsentLocale(await this.storage.getAllItems());
+  }
+
   async loadState(): Promise<StoredState> {
     const items = await this.storage.getAllItems();
     const storedSessionId = items[SESSION_ID_KEY];
@@ -142,8 +150,7 @@ export class LocalStore {
         parseStoredValue(z.array(z.string()), items[this.announcedIdsKey]) ??
         null,
       pendingWrites: parsePendingWrites(items),
-      unsentLocale:
-        localeSchema.safeParse(items[UNSENT_LOCALE_KEY]).data ?? null,
+      unsentLocale: parseUnsentLocale(items),
       unsentCashEntries: listItems(items, UNSENT_CASH_PREFIX).flatMap(
         ([, text]) => parseStoredValue(unsentCashEntrySchema, text) ?? [],
       ),

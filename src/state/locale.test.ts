@@ -1,4 +1,4 @@
-import {waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {setUpTestApp} from '../../dev/testing/app/testApp';
 import {
   expectText,
@@ -74,6 +74,21 @@ test("a user's choice opens on another phone, and leaves with their sign-out", a
 test("a background alert is in the user's language", async () => {
   await family.child.put('/me/locale', {locale: 'hi'});
   await app.storeSession(family.child);
+  app.device.hasPermission = true;
+  await sendTransfer(family, 50_00);
+
+  await app.device.runBackgroundTask();
+
+  expect(app.device.alerts).toMatchObject([{title: 'आपको ₹50 मिले!'}]);
+});
+
+test('a background refresh keeps a choice that the server does not have yet', async () => {
+  await app.launchAs(family.child);
+  app.network.setFault('PUT /me/locale', 'dropRequest');
+  await openSettings();
+  await selectOption('हिन्दी');
+  await expectText('थीम');
+  screen.unmount();
   app.device.hasPermission = true;
   await sendTransfer(family, 50_00);
 

@@ -5,22 +5,31 @@ import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
 import {familyApi} from '../services/api/families';
 import type {DeviceServices} from '../services/deviceServices';
+import {useInterval} from '../utils/useInterval';
 import {unsentLocaleAtom} from './atoms';
 import {useIsOffline} from './connection';
 import {useInvalidateQueries} from './queries';
 import {useOptionalMe, useUser} from './session';
 
-/** Returns the language that `user` chose, or else the phone's. */
+const RETRY_INTERVAL_MS = 15_000;
+
+/** Returns the choice that the server does not have yet, or else the user's saved choice, or else the phone's language. */
 export function getUserLocale(
+  unsentLocale: Locale | null,
   user: User | null | undefined,
   {getDeviceLocale}: DeviceServices,
 ): Locale {
-  return user?.isLocaleChosen ? user.locale : getDeviceLocale();
+  return (
+    unsentLocale ?? (user?.isLocaleChosen ? user.locale : getDeviceLocale())
+  );
 }
 
 export function useLocale(): Locale {
-  const userLocale = getUserLocale(useOptionalMe()?.user, useServices());
-  return useRecoilValue(unsentLocaleAtom) ?? userLocale;
+  return getUserLocale(
+    useRecoilValue(unsentLocaleAtom),
+    useOptionalMe()?.user,
+    useServices(),
+  );
 }
 
 /** A choice applies at once, also offline or before signing in. `useLocaleSync` sends it. */
@@ -58,6 +67,10 @@ export function useLocaleSync(): void {
       saveLocale();
     }
   }, [hasUnsentChoice, isOffline, locale]);
+  useInterval(
+    saveLocale,
+    hasUnsentChoice && !isOffline ? RETRY_INTERVAL_MS : null,
+  );
 
   const clearChoice = useEffectEvent(() => setUnsentLocale(null));
   useEffect(() => {

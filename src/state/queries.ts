@@ -21,7 +21,7 @@ export interface QueryResult<Data> {
   data: Data | undefined;
   error: unknown;
   fetchedAtMs: number | undefined;
-  refetch(): Promise<void>;
+  refetchData(): Promise<void>;
 }
 
 interface RequestRecord {
@@ -138,16 +138,16 @@ export function useCachedQuery<Data>(
   const data = hasErrorCode(error, 'not_found')
     ? undefined
     : parseJson(schema, json).data;
-  const refetch = (): Promise<void> => fetchIntoCache(url, schema);
+  const refetchData = (): Promise<void> => fetchIntoCache(url, schema);
   useStalenessReport(
     isActive && data ? fetchedAtMs : undefined,
     Boolean(error),
   );
   useInterval(
-    refetch,
+    refetchData,
     isActive && isServerError(error) ? RETRY_INTERVAL_MS : null,
   );
-  return {data, error, fetchedAtMs, refetch};
+  return {data, error, fetchedAtMs, refetchData};
 }
 
 /** Returns the function that makes the visible queries fetch again. */

@@ -18,7 +18,7 @@ import {isSignedInAtom, queryStateAtoms, signOutCauseAtom} from './atoms';
 const meRequest = familyApi.getMe();
 const meStateAtom = queryStateAtoms(meRequest.url);
 
-export const meSelector = selector<Me | undefined>({
+const meSelector = selector<Me | undefined>({
   key: 'me',
   get: ({get}) => parseJson(meRequest.schema, get(meStateAtom).json).data,
   cachePolicy_UNSTABLE: {eviction: 'most-recent'},
@@ -79,11 +79,15 @@ export function useChildren(): ChildSummary[] {
   return childOverview ? [childOverview] : (parentOverview?.children ?? []);
 }
 
+/** Returns undefined unless `userId` is one of `useChildren`. */
+export function useOptionalChild(
+  userId: string | undefined,
+): ChildSummary | undefined {
+  return useChildren().find(child => child.user.id === userId);
+}
+
 export function useChild(childUserId: string): ChildSummary {
-  return requireValue(
-    useChildren().find(child => child.user.id === childUserId),
-    'child',
-  );
+  return requireValue(useOptionalChild(childUserId), 'child');
 }
 
 export function useMeFetchedAtMs(): number | undefined {

@@ -5,7 +5,6 @@ import {getLocale, setLocale} from '../i18n/i18n';
 import {NOTIFICATION_STYLES} from '../presentation/notificationStyles';
 import {describeNotification} from '../presentation/notificationText';
 import {buildTaskReminders, getReminderId} from '../presentation/taskReminders';
-import {ApiClient} from '../services/api/ApiClient';
 import {createUnexpectedErrorReporter} from '../services/api/errors';
 import {familyApi} from '../services/api/families';
 import {getServerTime} from '../services/api/serverTime';
@@ -13,7 +12,7 @@ import type {
   DeviceServices,
   LocalNotifications,
 } from '../services/deviceServices';
-import {getOpenSession} from '../services/openSession';
+import {getOpenSession, type Session} from '../services/openSession';
 import type {Preferences} from '../services/storedFormats';
 import {listNewNotifications} from './announcements';
 import {useAppState} from './appState';
@@ -61,11 +60,15 @@ export function useAlertSync(): void {
 
 /** With no screen mounted, nothing else has set the language. `/me` holds text, so a change fetches it again. */
 async function fetchLocalizedMe(
-  api: ApiClient,
+  {api, store}: Session,
   services: DeviceServices,
 ): Promise<Me> {
   const me = await api.sendRequest(familyApi.getMe());
-  const locale = getUserLocale(me.user, services);
+  const locale = getUserLocale(
+    await store.loadUnsentLocale(),
+    me.user,
+    services,
+  );
   if (locale === getLocale()) {
     return me;
   }
@@ -75,11 +78,12 @@ async function fetchLocalizedMe(
 
 /** Posts an alert for each inbox item that the user has neither seen in the app nor been alerted to. */
 async function refreshInBackground(services: DeviceServices): Promise<void> {
-  const {api, store} = await getOpenSession(services);
+  const session = await getOpenSession(services);
+  const {api, store} = session;
   if (!api.tokens) {
     return;
   }
-  const me = await fetchLocalizedMe(api, services);
+  const me = await fetchLocalizedMe(session, services);
   const {preferences, knownIds} = await store.loadAlertState(me.user?.id ?? '');
   if (api.signal.aborted) {
     return;

@@ -7,7 +7,7 @@ export interface ToastMessage {
   body?: string;
   /** A success by default. */
   tone?: 'celebration' | 'warning';
-  emblem?: {icon: IconName; color: Tone};
+  iconStyle?: {icon: IconName; color: Tone};
 }
 
 const toastAtom = atom<ToastMessage | null>({key: 'toast', default: null});

@@ -14,6 +14,6 @@ test.each([
 
 test('a Hindi date takes its names from the catalogue, and keeps Latin digits', () => {
   expect(formatLocalDate('hi', '2027-02-01', 'dddd D MMMM YYYY')).toBe(
-    'सोमवार 1 फ़रवरी 2027',
+    'सोमवार 1\u00a0फ़रवरी 2027',
   );
 });

@@ -35,14 +35,16 @@ for (const name of localeSchema.options) {
   );
 }
 
-/** Formats `date` with a dayjs `template`. */
+/** Formats `date` with a dayjs `template`, with no line break between day and month. */
 export function formatLocalDate(
   locale: Locale,
   date: string,
   template: string,
 ): string {
   // Noon is on the same date in every time zone's daylight saving.
-  return dayjs(`${date}T12:00`).locale(locale).format(template);
+  return dayjs(`${date}T12:00`)
+    .locale(locale)
+    .format(template.replace('D M', 'D\u00a0M'));
 }
 
 /** Formats an HH:mm `time` on the 12-hour clock, with no line break inside it. */

@@ -35,7 +35,6 @@ const weekSummarySchema = totalsSchema.extend({
   weekStart: dateSchema,
   categories: z.array(categorySpendSchema),
 });
-export type WeekSummary = z.infer<typeof weekSummarySchema>;
 
 /** Eight weeks, the oldest first. */
 export const spendingSummarySchema = z.object({

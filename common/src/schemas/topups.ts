@@ -55,7 +55,6 @@ export const topupSchema = z.object({
   id: idSchema,
   status: createOpenEnum(z.enum(['pending', 'succeeded']), 'pending'),
 });
-export type Topup = z.infer<typeof topupSchema>;
 
 export const paymentMethodSchema = z.object({
   id: idSchema,

@@ -32,7 +32,7 @@ test.each([
 });
 
 test('formats a number in two groups of five', () => {
-  expect(formatPhone('+919876543210')).toBe('+91 98765 43210');
+  expect(formatPhone('+919876543210')).toBe('+91\u00a098765\u00a043210');
 });
 
 test('reads back every formatted number', () => {

@@ -11,5 +11,5 @@ export function normalizePhone(text: string): string | null {
 
 /** Formats an E.164 number as `+91 98765 43210`. */
 export function formatPhone(phone: string): string {
-  return `${phone.slice(0, 3)} ${phone.slice(3, 8)} ${phone.slice(8)}`;
+  return [phone.slice(0, 3), phone.slice(3, 8), phone.slice(8)].join('\u00a0');
 }

@@ -1,8 +1,8 @@
 import {
-  formatSignedRupees,
-  newCashEntrySchema,
   type ActivityItem,
   type CashEntry,
+  formatSignedRupees,
+  newCashEntrySchema,
 } from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
@@ -12,7 +12,7 @@ import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {CATEGORY_STYLES} from '../../presentation/categories';
 import {joinDetails} from '../../presentation/formatters';
-import {useChildren, useUser} from '../../state/session';
+import {useOptionalChild, useUser} from '../../state/session';
 import {TransactionRow} from './TransactionRow';
 
 interface Props<Item> {
@@ -24,7 +24,7 @@ interface Props<Item> {
 const CashRow = ({item, hasChildName}: Props<CashEntry>): ReactElement => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const child = useChildren().find(({user}) => user.id === item.childUserId);
+  const child = useOptionalChild(item.childUserId);
   const isOwn = useUser().id === item.childUserId;
   const {category, note, direction} = item;
   const label = category ? t(`categories.${category}`) : t('cash.received');

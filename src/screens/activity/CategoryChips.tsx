@@ -1,8 +1,9 @@
-import {categorySchema, type Category} from '@potli/common';
+import {type Category, categorySchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from '../../components/ChoiceControls';
 import {FieldGroup} from '../../components/TextField';
+import {useIsNarrow} from '../../theme/useIsNarrow';
 
 export const CategoryChips = ({
   value,
@@ -12,11 +13,12 @@ export const CategoryChips = ({
   onChange(category: Category): void;
 }): ReactElement => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <FieldGroup label={t('ledger.category')}>
       <ChipGroup
         label={t('ledger.category')}
-        chipClassName="min-w-[30%] grow"
+        chipClassName={isNarrow ? 'w-[40%] grow' : 'min-w-[30%] grow'}
         choices={categorySchema.options.map(category => ({
           value: category,
           label: t(`categories.${category}`),

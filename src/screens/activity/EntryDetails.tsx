@@ -25,6 +25,10 @@ import {useMe} from '../../state/session';
 const REFERENCE_LENGTH = 8;
 
 function listDetails(entry: LedgerEntry): {label: string; value: string}[] {
+  const isActorSender =
+    entry.amountPaise > 0 &&
+    entry.counterpartyName !== null &&
+    entry.actorUserId === entry.counterpartyId;
   const rows: [label: string, value: string | null][] = [
     [i18n.t('ledger.status'), i18n.t(`ledgerStatuses.${entry.status}`)],
     [i18n.t('ledger.kindFilter'), i18n.t(`ledgerKinds.${entry.kind}`)],
@@ -34,7 +38,10 @@ function listDetails(entry: LedgerEntry): {label: string; value: string}[] {
     ],
     [
       i18n.t('ledger.actor'),
-      entry.actorUserId && (entry.actorName ?? i18n.t('ledger.formerMember')),
+      isActorSender
+        ? null
+        : entry.actorUserId &&
+          (entry.actorName ?? i18n.t('ledger.formerMember')),
     ],
     [
       i18n.t('ledger.channel'),

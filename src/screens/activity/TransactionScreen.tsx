@@ -1,9 +1,9 @@
 import {
+  type Category,
   getPaymentId,
   getTotalGroup,
-  ledgerEntrySchema,
-  type Category,
   type LedgerEntry,
+  ledgerEntrySchema,
 } from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +17,7 @@ import {Screen} from '../../components/Screen';
 import {WriteNotice} from '../../components/WriteButton';
 import {useChoiceWrite} from '../../hooks/useChoiceWrite';
 import {useQuery} from '../../hooks/useQuery';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {describeDeclineCause} from '../../presentation/cardText';
 import {joinLines} from '../../presentation/formatters';
@@ -30,15 +31,15 @@ import {EntryAmount, TransactionRow} from './TransactionRow';
 
 const CategoryPicker = ({
   entry,
-  refetch,
+  refetchData,
 }: {
   entry: LedgerEntry;
-  refetch(): Promise<void>;
+  refetchData(): Promise<void>;
 }): ReactElement => {
   const write = useChoiceWrite<Category>(
     entry.category ?? undefined,
     category => ledgerApi.setCategory(getPaymentId(entry), category),
-    refetch,
+    refetchData,
   );
   return (
     <Card>
@@ -76,6 +77,7 @@ const TransactionScreen = ({
   const {transactionId, childUserId} = route.params;
   const {t} = useTranslation();
   const userId = useSubjectUserId();
+  useChildTitle('transaction');
   const result = useQuery(ledgerApi.getEntry(transactionId, childUserId));
   // The row that was pressed supplies the entry, so the screen opens at once and offline.
   const entry =
@@ -117,7 +119,7 @@ const TransactionScreen = ({
       {entry.kind === 'card_spend' &&
         getTotalGroup(entry) === 'spent' &&
         (entry.status === 'pending' || entry.status === 'posted') && (
-          <CategoryPicker entry={entry} refetch={result.refetch} />
+          <CategoryPicker entry={entry} refetchData={result.refetchData} />
         )}
     </Screen>
   );

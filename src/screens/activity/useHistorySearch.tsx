@@ -1,5 +1,5 @@
 import {MAX_NOTE_LENGTH} from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {useDebounce} from 'use-debounce';
@@ -10,6 +10,7 @@ import {useDisclosure} from '../../hooks/useDisclosure';
 import {formatMonth} from '../../presentation/formatters';
 import type {ActivityFilter} from '../../services/api/ledger';
 import {useColors} from '../../theme/theme';
+import {useIsNarrow} from '../../theme/useIsNarrow';
 import {StatementSheet} from './StatementSheet';
 
 const TYPING_DELAY_MS = 300;
@@ -21,10 +22,11 @@ interface HistorySearch {
   controls: ReactElement;
 }
 
-/** With `statementUserId`, the controls also offer that member's statement. */
+/** `statementUserId` is the member whose statement the controls offer. A jar has none, and no shops or notes. */
 export function useHistorySearch(statementUserId?: string): HistorySearch {
   const {t} = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const monthSheet = useDisclosure();
   const statementSheet = useDisclosure();
   const [text, setText] = useState('');
@@ -38,7 +40,11 @@ export function useHistorySearch(statementUserId?: string): HistorySearch {
           <Icon name="magnify" size={20} />
           <TextInput
             aria-label={t('ledger.search')}
-            placeholder={t('ledger.searchHint')}
+            placeholder={t(
+              statementUserId && !isNarrow
+                ? 'ledger.searchHint'
+                : 'ledger.search',
+            )}
             placeholderTextColor={colors.secondary}
             value={text}
             onChangeText={setText}

@@ -1,8 +1,8 @@
 import {addDays, getWeekday, listRunDates} from '@potli/common';
-import {useMemo, type ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HintText} from '../../components/AppText';
-import {SectionCard} from '../../components/Card';
+import {SectionCard, WeekGridContainer} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {ThemedCalendar} from '../../components/ThemedCalendar';
 import {useAccount} from '../../state/session';
@@ -50,14 +50,16 @@ export const RunCalendar = ({
     [nextRunOn, weekday],
   );
   return (
-    <SectionCard title={t('allowance.calendar')}>
-      <HintText>{t('allowance.calendarHint')}</HintText>
-      <ThemedCalendar
-        initialDate={nextRunOn}
+    <WeekGridContainer>
+      <SectionCard title={t('allowance.calendar')}>
+        <HintText>{t('allowance.calendarHint')}</HintText>
+        <ThemedCalendar
+          initialDate={nextRunOn}
 
-        markedDates={markedDates}
-        onDayPress={day => onSelectWeekday(getWeekday(day.dateString))}
-      />
-    </SectionCard>
+          markedDates={markedDates}
+          onDayPress={day => onSelectWeekday(getWeekday(day.dateString))}
+        />
+      </SectionCard>
+    </WeekGridContainer>
   );
 };

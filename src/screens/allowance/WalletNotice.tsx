@@ -32,7 +32,7 @@ export const WalletNotice = (): ReactElement | null => {
     (payday?.amountPaise ?? 0) -
     balancePaise -
     pendingTopupPaise;
-  const hasArrears = outstandingPaise + skippedPaise > 0;
+  const hasOverdueAmount = outstandingPaise + skippedPaise > 0;
   const [latestRun] = runs;
   const name = children.find(({user}) => user.id === latestRun?.childUserId)
     ?.user.displayName;
@@ -48,7 +48,7 @@ export const WalletNotice = (): ReactElement | null => {
     payday &&
       shortfallPaise > 0 &&
       t(
-        hasArrears
+        hasOverdueAmount
           ? 'allowance.shortWithPayday'
           : 'notifications.allowance_shortfall',
         {...payday, shortfallPaise},

@@ -55,13 +55,13 @@ export const ChildHeading = ({
 
   return (
     <StableHeight>
-      <View className="flex-row items-center gap-3 pl-1 pt-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 pl-1 pt-2">
         <Avatar user={user} />
         <AppText
           role="heading"
           variant="heading"
-          numberOfLines={2}
-          className="min-w-16 flex-1">
+
+          className="min-w-24 flex-1">
           {user.displayName}
         </AppText>
         {tasks.length > 1 && approveButton}

@@ -23,7 +23,7 @@ export const MetalApprovalRow = ({
   return (
     <ApprovalRow
       {...rowProps}
-      title={describeMetalOrder('wanted', request)}
+      title={describeMetalOrder('pending', request)}
       approveButton={
         <MoneyActionButton
           isCompact

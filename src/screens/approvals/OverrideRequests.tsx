@@ -24,7 +24,7 @@ const HandledRequest = ({
   );
 };
 
-/** The requests of children who may be at a counter, for Parent Home. */
+/** The open limit overrides. They are on Parent Home because a payment may be waiting for one. */
 export const OverrideRequests = (): ReactElement => {
   const children = useChildren();
   const [rejectionId, setRejectionId] = useState<string>();

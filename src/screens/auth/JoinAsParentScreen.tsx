@@ -44,7 +44,7 @@ const JoinAsParentScreen = (): ReactElement => {
       <FormProvider {...form}>
         <ParentProfileCard />
       </FormProvider>
-      <Notice message={t('parents.termsForGuest')} />
+      <Notice message={t('parents.termsForSecondParent')} />
     </FormScreen>
   );
 };

@@ -89,3 +89,12 @@ test('the next user of a phone sees nothing of the previous one', async () => {
   await screen.findByLabelText('Loading');
   expect(screen.queryByText(/Priya/)).toBeNull();
 });
+
+test('a parent who lost their number finds whom to write to without signing in', async () => {
+  app.launchApp();
+  await pressButton('Get started');
+
+  await pressButton('I no longer have my old number');
+
+  await expectText(/grievances@potli.example/);
+});

@@ -24,7 +24,7 @@ const AddChildScreen = ({
 }: ScreenProps<'AddChild'>): ReactElement => {
   const {t} = useTranslation();
   const write = useWrite();
-  const {control, handleSubmit, formState} = useZodForm(formSchema, {
+  const {control, handleSubmit, setFocus, formState} = useZodForm(formSchema, {
     childName: '',
     childDisplayName: '',
     childDob: '',
@@ -49,11 +49,14 @@ const AddChildScreen = ({
           label={t('fields.childName')}
           autoCapitalize="words"
           autoComplete="off"
+          autoFocus
+          onNext={() => setFocus('childDisplayName')}
         />
         <DisplayNameField
           control={control}
           name="childDisplayName"
           memberRole="child"
+          onNext={() => setFocus('childDob')}
         />
         <DobField control={control} name="childDob" hint={t('invite.ages')} />
       </Card>

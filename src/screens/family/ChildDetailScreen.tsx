@@ -42,7 +42,9 @@ const ChildSettingsCard = ({
         subtitle={
           allowance?.nextRunOn
             ? t('allowance.summary', allowance)
-            : t(allowance ? 'allowance.paused' : 'actions.off', {...allowance})
+            : t(allowance ? 'allowance.paused' : 'allowance.notSetUp', {
+                ...allowance,
+              })
         }
         onPress={() => navigation.navigate('AllowanceForm', params)}
       />
@@ -111,7 +113,7 @@ const ChildDetailScreen = ({
         label={t('child.namedBalance', {name: child.user.displayName})}
         balancePaise={child.account.balancePaise}
         color={child.user.color}
-        emblem={<Avatar user={child.user} size={52} />}
+        image={<Avatar user={child.user} size={52} />}
         caption={describeSpendable(child, 'parent')}>
         <View className="flex-row flex-wrap gap-2">
           <MoneyActionButton

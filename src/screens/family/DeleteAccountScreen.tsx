@@ -10,6 +10,7 @@ import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
 import {useSession} from '../../context/SessionContext';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useScreenTitle} from '../../hooks/useScreenTitle';
 import type {ScreenProps} from '../../routes/types';
 import {familyApi} from '../../services/api/families';
 import {useCachedQuery} from '../../state/queries';
@@ -31,6 +32,7 @@ const DeleteAccountScreen = ({
     parent => parent.id !== id,
   );
   const confirmation = useDisclosure();
+  useScreenTitle(child && t('childTitles.deletion', child));
   const result = useCachedQuery(
     familyApi.checkDeletion(child?.id),
     useIsFocused() && !confirmation.isOpen,

@@ -18,7 +18,7 @@ export const FreezeButton = ({
   return (
     <>
       <Button
-        variant="inverse"
+        variant="outline"
         isCompact
         className="grow"
         icon={oppositeStatus === 'frozen' ? 'snowflake' : 'lock-open'}

@@ -6,6 +6,7 @@ import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {useDisclosure} from '../../hooks/useDisclosure';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import type {ScreenProps} from '../../routes/types';
 import {useChild} from '../../state/session';
 import {ReinviteSheet} from './ReinviteSheet';
@@ -19,6 +20,7 @@ const ManageChildScreen = ({
   const {user} = useChild(params.childUserId);
   const confirmation = useDisclosure();
   const name = user.displayName;
+  useChildTitle('account');
   return (
     <Screen>
       <RowCard>

@@ -136,7 +136,9 @@ const BothParents = ({otherParent}: {otherParent: User}): ReactElement => {
       </RowCard>
       <Notice
         message={
-          isOwner ? t('parents.termsForOwner') : t('parents.termsForGuest')
+          isOwner
+            ? t('parents.termsForOwner')
+            : t('parents.termsForSecondParent')
         }
       />
       <Button

@@ -1,18 +1,19 @@
 import {dateTextSchema, displayNameSchema, nameSchema} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as z from 'zod';
 import {Card} from '../../components/Card';
 import {DisplayNameField} from '../../components/DisplayNameField';
 import {DobField} from '../../components/DobField';
 import {FormScreen} from '../../components/FormScreen';
 import {TextField} from '../../components/TextField';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import {formatDate} from '../../presentation/formatters';
 import type {ScreenProps} from '../../routes/types';
 import {familyApi} from '../../services/api/families';
-import {useChildren, useUser} from '../../state/session';
+import {useOptionalChild, useUser} from '../../state/session';
+import * as z from 'zod';
 
 // The server checks the age, because a child who has turned 18 keeps the account.
 const formSchema = z.object({
@@ -29,18 +30,19 @@ const ProfileFormScreen = ({
   const {childUserId} = route.params;
   const {t} = useTranslation();
   const parent = useUser();
-  const user =
-    useChildren().find(child => child.user.id === childUserId)?.user ?? parent;
+  const user = useOptionalChild(childUserId)?.user ?? parent;
   const write = useWrite();
-  const {control, handleSubmit, formState, pickEditedValues} = useZodForm(
-    formSchema,
-    {
-      name: user.name,
-      displayName: user.displayName === user.name ? '' : user.displayName,
-      dob: formatDate(user.dob, 'DD/MM/YYYY'),
-    },
-    {onEdit: write.clearError},
-  );
+  useChildTitle('profile');
+  const {control, handleSubmit, setFocus, formState, pickEditedValues} =
+    useZodForm(
+      formSchema,
+      {
+        name: user.name,
+        displayName: user.displayName === user.name ? '' : user.displayName,
+        dob: formatDate(user.dob, 'DD/MM/YYYY'),
+      },
+      {onEdit: write.clearError},
+    );
   const submitForm = handleSubmit(profile =>
     write.sendWrite(
       familyApi.updateProfile(pickEditedValues(profile), childUserId),
@@ -59,11 +61,13 @@ const ProfileFormScreen = ({
           name="name"
           label={childUserId ? t('fields.childName') : t('fields.yourName')}
           autoCapitalize="words"
+          onNext={() => setFocus('displayName')}
         />
         <DisplayNameField
           control={control}
           name="displayName"
           memberRole={user.role}
+          onNext={() => setFocus('dob')}
         />
         <DobField control={control} name="dob" />
       </Card>

@@ -70,7 +70,7 @@ export const OwnBalanceCard = ({
       balancePaise={account.balancePaise}
       caption={describeSpendable(overview, 'child')}
       color={user.color}
-      emblem={avatarButton}>
+      image={avatarButton}>
       <View className="flex-row gap-2">
         <QuickAction
           icon="piggy-bank"

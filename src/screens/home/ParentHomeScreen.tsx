@@ -97,7 +97,12 @@ const ParentHomeScreen = (): ReactElement => {
         <RowCard>
           <ListRow
             leading={<IconCircle icon="check-decagram" color="warning" />}
-            title={t('approvals.waiting', {count: otherApprovalCount})}
+            title={t(
+              otherApprovalCount < approvalCount
+                ? 'approvals.moreWaiting'
+                : 'approvals.waiting',
+              {count: otherApprovalCount},
+            )}
             onPress={() =>
               navigation.navigate('ParentTabs', {screen: 'Approvals'})
             }

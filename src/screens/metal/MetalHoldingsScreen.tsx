@@ -1,14 +1,14 @@
 import {
   formatRupees,
   getTradeTotalPaise,
-  metalSchema,
   type Metal,
   type MetalHolding,
+  metalSchema,
   type MetalTrade,
   type TradeSide,
 } from '@potli/common';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, HintText} from '../../components/AppText';
@@ -28,7 +28,7 @@ import {formatInstant, joinDetails} from '../../presentation/formatters';
 import {describeMetalTrade} from '../../presentation/metalText';
 import type {RootStackParamList} from '../../routes/types';
 import {metalApi} from '../../services/api/metals';
-import {useChildren, useUser} from '../../state/session';
+import {useOptionalChild, useUser} from '../../state/session';
 import {useInterval} from '../../utils/useInterval';
 import {HoldingRow, MetalIcon} from './MetalSummaryCard';
 import {PriceChartCard} from './PriceChart';
@@ -95,7 +95,7 @@ const MetalHoldingsScreen = ({
   const navigation = useNavigation();
   const userId = useSubjectUserId();
   const isParent = useUser().role === 'parent';
-  const child = useChildren().find(({user}) => user.id === userId);
+  const child = useOptionalChild(userId);
   const [metal, setMetal] = useState<Metal>(route.params?.metal ?? 'gold');
   const holdings = useQuery(metalApi.listHoldings(userId));
   const trades = usePagedQuery(metalApi.listTrades(userId));
@@ -103,7 +103,10 @@ const MetalHoldingsScreen = ({
 
   const holding = holdings.data?.items.find(item => item.metal === metal);
   // A new price sends no event.
-  useInterval(holdings.refetch, useIsFocused() ? PRICE_POLL_INTERVAL_MS : null);
+  useInterval(
+    holdings.refetchData,
+    useIsFocused() ? PRICE_POLL_INTERVAL_MS : null,
+  );
   if (!holding) {
     return <PlaceholderScreen result={holdings} />;
   }

@@ -2,15 +2,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {useQuery} from '../../hooks/useQuery';
-import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useScreenTitle, useSubjectChildName} from '../../hooks/useScreenTitle';
 import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {useUncachedQuery} from '../../hooks/useUncachedQuery';
 import type {ScreenProps} from '../../routes/types';
 import {hasErrorCode} from '../../services/api/errors';
 import {metalApi} from '../../services/api/metals';
 import {useInterval} from '../../utils/useInterval';
-import {TradeForm} from './TradeForm';
 import {PRICE_POLL_INTERVAL_MS} from './pricePolling';
+import {TradeForm} from './TradeForm';
 
 const MetalTradeScreen = ({
   route: {params},
@@ -18,13 +18,19 @@ const MetalTradeScreen = ({
   const {t} = useTranslation();
   const quoteState = useUncachedQuery(metalApi.getQuote(params.metal));
   useInterval(
-    quoteState.refetch,
+    quoteState.refetchData,
     hasErrorCode(quoteState.error, 'price_unavailable')
       ? PRICE_POLL_INTERVAL_MS
       : null,
   );
   const holdings = useQuery(metalApi.listHoldings(useSubjectUserId()));
-  useScreenTitle(t(`tradeTitles.${params.side}.${params.metal}`));
+  const name = useSubjectChildName();
+  useScreenTitle(
+    t(`tradeTitles.${params.side}.${params.metal}`, {
+      context: name ? 'named' : undefined,
+      replace: {name},
+    }),
+  );
 
   const holding = holdings.data?.items.find(
     item => item.metal === params.metal,

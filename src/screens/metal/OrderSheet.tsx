@@ -37,7 +37,7 @@ const ChildTradeNotice = ({
   const {t} = useTranslation();
   const {displayName: name, dob} = useChild(childUserId).user;
   const context = needsTradeApproval(dob, getServerDate())
-    ? 'young'
+    ? 'needsApproval'
     : undefined;
   return (
     <Notice

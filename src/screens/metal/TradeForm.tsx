@@ -5,7 +5,7 @@ import {
   type MetalOrder,
   type MetalPrice,
 } from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
@@ -24,7 +24,7 @@ import type {RootStackParamList} from '../../routes/types';
 import {hasErrorCode} from '../../services/api/errors';
 import {metalApi, type OrderResult} from '../../services/api/metals';
 import {getServerTime} from '../../services/api/serverTime';
-import {useChildren, useUser} from '../../state/session';
+import {useOptionalChild, useUser} from '../../state/session';
 import {ShortfallFooter} from '../wallet/AddShortfallButton';
 import {useWalletShortfall} from '../wallet/useWalletShortfall';
 import {OrderFields, RoundingNotice} from './OrderFields';
@@ -65,9 +65,7 @@ export const TradeForm = ({
     form.order && calculateTrade(form.order, quote, heldMilligrams);
   const costPaise = amounts && side === 'buy' ? getTradeTotalPaise(amounts) : 0;
   const isChildOrder = user.role === 'child' || request !== undefined;
-  const payingChild = useChildren().find(
-    child => isChildOrder && child.user.id === childUserId,
-  );
+  const payingChild = useOptionalChild(isChildOrder ? childUserId : undefined);
   const declineCode =
     payingChild && costPaise > 0 && !isInProgress(write)
       ? decidePayment(payingChild, {amountPaise: costPaise, channel: null})
@@ -105,7 +103,7 @@ export const TradeForm = ({
 
   function refreshQuote(): void {
     write.clearError();
-    void quoteState.refetch();
+    void quoteState.refetchData();
   }
 
   const needsRefresh =

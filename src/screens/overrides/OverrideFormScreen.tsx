@@ -50,6 +50,7 @@ const OverrideFormScreen = ({
           label={t('override.price')}
           hint={t('override.explained')}
           isLarge
+          autoFocus
         />
         <TextField
           control={control}

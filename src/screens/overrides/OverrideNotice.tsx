@@ -36,12 +36,12 @@ function describeOverrideState(
     amountPaise: override.amountPaise,
     channel: null,
   });
-  const obstacle = blockCode
+  const refusalText = blockCode
     ? i18n.t(`refusals.${blockCode}`)
     : override.shortfallPaise > 0 && i18n.t('override.short', options);
   return {
     message: joinLines(
-      obstacle ||
+      refusalText ||
         i18n.t(
           override.declinedTransactionId
             ? 'override.canRetry'
@@ -50,7 +50,7 @@ function describeOverrideState(
         ),
       describeOverrideTerms(override),
     ),
-    tone: obstacle ? 'warning' : 'positive',
+    tone: refusalText ? 'warning' : 'positive',
   };
 }
 

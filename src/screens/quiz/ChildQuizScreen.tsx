@@ -16,11 +16,11 @@ const REWARDS_PAISE = [0, 1_00, 2_00, 5_00, 10_00];
 
 const QuizRewardCard = ({childUserId}: {childUserId: string}): ReactElement => {
   const {t} = useTranslation();
-  const {data, refetch} = useChildOverview(childUserId);
+  const {data, refetchData} = useChildOverview(childUserId);
   const write = useChoiceWrite(
     data?.quiz.rewardPerAnswerPaise,
     rewardPaise => quizApi.setReward(childUserId, rewardPaise),
-    refetch,
+    refetchData,
   );
   const label = t('quiz.reward');
   return (

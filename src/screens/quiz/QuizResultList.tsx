@@ -36,7 +36,10 @@ export const QuizResultList = ({
           subtitle={formatDay(getIndiaDate(attempt.submittedAt))}
           trailing={<AppText isBold>{t('quiz.score', attempt)}</AppText>}
           onPress={() =>
-            navigation.navigate('QuizReview', {attemptId: attempt.id})
+            navigation.navigate('QuizReview', {
+              childUserId,
+              attemptId: attempt.id,
+            })
           }
         />
       )}

@@ -89,8 +89,9 @@ const QuizQuestions = ({
       </View>
     </>
   );
+  // The key starts each question scrolled to the top.
   return (
-    <Screen footer={footer}>
+    <Screen key={questionIndex} footer={footer}>
       <Card>
         <HintText>{position}</HintText>
         {rewardPerAnswerPaise > 0 && questionIndex === 0 && (

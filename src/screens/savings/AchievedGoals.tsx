@@ -74,7 +74,7 @@ const NextGoalButton = ({
   );
 };
 
-/** Stands in for a jar that is closed. If its goal was bought, it says what to do next. */
+/** Replaces the screen of a closed jar. If its goal was bought, it says what to do next. */
 export const ClosedJarView = ({
   overview,
   jarId,

@@ -37,18 +37,18 @@ const FallingCoin = ({distance}: {distance: number}): ReactElement => {
 
 const styles = StyleSheet.create({coin: {position: 'absolute', top: 0}});
 
-/** Counts the rises of `balancePaise`. One that happens under another screen counts when this one is back in view. */
+/** Counts the increases of `balancePaise`. One that happens under another screen counts when this one is back in view. */
 function useDepositCount(balancePaise: number): number {
   const isFocused = useIsFocused();
-  const [seen, setSeen] = useState({balancePaise, depositCount: 0});
-  if (isFocused && balancePaise !== seen.balancePaise) {
-    setSeen({
+  const [observed, setObserved] = useState({balancePaise, depositCount: 0});
+  if (isFocused && balancePaise !== observed.balancePaise) {
+    setObserved({
       balancePaise,
       depositCount:
-        seen.depositCount + Number(balancePaise > seen.balancePaise),
+        observed.depositCount + Number(balancePaise > observed.balancePaise),
     });
   }
-  return seen.depositCount;
+  return observed.depositCount;
 }
 
 export const FillingPouch = ({

@@ -1,18 +1,16 @@
 import {formatRupees} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as z from 'zod';
 import {AmountField} from '../../components/AmountField';
 import {Button} from '../../components/Button';
 import {PickerRow} from '../../components/PickerRow';
 import {SubmitButton} from '../../components/WriteButton';
-import {amountTextSchema, getAmountText} from '../../forms/amountText';
+import {amountFormSchema, getAmountText} from '../../forms/amountText';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ApiRequest} from '../../services/api/requests';
 import type {IconName} from '../../theme/theme';
-
-const formSchema = z.object({amountPaise: amountTextSchema});
+import * as z from 'zod';
 
 interface Props {
   icon: IconName;
@@ -35,7 +33,7 @@ const AmountForm = ({
   const {t} = useTranslation();
   const write = useWrite();
   const {control, handleSubmit} = useZodForm(
-    formSchema,
+    amountFormSchema,
     {amountPaise: getAmountText(amountPaise || null)},
     {onEdit: write.clearError},
   );
@@ -68,7 +66,7 @@ const AmountForm = ({
   );
 };
 
-/** A quiet row for an optional amount of a jar. Its sheet saves at once. */
+/** A list row for an optional amount of a jar. Its sheet saves at once. */
 export const JarAmountRow = (props: Props): ReactElement => {
   const {t} = useTranslation();
   return (

@@ -4,7 +4,7 @@ import {
   jarFieldsSchema,
   jarIconSchema,
 } from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '../../components/AmountField';
@@ -22,7 +22,7 @@ import {
   optionalRupeesTextSchema,
 } from '../../forms/amountText';
 import {useChildOverview} from '../../hooks/useQuery';
-import {useScreenTitle} from '../../hooks/useScreenTitle';
+import {useChildTitle, useScreenTitle} from '../../hooks/useScreenTitle';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
@@ -51,7 +51,7 @@ const JarFormScreen = ({
   const {t} = useTranslation();
   const write = useWrite();
   const [isClosing, setIsClosing] = useState(false);
-  const {control, handleSubmit, watch, formState, pickEditedValues} =
+  const {control, handleSubmit, setFocus, watch, formState, pickEditedValues} =
     useZodForm(formSchema, {
       goalName: jar?.goalName ?? '',
       targetPaise: getAmountText(jar?.targetPaise),
@@ -70,6 +70,7 @@ const JarFormScreen = ({
       targetPaise: getTypedPaise(watch('targetPaise')),
     });
   useScreenTitle(jar && t('savings.editTitle'));
+  useChildTitle(jar ? 'editJar' : 'newJar');
   const submitForm = handleSubmit(values =>
     write.sendWrite(
       jar
@@ -97,6 +98,8 @@ const JarFormScreen = ({
           control={control}
           name="goalName"
           label={t('savings.goalName')}
+          autoFocus={!jar}
+          onNext={() => setFocus('targetPaise')}
         />
         <AmountField
           control={control}

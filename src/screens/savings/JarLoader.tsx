@@ -23,11 +23,14 @@ export const JarLoader = ({
   children,
 }: Props): ReactElement => {
   const result = useChildOverview(childUserId);
-  const [openedAtMs] = useState(useMeFetchedAtMs() ?? 0);
+
   const jar = result.data?.savingsJars.find(({id}) => id === jarId);
-  // An overview that was cached before this screen opened may lack a new jar.
-  const isOutdated = (result.fetchedAtMs ?? 0) < openedAtMs;
-  if (!result.data || (!jar && isOutdated)) {
+  // A cached overview that is older than `/me` may lack a new jar.
+  const meFetchedAtMs = useMeFetchedAtMs() ?? 0;
+  const [outdatedOverview] = useState(
+    (result.fetchedAtMs ?? 0) < meFetchedAtMs ? result.data : undefined,
+  );
+  if (!result.data || (!jar && result.data === outdatedOverview)) {
     return <PlaceholderScreen result={result} />;
   }
 

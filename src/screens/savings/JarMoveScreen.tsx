@@ -1,8 +1,7 @@
 import {getRemainingPaise} from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as z from 'zod';
 import {AmountField} from '../../components/AmountField';
 import {Card, RowCard} from '../../components/Card';
 import {ChipGroup} from '../../components/ChoiceControls';
@@ -11,21 +10,24 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {FieldGroup} from '../../components/TextField';
 import {SubmitButton} from '../../components/WriteButton';
-import {amountTextSchema, getTypedPaise} from '../../forms/amountText';
+import {amountFormSchema, getTypedPaise} from '../../forms/amountText';
 import {isInProgress} from '../../hooks/useAsyncAction';
 import {useLiveRefusal} from '../../hooks/useLiveRefusal';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useScreenTitle} from '../../hooks/useScreenTitle';
 import {useZodForm} from '../../hooks/useZodForm';
-import {describeForecast} from '../../presentation/descriptions';
+import {
+  describeAvailableLimit,
+  describeForecast,
+} from '../../presentation/descriptions';
 import type {ScreenProps} from '../../routes/types';
-import {savingsApi, type JarDirection} from '../../services/api/savings';
+import {type JarDirection, savingsApi} from '../../services/api/savings';
 import {JarLoader, type JarView} from './JarLoader';
 import {JarRing} from './JarRing';
 import {describeMoveEffect} from './savingAdvice';
+import * as z from 'zod';
 
 const PRESETS_PAISE = [10_00, 50_00, 100_00];
-const formSchema = z.object({amountPaise: amountTextSchema});
 
 const JarMoveForm = ({
   jar,
@@ -35,7 +37,7 @@ const JarMoveForm = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const write = useMoneyWrite('jar_move', jar.id, overview.user.id);
-  const {control, handleSubmit, watch} = useZodForm(formSchema, {
+  const {control, handleSubmit, watch} = useZodForm(amountFormSchema, {
     amountPaise: '',
   });
   const [selectedJarId, setSelectedJarId] = useState<string>();
@@ -115,9 +117,10 @@ const JarMoveForm = ({
           label={t('fields.amount')}
           hint={t(`jarDirections.${direction}.available`, {availablePaise})}
           liveError={
-            isOverBalance ? t('savings.tooMuch', {availablePaise}) : undefined
+            isOverBalance ? describeAvailableLimit(availablePaise) : undefined
           }
           isLarge
+          autoFocus
           presetsPaise={presetsPaise}
         />
         {!isDeposit && otherJars.length > 0 && (

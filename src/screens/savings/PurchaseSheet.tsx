@@ -1,13 +1,12 @@
 import {getPurchaseDeclineCode} from '@potli/common';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as z from 'zod';
 import {AmountField} from '../../components/AmountField';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
 import {SubmitButton} from '../../components/WriteButton';
 import {
-  amountTextSchema,
+  amountFormSchema,
   getAmountText,
   getTypedPaise,
 } from '../../forms/amountText';
@@ -19,8 +18,7 @@ import {joinLines} from '../../presentation/formatters';
 import {overrideApi} from '../../services/api/limitOverrides';
 import {savingsApi} from '../../services/api/savings';
 import type {JarView} from './JarLoader';
-
-const formSchema = z.object({amountPaise: amountTextSchema});
+import * as z from 'zod';
 
 /** Confirms the real price of a full jar's goal, then moves the money or asks the parents. */
 export const PurchaseSheet = ({
@@ -31,7 +29,7 @@ export const PurchaseSheet = ({
   const {t} = useTranslation();
   const purchase = useMoneyWrite('jar_move', jar.id);
   const request = useWrite({isMoneyAction: true});
-  const {control, handleSubmit, watch} = useZodForm(formSchema, {
+  const {control, handleSubmit, watch} = useZodForm(amountFormSchema, {
     amountPaise: getAmountText(jar.targetPaise),
   });
   const pricePaise = getTypedPaise(watch('amountPaise'));

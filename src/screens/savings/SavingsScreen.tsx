@@ -121,7 +121,7 @@ const SavingsScreen = (): ReactElement => {
     <PagedList
       result={goalsResult}
       header={<OpenJars overview={result.data} />}
-      getGroupTitle={() => t('goals.shelf')}
+      getGroupTitle={() => t('goals.achievedList')}
       renderRow={goal => <AchievedGoalRow goal={goal} />}
       emptyState={null}
     />

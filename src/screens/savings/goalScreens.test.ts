@@ -56,7 +56,7 @@ test('pressing silver opens the locker on silver', async () => {
   expect(await screen.findByRole('radio', {name: 'Silver'})).toBeChecked();
 });
 
-test('buying a goal within the limits puts it on the shelf and invites the next', async () => {
+test('buying a goal within the limits lists it as achieved and offers the next', async () => {
   await family.child.setBalance(200_00);
   await depositIntoJar(
     family.child,

@@ -40,22 +40,22 @@ test.each([
   ],
   [
     {targetDate: '2027-05-05'},
-    'On track for 5 May 2027. It takes ₹100 a week',
+    'On track for 5\u00a0May 2027. It takes ₹100 a week',
     undefined,
   ],
   [
     {targetDate: '2027-04-25'},
-    'Paydays leave it ₹200 behind on 25 Apr 2027. It takes ₹125 a week in all',
+    'At this pace it will be ₹200 short on 25\u00a0Apr 2027. It takes ₹125 a week in all',
     125_00,
   ],
   [
     {targetDate: '2027-03-10'},
-    'Paydays leave it ₹800 behind on 10 Mar 2027. It takes ₹500 a week in all',
+    'At this pace it will be ₹800 short on 10\u00a0Mar 2027. It takes ₹500 a week in all',
     null,
   ],
   [
     {targetDate: '2027-03-02'},
-    'Add ₹1,000 by Tue, 2 Mar to make it in time',
+    'Add ₹1,000 by Tue, 2\u00a0Mar to make it in time',
     undefined,
   ],
 ])(
@@ -77,8 +77,8 @@ test('with tasks and no pocket money, the advice takes half of the rewards', () 
 });
 
 test.each([
-  [100_00, 'The jar fills 1 payday sooner, on 28 Apr 2027.'],
-  [-150_00, 'The jar fills 2 paydays later, on 19 May 2027.'],
+  [100_00, 'The jar fills 1 payday sooner, on 28\u00a0Apr 2027.'],
+  [-150_00, 'The jar fills 2 paydays later, on 19\u00a0May 2027.'],
   [1_000_00, 'The goal is fully covered!'],
   [1_00, 'That leaves ₹999 to go.'],
 ])('moving %d paise says "%s"', (changePaise, expected) => {

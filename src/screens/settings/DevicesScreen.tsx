@@ -16,7 +16,7 @@ import {useSubjectUserId} from '../../hooks/useSubjectUserId';
 import {describeNextSignIn} from '../../presentation/descriptions';
 import {formatInstant} from '../../presentation/formatters';
 import {authApi} from '../../services/api/auth';
-import {useChildren, useUser} from '../../state/session';
+import {useOptionalChild, useUser} from '../../state/session';
 import {OtherSessionsRow} from './SignOutRows';
 
 const DeviceRow = ({
@@ -74,8 +74,7 @@ const DevicesScreen = (): ReactElement => {
   const {t} = useTranslation();
   const userId = useSubjectUserId();
   const ownUser = useUser();
-  const user =
-    useChildren().find(child => child.user.id === userId)?.user ?? ownUser;
+  const user = useOptionalChild(userId)?.user ?? ownUser;
   const result = useQuery(authApi.listSessions(userId));
   useChildTitle('devices');
   if (!result.data) {

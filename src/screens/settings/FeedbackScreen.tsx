@@ -59,6 +59,7 @@ const FeedbackScreen = (): ReactElement => {
           label={t('feedback.message')}
           hint={t('feedback.hint', {characterCount})}
           multiline
+          autoFocus
         />
       </Card>
     </FormScreen>

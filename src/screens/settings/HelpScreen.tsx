@@ -48,7 +48,13 @@ const TOPICS = {
 const HelpScreen = ({navigation, route}: ScreenProps<'Help'>): ReactElement => {
   const {t} = useTranslation();
   const {role} = useUser();
-  const [openTopic, setOpenTopic] = useState(route.params?.topic);
+  const initialTopic = route.params?.topic;
+  const [openTopic, setOpenTopic] = useState(initialTopic);
+  // `initialTopic` comes first, so that its answer is in view.
+  const topics = [
+    ...TOPICS[role].filter(topic => topic === initialTopic),
+    ...TOPICS[role].filter(topic => topic !== initialTopic),
+  ];
   return (
     <Screen
       footer={
@@ -59,7 +65,7 @@ const HelpScreen = ({navigation, route}: ScreenProps<'Help'>): ReactElement => {
         />
       }>
       <RowCard>
-        {TOPICS[role].map(topic => {
+        {topics.map(topic => {
           const isOpen = topic === openTopic;
           return (
             <View key={topic}>

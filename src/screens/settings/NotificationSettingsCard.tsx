@@ -51,11 +51,11 @@ const PermissionNotice = (): ReactElement | null => {
 const SmsSwitch = (): ReactElement => {
   const {t} = useTranslation();
   const {parentOverview, childOverview} = useMe();
-  const {refetch} = useQuery(familyApi.getMe());
+  const {refetchData} = useQuery(familyApi.getMe());
   const write = useChoiceWrite(
     (parentOverview ?? childOverview)?.isSmsEnabled,
     notificationApi.setSmsEnabled,
-    refetch,
+    refetchData,
   );
   return (
     <>

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet, ConfirmWriteSheet} from '../../components/ConfirmSheet';
 import {IconCircle} from '../../components/Icon';
@@ -15,21 +15,21 @@ export const SignOutRow = (): ReactElement => {
   const {t} = useTranslation();
   const {signOut} = useSession();
   const me = useOptionalMe();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmation = useDisclosure();
   return (
     <>
       <ListRow
         leading={<IconCircle icon="logout" />}
         title={t('settings.signOut')}
-        onPress={() => setIsConfirming(true)}
+        onPress={confirmation.openSheet}
       />
-      {isConfirming && (
+      {confirmation.isOpen && (
         <ConfirmSheet
           title={t('settings.signOutTitle')}
           message={describeNextSignIn(me)}
           confirmLabel={t('settings.signOutConfirm')}
           onConfirm={() => dismissSheets().then(() => signOut())}
-          onClose={() => setIsConfirming(false)}
+          onClose={confirmation.closeSheet}
         />
       )}
     </>

@@ -1,17 +1,17 @@
 import {
+  type CalendarDay,
   formatRupeeDigits,
   formatRupees,
   getMonth,
   PAISE_PER_RUPEE,
   sumBy,
-  type CalendarDay,
 } from '@potli/common';
-import {createContext, useContext, type ReactElement} from 'react';
+import {createContext, type ReactElement, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 import {AppText} from '../../components/AppText';
-import {Card} from '../../components/Card';
+import {Card, WeekGridContainer} from '../../components/Card';
 import {DetailRow} from '../../components/ListRow';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {
@@ -144,25 +144,27 @@ export const ActivityCalendar = ({
   );
   const days = result.data?.days ?? [];
   return (
-    <Card className="pt-0">
-      <DayContext value={{days, selectedDate, onSelectDate}}>
-        <ThemedCalendar
-          current={selectedDate}
-          dayComponent={DayCell}
-          onMonthChange={month => onChangeMonth(month.dateString)}
-        />
-      </DayContext>
-      {result.data ? (
-        <>
-          <DayTotals title={t('spending.wholeMonth')} days={days} />
-          <DayTotals
-            title={formatDate(selectedDate, 'dddd, D MMMM')}
-            days={days.filter(day => day.date === selectedDate)}
+    <WeekGridContainer>
+      <Card className="pt-0">
+        <DayContext value={{days, selectedDate, onSelectDate}}>
+          <ThemedCalendar
+            current={selectedDate}
+            dayComponent={DayCell}
+            onMonthChange={month => onChangeMonth(month.dateString)}
           />
-        </>
-      ) : (
-        <QueryPlaceholder result={result} />
-      )}
-    </Card>
+        </DayContext>
+        {result.data ? (
+          <>
+            <DayTotals title={t('spending.wholeMonth')} days={days} />
+            <DayTotals
+              title={formatDate(selectedDate, 'dddd, D MMMM')}
+              days={days.filter(day => day.date === selectedDate)}
+            />
+          </>
+        ) : (
+          <QueryPlaceholder result={result} />
+        )}
+      </Card>
+    </WeekGridContainer>
   );
 };

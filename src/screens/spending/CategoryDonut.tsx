@@ -68,6 +68,7 @@ export const CategoryDonut = ({
         <ListRow
           key={row.category}
           leading={<IconCircle {...CATEGORY_STYLES[row.category]} />}
+          isLeadingRequired
           title={t(`categories.${row.category}`)}
           subtitle={t('fields.percent', {
             percent: Math.round(getShare([row]) * 100),

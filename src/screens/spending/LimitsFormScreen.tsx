@@ -3,23 +3,24 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '../../components/AmountField';
-import {Avatar} from '../../components/Avatar';
+import {HintText} from '../../components/AppText';
 import {Card, RowCard} from '../../components/Card';
 import {FormScreen} from '../../components/FormScreen';
 import {IconCircle} from '../../components/Icon';
-import {ListRow, SwitchRow} from '../../components/ListRow';
+import {SwitchRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {
   amountTextSchema,
   getAmountText,
   getTypedPaise,
 } from '../../forms/amountText';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ScreenProps} from '../../routes/types';
 import {spendingApi} from '../../services/api/spending';
 import {useChild} from '../../state/session';
-import {BlockedShopsRow} from './BlockedShopsRow';
+import {BlockedMerchantsRow} from './BlockedMerchantsRow';
 
 const formSchema = limitsChangeSchema
   .required()
@@ -31,7 +32,8 @@ const LimitsFormScreen = ({
 }: ScreenProps<'LimitsForm'>): ReactElement => {
   const {childUserId, declineSummary} = route.params;
   const {t} = useTranslation();
-  const {user, limits} = useChild(childUserId);
+  const {limits} = useChild(childUserId);
+  useChildTitle('limits');
   const write = useWrite();
   const {control, handleSubmit, watch, formState, pickEditedValues} =
     useZodForm(
@@ -72,14 +74,8 @@ const LimitsFormScreen = ({
       {declineSummary ? (
         <Notice tone="warning" message={declineSummary} />
       ) : null}
-      <RowCard>
-        <ListRow
-          leading={<Avatar user={user} />}
-          title={user.displayName}
-          subtitle={t('limits.scope')}
-        />
-      </RowCard>
       <Card>
+        <HintText>{t('limits.scope')}</HintText>
         <AmountField
           control={control}
           name="dailyCapPaise"
@@ -106,7 +102,7 @@ const LimitsFormScreen = ({
           value={inStore.value}
           onChange={inStore.onChange}
         />
-        <BlockedShopsRow
+        <BlockedMerchantsRow
           groups={blockedGroups.value}
           onChange={blockedGroups.onChange}
         />

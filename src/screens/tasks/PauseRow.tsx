@@ -45,7 +45,7 @@ const PauseSheet = ({
       <SubmitButton
         write={write}
         isDisabled={!range}
-        label={range ? t('pause.save', range) : t('pause.title')}
+        label={range ? t('pause.save', range) : t('pause.pickDays')}
         onPress={() =>
           range &&
           write.sendWrite(taskApi.savePause(childUserId, range), onClose)

@@ -44,6 +44,7 @@ export const RepeatPicker = ({
       {repeat === 'daily' && (
         <FieldGroup label={t('tasks.weekdays')}>
           <ToggleChips
+            chipClassName="w-[22%]"
             choices={listWeekdayChoices()}
             values={weekdays}
             onChange={values => values.length > 0 && onChange(repeat, values)}

@@ -114,7 +114,7 @@ const TaskFormScreen = ({
     );
   }
 
-  const saveAndClear = handleSubmit(task =>
+  const saveTaskAndReset = handleSubmit(task =>
     saveTask(task, () => {
       setToast({id: task.title, title: t('tasks.saved', task)});
       reset();
@@ -132,7 +132,7 @@ const TaskFormScreen = ({
             isCompact
             isDisabled={write.isBusy}
             label={t('tasks.saveAndAdd')}
-            onPress={saveAndClear}
+            onPress={saveTaskAndReset}
           />
         )}
         <WriteButton

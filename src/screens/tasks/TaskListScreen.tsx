@@ -5,10 +5,11 @@ import {
   type TaskWeekRow,
 } from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, IconButton} from '../../components/Button';
+import {WeekGridContainer} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {IconCircle} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
@@ -102,10 +103,12 @@ const TaskListScreen = ({
         )}
         listFooter={
           <View className="gap-3 pt-1.5">
-            <TaskWeekCard
-              childUserId={childUserId}
-              onSelectTask={setTaskToPay}
-            />
+            <WeekGridContainer>
+              <TaskWeekCard
+                childUserId={childUserId}
+                onSelectTask={setTaskToPay}
+              />
+            </WeekGridContainer>
             {overview && (
               <PauseRow
                 childUserId={childUserId}

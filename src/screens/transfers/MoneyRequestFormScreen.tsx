@@ -47,7 +47,7 @@ const MoneyRequestFormScreen = ({
       <AmountCard
         control={control}
         name="amountPaise"
-        emblem={<IconCircle icon="account-heart" size={56} />}
+        image={<IconCircle icon="account-heart" size={56} />}
         title={joinDetails(overview.parentName, overview.otherParentName)}
         presetsPaise={PRESETS_PAISE}>
         <TextField

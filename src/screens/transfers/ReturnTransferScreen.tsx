@@ -1,5 +1,5 @@
 import type {NewTransfer, Transfer} from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormScreen} from '../../components/FormScreen';
@@ -7,6 +7,7 @@ import {getTypedPaise} from '../../forms/amountText';
 import {isInProgress} from '../../hooks/useAsyncAction';
 import {useLiveRefusal} from '../../hooks/useLiveRefusal';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import type {ScreenProps} from '../../routes/types';
 import {transferApi} from '../../services/api/transfers';
 import {useChild} from '../../state/session';
@@ -25,6 +26,7 @@ const ReturnTransferScreen = ({
   const [transfer, setTransfer] = useState<Transfer>();
   const {balancePaise} = child.account;
   const name = child.user.displayName;
+  useChildTitle('return');
 
   const isOverBalance =
     getTypedPaise(form.watch('amountPaise')) > balancePaise &&

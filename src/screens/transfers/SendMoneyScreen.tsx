@@ -1,5 +1,5 @@
 import {formatRupees, type Transfer} from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {DiscardGuard} from '../../components/DiscardGuard';
@@ -9,6 +9,7 @@ import {SubmitButton} from '../../components/WriteButton';
 import {getTypedPaise} from '../../forms/amountText';
 import {isInProgress} from '../../hooks/useAsyncAction';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
+import {useChildTitle} from '../../hooks/useScreenTitle';
 import type {ScreenProps} from '../../routes/types';
 import {transferApi} from '../../services/api/transfers';
 import {useAccount, useChild} from '../../state/session';
@@ -30,6 +31,7 @@ const SendMoneyScreen = ({route}: ScreenProps<'SendMoney'>): ReactElement => {
   const [receipt, setReceipt] = useState<{transfer: Transfer; note: string}>();
   const amountPaise = getTypedPaise(form.watch('amountPaise'));
   const shortfallPaise = useWalletShortfall(amountPaise, write);
+  useChildTitle('send');
 
   if (receipt) {
     return <TransferReceipt {...receipt} />;

@@ -46,7 +46,7 @@ export const TransferFields = ({
     <AmountCard
       control={form.control}
       name="amountPaise"
-      emblem={<Avatar user={child.user} size={56} />}
+      image={<Avatar user={child.user} size={56} />}
       title={child.user.displayName}
       hint={t('transfer.childHas', child.account)}
       liveError={liveError}

@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {DetailRow} from '../../components/ListRow';
 import {ResultView} from '../../components/ResultView';
 import {formatInstant, joinDetails} from '../../presentation/formatters';
-import {useChildren} from '../../state/session';
+import {useOptionalChild} from '../../state/session';
 
 type Balances = Pick<
   Transfer,
@@ -14,7 +14,7 @@ type Balances = Pick<
 
 function useChildName(childUserId: string): string {
   const {t} = useTranslation();
-  const child = useChildren().find(({user}) => user.id === childUserId);
+  const child = useOptionalChild(childUserId);
   return child ? child.user.displayName : t('inbox.formerChild');
 }
 

@@ -106,7 +106,7 @@ const AddMoneyForm = ({
       <AmountCard
         control={control}
         name="amountPaise"
-        emblem={<IconCircle icon="wallet" size={56} />}
+        image={<IconCircle icon="wallet" size={56} />}
         title={t('wallet.holds', {balancePaise})}
         hint={t('wallet.range', {
           minimumPaise: MIN_TOPUP_PAISE,

@@ -1,10 +1,10 @@
 import {
   autoTopupChangeSchema,
+  type AutoTopupState,
   divideToStep,
   MAX_TOPUP_PAISE,
-  rupeesTextSchema,
-  type AutoTopupState,
   type PaymentMethod,
+  rupeesTextSchema,
 } from '@potli/common';
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactElement} from 'react';
@@ -17,6 +17,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {Notice} from '../../components/Notice';
 import {PlaceholderScreen} from '../../components/QueryPlaceholder';
 import {Screen} from '../../components/Screen';
+import {FieldGroup} from '../../components/TextField';
 import {MoneyActionButton, SubmitButton} from '../../components/WriteButton';
 import {getAmountText, getTypedPaise} from '../../forms/amountText';
 import {useQuery} from '../../hooks/useQuery';
@@ -96,15 +97,17 @@ const AutoTopupForm = ({
         )}
       </Card>
       <Card>
-        <ChipGroup
-          label={t('savedCards.title')}
-          choices={methods.map(method => ({
-            value: method.id,
-            label: describeCard(method),
-          }))}
-          value={watch('paymentMethodId')}
-          onChange={paymentMethodId => changeValues({paymentMethodId})}
-        />
+        <FieldGroup label={t('savedCards.title')}>
+          <ChipGroup
+            label={t('savedCards.title')}
+            choices={methods.map(method => ({
+              value: method.id,
+              label: describeCard(method),
+            }))}
+            value={watch('paymentMethodId')}
+            onChange={paymentMethodId => changeValues({paymentMethodId})}
+          />
+        </FieldGroup>
         <CvvField control={control} name="cvv" />
       </Card>
       {children}

@@ -1,8 +1,7 @@
 import {findNextPayday} from '@potli/common';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import * as z from 'zod';
 import {AmountCard} from '../../components/AmountCard';
 import {IconCircle} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
@@ -11,17 +10,17 @@ import {ResultView} from '../../components/ResultView';
 import {Screen} from '../../components/Screen';
 import {Sheet} from '../../components/Sheet';
 import {SubmitButton} from '../../components/WriteButton';
-import {amountTextSchema, getTypedPaise} from '../../forms/amountText';
+import {amountFormSchema, getTypedPaise} from '../../forms/amountText';
 import {isInProgress, type WriteStatus} from '../../hooks/useAsyncAction';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useMoneyWrite} from '../../hooks/useMoneyWrite';
 import {useUncachedQuery} from '../../hooks/useUncachedQuery';
 import {useZodForm} from '../../hooks/useZodForm';
+import {describeAvailableLimit} from '../../presentation/descriptions';
 import {walletApi} from '../../services/api/wallet';
 import {useAccount, useParentOverview} from '../../state/session';
 import {WithdrawalPartRow} from './WithdrawalPartRow';
-
-const formSchema = z.object({amountPaise: amountTextSchema});
+import * as z from 'zod';
 
 const WithdrawalSheet = ({
   amountPaise,
@@ -84,7 +83,7 @@ const WithdrawScreen = (): ReactElement => {
   const {isOpen, openSheet, closeSheet} = useDisclosure();
   const [withdrawnPaise, setWithdrawnPaise] = useState<number>();
   const {control, handleSubmit, watch} = useZodForm(
-    formSchema,
+    amountFormSchema,
     {amountPaise: ''},
     {onEdit: write.clearError},
   );
@@ -113,13 +112,11 @@ const WithdrawScreen = (): ReactElement => {
       <AmountCard
         control={control}
         name="amountPaise"
-        emblem={<IconCircle icon="bank-transfer-out" size={56} />}
+        image={<IconCircle icon="bank-transfer-out" size={56} />}
         title={t('wallet.holds', {balancePaise})}
         hint={t('withdrawal.explained')}
         liveError={
-          isOverBalance
-            ? t('savings.tooMuch', {availablePaise: balancePaise})
-            : undefined
+          isOverBalance ? describeAvailableLimit(balancePaise) : undefined
         }
         presetsPaise={[balancePaise]}
       />

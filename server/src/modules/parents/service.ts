@@ -39,7 +39,7 @@ import {
 } from '../../http/ApiError';
 import {generateInviteCode} from '../invites/codes';
 
-export function requireOwner({member}: FamilyScope): void {
+function requireOwner({member}: FamilyScope): void {
   if (!member.isOwner) {
     throw new ApiError('wrong_role', "route requires the family's owner");
   }

@@ -15,7 +15,7 @@ const GROUP_ICONS: Record<MerchantGroup, IconName> = {
   cash_machines: 'cash',
 };
 
-export const BlockedShopsRow = ({
+export const BlockedMerchantsRow = ({
   groups,
   onChange,
 }: {
