@@ -22,6 +22,8 @@ const SwipeRow = UntypedSwipeRow as unknown as ComponentType<
 >;
 
 const ACTIVATION_DISTANCE = 96;
+// About one viewport of cards.
+const INITIAL_CARD_COUNT = 7;
 
 const styles = StyleSheet.create({content: {padding: 12, gap: 6}});
 
@@ -107,6 +109,7 @@ export const SwipeList = <Item extends {id: string}>({
         <FlatList
           data={items}
           renderItem={({item, index}) => renderCard(item, index)}
+          initialNumToRender={INITIAL_CARD_COUNT}
           ListFooterComponent={listFooter}
           scrollEnabled={isScrollEnabled}
           keyboardShouldPersistTaps="handled"

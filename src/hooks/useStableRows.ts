@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useIsForeground} from '../state/appState';
+import {useDeferredIsFocused} from './useDeferredIsFocused';
 
 export interface StableRow<Item> {
   id: string;
@@ -29,7 +29,7 @@ function mergeRows<Item extends {id: string}>(
 export function useStableRows<Item extends {id: string}>(
   items: Item[],
 ): StableRow<Item>[] {
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredIsFocused();
   const isForeground = useIsForeground();
   const previousRowsRef = useRef<StableRow<Item>[]>([]);
   const rows = mergeRows(

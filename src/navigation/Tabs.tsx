@@ -42,7 +42,6 @@ function useTabOptions(): BottomTabNavigationOptions {
     tabBarLabelStyle: {fontSize: 12, lineHeight: 16, minWidth: 64},
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
-
     tabBarBadgeStyle: {color: colors['accent-foreground'], fontWeight: '700'},
   };
 }

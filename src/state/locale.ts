@@ -54,17 +54,18 @@ export function useLocaleSync(): void {
   const isSaved =
     user.locale === locale && (user.isLocaleChosen || !hasUnsentChoice);
 
-  const saveLocale = useEffectEvent(() => {
+  const saveLocale = (): void => {
     if (!isSaved) {
       api
         .sendRequest(familyApi.saveLocale({locale, isChosen: hasUnsentChoice}))
         .then(invalidateQueries, reportUnexpectedError);
     }
-  });
+  };
+  const saveLatestLocale = useEffectEvent(saveLocale);
   // `isSaved` is not a dependency, or two phones in different languages would keep overwriting each other.
   useEffect(() => {
     if (!isOffline) {
-      saveLocale();
+      saveLatestLocale();
     }
   }, [hasUnsentChoice, isOffline, locale]);
   useInterval(

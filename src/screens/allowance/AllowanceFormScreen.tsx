@@ -11,7 +11,7 @@ import {
   rupeesTextSchema,
   SECOND_MS,
 } from '@potli/common';
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '../../components/AmountField';
@@ -76,6 +76,8 @@ const AllowanceFormScreen = ({
   const now = useServerTime(10 * SECOND_MS);
   const write = useWrite({isMoneyAction: true});
   const today = getIndiaDate(now);
+  // The calendar is below the first viewport, so it renders after the first frame.
+  const shouldRenderCalendar = useDeferredValue(true, false);
   useChildTitle('allowance');
   const {control, handleSubmit, watch, formState, pickEditedValues} =
     useZodForm(
@@ -182,7 +184,7 @@ const AllowanceFormScreen = ({
           }
         />
       </RowCard>
-      {nextRunOn && (
+      {nextRunOn && shouldRenderCalendar && (
         <RunCalendar
           weekday={weekday.value}
           nextRunOn={nextRunOn}

@@ -55,7 +55,6 @@ export const RunCalendar = ({
         <HintText>{t('allowance.calendarHint')}</HintText>
         <ThemedCalendar
           initialDate={nextRunOn}
-
           markedDates={markedDates}
           onDayPress={day => onSelectWeekday(getWeekday(day.dateString))}
         />

@@ -57,11 +57,7 @@ export const ChildHeading = ({
     <StableHeight>
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 pl-1 pt-2">
         <Avatar user={user} />
-        <AppText
-          role="heading"
-          variant="heading"
-
-          className="min-w-24 flex-1">
+        <AppText role="heading" variant="heading" className="min-w-24 flex-1">
           {user.displayName}
         </AppText>
         {tasks.length > 1 && approveButton}

@@ -1,5 +1,5 @@
 import {getIndiaTime, type Notification} from '@potli/common';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
@@ -22,42 +22,40 @@ import {describeOutcome, OUTCOME_STYLES} from '../../presentation/outcomes';
 import {notificationApi} from '../../services/api/notifications';
 import {useMe, useUser} from '../../state/session';
 
-const NotificationRow = ({
-  notification,
-}: {
-  notification: Notification;
-}): ReactElement => {
-  const {t} = useTranslation();
-  const openNotification = useOpenNotification();
-  const {title, body} = describeNotification(notification, useUser().role);
-  const {kind, outcome, outcomeActorName} = notification;
-  const {icon, color} = outcome
-    ? OUTCOME_STYLES[outcome]
-    : NOTIFICATION_STYLES[kind];
-  return (
-    <ListRow
-      leading={<IconCircle icon={icon} color={color} />}
-      title={title}
-      subtitle={joinLines(
-        body,
-        joinDetails(
-          outcome && describeOutcome({outcome, actorName: outcomeActorName}),
-          formatTime(getIndiaTime(notification.createdAt)),
-        ),
-      )}
-      trailing={
-        notification.readAt === null && (
-          <View
-            role="img"
-            aria-label={t('inbox.unread')}
-            className="h-2.5 w-2.5 rounded-full bg-link"
-          />
-        )
-      }
-      onPress={() => openNotification(notification)}
-    />
-  );
-};
+const NotificationRow = memo(
+  ({notification}: {notification: Notification}): ReactElement => {
+    const {t} = useTranslation();
+    const openNotification = useOpenNotification();
+    const {title, body} = describeNotification(notification, useUser().role);
+    const {kind, outcome, outcomeActorName} = notification;
+    const {icon, color} = outcome
+      ? OUTCOME_STYLES[outcome]
+      : NOTIFICATION_STYLES[kind];
+    return (
+      <ListRow
+        leading={<IconCircle icon={icon} color={color} />}
+        title={title}
+        subtitle={joinLines(
+          body,
+          joinDetails(
+            outcome && describeOutcome({outcome, actorName: outcomeActorName}),
+            formatTime(getIndiaTime(notification.createdAt)),
+          ),
+        )}
+        trailing={
+          notification.readAt === null && (
+            <View
+              role="img"
+              aria-label={t('inbox.unread')}
+              className="h-2.5 w-2.5 rounded-full bg-link"
+            />
+          )
+        }
+        onPress={() => openNotification(notification)}
+      />
+    );
+  },
+);
 
 const NotificationsScreen = (): ReactElement => {
   const {t} = useTranslation();

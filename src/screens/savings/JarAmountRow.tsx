@@ -10,7 +10,6 @@ import {useWrite} from '../../hooks/useWrite';
 import {useZodForm} from '../../hooks/useZodForm';
 import type {ApiRequest} from '../../services/api/requests';
 import type {IconName} from '../../theme/theme';
-import * as z from 'zod';
 
 interface Props {
   icon: IconName;

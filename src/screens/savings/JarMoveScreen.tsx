@@ -25,7 +25,6 @@ import {type JarDirection, savingsApi} from '../../services/api/savings';
 import {JarLoader, type JarView} from './JarLoader';
 import {JarRing} from './JarRing';
 import {describeMoveEffect} from './savingAdvice';
-import * as z from 'zod';
 
 const PRESETS_PAISE = [10_00, 50_00, 100_00];
 

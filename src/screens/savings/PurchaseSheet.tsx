@@ -18,7 +18,6 @@ import {joinLines} from '../../presentation/formatters';
 import {overrideApi} from '../../services/api/limitOverrides';
 import {savingsApi} from '../../services/api/savings';
 import type {JarView} from './JarLoader';
-import * as z from 'zod';
 
 /** Confirms the real price of a full jar's goal, then moves the money or asks the parents. */
 export const PurchaseSheet = ({

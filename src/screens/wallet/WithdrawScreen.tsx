@@ -20,7 +20,6 @@ import {describeAvailableLimit} from '../../presentation/descriptions';
 import {walletApi} from '../../services/api/wallet';
 import {useAccount, useParentOverview} from '../../state/session';
 import {WithdrawalPartRow} from './WithdrawalPartRow';
-import * as z from 'zod';
 
 const WithdrawalSheet = ({
   amountPaise,
