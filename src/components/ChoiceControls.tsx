@@ -5,6 +5,7 @@ import {AppText} from './AppText';
 export interface Choice<Value> {
   value: Value;
   label: string;
+  isDisabled?: boolean;
 }
 
 interface Props<Value> {
@@ -19,6 +20,7 @@ interface ChipProps {
   role: 'radio' | 'checkbox';
   label: string;
   isSelected: boolean;
+  isDisabled?: boolean;
   className?: string;
   onPress(): void;
 }
@@ -27,14 +29,16 @@ const Chip = ({
   role,
   label,
   isSelected,
+  isDisabled = false,
   className = '',
   onPress,
 }: ChipProps): ReactElement => (
   <Pressable
     role={role}
     aria-checked={isSelected}
+    disabled={isDisabled}
     onPress={onPress}
-    className={`min-h-11 min-w-14 max-w-full items-center justify-center rounded-3xl border px-3 py-1 active:opacity-60 ${className} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}>
+    className={`min-h-11 min-w-14 max-w-full items-center justify-center rounded-3xl border px-3 py-1 active:opacity-60 ${className} ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'} ${isDisabled ? 'opacity-30' : ''}`}>
     <AppText variant="label" color={isSelected ? 'inverse' : 'foreground'}>
       {label}
     </AppText>
@@ -63,6 +67,7 @@ export const ChipGroup = <Value,>({
           role="radio"
           label={choice.label}
           isSelected={choice.value === value}
+          isDisabled={choice.isDisabled}
           className={chipClassName}
           onPress={() => onChange(choice.value)}
         />

@@ -1,7 +1,6 @@
 import {addMonths, getMonth} from '@potli/common';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {formatDate} from '../presentation/formatters';
 import {getServerDate} from '../services/api/serverTime';
 import {ChipGroup} from './ChoiceControls';
@@ -23,7 +22,7 @@ export const MonthSheet = ({month, onSelect, onClose}: Props): ReactElement => {
   const [year, setYear] = useState(Number((month ?? today).slice(0, 4)));
   const firstDates = Array.from({length: 12}, (_, index) =>
     addMonths(`${year}-01-01`, index),
-  ).filter(date => date <= today);
+  );
   return (
     <Sheet title={t('periods.pickMonth')} onClose={onClose}>
       <Stepper
@@ -35,21 +34,20 @@ export const MonthSheet = ({month, onSelect, onClose}: Props): ReactElement => {
         canIncrease={!today.startsWith(String(year))}
         onStep={direction => setYear(year + direction)}
       />
-      <View className="min-h-52">
-        <ChipGroup
-          label={t('periods.month')}
-          chipClassName="w-[31%]"
-          choices={firstDates.map(date => ({
-            value: getMonth(date),
-            label: formatDate(date, 'MMM'),
-          }))}
-          value={month}
-          onChange={value => {
-            onSelect(value);
-            onClose();
-          }}
-        />
-      </View>
+      <ChipGroup
+        label={t('periods.month')}
+        chipClassName="w-[30%] grow"
+        choices={firstDates.map(date => ({
+          value: getMonth(date),
+          label: formatDate(date, 'MMM'),
+          isDisabled: date > today,
+        }))}
+        value={month}
+        onChange={value => {
+          onSelect(value);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 };

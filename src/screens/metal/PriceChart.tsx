@@ -45,6 +45,7 @@ export const PriceChart = ({
   const line = `M${points.join('L')}`;
   return (
     <View className="gap-1">
+      <HintText>{t('metal.chartTitle')}</HintText>
       <View
         accessible
         role="img"
@@ -90,7 +91,7 @@ export const PriceChartCard = ({metal}: {metal: Metal}): ReactElement => {
         value={days}
         onChange={setDays}
       />
-      <View className="min-h-36 justify-center">
+      <View className="min-h-44 justify-center">
         {result.data ? (
           <PriceChart
             pricesPaise={result.data.items

@@ -90,6 +90,13 @@ test('a search narrows the history', async () => {
   await expectText('Nothing found');
 });
 
+test('a month that has not begun cannot be picked', async () => {
+  await pressButton('Go to a month');
+
+  expect(screen.getByRole('radio', {name: 'Mar'})).toBeEnabled();
+  expect(screen.getByRole('radio', {name: 'Apr'})).toBeDisabled();
+});
+
 test("a month's statement goes to the share sheet", async () => {
   await pressButton('Statement');
   await pressButton('Share statement');

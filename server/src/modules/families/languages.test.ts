@@ -75,3 +75,18 @@ test.each([
     expect(JSON.stringify(body)).toContain(expectedText);
   },
 );
+
+test("the default jar's name follows the child's language, and a typed name stays", async () => {
+  const {child} = family;
+  await requireSuccess(
+    child.post('/savings-jars', {goalName: 'Bicycle', icon: 'bike'}),
+  );
+
+  await requireSuccess(child.put('/me/locale', {locale: 'hi'}));
+
+  const {savingsJars} = (await child.getMe()).childOverview;
+  expect(savingsJars.map(jar => jar.goalName).sort()).toEqual([
+    'Bicycle',
+    'मेरी बचत',
+  ]);
+});

@@ -20,6 +20,7 @@ import {signalChildren, signalOnlyCaller} from '../../core/family/signals';
 import {createNotifications} from '../../core/notifications/service';
 import type {Caller} from '../../core/sessions/sessions';
 import {requireValid} from '../../http/ApiError';
+import {translateDefaultJars} from '../savings/jars';
 
 export async function createFamily(
   context: ServerContext,
@@ -137,13 +138,23 @@ export async function saveLocale(
   scope: LockedScope,
   change: LocaleChange,
 ): Promise<LocaleChange> {
-  signalOnlyCaller(scope);
-  await scope.database
+  const {database, member} = scope;
+  // A phone's language never replaces a choice.
+  if (member.isLocaleChosen && !change.isChosen) {
+    return change;
+  }
+  await database
     .updateTable('users')
     .set({locale: change.locale, isLocaleChosen: change.isChosen})
-    .where('id', '=', scope.member.id)
-    // A phone's language never replaces a choice.
-    .where('isLocaleChosen', 'in', [false, change.isChosen])
+    .where('id', '=', member.id)
     .execute();
+  const hasRenamedJar = await translateDefaultJars(
+    scope,
+    member,
+    change.locale,
+  );
+  if (!hasRenamedJar) {
+    signalOnlyCaller(scope);
+  }
   return change;
 }

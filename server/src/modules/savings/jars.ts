@@ -9,6 +9,7 @@ import {
   pickChangedFields,
   translateMessage,
   type JarChange,
+  type Locale,
   type NewJar,
   type SavingsJar,
 } from '@potli/common';
@@ -74,6 +75,21 @@ export async function insertDefaultJar(
     icon: 'piggy-bank',
     isPrimary: true,
   });
+}
+
+/** Gives the jars that still have the default name that of `locale`. Returns whether there were any. */
+export async function translateDefaultJars(
+  {database}: LockedTransaction,
+  child: Member,
+  locale: Locale,
+): Promise<boolean> {
+  const {numUpdatedRows} = await database
+    .updateTable('savingsJars')
+    .set({goalName: translateMessage(locale, 'defaults.goalName')})
+    .where('childUserId', '=', child.id)
+    .where('goalName', '=', translateMessage(child.locale, 'defaults.goalName'))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
 function requireFutureDate(
