@@ -35,7 +35,7 @@ test("a goal is saved from tasks, paydays and a parent's part, and ends in a ₹
   await childPhone.tapText('Save every payday');
   await childPhone.getField('Amount').fill('950');
   await childPhone.tapButton('Save');
-  await expect(childPhone.getText(/full on 16 Mar 2027/)).toBeVisible();
+  await expect(childPhone.getText(/full on 16\sMar 2027/)).toBeVisible();
 
   await parentPhone.openTab('Home');
   await openChildDetail(parentPhone);
