@@ -28,6 +28,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
 injectData(JSON.parse(process.env.POTLI_TEST_STYLES));
 // The preset's mock records every call, and React makes one for each render.
 globalThis.performance.now = () => Date.now();
+// React captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 globalThis.XMLHttpRequest = StreamingXhr;
 // axios would otherwise choose `StreamingXhr`, which serves only the event stream.
 axios.defaults.adapter = 'http';
