@@ -43,7 +43,7 @@ test("a goal is saved from tasks, paydays and a parent's part, and ends in a ₹
   await parentPhone.tapText('Chip in');
   await parentPhone.getField('Amount').fill('500');
   await parentPhone.tapButton('Save');
-  await expect(childPhone.getText(/full on 9 Mar 2027/)).toBeVisible();
+  await expect(childPhone.getText(/full on 9\sMar 2027/)).toBeVisible();
 
   await server.runJobs(getIndiaInstant(TUESDAY, '06:00'));
   await server.runJobs(getIndiaInstant(NEXT_TUESDAY, '06:00'));
