@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useDisclosure} from '../hooks/useDisclosure';
 import type {IconName} from '../theme/theme';
+import {useIsNarrow} from '../theme/useIsNarrow';
 import {AppText} from './AppText';
 import {IconCircle} from './Icon';
 import {ListRow} from './ListRow';
@@ -21,13 +22,17 @@ export const PickerRow = ({
   renderPicker,
 }: Props): ReactElement => {
   const {isOpen, openSheet, closeSheet} = useDisclosure();
+  const widthClassName = useIsNarrow() ? 'max-w-full' : 'max-w-[50%]';
   return (
     <>
       <ListRow
         leading={<IconCircle icon={icon} />}
         title={label}
         trailing={
-          <AppText color="link" isBold className="max-w-[50%] text-right">
+          <AppText
+            color="link"
+            isBold
+            className={`text-right ${widthClassName}`}>
             {valueText}
           </AppText>
         }

@@ -82,6 +82,7 @@ const AutoTopupForm = ({
           navigation.goBack(),
         ),
       )}>
+      {children}
       <Notice message={t('autoTopup.explained')} />
       <Card>
         <AmountField
@@ -110,7 +111,7 @@ const AutoTopupForm = ({
         </FieldGroup>
         <CvvField control={control} name="cvv" />
       </Card>
-      {children}
+      {autoTopup && <TurnOffButton />}
     </FormScreen>
   );
 };
@@ -134,25 +135,21 @@ const AutoTopupFormScreen = ({
   const otherPayer = parents.find(
     ({id}) => id === autoTopup?.userId && id !== userId,
   );
-  const currentRule = autoTopup && (
-    <>
-      {otherPayer && (
-        <Notice
-          message={t('autoTopup.paidByOther', {
-            ...autoTopup,
-            name: otherPayer.displayName,
-          })}
-        />
-      )}
-      <TurnOffButton />
-    </>
+  const otherPayerNotice = otherPayer && (
+    <Notice
+      message={t('autoTopup.paidByOther', {
+        amountPaise: autoTopup?.amountPaise,
+        name: otherPayer.displayName,
+      })}
+    />
   );
   return methods.length > 0 ? (
     <AutoTopupForm state={{...stateResult.data, autoTopup}} methods={methods}>
-      {currentRule}
+      {otherPayerNotice}
     </AutoTopupForm>
   ) : (
     <Screen>
+      {otherPayerNotice}
       <Card>
         <EmptyState
           icon="credit-card-plus"
@@ -164,7 +161,7 @@ const AutoTopupFormScreen = ({
           />
         </EmptyState>
       </Card>
-      {currentRule}
+      {autoTopup && <TurnOffButton />}
     </Screen>
   );
 };
