@@ -58,6 +58,8 @@ const appProject = {
 
 module.exports = {
   projects: [nodeProject, appProject, integrationProject],
+  globalSetup: './dev/testing/createSchemaTemplate.ts',
+  globalTeardown: './dev/testing/dropSchemaTemplate.ts',
   testTimeout: 60_000,
   // Each worker's server has its own pool; PostgreSQL allows 100 connections by default.
   maxWorkers: 4,

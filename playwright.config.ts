@@ -17,7 +17,11 @@ const DISABLED_FEATURES = [
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.test.ts',
-  globalSetup: './e2e/support/globalSetup.ts',
+  globalSetup: [
+    './e2e/support/globalSetup.ts',
+    './dev/testing/createSchemaTemplate.ts',
+  ],
+  globalTeardown: './dev/testing/dropSchemaTemplate.ts',
   reporter: 'list',
   retries: 0,
   workers: 4,

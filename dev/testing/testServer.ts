@@ -1,11 +1,7 @@
 import {afterAll, afterEach, beforeAll, beforeEach, jest} from '@jest/globals';
 import {sql} from 'kysely';
 import type {ServerConfig} from '../../server/src/core/context';
-import {
-  createDatabase,
-  type Database,
-} from '../../server/src/database/createDatabase';
-import {migrateDatabase} from '../../server/src/database/migrateDatabase';
+import type {Database} from '../../server/src/database/createDatabase';
 import {runDueJobs} from '../../server/src/jobSchedule';
 import {
   createFamily,
@@ -34,7 +30,7 @@ export interface TestServer extends DevServer {
 /** Starts a server on a temporary database, with its clock stopped at `TEST_START_TIME`. */
 export async function startTestServer(
   config?: Partial<ServerConfig>,
-  templateUrl?: string,
+  templateUrl = process.env.POTLI_SCHEMA_TEMPLATE_URL,
 ): Promise<TestServer> {
   const clock = new FakeClock('stopped');
   clock.setTime(TEST_START_TIME);
@@ -59,12 +55,6 @@ export async function startTestServer(
 export async function destroyTestServer(server: TestServer): Promise<void> {
   await server.stopServer();
   await dropDatabase(server.context.config.databaseUrl);
-}
-
-async function createSchema(databaseUrl: string): Promise<void> {
-  const database = createDatabase(databaseUrl);
-  await migrateDatabase(database);
-  await database.destroy();
 }
 
 /** One statement empties every table, so foreign keys are checked only at its end. */
@@ -114,22 +104,19 @@ export function setUpTestServer(config?: Partial<ServerConfig>): TestServer {
   return server;
 }
 
-/** Gives each test its own server, on a copy of the database that `fillTemplate` writes. It is for tests that change either. */
+/** Gives each test its own server and its own copy of the template database. It is for tests that change either. */
 export function setUpIsolatedServer(
   config?: Partial<ServerConfig>,
-  fillTemplate = createSchema,
+  getTemplateUrl?: () => string,
 ): TestServer {
   const testServer = {} as TestServer;
-  let templateUrl: string;
-  beforeAll(async () => {
-    templateUrl = await createTemporaryDatabase();
-    await fillTemplate(templateUrl);
-  });
   beforeEach(async () => {
-    Object.assign(testServer, await startTestServer(config, templateUrl));
+    Object.assign(
+      testServer,
+      await startTestServer(config, getTemplateUrl?.()),
+    );
   });
   afterEach(() => destroyTestServer(testServer));
-  afterAll(() => dropDatabase(templateUrl));
   return testServer;
 }
 

@@ -58,7 +58,9 @@ export const test = base.extend<Fixtures>({
   startTime: ['2027-03-01T10:00:00+05:30', {option: true}],
 
   server: async ({startTime}, runTest) => {
-    const databaseUrl = await createTemporaryDatabase();
+    const databaseUrl = await createTemporaryDatabase(
+      process.env.POTLI_SCHEMA_TEMPLATE_URL,
+    );
     try {
       const server = await startPreviewServer(databaseUrl, startTime);
       await runTest(server);

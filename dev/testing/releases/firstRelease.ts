@@ -1,8 +1,12 @@
 import {readFile} from 'node:fs/promises';
-import {beforeEach} from '@jest/globals';
+import {afterAll, beforeAll, beforeEach} from '@jest/globals';
 import {ApiClient} from '../../client/ApiClient';
 import {TestMember} from '../../client/testFamilies';
-import {executeStatement} from '../../databases';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+  executeStatement,
+} from '../../databases';
 import {setUpIsolatedServer, type TestServer} from '../testServer';
 import manifest from './1.0.0/manifest.json';
 
@@ -12,12 +16,17 @@ export type ReleaseMemberName = keyof typeof manifest.members;
 
 /** Gives each test the database of release 1.0.0, with the clock at the instant of its dump. */
 export function setUpReleaseServer(): TestServer {
-  const server = setUpIsolatedServer({}, async databaseUrl =>
-    executeStatement(
-      databaseUrl,
+  let templateUrl: string;
+  beforeAll(async () => {
+    templateUrl = await createTemporaryDatabase();
+    await executeStatement(
+      templateUrl,
       await readFile('dev/testing/releases/1.0.0/database.sql', 'utf8'),
-    ),
-  );
+    );
+  });
+  afterAll(() => dropDatabase(templateUrl));
+
+  const server = setUpIsolatedServer({}, () => templateUrl);
   beforeEach(() => {
     server.clock.setTime(manifest.now);
     // The gateway charged this top-up, and its response was lost.
